@@ -1,0 +1,7 @@
+module.exports = {
+    semi: false,
+    tabWidth: 4,
+    singleQuote: true,
+    arrowParens: 'avoid',
+    bracketSameLine: true,
+}

@@ -1,0 +1,42 @@
+const moduleNameMapper = { '^@vario/(.*)$': '<rootDir>/src/$1' }
+const modulePathIgnorePatterns = ['<rootDir>/dist']
+const untranspiled = [
+    '(jest-)?react-native',
+    '@react-native',
+    '@react-navigation',
+    '@?expo',
+    '@dr.pogodin',
+    '@reduxjs',
+    'gifted-charts-core',
+    'immer',
+    'react-redux',
+    'standard-navigation',
+]
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            displayName: 'node',
+            testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+            transform: {
+                '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+            },
+            // Looking Math up through the sandbox slows numeric tests many times over.
+            sandboxInjectedGlobals: ['Math'],
+            moduleNameMapper,
+            modulePathIgnorePatterns,
+        },
+        {
+            displayName: 'app',
+            preset: 'jest-expo',
+            testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+            resolver: 'react-native-worklets/jest/resolver.js',
+            transformIgnorePatterns: [
+                `node_modules/(?!${untranspiled.join('|')})`,
+            ],
+            moduleNameMapper,
+            modulePathIgnorePatterns,
+        },
+    ],
+}

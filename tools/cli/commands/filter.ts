@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const filter = async (..._args: unknown[]): Promise<void> => {}

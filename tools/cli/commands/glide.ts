@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const glide = async (..._args: unknown[]): Promise<void> => {}

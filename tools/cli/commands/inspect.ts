@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const inspect = async (..._args: unknown[]): Promise<void> => {}

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const replay = async (..._args: unknown[]): Promise<void> => {}

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const score = async (..._args: unknown[]): Promise<void> => {}

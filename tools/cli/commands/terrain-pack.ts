@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const terrainPack = async (..._args: unknown[]): Promise<void> => {}
