@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const FlightMap: React.FC = () => null
+
+export default FlightMap

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const LiveTrackButton: React.FC = () => null
+
+export default LiveTrackButton

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const MetarLookup: React.FC = () => null
+
+export default MetarLookup

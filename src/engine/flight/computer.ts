@@ -1,0 +1,134 @@
+import { EventEmitter } from 'eventemitter3'
+import { FixGate } from './fix-gate'
+import type { Geoid } from '@vario/engine/geo/geoid'
+import { TrueAltitude } from '@vario/engine/altimeter/true-altitude'
+import { Variometer } from '@vario/engine/vario/variometer'
+import { WindEstimator } from '@vario/engine/wind/wind-estimator'
+import type { ExternalSample, Fix, SampleSink } from '@vario/types/samples'
+import type { FlightEvents, FlightState } from '@vario/types/flight'
+
+/** Receivers drop a fix now and then; three in a row is a loss, and the position would be 30 m off. */
+const FIX_LIFETIME_S = 3.5
+/** A fix is a little late as often as early, so a second without one is declared only after this. */
+const FIX_OVERDUE_S = 1.5
+
+/**
+ * Turns raw samples into the state of the flight. The tone, the logger, the
+ * alerts and the screen listen to its events. Sample time is its only clock.
+ */
+export class FlightComputer
+    extends EventEmitter<FlightEvents>
+    implements SampleSink
+{
+    readonly variometer: Variometer = new Variometer(clockS =>
+        this.emit('vario', clockS, this.variometer.climbMs),
+    )
+    readonly trueAltitude = new TrueAltitude()
+    /** Until it is set, heights above sea level are unknown. */
+    geoid: Geoid | null = null
+
+    private readonly gate = new FixGate()
+    private readonly windEstimator = new WindEstimator()
+    private clockS = -Infinity
+    private lastFix: Fix | null = null
+    private lastFixS = -Infinity
+    private gnssMslM: number | null = null
+    private secondDueS = -Infinity
+
+    imu(
+        clockS: number,
+        ax: number,
+        ay: number,
+        az: number,
+        qx: number,
+        qy: number,
+        qz: number,
+        qw: number,
+    ): void {
+        this.variometer.imu(clockS, ax, ay, az, qx, qy, qz, qw)
+    }
+
+    pressure(clockS: number, hPa: number): void {
+        this.variometer.pressure(clockS, hPa)
+    }
+
+    /** A sentence from an external vario, which has no clock: it counts as just measured. */
+    external(sample: ExternalSample): void {
+        if (this.clockS > -Infinity)
+            this.variometer.external(this.clockS, sample)
+    }
+
+    fix(clockS: number, reported: Fix): void {
+        const fix = this.gate.accept(clockS, reported)
+        if (!fix) return
+        this.clockS = Math.max(this.clockS, clockS)
+        this.lastFix = fix
+        this.lastFixS = clockS
+        this.gnssMslM =
+            fix.ellM === null || !this.geoid
+                ? null
+                : fix.ellM - this.geoid(fix.lat, fix.lon)
+        if (fix.ellM !== null) this.variometer.gnssAltitude(clockS, fix.ellM)
+        if (fix.speedMs !== null && fix.trackDeg !== null) {
+            this.windEstimator.update(fix.t, fix.speedMs * 3.6, fix.trackDeg)
+        }
+        this.trueAltitude.update(
+            clockS,
+            this.variometer.baroAltM,
+            this.gnssMslM,
+        )
+        this.secondDueS = clockS + FIX_OVERDUE_S
+        this.emit('second', this.stateAt(clockS))
+    }
+
+    tick(clockS: number): void {
+        if (!Number.isFinite(clockS)) return
+        this.clockS = Math.max(this.clockS, clockS)
+        this.variometer.tick(clockS)
+        if (clockS >= this.secondDueS) {
+            this.secondDueS =
+                clockS - this.secondDueS < 1 ? this.secondDueS + 1 : clockS + 1
+            this.emit('second', this.stateAt(clockS))
+        }
+        this.emit('tick', clockS)
+    }
+
+    /** The state now. */
+    get state(): FlightState {
+        return this.stateAt(this.clockS)
+    }
+
+    /** Forgets everything, for a new source of samples. */
+    reset(): void {
+        this.clockS = this.lastFixS = this.secondDueS = -Infinity
+        this.lastFix = this.gnssMslM = null
+        this.gate.reset()
+        this.variometer.reset()
+        this.trueAltitude.reset()
+        this.windEstimator.reset()
+        this.emit('reset')
+    }
+
+    private stateAt(clockS: number): FlightState {
+        const ageS = clockS - this.lastFixS
+        const fix = ageS <= FIX_LIFETIME_S ? this.lastFix : null
+        const gnssMslM = fix ? this.gnssMslM : null
+        const { baroAltM, climbMs, source } = this.variometer
+        return {
+            clockS,
+            t: this.lastFix && this.lastFix.t + Math.round(ageS * 1000),
+            position: fix && { lat: fix.lat, lon: fix.lon },
+            hasNewFix: ageS === 0,
+            gnssEllM: fix?.ellM ?? null,
+            gnssMslM,
+            baroAltM,
+            altitudeM: this.trueAltitude.altitudeM(baroAltM, gnssMslM),
+            varioMs: climbMs,
+            varioSource: source,
+            speedKmh: fix && fix.speedMs !== null ? fix.speedMs * 3.6 : null,
+            trackDeg: fix?.trackDeg ?? null,
+            satCount: fix?.satCount ?? null,
+            wind: this.windEstimator.wind,
+        }
+    }
+}

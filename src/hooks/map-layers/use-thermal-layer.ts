@@ -1,0 +1,8 @@
+// PLACEHOLDER
+import type { MapShape, MapWindow } from '@vario/types/map'
+
+const NONE: MapShape[] = []
+
+export const useThermalLayer = (
+    _window: MapWindow | null,
+): readonly MapShape[] => NONE

@@ -1,0 +1,5 @@
+// PLACEHOLDER
+export const useHeightAboveGround = (): {
+    heightM: number
+    certain: boolean
+} | null => null

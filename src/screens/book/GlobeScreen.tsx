@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const GlobeScreen: React.FC = () => null
+
+export default GlobeScreen

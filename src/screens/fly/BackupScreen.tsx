@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const BackupScreen: React.FC = () => null
+
+export default BackupScreen

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const ReplayScreen: React.FC = () => null
+
+export default ReplayScreen

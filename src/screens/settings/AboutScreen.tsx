@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const AboutScreen: React.FC = () => null
+
+export default AboutScreen

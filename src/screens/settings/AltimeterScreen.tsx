@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const AltimeterScreen: React.FC = () => null
+
+export default AltimeterScreen

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const DataImportScreen: React.FC = () => null
+
+export default DataImportScreen

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const LiveTrackingScreen: React.FC = () => null
+
+export default LiveTrackingScreen

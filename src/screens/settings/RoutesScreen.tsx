@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const RoutesScreen: React.FC = () => null
+
+export default RoutesScreen

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const SensorSourceScreen: React.FC = () => null
+
+export default SensorSourceScreen

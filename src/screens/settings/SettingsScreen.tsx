@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const SettingsScreen: React.FC = () => null
+
+export default SettingsScreen

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const SoundScreen: React.FC = () => null
+
+export default SoundScreen

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const UnitsScreen: React.FC = () => null
+
+export default UnitsScreen

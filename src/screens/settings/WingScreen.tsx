@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const WingScreen: React.FC = () => null
+
+export default WingScreen

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type React from 'react'
+
+const TrackingScreen: React.FC = () => null
+
+export default TrackingScreen

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const startAltimeter = async (): Promise<void> => {}

@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const startExternalVario = async (): Promise<void> => {}

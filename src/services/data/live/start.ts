@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const startLiveTracking = async (): Promise<void> => {}

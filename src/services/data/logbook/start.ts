@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const startLogbook = async (): Promise<void> => {}

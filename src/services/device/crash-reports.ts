@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export const reportError = (_error: unknown): void => {}

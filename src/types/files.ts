@@ -1,0 +1,29 @@
+/** The app's own files. Paths are relative, with `/`; folders are made as needed. */
+export interface FileStore {
+    /** Null when there is no such file. */
+    read(path: string): Promise<Uint8Array | null>
+    write(path: string, bytes: Uint8Array): Promise<void>
+    append(path: string, bytes: Uint8Array): Promise<void>
+    /** The files directly in a folder; none when it does not exist. */
+    list(folder: string): Promise<{ name: string; size: number }[]>
+    remove(path: string): Promise<void>
+}
+
+/** A file from outside. Check `size` against the limit before reading. */
+export interface InputFile {
+    name: string
+    size: number
+    /** Bytes from `start` up to `end`; by default the whole file. */
+    read(start?: number, end?: number): Promise<Uint8Array>
+}
+
+export interface OutputFile {
+    name: string
+    mimeType: string
+    bytes: Uint8Array
+}
+
+export interface ParseProblem {
+    line: number
+    message: string
+}

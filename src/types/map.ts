@@ -1,0 +1,55 @@
+import type { Bounds, LatLon } from './geo'
+
+/** Colours are `#rrggbb` or `#rrggbbaa`; widths and dashes are in points. */
+export interface MapStroke {
+    color: string
+    width: number
+    dash?: [number, number]
+}
+
+export type MapSymbol =
+    | 'pilot'
+    | 'dot'
+    | 'turnpoint'
+    | 'start'
+    | 'landing'
+    | 'target'
+    | 'core'
+    | 'obstacle'
+    | 'none'
+
+/** One thing on a map. A renderer redraws a shape only when the object is a new one. */
+export type MapShape = { id: string } & (
+    | { kind: 'line'; points: readonly LatLon[]; stroke: MapStroke }
+    | {
+          kind: 'area'
+          ring: readonly LatLon[]
+          stroke?: MapStroke
+          fill?: string
+      }
+    | {
+          kind: 'circle'
+          centre: LatLon
+          radiusM: number
+          stroke?: MapStroke
+          fill?: string
+      }
+    | {
+          kind: 'marker'
+          at: LatLon
+          symbol: MapSymbol
+          color: string
+          label?: string
+          headingDeg?: number
+      }
+    /** A PNG `data:` URI, north row first. */
+    | { kind: 'raster'; bounds: Bounds; uri: string }
+)
+
+export type MapCamera = { centre: LatLon; spanM: number } | { fit: Bounds }
+
+/** What a map shows, with a margin. It changes only after a real move or zoom, so layers can cull by it. */
+export interface MapWindow {
+    bounds: Bounds
+    metresPerPoint: number
+}

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+
+export type BookRoutes = {
+    FlightBook: undefined
+    FlightDetail: { flightId: string }
+}
+
+export type SettingsRoutes = {
+    Settings: undefined
+    Sound: undefined
+    SensorSource: undefined
+    Wing: undefined
+    Pilot: undefined
+    Units: undefined
+    Airspace: undefined
+    Routes: undefined
+    RouteEditor: { routeId?: string } | undefined
+    LiveTracking: undefined
+    About: undefined
+}
+
+export type TabRoutes = {
+    Fly: undefined
+    BookTab: NavigatorScreenParams<BookRoutes>
+    Tracking: undefined
+    SettingsTab: NavigatorScreenParams<SettingsRoutes>
+}
+
+/** These open over the tabs, so any screen can lead to them. */
+export type RootRoutes = {
+    Tabs: NavigatorScreenParams<TabRoutes>
+    Terrain: undefined
+    Backup: undefined
+    Replay: undefined
+    Globe: { flightId: string }
+    Altimeter: undefined
+    Sites: undefined
+    SiteForm: { siteId?: string } | undefined
+    DataImport: undefined
+    TerrainData: undefined
+}
+
+/** A screen can open those of its own stack, the tabs, and the root's. */
+export type AllRoutes = RootRoutes & TabRoutes & BookRoutes & SettingsRoutes
