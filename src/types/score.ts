@@ -1,0 +1,65 @@
+import type { LatLon } from './geo'
+
+/** A fix that a route runs through. */
+export interface RoutePoint extends LatLon {
+    /** UTC, in epoch milliseconds. */
+    t: number
+}
+
+export type PathKind = 'open' | 'straight' | 'threeTp'
+export type TriangleKind = 'freeTriangle' | 'faiTriangle'
+export type RouteKind = PathKind | TriangleKind
+
+export interface Closing {
+    /** At or before the first turnpoint. */
+    start: RoutePoint
+    /** At or after the third turnpoint. */
+    finish: RoutePoint
+    gapKm: number
+}
+
+export interface ScoredRoute {
+    kind: RouteKind
+    /** In flight order: a path's start, turnpoints and finish, or a triangle's three turnpoints. */
+    points: RoutePoint[]
+    /** From each point to the next. A triangle's last leg leads back to its first turnpoint. */
+    legsKm: number[]
+    /** Null for a path. */
+    closing: Closing | null
+    /** The sum of the legs, less the closing gap. */
+    distanceKm: number
+    /** XContest's points per kilometre. */
+    multiplier: number
+    /** Null for the open and straight distances, which XContest does not count. */
+    xcontestPoints: number | null
+}
+
+/** The flat figures of a flight. A route that does not exist counts as 0. */
+export interface ScoreFigures {
+    openKm: number
+    straightKm: number
+    threeTpKm: number
+    freeTriangleKm: number
+    faiTriangleKm: number
+    /** Of the triangle that is worth more points. */
+    triangleKm: number
+    triangleType: 'none' | 'flat' | 'fai'
+    xcontestPoints: number
+}
+
+/** Plain data, which survives JSON. */
+export interface Score extends ScoreFigures {
+    /** Null where the flight has no such route. */
+    routes: Record<RouteKind, ScoredRoute | null>
+    /** The route that gives `xcontestPoints`. */
+    best: RouteKind | null
+    /** False for a provisional result from a thinned track, which may be a little short. */
+    exact: boolean
+}
+
+/** The fixes to score, in flight order, as columns of one length. */
+export interface FixColumns {
+    t: ArrayLike<number>
+    lat: ArrayLike<number>
+    lon: ArrayLike<number>
+}
