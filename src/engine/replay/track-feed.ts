@@ -1,10 +1,135 @@
-// PLACEHOLDER
 import type { Geoid } from '@vario/engine/geo/geoid'
-import type { SampleFeed } from '@vario/types/samples'
 import type { Track } from '@vario/types/flight'
+import { finishJob } from '@vario/engine/job'
+import { pressureAtAltitude } from '@vario/engine/geo/atmosphere'
+import type { Fix, SampleFeed } from '@vario/types/samples'
+import { LONGEST_STEP_S, cleanTrack } from '@vario/engine/logging/clean-track'
+import { bearingDeg, distanceM, wrap180 } from '@vario/engine/geo/sphere'
+import { gnssHeights, orNull } from '@vario/engine/logging/heights'
 
-/** Flies a logged track again, as pressure samples, fixes and ticks. */
-export const trackFeed = (_track: Track, _geoid: Geoid): SampleFeed => ({
-    durationS: 0,
-    advance: () => {},
-})
+const SAMPLES_PER_S = 10
+/** A gap is flown as a loss of every sensor, but nobody has to sit through more of it than this. */
+const LONGEST_GAP_S = 60
+
+interface Second {
+    t: number
+    lat: number
+    lon: number
+    ellM: number
+    pressureAltM: number
+}
+
+const isGap = (track: Track, index: number): boolean =>
+    track.t[index + 1] - track.t[index] > LONGEST_STEP_S * 1000
+
+const stepSeconds = (track: Track, index: number): number =>
+    Math.min(
+        LONGEST_GAP_S,
+        Math.round((track.t[index + 1] - track.t[index]) / 1000),
+    )
+
+/** The track second by second, with null in gaps. Straight lines between fixes add nothing to a score. */
+function* secondsOf(track: Track, geoid: Geoid): Generator<Second | null, null> {
+    const hasBarometer = track.baroAltM.some(metres => !Number.isNaN(metres))
+    const fixAt = (index: number): Second => {
+        const { ellM, mslM } = gnssHeights(track, index, geoid)
+        return {
+            t: track.t[index],
+            lat: track.lat[index],
+            lon: track.lon[index],
+            ellM,
+            pressureAltM: hasBarometer ? track.baroAltM[index] : mslM,
+        }
+    }
+    if (track.t.length === 0) return null
+    let from = fixAt(0)
+    for (let index = 0; index + 1 < track.t.length; index++) {
+        yield from
+        const to = fixAt(index + 1)
+        const seconds = stepSeconds(track, index)
+        for (let second = 1; second < seconds; second++) {
+            const share = second / seconds
+            const between = (key: keyof Second): number =>
+                from[key] + (to[key] - from[key]) * share
+            yield isGap(track, index)
+                ? null
+                : {
+                      t: from.t + second * 1000,
+                      lat: between('lat'),
+                      lon: wrap180(from.lon + wrap180(to.lon - from.lon) * share),
+                      ellM: between('ellM'),
+                      pressureAltM: between('pressureAltM'),
+                  }
+        }
+        from = to
+    }
+    yield from
+    return null
+}
+
+/** Speed and track span the seconds either side, which halves the noise of the file's 2 m grid. */
+const fixOf = (before: Second, now: Second, after: Second): Fix => {
+    const spanS = (after.t - before.t) / 1000
+    const movedM = distanceM(before, after)
+    return {
+        t: now.t,
+        lat: now.lat,
+        lon: now.lon,
+        ellM: orNull(now.ellM),
+        speedMs: spanS > 0 ? movedM / spanS : null,
+        trackDeg: movedM > 0 ? bearingDeg(before, after) : null,
+        satCount: null,
+    }
+}
+
+/** A cubic B-spline between the middle two of four heights: it smooths whole-metre steps, and never overshoots. */
+const smoothHeight = (heights: number[], share: number): number => {
+    const [a, b, c, d] = heights
+    const cubic = d - a + 3 * (b - c)
+    const square = 3 * (a + c) - 6 * b
+    return (
+        (((cubic * share + square) * share + 3 * (c - a)) * share + a + 4 * b + c) / 6
+    )
+}
+
+/** Flies a logged track again, as pressure samples, fixes and ticks. Without pressure altitude, GNSS height stands in. */
+export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
+    const track = finishJob(cleanTrack(logged))
+    let durationS = 0
+    for (let index = 0; index + 1 < track.t.length; index++)
+        durationS += stepSeconds(track, index)
+
+    const seconds = secondsOf(track, geoid)
+    /** The second before this one, this one, and the next two. */
+    const window = [null, null, seconds.next().value, seconds.next().value]
+    let heights: number[] = []
+    let sample = 0
+
+    const nextSecond = (): Fix | null => {
+        window.shift()
+        window.push(seconds.next().value)
+        const [before, now, after] = window
+        const known = window.map(each => orNull(each?.pressureAltM ?? NaN))
+        const here = known[1] ?? NaN
+        const next = known[2] ?? here
+        heights = [known[0] ?? 2 * here - next, here, next, known[3] ?? 2 * next - here]
+        return now && fixOf(before ?? now, now, after ?? now)
+    }
+
+    return {
+        durationS,
+        advance: (untilS, sink) => {
+            const last = Math.min(untilS, durationS) * SAMPLES_PER_S
+            for (; sample <= last; sample++) {
+                const clockS = sample / SAMPLES_PER_S
+                const part = sample % SAMPLES_PER_S
+                const fix = part === 0 ? nextSecond() : null
+                const metres = smoothHeight(heights, part / SAMPLES_PER_S)
+                if (!Number.isNaN(metres))
+                    sink.pressure(clockS, pressureAtAltitude(metres))
+                if (fix) sink.fix(clockS, fix)
+                sink.tick(clockS)
+            }
+        },
+    }
+}

@@ -1,12 +1,94 @@
-// PLACEHOLDER
+import { FixTable } from './fix-table'
 import type { Job } from '@vario/engine/job'
 import type { ParseProblem } from '@vario/types/files'
 import type { Track } from '@vario/types/flight'
+import { strFromU8 } from 'fflate'
+import {
+    type IgcHeader,
+    REPLAY_MARK,
+    emptyHeader,
+    readExtensions,
+    readHeaderLine,
+} from './header'
+
+export interface IgcFile {
+    /** `satCount` is NaN where the file gives none. */
+    track: Track & { satCount: Float32Array }
+    header: IgcHeader
+    /** Lines that were skipped; the first hundred. */
+    problems: ParseProblem[]
+}
+
+const [LF, CR, SPACE, B, H, I, L] = Array.from('\n\r BHIL', letter =>
+    letter.charCodeAt(0),
+)
+const UPPER_CASE = ~0x20
+/** About a millisecond on the phone's engine. */
+const BYTES_PER_STEP = 4096
+/** Records have at most 99 characters; what lies far past that is not looked at. */
+const MAX_LINE_BYTES = 400
+const MAX_PROBLEMS = 100
+const QUOTED_LENGTH = 40
+
+const decodeText = (bytes: Uint8Array): string => strFromU8(bytes)
+
+const lineEnd = (bytes: Uint8Array, at: number, limit: number): number => {
+    for (; at < limit; at++) {
+        const byte = bytes[at]
+        if (byte <= CR && (byte === LF || byte === CR)) break
+    }
+    return at
+}
 
 /** Throws, naming the cause, for a file that is not a flight. */
-export function* readIgc(
-    _bytes: Uint8Array,
-): Job<{ track: Track; problems: ParseProblem[] }> {
-    yield
-    throw new Error('not built yet')
+export function* readIgc(file: Uint8Array): Job<IgcFile> {
+    const bytes = file
+    const { length } = bytes
+    const header = emptyHeader()
+    const fixes = new FixTable(bytes)
+    const problems: ParseProblem[] = []
+    const text = (from: number, to: number): string =>
+        decodeText(bytes.subarray(from, Math.min(to, from + MAX_LINE_BYTES)))
+
+    let pauseAt = BYTES_PER_STEP
+    for (let at = 0, line = 1; at < length; line++) {
+        let end = at
+        while ((end = lineEnd(bytes, end, Math.min(length, pauseAt))) >= pauseAt) {
+            pauseAt = end + BYTES_PER_STEP
+            yield
+        }
+        // Indents and a byte order mark come before the record's letter.
+        const indentEnd = Math.min(end, at + MAX_LINE_BYTES)
+        while (at < indentEnd && (bytes[at] <= SPACE || bytes[at] > 0x7f)) at++
+
+        const letter = at < end ? bytes[at] & UPPER_CASE : 0
+        let fault: string | null = null
+        if (letter === B) fault = fixes.add(at, end)
+        else if (letter === H) fault = readHeaderLine(text(at, end), header)
+        else if (letter === I && bytes[at + 1] < B)
+            fixes.extensions = readExtensions(text(at, end))
+        else if (letter === L && end - at === REPLAY_MARK.length)
+            header.isReplay ||= text(at, end) === REPLAY_MARK
+        if (fault && problems.length < MAX_PROBLEMS) {
+            const quoted = JSON.stringify(text(at, end).slice(0, QUOTED_LENGTH))
+            problems.push({ line, message: `${fault}: ${quoted}` })
+        }
+        at = end + (bytes[end] === CR && bytes[end + 1] === LF ? 2 : 1)
+    }
+
+    const cause = problems[0]
+        ? ` (line ${problems[0].line}: ${problems[0].message})`
+        : ''
+    if (length === 0) throw new Error('not a flight: the file is empty')
+    if (fixes.validCount === 0) {
+        throw new Error(
+            header.dateT === null
+                ? 'not a flight: this is not an IGC file'
+                : `not a flight: the IGC file has no valid position fix${cause}`,
+        )
+    }
+    if (header.dateT === null)
+        throw new Error(`the IGC file has no flight date (HFDTE line)${cause}`)
+    const track = yield* fixes.finish(header.dateT, header.gnssDatum)
+    return { track, header, problems }
 }

@@ -1,0 +1,68 @@
+import type { LatLon } from './geo'
+
+/** `recording` is also the state of a log that a crash cut short, until the pilot decides. */
+export type RecordState = 'recording' | 'finished' | 'corrupt'
+
+export type FlightOrigin = 'logged' | 'imported' | 'replay'
+
+/** What is worked out from the IGC file. All of it covers the airborne part only. */
+export interface FlightSummary {
+    /** ISO, UTC: the take-off. */
+    startedAt: string
+    /** ISO, UTC: the landing, or the last fix. Null while the logger is writing. */
+    endedAt: string | null
+    durationS: number
+    /** Above sea level. */
+    maxAltM: number | null
+    maxClimbMs: number | null
+    minSinkMs: number | null
+    openKm: number
+    threeTpKm: number
+    triangleKm: number
+    triangleType: 'none' | 'flat' | 'fai'
+    /** The distance that is worth the most points, which the list shows. */
+    scoredKm: number
+    scoredAs: 'threeTp' | 'flat' | 'fai'
+    xcontestPoints: number
+    takeoff: LatLon | null
+    /** The track as an SVG path, centred in a 100 by 100 box with north up. Empty without a track. */
+    thumbnail: string
+    /** From the IGC header; empty when absent. */
+    pilot: string
+    glider: string
+    headerSite: string
+    looksLikeRide: boolean
+    /** The same for every copy of one recording, however it was saved. */
+    fingerprint: string
+}
+
+/** An entry of the flight book. */
+export interface Flight extends FlightSummary {
+    id: string
+    state: RecordState
+    origin: FlightOrigin
+    /** A car, a cable car, or a log that never left the ground; false once the pilot has made it a flight. */
+    isRide: boolean
+    notes: string
+    /** The pilot's start site at the take-off, if there is one. */
+    siteId: string | null
+    /** That site's name, or else the one in the IGC header. */
+    siteName: string | null
+    igcPath: string
+    kmlPath: string | null
+}
+
+export interface ImportProgress {
+    done: number
+    total: number
+    /** The file now being read. */
+    name: string
+}
+
+export interface ImportReport {
+    /** Ids. A file with several flights adds one for each. */
+    added: string[]
+    /** Names of the files that were in the book already. */
+    duplicates: string[]
+    failed: { name: string; message: string }[]
+}
