@@ -57,7 +57,12 @@ export function* cleanTrack(raw: Track): Job<Track> {
         if (i % FIXES_PER_STEP === 0) yield
         if (!raw.valid[i]) continue
         const last = count - 1
-        const movedM = metresBetween(lat[last], lon[last], raw.lat[i], raw.lon[i])
+        const movedM = metresBetween(
+            lat[last],
+            lon[last],
+            raw.lat[i],
+            raw.lon[i],
+        )
         let stepMs = raw.t[i] + shiftMs - t[last]
         if (Math.abs(stepMs) > LONGEST_STEP_MS) {
             // A time stamp that is wrong on its own is left out.

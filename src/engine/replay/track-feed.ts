@@ -29,7 +29,10 @@ const stepSeconds = (track: Track, index: number): number =>
     )
 
 /** The track second by second, with null in gaps. Straight lines between fixes add nothing to a score. */
-function* secondsOf(track: Track, geoid: Geoid): Generator<Second | null, null> {
+function* secondsOf(
+    track: Track,
+    geoid: Geoid,
+): Generator<Second | null, null> {
     const hasBarometer = track.baroAltM.some(metres => !Number.isNaN(metres))
     const fixAt = (index: number): Second => {
         const { ellM, mslM } = gnssHeights(track, index, geoid)
@@ -56,7 +59,9 @@ function* secondsOf(track: Track, geoid: Geoid): Generator<Second | null, null> 
                 : {
                       t: from.t + second * 1000,
                       lat: between('lat'),
-                      lon: wrap180(from.lon + wrap180(to.lon - from.lon) * share),
+                      lon: wrap180(
+                          from.lon + wrap180(to.lon - from.lon) * share,
+                      ),
                       ellM: between('ellM'),
                       pressureAltM: between('pressureAltM'),
                   }
@@ -88,7 +93,11 @@ const smoothHeight = (heights: number[], share: number): number => {
     const cubic = d - a + 3 * (b - c)
     const square = 3 * (a + c) - 6 * b
     return (
-        (((cubic * share + square) * share + 3 * (c - a)) * share + a + 4 * b + c) / 6
+        (((cubic * share + square) * share + 3 * (c - a)) * share +
+            a +
+            4 * b +
+            c) /
+        6
     )
 }
 
@@ -112,7 +121,12 @@ export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
         const known = window.map(each => orNull(each?.pressureAltM ?? NaN))
         const here = known[1] ?? NaN
         const next = known[2] ?? here
-        heights = [known[0] ?? 2 * here - next, here, next, known[3] ?? 2 * next - here]
+        heights = [
+            known[0] ?? 2 * here - next,
+            here,
+            next,
+            known[3] ?? 2 * next - here,
+        ]
         return now && fixOf(before ?? now, now, after ?? now)
     }
 

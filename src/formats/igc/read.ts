@@ -2,7 +2,8 @@ import { FixTable } from './fix-table'
 import type { Job } from '@vario/engine/job'
 import type { ParseProblem } from '@vario/types/files'
 import type { Track } from '@vario/types/flight'
-import { strFromU8 } from 'fflate'
+import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js'
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
 import {
     type IgcHeader,
     REPLAY_MARK,
@@ -10,6 +11,7 @@ import {
     readExtensions,
     readHeaderLine,
 } from './header'
+import { decodeText, decodeTextInSteps } from '@vario/formats/text'
 
 export interface IgcFile {
     /** `satCount` is NaN where the file gives none. */
@@ -30,8 +32,6 @@ const MAX_LINE_BYTES = 400
 const MAX_PROBLEMS = 100
 const QUOTED_LENGTH = 40
 
-const decodeText = (bytes: Uint8Array): string => strFromU8(bytes)
-
 const lineEnd = (bytes: Uint8Array, at: number, limit: number): number => {
     for (; at < limit; at++) {
         const byte = bytes[at]
@@ -42,7 +42,10 @@ const lineEnd = (bytes: Uint8Array, at: number, limit: number): number => {
 
 /** Throws, naming the cause, for a file that is not a flight. */
 export function* readIgc(file: Uint8Array): Job<IgcFile> {
-    const bytes = file
+    // Fixes are read as one byte a letter, which UTF-16 is not.
+    const bytes = getBOMEncoding(file)?.startsWith('utf-16')
+        ? utf8fromStringLoose(yield* decodeTextInSteps(file))
+        : file
     const { length } = bytes
     const header = emptyHeader()
     const fixes = new FixTable(bytes)
@@ -53,7 +56,9 @@ export function* readIgc(file: Uint8Array): Job<IgcFile> {
     let pauseAt = BYTES_PER_STEP
     for (let at = 0, line = 1; at < length; line++) {
         let end = at
-        while ((end = lineEnd(bytes, end, Math.min(length, pauseAt))) >= pauseAt) {
+        while (
+            (end = lineEnd(bytes, end, Math.min(length, pauseAt))) >= pauseAt
+        ) {
             pauseAt = end + BYTES_PER_STEP
             yield
         }
