@@ -1,5 +1,6 @@
 import type { Site } from '@vario/types/geo'
 import { defineSetting } from '@vario/services/local/settings'
+import { nanoid } from '@reduxjs/toolkit'
 import { z } from 'zod'
 
 export const sitesSetting = defineSetting<Site[]>(
@@ -16,3 +17,18 @@ export const sitesSetting = defineSetting<Site[]>(
     ),
     [],
 )
+
+/** Adds a site, or replaces the one with its id. The list stays in order of name. */
+export const saveSite = ({
+    id = nanoid(),
+    ...fields
+}: Omit<Site, 'id'> & { id?: string }): Promise<void> =>
+    sitesSetting.set(
+        [
+            ...sitesSetting.get().filter(site => site.id !== id),
+            { id, ...fields },
+        ].sort((a, b) => a.name.localeCompare(b.name)),
+    )
+
+export const deleteSite = (id: string): Promise<void> =>
+    sitesSetting.set(sitesSetting.get().filter(site => site.id !== id))
