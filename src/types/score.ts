@@ -7,7 +7,11 @@ export interface RoutePoint extends LatLon {
 }
 
 export type PathKind = 'open' | 'straight' | 'threeTp'
-export type TriangleKind = 'freeTriangle' | 'faiTriangle'
+/**
+ * The longest free and FAI triangles. `closedTriangle` exists only where a
+ * shorter one, closed within 5 %, is worth more points than both.
+ */
+export type TriangleKind = 'freeTriangle' | 'faiTriangle' | 'closedTriangle'
 export type RouteKind = PathKind | TriangleKind
 
 export interface Closing {
@@ -26,6 +30,8 @@ export interface ScoredRoute {
     legsKm: number[]
     /** Null for a path. */
     closing: Closing | null
+    /** Whether it is a triangle whose shortest leg is at least 28 % of the perimeter. */
+    isFai: boolean
     /** The sum of the legs, less the closing gap. */
     distanceKm: number
     /** XContest's points per kilometre. */
@@ -41,7 +47,7 @@ export interface ScoreFigures {
     threeTpKm: number
     freeTriangleKm: number
     faiTriangleKm: number
-    /** Of the triangle that is worth more points. */
+    /** `freeTriangleKm` or `faiTriangleKm`, whichever kind is worth more points. */
     triangleKm: number
     triangleType: 'none' | 'flat' | 'fai'
     xcontestPoints: number

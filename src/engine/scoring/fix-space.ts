@@ -1,0 +1,120 @@
+import type { Job } from '@vario/engine/job'
+import { EARTH_RADIUS_M, RAD } from '@vario/engine/geo/sphere'
+import type { FixColumns, RoutePoint } from '@vario/types/score'
+import { Pace, RUN_LENGTH } from './pace'
+
+const DIAMETER_M = 2 * EARTH_RADIUS_M
+const CUBIC_TERM = 1 / (24 * EARTH_RADIUS_M ** 2)
+const QUINTIC_TERM = 3 / (640 * EARTH_RADIUS_M ** 4)
+/** Up to this chord, the series for the arc is good to 0.1 mm, and much faster than an arcsine. */
+const SERIES_LIMIT_M = 500_000
+
+/** The great-circle distance over a chord. It is convex, which all our bounds rest on. */
+export const arcOver = (chordM: number): number => {
+    if (chordM > SERIES_LIMIT_M)
+        return DIAMETER_M * Math.asin(Math.min(1, chordM / DIAMETER_M))
+    const square = chordM * chordM
+    return chordM * (1 + square * (CUBIC_TERM + square * QUINTIC_TERM))
+}
+
+/**
+ * Fixes as points in space, in metres from the earth's centre. There the date
+ * line and the poles are nothing special. A fix is named by its index.
+ */
+export class FixSpace {
+    readonly pace = new Pace()
+    x = new Float64Array(0)
+    y = new Float64Array(0)
+    z = new Float64Array(0)
+    count = 0
+    /** The fix that is farthest from the first. */
+    farthest = 0
+
+    private farthestSquare = 0
+    /** The row of `columns` that each fix came from. */
+    private rows = new Int32Array(0)
+    private rowsRead = 0
+
+    /** A fix within `spacingM` of the one kept before it is left out. `columns` may grow. */
+    constructor(
+        private readonly columns: FixColumns,
+        private readonly spacingM = 0,
+    ) {}
+
+    /** Takes in the rows that the columns have gained. */
+    *catchUp(): Job<void> {
+        const rowCount = this.columns.t.length
+        this.reserve(this.count + rowCount - this.rowsRead)
+        while (this.rowsRead < rowCount) {
+            const end = Math.min(rowCount, this.rowsRead + RUN_LENGTH / 2)
+            const isDue = this.pace.spend(3 * (end - this.rowsRead))
+            this.read(end)
+            if (isDue) yield
+        }
+    }
+
+    metres(from: number, to: number): number {
+        const dx = this.x[from] - this.x[to]
+        const dy = this.y[from] - this.y[to]
+        const dz = this.z[from] - this.z[to]
+        return arcOver(Math.sqrt(dx * dx + dy * dy + dz * dz))
+    }
+
+    /** The most that a distance on this track grows for each metre of its chord. */
+    get stretch(): number {
+        // Capped just short of the antipodes, where it would be infinite.
+        const sineSquare = this.farthestSquare / EARTH_RADIUS_M ** 2
+        return 1 / Math.sqrt(Math.max(1e-4, 1 - sineSquare))
+    }
+
+    pointAt(fix: number): RoutePoint {
+        const { t, lat, lon } = this.columns
+        const row = this.rows[fix]
+        return { lat: lat[row], lon: lon[row], t: t[row] }
+    }
+
+    private read(end: number): void {
+        const { x, y, z, rows } = this
+        const { lat, lon } = this.columns
+        const { sin, cos } = Math
+        const spacingSquare = this.spacingM * this.spacingM
+        let count = this.count
+        for (let row = this.rowsRead; row < end; row++) {
+            const fromAxis = EARTH_RADIUS_M * cos(lat[row] * RAD)
+            const px = (x[count] = fromAxis * cos(lon[row] * RAD))
+            const py = (y[count] = fromAxis * sin(lon[row] * RAD))
+            const pz = (z[count] = EARTH_RADIUS_M * sin(lat[row] * RAD))
+            if (Number.isNaN(px)) continue
+            if (count > 0) {
+                let dx = px - x[count - 1]
+                let dy = py - y[count - 1]
+                let dz = pz - z[count - 1]
+                if (dx * dx + dy * dy + dz * dz <= spacingSquare) continue
+                dx = px - x[0]
+                dy = py - y[0]
+                dz = pz - z[0]
+                const square = dx * dx + dy * dy + dz * dz
+                if (square > this.farthestSquare) {
+                    this.farthestSquare = square
+                    this.farthest = count
+                }
+            }
+            rows[count++] = row
+        }
+        this.count = count
+        this.rowsRead = end
+    }
+
+    private reserve(needed: number): void {
+        if (needed <= this.rows.length) return
+        const capacity = Math.max(needed, 2 * this.rows.length)
+        for (const axis of ['x', 'y', 'z'] as const) {
+            const grown = new Float64Array(capacity)
+            grown.set(this[axis])
+            this[axis] = grown
+        }
+        const rows = new Int32Array(capacity)
+        rows.set(this.rows)
+        this.rows = rows
+    }
+}

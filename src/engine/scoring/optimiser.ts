@@ -1,0 +1,185 @@
+import { Cluster } from './cluster'
+import type { FixSpace } from './fix-space'
+import { GapFinder } from './gaps'
+import type { Job } from '@vario/engine/job'
+import { Stretch } from './stretch'
+import { CLOSING_SHARE, TIGHT_CLOSING_SHARE, triangleMultiplier } from './rules'
+import { type Path, longestPath } from './longest-path'
+import { type Triangle, longestTriangle } from './triangle-search'
+
+/** The best routes of a track, as fixes of its `FixSpace`. */
+export interface Optimum {
+    open: Path
+    threeTp: Path
+    free: Triangle | null
+    fai: Triangle | null
+    /** The triangle that is worth most: `free`, `fai` or a tightly closed one. */
+    richest: Triangle | null
+}
+
+/** The fixes from `first` on to the next part, indexed for both kinds of search. */
+interface Part {
+    first: number
+    stretch: Stretch
+    /** The cluster of this part and all before it. */
+    cluster: Cluster
+}
+
+/** A part is merged into the one before once it has this share of its size, which keeps the parts few. */
+const MERGE_SHARE = 1 / 8
+
+const NO_PATH: Path = { fixes: [0], metres: 0 }
+
+export const multiplierOf = ({ isFai, gap, perimeterM }: Triangle): number =>
+    triangleMultiplier(isFai, gap.metres <= TIGHT_CLOSING_SHARE * perimeterM)
+
+const worthOf = (triangle: Triangle | null): number =>
+    triangle ? triangle.metres * multiplierOf(triangle) : 0
+
+/** Keeps the best routes of a growing track. Each update searches only routes that use a new fix. */
+export class Optimiser {
+    optimum: Optimum = {
+        open: NO_PATH,
+        threeTp: NO_PATH,
+        free: null,
+        fai: null,
+        richest: null,
+    }
+
+    private readonly parts: Part[] = []
+    private firstNew = 0
+    private searched = 0
+    private index: { root: Cluster; gaps: GapFinder } | null = null
+
+    /** `toleranceFor` says how far short of the best a route of some length may be. */
+    constructor(
+        readonly space: FixSpace,
+        private readonly toleranceFor: (metres: number) => number,
+    ) {}
+
+    /** Takes in new fixes, and says whether there were any. */
+    *update(): Job<boolean> {
+        yield* this.space.catchUp()
+        if (this.space.count < 2 || this.space.count === this.searched)
+            return false
+        yield* this.indexNewFixes()
+        this.optimum = {
+            ...(yield* this.paths()),
+            ...(yield* this.triangles()),
+        }
+        return true
+    }
+
+    /** The longest triangle over `floorM` that the last update's fixes have made possible. */
+    *newTriangle(
+        isFai: boolean,
+        closingShare: number | null,
+        floorM: number,
+    ): Job<Triangle | null> {
+        if (!this.index) return null
+        return yield* longestTriangle(
+            this.space,
+            this.index.root,
+            this.index.gaps,
+            {
+                isFai,
+                closingShare,
+                floorM,
+                toleranceM: this.toleranceFor(floorM),
+                firstNew: this.firstNew,
+            },
+        )
+    }
+
+    get gaps(): GapFinder | null {
+        return this.index?.gaps ?? null
+    }
+
+    private *indexNewFixes(): Job<void> {
+        const { parts, searched, space } = this
+        let first = searched
+        while (parts.length > 0) {
+            const before = parts[parts.length - 1].first
+            if (
+                first < searched &&
+                searched - first < MERGE_SHARE * (first - before)
+            )
+                break
+            first = before
+            parts.pop()
+        }
+        if (first < searched) yield* this.addPart(first, searched - 1)
+        const root = yield* this.addPart(searched, space.count - 1)
+        this.index = { root, gaps: new GapFinder(space, root) }
+        this.firstNew = searched
+        this.searched = space.count
+    }
+
+    private *addPart(first: number, last: number): Job<Cluster> {
+        const { parts, space } = this
+        const own = yield* Cluster.of(space, first, last)
+        const cluster =
+            first > 0 ? Cluster.join(parts[parts.length - 1].cluster, own) : own
+        const stretch = yield* Stretch.between(
+            space,
+            Math.max(0, first - 1),
+            last,
+        )
+        parts.push({ first, stretch, cluster })
+        return cluster
+    }
+
+    private *paths(): Job<Pick<Optimum, 'open' | 'threeTp'>> {
+        const { space, optimum } = this
+        const takeOff = [yield* Stretch.between(space, 0, 0)]
+        const anywhere = this.parts.map(part => part.stretch)
+        const rest = [anywhere, anywhere, anywhere, anywhere.slice(-1)]
+        const toleranceM = this.toleranceFor(optimum.open.metres)
+        const open = yield* longestPath(
+            space,
+            [takeOff, ...rest],
+            optimum.open,
+            toleranceM,
+        )
+        const known =
+            open.metres > optimum.threeTp.metres ? open : optimum.threeTp
+        const threeTp = yield* longestPath(
+            space,
+            [anywhere, ...rest],
+            known,
+            toleranceM,
+        )
+        return { open, threeTp }
+    }
+
+    private *triangles(): Job<Pick<Optimum, 'free' | 'fai' | 'richest'>> {
+        let { free, fai, richest } = this.optimum
+        free =
+            (yield* this.newTriangle(
+                false,
+                CLOSING_SHARE,
+                free?.metres ?? 0,
+            )) ?? free
+        if (free?.isFai) fai = free
+        else if (free)
+            fai =
+                (yield* this.newTriangle(
+                    true,
+                    CLOSING_SHARE,
+                    fai?.metres ?? 0,
+                )) ?? fai
+        if (fai && free && fai.metres > free.metres) free = fai
+
+        for (const longest of [fai, free])
+            if (worthOf(longest) > worthOf(richest)) richest = longest
+        for (const isFai of [true, false]) {
+            const floorM = worthOf(richest) / triangleMultiplier(isFai, true)
+            const longestM = (isFai ? fai : free)?.metres ?? 0
+            if (longestM <= floorM + this.toleranceFor(floorM)) continue
+            richest =
+                (yield* this.newTriangle(isFai, TIGHT_CLOSING_SHARE, floorM)) ??
+                richest
+        }
+        return { free, fai, richest }
+    }
+}

@@ -1,0 +1,18 @@
+/** A unit is about one distance calculation; this many take a millisecond on the phone's engine. */
+const UNITS_PER_STEP = 3000
+
+/** Loops over fixes go in runs of this length, with a chance to pause between them. */
+export const RUN_LENGTH = 2000
+
+/** Counts work, so that nested searches pause at an even pace. */
+export class Pace {
+    private units = 0
+
+    /** Books some work, and says whether it is time to yield. */
+    spend(units: number): boolean {
+        this.units += units
+        if (this.units < UNITS_PER_STEP) return false
+        this.units = 0
+        return true
+    }
+}

@@ -1,0 +1,87 @@
+import { FAI_LEG_SHARE } from './rules'
+import { arcOver } from './fix-space'
+import { type Cluster, leastChord } from './cluster'
+
+/** For each leg, its greatest length between each pair of ends of two capsules. */
+const ENDS = new Float64Array(12)
+
+/** Fills four places of `ENDS`, and returns the greatest of them. */
+const measureLeg = (a: Cluster, b: Cluster, at: number): number => {
+    const dx = a.x - b.x
+    const dy = a.y - b.y
+    const dz = a.z - b.z
+    const lessX = a.halfX - b.halfX
+    const lessY = a.halfY - b.halfY
+    const lessZ = a.halfZ - b.halfZ
+    const moreX = a.halfX + b.halfX
+    const moreY = a.halfY + b.halfY
+    const moreZ = a.halfZ + b.halfZ
+    const square = dx * dx + dy * dy + dz * dz
+    const alike = square + lessX * lessX + lessY * lessY + lessZ * lessZ
+    const unlike = square + moreX * moreX + moreY * moreY + moreZ * moreZ
+    const alikeShift = 2 * (dx * lessX + dy * lessY + dz * lessZ)
+    const unlikeShift = 2 * (dx * moreX + dy * moreY + dz * moreZ)
+    const widthM = a.radiusM + b.radiusM
+    // Rounding can take a square of nothing below zero.
+    const { sqrt, abs } = Math
+    const backBack = sqrt(abs(alike - alikeShift)) + widthM
+    const backFront = sqrt(abs(unlike - unlikeShift)) + widthM
+    const frontBack = sqrt(abs(unlike + unlikeShift)) + widthM
+    const frontFront = sqrt(abs(alike + alikeShift)) + widthM
+    const chordM = Math.max(backBack, backFront, frontBack, frontFront)
+    const arcM = arcOver(chordM)
+    const scale = arcM > chordM ? arcM / chordM : 1
+    ENDS[at] = backBack * scale
+    ENDS[at + 1] = backFront * scale
+    ENDS[at + 2] = frontBack * scale
+    ENDS[at + 3] = frontFront * scale
+    return arcM
+}
+
+const leastLeg = (a: Cluster, b: Cluster): number => {
+    const chordM = leastChord(a, b)
+    return chordM > 0 ? arcOver(chordM) : 0
+}
+
+/**
+ * No triangle with a corner in each cluster has a longer perimeter than this.
+ * It is 0 if `isFai` and none can have that shape. The perimeter is convex in
+ * each corner, so it is greatest at one of the eight choices of capsule ends.
+ */
+export const greatestPerimeter = (
+    a: Cluster,
+    b: Cluster,
+    c: Cluster,
+    isFai: boolean,
+    floorM: number,
+): number => {
+    const ab = measureLeg(a, b, 0)
+    const bc = measureLeg(b, c, 4)
+    const ca = measureLeg(c, a, 8)
+    const limitM = isFai ? Math.min(ab, bc, ca) / FAI_LEG_SHARE : ab + bc + ca
+    if (limitM <= floorM) return limitM
+    const perimeterM = Math.min(
+        limitM,
+        Math.max(
+            ENDS[0] + ENDS[4] + ENDS[8],
+            ENDS[0] + ENDS[5] + ENDS[10],
+            ENDS[1] + ENDS[6] + ENDS[8],
+            ENDS[1] + ENDS[7] + ENDS[10],
+            ENDS[2] + ENDS[4] + ENDS[9],
+            ENDS[2] + ENDS[5] + ENDS[11],
+            ENDS[3] + ENDS[6] + ENDS[9],
+            ENDS[3] + ENDS[7] + ENDS[11],
+        ),
+    )
+    if (!isFai || perimeterM <= floorM) return perimeterM
+
+    const leastAb = leastLeg(a, b)
+    const leastBc = leastLeg(b, c)
+    const leastCa = leastLeg(c, a)
+    const others = (1 - FAI_LEG_SHARE) / FAI_LEG_SHARE
+    const canBeFai =
+        others * ab >= leastBc + leastCa &&
+        others * bc >= leastCa + leastAb &&
+        others * ca >= leastAb + leastBc
+    return canBeFai ? perimeterM : 0
+}

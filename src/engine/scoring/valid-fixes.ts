@@ -1,0 +1,12 @@
+import type { FixColumns } from '@vario/types/score'
+import type { Track } from '@vario/types/flight'
+
+/** Every `A` fix of a log, untrimmed. */
+export const validFixes = ({ t, lat, lon, valid }: Track): FixColumns => {
+    const isValid = (_: number, row: number): boolean => valid[row] === 1
+    return {
+        t: t.filter(isValid),
+        lat: lat.filter(isValid),
+        lon: lon.filter(isValid),
+    }
+}
