@@ -1,7 +1,56 @@
-// PLACEHOLDER
 import type { InputFile } from '@vario/types/files'
+import { readRange } from './disk'
+import { stat } from '@dr.pogodin/react-native-fs'
+import {
+    type DocumentPickerResponse,
+    errorCodes,
+    isErrorWithCode,
+    keepLocalCopy,
+    pick,
+} from '@react-native-documents/picker'
 
-/** Empty when the pilot cancels. */
-export const pickFiles = async (_options: {
+const pathOf = (fileUri: string): string =>
+    decodeURIComponent(fileUri.replace(/^file:(\/\/)?/, ''))
+
+/** iOS hands over a copy. Android hands over a content address, where ranges are not reliable. */
+const localPath = async (uri: string): Promise<string> => {
+    if (uri.startsWith('file:')) return pathOf(uri)
+    const [copy] = await keepLocalCopy({
+        files: [{ uri, fileName: 'picked' }],
+        destination: 'cachesDirectory',
+    })
+    if (copy.status === 'error') throw new Error(copy.copyError)
+    return pathOf(copy.localUri)
+}
+
+const inputFile = async (
+    picked: DocumentPickerResponse,
+): Promise<InputFile> => {
+    // The copy waits for the first read, so that a file past its limit is refused at once.
+    let copying: Promise<string> | undefined
+    const path = (): Promise<string> => (copying ??= localPath(picked.uri))
+    const size = picked.size ?? (await stat(await path())).size
+    return {
+        name: picked.name ?? 'file',
+        size,
+        read: async (start = 0, end = size) =>
+            readRange(await path(), start, Math.min(end, size)),
+    }
+}
+
+/** Empty when the pilot cancels. Any type is offered, since phones know none of the formats of flying. */
+export const pickFiles = async (options: {
     multiple: boolean
-}): Promise<InputFile[]> => []
+}): Promise<InputFile[]> => {
+    try {
+        const picked = await pick({ allowMultiSelection: options.multiple })
+        return await Promise.all(picked.map(inputFile))
+    } catch (error) {
+        if (
+            isErrorWithCode(error) &&
+            error.code === errorCodes.OPERATION_CANCELED
+        )
+            return []
+        throw error
+    }
+}

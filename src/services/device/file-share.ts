@@ -1,5 +1,20 @@
-// PLACEHOLDER
+import * as fs from '@dr.pogodin/react-native-fs'
 import type { OutputFile } from '@vario/types/files'
+import Share from 'react-native-share'
+import { writeWhole } from './disk'
 
 /** The share sheet on a phone, a download in the browser. */
-export const shareFile = async (_file: OutputFile): Promise<void> => {}
+export const shareFile = async (file: OutputFile): Promise<void> => {
+    // Android shares only from the cache. The other app may read late, so a copy stays until the next share.
+    const folder = `${fs.CachesDirectoryPath}/shared`
+    if (await fs.exists(folder)) await fs.unlink(folder)
+    await fs.mkdir(folder)
+    // The name may hold the pilot's text, and becomes part of a path and an address.
+    const path = `${folder}/${file.name.replace(/[^\w.-]+/g, '_')}`
+    await writeWhole(path, file.bytes)
+    await Share.open({
+        url: `file://${path}`,
+        type: file.mimeType,
+        failOnCancel: false,
+    })
+}

@@ -1,0 +1,77 @@
+import { FlightDetector } from './flight-detector'
+import type { Job } from '@vario/engine/job'
+import type { Motion } from './motion'
+import type { Track } from '@vario/types/flight'
+import { metresBetween } from '@vario/engine/geo/sphere'
+import { orNull } from './heights'
+import { LONGEST_STEP_S, cleanTrack, sliceTrack } from './clean-track'
+
+const FIXES_PER_STEP = 40
+
+export interface FoundFlight {
+    /** Clean, from take-off to landing. */
+    track: Track
+    looksLikeRide: boolean
+}
+
+/** Over the fixes either side, which halves the noise of the file's 2 m grid, but never across a gap. */
+export const speedKmhAt = (track: Track, index: number): number | null => {
+    const { t, lat, lon } = track
+    const beside = (other: number): number =>
+        Math.abs(t[other] - t[index]) <= LONGEST_STEP_S * 1000 ? other : index
+    let from = beside(index - 1)
+    const to = beside(index + 1)
+    // A log of nothing but long steps has no better measure.
+    if (from === to) from = Math.max(0, index - 1)
+    const metres = metresBetween(lat[from], lon[from], lat[to], lon[to])
+    return from === to ? null : (metres / (t[to] - t[from])) * 3600
+}
+
+export const motionAt = (track: Track, index: number): Motion => {
+    const isBarometric = !Number.isNaN(track.baroAltM[index])
+    return {
+        t: track.t[index],
+        position: { lat: track.lat[index], lon: track.lon[index] },
+        speedKmh: speedKmhAt(track, index),
+        heightM: orNull(
+            (isBarometric ? track.baroAltM : track.gnssAltM)[index],
+        ),
+        isBarometric,
+    }
+}
+
+/** The index of the first fix at or after `t`. */
+const indexAt = (track: Track, t: number): number => {
+    let low = 0
+    for (let high = track.t.length; low < high;) {
+        const middle = (low + high) >> 1
+        if (track.t[middle] < t) low = middle + 1
+        else high = middle
+    }
+    return low
+}
+
+/** The fixes of a clean track from one time to another, both included. */
+export const trackBetween = (track: Track, fromT: number, toT: number): Track =>
+    sliceTrack(track, indexAt(track, fromT), indexAt(track, toT + 1))
+
+/** The flights and rides in a clean track, in order. */
+export function* findFlights(track: Track): Job<FoundFlight[]> {
+    const detector = new FlightDetector()
+    for (let index = 0; index < track.t.length; index++) {
+        detector.push(motionAt(track, index))
+        if (index % FIXES_PER_STEP === 0) yield
+    }
+    detector.end()
+    return detector.legs.map(({ fromT, toT, looksLikeRide }) => ({
+        track: trackBetween(track, fromT, toT),
+        looksLikeRide,
+    }))
+}
+
+/** What there is to score in a log: its flights, or its rides if it has no flight. */
+export function* airborneTracks(logged: Track): Job<Track[]> {
+    const found = yield* findFlights(yield* cleanTrack(logged))
+    const flights = found.filter(each => !each.looksLikeRide)
+    return (flights.length > 0 ? flights : found).map(each => each.track)
+}

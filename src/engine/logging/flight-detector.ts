@@ -1,0 +1,181 @@
+import { CalmSpell } from './calm-spell'
+import { RideJudge } from './ride-judge'
+import type { Leg, Motion } from './motion'
+
+/** The start rule: this ground speed for 10 s, or this change of height within a minute. */
+const START_SPEED_KMH = 15
+const START_SPEED_S = 10
+const START_HEIGHT_M = 30
+const START_HEIGHT_S = 60
+/** A launch into a strong wind meets the rule late, so the take-off is looked for this far back. */
+export const LOOK_BACK_S = 120
+
+/** A brisk walk, plus GNSS noise. Shorter bursts than three seconds are noise too. */
+const FOOT_SPEED_KMH = 9
+const BURST_S = 3
+/** In 10 s, a fast hiker climbs 4 m, and GNSS height wanders by up to 10 m. */
+const CLIMB_SPAN_S = 10
+const FOOT_BARO_M = 4
+const FOOT_GNSS_M = 10
+
+/** A landing approach loses at least this in its last 40 s; a glider that parks in ridge lift does not. */
+const APPROACH_M = 15
+const APPROACH_S = 40
+/** How long to wait before calling it a landing. A false one splits a flight, while a late one costs nothing. */
+const AFTER_APPROACH = { flatS: 90, walkingS: 240, calmS: 900 }
+const WITHOUT_APPROACH = { flatS: 600, walkingS: 600, calmS: 1800 }
+const WALKED_M = 150
+/** A stop this long and flat may be a change between vehicle and glider. */
+const STOP_S = 40
+
+export interface DetectorEvent {
+    kind: 'takeoff' | 'landing'
+    /** When it happened, which is some time before it is certain. */
+    t: number
+}
+
+/** Finds take-offs and landings, in flight and in a stored log alike. Times must rise. */
+export class FlightDetector {
+    /** Those that have ended. Neighbours of one kind within a flight are joined. */
+    readonly legs: Leg[] = []
+    takeoffT: number | null = null
+
+    private recent: Motion[] = []
+    private calm: CalmSpell | null = null
+    private judge = new RideJudge()
+    private legFromT = 0
+    private livelySinceT: number | null = null
+    private briskSinceT: number | null = null
+    private fastSinceT: number | null = null
+
+    push(motion: Motion): DetectorEvent | null {
+        this.remember(motion)
+        const speedKmh = motion.speedKmh ?? 0
+        if (speedKmh > START_SPEED_KMH) this.fastSinceT ??= motion.t
+        else this.fastSinceT = null
+        if (speedKmh > FOOT_SPEED_KMH) this.briskSinceT ??= motion.t
+        else this.briskSinceT = null
+
+        const calm = this.calm
+        if (this.isLively(motion)) {
+            this.livelySinceT ??= this.briskSinceT ?? motion.t
+            this.calm = null
+            if (this.takeoffT !== null && calm && calm.longestFlatS >= STOP_S) {
+                this.endLeg(calm.first.t)
+                this.beginLeg(this.livelySinceT)
+            }
+        } else if (motion.position || motion.heightM !== null) {
+            this.livelySinceT = null
+            this.calm ??= new CalmSpell(motion, this.cameDown(motion))
+            this.calm.push(motion)
+        }
+
+        if (this.takeoffT === null) return this.takeOff(motion)
+        if (!this.calm) this.judge.push(motion)
+        return this.calm && this.hasLanded(this.calm) ? this.end() : null
+    }
+
+    /** Ends the flight, as at the end of a log: where it became calm, or else at the last moment. */
+    end(): DetectorEvent | null {
+        const last = this.calm?.first ?? this.recent.at(-1)
+        if (this.takeoffT === null || !last) return null
+        const t = Math.max(last.t, this.legFromT)
+        this.endLeg(t)
+        this.takeoffT = this.fastSinceT = null
+        this.recent = []
+        return { kind: 'landing', t }
+    }
+
+    private remember(motion: Motion): void {
+        const { recent } = this
+        recent.push(motion)
+        while (motion.t - recent[0].t > LOOK_BACK_S * 1000) recent.shift()
+    }
+
+    /** The change of height since the newest moment that is at least `seconds` old, or else the oldest. */
+    private climbedM(now: Motion, seconds: number): number {
+        const { recent } = this
+        let at = Math.max(0, recent.length - 2)
+        while (at > 0 && now.t - recent[at].t < seconds * 1000) at--
+        const then = recent[at]
+        if (now.heightM === null || then.heightM === null) return 0
+        if (now.isBarometric !== then.isBarometric) return 0
+        const spanS = Math.max(seconds, (now.t - then.t) / 1000)
+        return ((now.heightM - then.heightM) * seconds) / spanS
+    }
+
+    private isLively(now: Motion): boolean {
+        const isBrisk =
+            this.briskSinceT !== null &&
+            (!this.calm || now.t - this.briskSinceT >= BURST_S * 1000)
+        return (
+            isBrisk ||
+            (this.takeoffT !== null && now.isAloft === true) ||
+            Math.abs(this.climbedM(now, CLIMB_SPAN_S)) >
+                (now.isBarometric ? FOOT_BARO_M : FOOT_GNSS_M)
+        )
+    }
+
+    private cameDown(now: Motion): boolean {
+        return this.climbedM(now, APPROACH_S) <= -APPROACH_M
+    }
+
+    private hasLanded(calm: CalmSpell): boolean {
+        // A ride must end soon, or it would run on into the flight that follows it.
+        const wait =
+            calm.cameDown || this.judge.looksLikeRide
+                ? AFTER_APPROACH
+                : WITHOUT_APPROACH
+        return (
+            calm.flatS >= wait.flatS ||
+            calm.durationS >= wait.calmS ||
+            (calm.durationS >= wait.walkingS && calm.walkedM >= WALKED_M)
+        )
+    }
+
+    /** When the height began a change that meets the start rule. */
+    private heightChangeSinceT(now: Motion): number | null {
+        if (now.heightM === null) return null
+        for (let at = this.recent.length - 2; at >= 0; at--) {
+            const { t, heightM, isBarometric } = this.recent[at]
+            if (now.t - t > START_HEIGHT_S * 1000) break
+            if (heightM === null || isBarometric !== now.isBarometric) continue
+            if (Math.abs(now.heightM - heightM) > START_HEIGHT_M) return t
+        }
+        return null
+    }
+
+    private takeOff(now: Motion): DetectorEvent | null {
+        const { fastSinceT } = this
+        const ruleT =
+            fastSinceT !== null && now.t - fastSinceT >= START_SPEED_S * 1000
+                ? fastSinceT
+                : this.heightChangeSinceT(now)
+        if (ruleT === null) return null
+        const t = Math.max(
+            this.recent[0].t,
+            Math.min(ruleT, this.livelySinceT ?? ruleT),
+        )
+        this.takeoffT = t
+        this.calm = null
+        this.beginLeg(t)
+        for (const motion of this.recent)
+            if (motion.t >= t) this.judge.push(motion)
+        return { kind: 'takeoff', t }
+    }
+
+    private beginLeg(t: number): void {
+        this.legFromT = t
+        this.judge = new RideJudge()
+    }
+
+    private endLeg(toT: number): void {
+        const { looksLikeRide } = this.judge
+        const previous = this.legs.at(-1)
+        const continues =
+            this.legFromT !== this.takeoffT &&
+            previous?.looksLikeRide === looksLikeRide
+        if (continues) previous.toT = toT
+        else this.legs.push({ fromT: this.legFromT, toT, looksLikeRide })
+    }
+}
