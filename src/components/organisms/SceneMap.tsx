@@ -1,14 +1,27 @@
-// PLACEHOLDER
-import type { LatLon } from '@vario/types/geo'
-import type React from 'react'
-import type { MapCamera, MapShape, MapWindow } from '@vario/types/map'
+import React from 'react'
+import { useLayoutSize } from '@vario/hooks/use-layout-size'
+import { useMapColors } from '@vario/theme/map-colors'
+import MapViewport, {
+    type MapViewportProps,
+} from '@vario/components/molecules/MapViewport'
+import { StyleSheet, View } from 'react-native'
 
-const SceneMap: React.FC<{
-    shapes: readonly MapShape[]
-    camera: MapCamera
-    interactive?: boolean
-    onPress?: (at: LatLon) => void
-    onWindowChange?: (window: MapWindow) => void
-}> = () => null
+type SceneMapProps = Omit<MapViewportProps, 'size'>
+
+/** A map that fills its parent. Every shape needs an id of its own. */
+const SceneMap: React.FC<SceneMapProps> = props => {
+    const { ground } = useMapColors()
+    const [size, onLayout] = useLayoutSize()
+    return (
+        <View
+            testID="map"
+            onLayout={onLayout}
+            style={[styles.map, { backgroundColor: ground }]}>
+            {size && <MapViewport {...props} size={size} />}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({ map: { flex: 1, overflow: 'hidden' } })
 
 export default SceneMap

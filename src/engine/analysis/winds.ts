@@ -1,0 +1,79 @@
+import type { Job } from '@vario/engine/job'
+import { WindEstimator } from '@vario/engine/wind/wind-estimator'
+import { stepSpeeds } from './statistics'
+import type {
+    FlightProfile,
+    WindLayer,
+    WindSample,
+} from '@vario/types/analysis'
+import { RAD, bearingDeg, wrap360 } from '@vario/engine/geo/sphere'
+import { eachIndex, indexAtTime, positionOf } from './series'
+
+/** The estimator looks back a minute, so samples this far apart rest on different circles. */
+const SAMPLE_MS = 60_000
+/** An update fits a circle, which is most of a step's work. */
+const UPDATES_PER_STEP = 4
+
+/** The wind as the flight computer would have measured it: the best estimate of each minute that has one. */
+export function* findWinds(profile: FlightProfile): Job<WindSample[]> {
+    const { t, altM } = profile
+    const speeds = yield* stepSpeeds(profile)
+    const estimator = new WindEstimator()
+    const byMinute = new Map<number, WindSample>()
+    const visit = (i: number): void => {
+        if (Number.isNaN(speeds[i])) return
+        const before = estimator.wind
+        estimator.update(
+            t[i],
+            speeds[i] * 3.6,
+            bearingDeg(positionOf(profile, i - 1), positionOf(profile, i)),
+        )
+        const { wind } = estimator
+        if (!wind || wind === before) return
+        const minute = Math.floor((t[i] - t[0]) / SAMPLE_MS)
+        if (
+            wind.quality === 'fullCircle' ||
+            byMinute.get(minute)?.quality !== 'fullCircle'
+        )
+            byMinute.set(minute, {
+                ...wind,
+                altM: altM[indexAtTime(t, t[i] - SAMPLE_MS / 2)],
+            })
+    }
+    yield* eachIndex(t.length, visit, UPDATES_PER_STEP)
+    return Array.from(byMinute.values())
+}
+
+/** The mean wind in layers of `depthM`, highest first. A layer with full circles leaves its partial ones out. */
+export const windLayers = (
+    samples: readonly WindSample[],
+    depthM: number,
+): WindLayer[] => {
+    const layers = new Map<number, WindSample[]>()
+    for (const sample of samples) {
+        if (Number.isNaN(sample.altM)) continue
+        const level = Math.floor(sample.altM / depthM)
+        const layer = layers.get(level)
+        if (layer) layer.push(sample)
+        else layers.set(level, [sample])
+    }
+    return Array.from(layers, ([level, all]): WindLayer => {
+        const full = all.filter(each => each.quality === 'fullCircle')
+        const used = full.length > 0 ? full : all
+        const mean = (part: (rad: number) => number): number =>
+            used.reduce(
+                (sum, each) => sum + each.speedKmh * part(each.dirDeg * RAD),
+                0,
+            ) / used.length
+        const east = mean(Math.sin)
+        const north = mean(Math.cos)
+        return {
+            fromM: level * depthM,
+            toM: (level + 1) * depthM,
+            dirDeg: wrap360(Math.atan2(east, north) / RAD),
+            speedKmh: Math.hypot(east, north),
+            quality: used[0].quality,
+            samples: used.length,
+        }
+    }).sort((a, b) => b.fromM - a.fromM)
+}

@@ -1,0 +1,70 @@
+import type { Offset } from './projection'
+import type { MarkerShape, Size } from '@vario/types/scene'
+
+export type LabelSide = 'right' | 'left' | 'above' | 'below' | 'centre'
+
+export const LABEL_SIZE = 12
+/** From a marker's position to its label. */
+export const LABEL_GAP = 12
+/** The mean width of a bold letter. */
+const LETTER_WIDTH = LABEL_SIZE * 0.62
+const LINE_HEIGHT = LABEL_SIZE + 3
+const MAX_LETTERS = 26
+/** More than this cannot be read at a glance. */
+const MAX_LABELS = 20
+
+const SIDES: readonly LabelSide[] = ['right', 'left', 'above', 'below']
+
+export const shortLabel = (label: string): string =>
+    label.length > MAX_LETTERS ? `${label.slice(0, MAX_LETTERS - 1)}…` : label
+
+export const labelWidth = (label: string): number =>
+    shortLabel(label).length * LETTER_WIDTH
+
+/** From a marker's position to the middle of its label. */
+export const labelOffset = (label: string, side: LabelSide): Offset => {
+    const across = LABEL_GAP + labelWidth(label) / 2
+    const down = LABEL_GAP + LINE_HEIGHT / 2
+    if (side === 'centre') return [0, 0]
+    if (side === 'right' || side === 'left')
+        return [side === 'right' ? across : -across, 0]
+    return [0, side === 'below' ? down : -down]
+}
+
+/**
+ * Finds each label a side where it is whole and covers no other, or leaves it
+ * out. The markers on top choose first. Offsets are from the map's centre.
+ */
+export const placeLabels = (
+    markers: readonly { shape: MarkerShape; offset: Offset }[],
+    size: Size,
+): Map<MarkerShape, LabelSide> => {
+    const placed = new Map<MarkerShape, LabelSide>()
+    const taken: { x: number; y: number; half: number }[] = []
+    for (let i = markers.length - 1; i >= 0 && taken.length < MAX_LABELS; i--) {
+        const { shape, offset } = markers[i]
+        if (!shape.label) continue
+        if (Math.abs(offset[0]) > size.width / 2) continue
+        if (Math.abs(offset[1]) > size.height / 2) continue
+        const half = labelWidth(shape.label) / 2
+        const sides = shape.symbol === 'none' ? (['centre'] as const) : SIDES
+        for (const side of sides) {
+            const [dx, dy] = labelOffset(shape.label, side)
+            const x = offset[0] + dx
+            const y = offset[1] + dy
+            const isFree =
+                Math.abs(x) + half <= size.width / 2 &&
+                Math.abs(y) + LINE_HEIGHT / 2 <= size.height / 2 &&
+                taken.every(
+                    other =>
+                        Math.abs(other.x - x) > other.half + half ||
+                        Math.abs(other.y - y) > LINE_HEIGHT,
+                )
+            if (!isFree) continue
+            taken.push({ x, y, half })
+            placed.set(shape, side)
+            break
+        }
+    }
+    return placed
+}

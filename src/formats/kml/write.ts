@@ -1,0 +1,208 @@
+import type { FlightProfile } from '@vario/types/analysis'
+import type { Job } from '@vario/engine/job'
+import type { LatLon } from '@vario/types/geo'
+import XMLBuilder from 'fast-xml-builder'
+import { eachIndex } from '@vario/engine/analysis/series'
+import { CLIMB_BANDS, climbBand } from '@vario/utils/climb-colors'
+
+export interface KmlRoute {
+    name: string
+    /** In flight order. */
+    points: readonly LatLon[]
+    /** True for a triangle, whose points are all turnpoints. A path has a start and a finish. */
+    closed: boolean
+}
+
+export interface KmlFlight {
+    name: string
+    description?: string
+    profile: FlightProfile
+    route: KmlRoute | null
+}
+
+const ROUTE_COLOR = '#ffd600'
+/** Formatting a fix is the slow part on a phone's engine. */
+const FIXES_PER_STEP = 50
+
+// The elements named here take the fixes as finished markup, which holds numbers and times alone.
+const builder = new XMLBuilder({
+    ignoreAttributes: false,
+    format: true,
+    stopNodes: ['..MultiGeometry', '..gx:Track'],
+})
+
+/** XML has no way to write control characters or half a surrogate pair. */
+const xmlText = (text: string): string =>
+    text.replace(
+        /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu,
+        ' ',
+    )
+
+/** KML wants `aabbggrr`. */
+const kmlColor = (hex: string): string =>
+    `ff${hex.slice(5, 7)}${hex.slice(3, 5)}${hex.slice(1, 3)}`
+
+const lineStyle = (id: string, color: string, width: number): object => ({
+    '@_id': id,
+    LineStyle: { color: kmlColor(color), width },
+})
+
+const bandName = (band: number): string => {
+    const upTo = CLIMB_BANDS[band + 1]?.fromMs
+    if (band === 0) return `Below ${upTo} m/s`
+    const { fromMs } = CLIMB_BANDS[band]
+    return upTo === undefined
+        ? `Above ${fromMs} m/s`
+        : `${fromMs} to ${upTo} m/s`
+}
+
+const tuple = (lat: number, lon: number, altM: number): string =>
+    `${lon.toFixed(6)},${lat.toFixed(6)},${(altM || 0).toFixed(1)}`
+
+/** The fixes as markup: the timed track, and the runs of each climb band. */
+function* fixMarkup(
+    { t, lat, lon, altM, varioMs }: FlightProfile,
+    mode: string,
+): Job<{ track: string; bands: string[] }> {
+    const bands = CLIMB_BANDS.map(() => '')
+    let times = ''
+    let coords = ''
+    let band = -1
+    let last = ''
+    const endRun = (): void => {
+        if (band >= 0) bands[band] += '</coordinates></LineString>\n'
+    }
+    const visit = (i: number): void => {
+        const here = tuple(lat[i], lon[i], altM[i])
+        const time = new Date(t[i]).toISOString().replace('.000', '')
+        times += `<when>${time}</when>\n`
+        coords += `<gx:coord>${here.replace(/,/g, ' ')}</gx:coord>\n`
+        if (i > 0) {
+            if (climbBand(varioMs[i]) !== band) {
+                endRun()
+                band = climbBand(varioMs[i])
+                bands[band] +=
+                    `<LineString><altitudeMode>${mode}</altitudeMode><coordinates>${last}`
+            }
+            bands[band] += ` ${here}`
+        }
+        last = here
+    }
+    yield* eachIndex(t.length, visit, FIXES_PER_STEP)
+    endRun()
+    return {
+        track: `<altitudeMode>${mode}</altitudeMode>\n${times}${coords}`,
+        bands,
+    }
+}
+
+/** The fix that a turnpoint lies on, for its height. */
+function* nearestFix({ lat, lon }: FlightProfile, to: LatLon): Job<number> {
+    let nearest = 0
+    let least = Infinity
+    yield* eachIndex(lat.length, i => {
+        const apart = Math.abs(lat[i] - to.lat) + Math.abs(lon[i] - to.lon)
+        if (apart >= least) return
+        least = apart
+        nearest = i
+    })
+    return nearest
+}
+
+function* routeFolder(
+    profile: FlightProfile,
+    { name, points, closed }: KmlRoute,
+    altitudeMode: string,
+): Job<object> {
+    const corners: string[] = []
+    for (const point of points) {
+        const fix = yield* nearestFix(profile, point)
+        corners.push(tuple(point.lat, point.lon, profile.altM[fix]))
+    }
+    const cornerName = (i: number): string => {
+        if (closed) return `TP${i + 1}`
+        return i === 0 ? 'Start' : i === points.length - 1 ? 'Finish' : `TP${i}`
+    }
+    const line = closed ? [...corners, corners[0]] : corners
+    return {
+        '@_id': 'scoring',
+        name: 'Scoring',
+        Placemark: [
+            {
+                '@_id': 'route',
+                name: xmlText(name),
+                styleUrl: '#route-line',
+                LineString: { altitudeMode, coordinates: line.join(' ') },
+            },
+            ...corners.map((coordinates, i) => ({
+                '@_id': `turnpoint-${i}`,
+                name: cornerName(i),
+                Point: { altitudeMode, coordinates },
+            })),
+        ],
+    }
+}
+
+/** A flight for Google Earth and the globe, at heights above sea level. docs/flight-book.md gives its layout. */
+export function* writeKml(flight: KmlFlight): Job<string> {
+    const { profile, route } = flight
+    const { lat, lon, altM } = profile
+    const hasFixes = lat.length > 0
+    const altitudeMode = Number.isNaN(altM[0]) ? 'clampToGround' : 'absolute'
+    const { track, bands } = yield* fixMarkup(profile, altitudeMode)
+    const end = (id: string, name: string, i: number): object => ({
+        '@_id': id,
+        name,
+        Point: { altitudeMode, coordinates: tuple(lat[i], lon[i], altM[i]) },
+    })
+    const placemarks = (): object[] => [
+        {
+            '@_id': 'flight',
+            name: 'Flight',
+            styleUrl: '#flight-line',
+            'gx:Track': track,
+        },
+        end('takeoff', 'Take-off', 0),
+        end('landing', 'Landing', lat.length - 1),
+    ]
+    const folders: object[] = [
+        {
+            '@_id': 'climb',
+            name: 'Track by climb',
+            Placemark: bands.flatMap((runs, band) =>
+                runs
+                    ? {
+                          name: bandName(band),
+                          styleUrl: `#climb-${band}`,
+                          MultiGeometry: runs,
+                      }
+                    : [],
+            ),
+        },
+    ]
+    if (hasFixes && route && route.points.length > 1)
+        folders.push(yield* routeFolder(profile, route, altitudeMode))
+
+    return builder.build({
+        '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
+        kml: {
+            '@_xmlns': 'http://www.opengis.net/kml/2.2',
+            '@_xmlns:gx': 'http://www.google.com/kml/ext/2.2',
+            Document: {
+                name: xmlText(flight.name),
+                // Google Earth reads a description as HTML, and a snippet as text.
+                Snippet: flight.description && xmlText(flight.description),
+                Style: [
+                    ...CLIMB_BANDS.map(({ color }, band) =>
+                        lineStyle(`climb-${band}`, color, 3),
+                    ),
+                    // The coloured track shows the line; this one is for the time slider.
+                    lineStyle('flight-line', '#ffffff', 0),
+                    lineStyle('route-line', ROUTE_COLOR, 2),
+                ],
+                Placemark: hasFixes ? placemarks() : [],
+                Folder: folders,
+            },
+        },
+    })
+}

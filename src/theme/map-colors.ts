@@ -1,0 +1,40 @@
+import { useTheme } from 'react-native-paper'
+
+export interface MapColors {
+    isDark: boolean
+    /** Where nothing is drawn; also the outline that lifts symbols and labels off the map. */
+    ground: string
+    grid: string
+    ink: string
+    pilot: string
+    track: string
+    site: string
+    target: string
+    route: string
+}
+
+const LIGHT: MapColors = {
+    isDark: false,
+    ground: '#f1f3ee',
+    grid: '#dde1d9',
+    ink: '#14181c',
+    pilot: '#00466d',
+    track: '#005d8f',
+    site: '#1d6b34',
+    target: '#a3008f',
+    route: '#14181c',
+}
+
+const DARK: MapColors = {
+    isDark: true,
+    ground: '#16191c',
+    grid: '#262b30',
+    ink: '#ffffff',
+    pilot: '#ffd600',
+    track: '#7ac6ff',
+    site: '#6fdc8c',
+    target: '#ff8ae6',
+    route: '#ffffff',
+}
+
+export const useMapColors = (): MapColors => (useTheme().dark ? DARK : LIGHT)
