@@ -1,18 +1,18 @@
-// PLACEHOLDER
-import Fastify from 'fastify'
-import fastifyStatic from '@fastify/static'
 import { fileURLToPath } from 'node:url'
+import { readConfig } from '../../../server/config'
+import { startServer } from '../../../server'
 
-export const serve = async (_options: { withApp: boolean }): Promise<void> => {
-    const app = Fastify()
-    await app.register(fastifyStatic, {
-        root: fileURLToPath(new URL('../web', import.meta.url)),
+export const serve = async (options: { withApp: boolean }): Promise<void> => {
+    const server = await startServer(readConfig(process.env), {
+        // This file runs from dist/cli, beside dist/web.
+        webRoot: options.withApp
+            ? fileURLToPath(new URL('../web', import.meta.url))
+            : undefined,
     })
-    app.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'))
-    console.log(
-        await app.listen({
-            port: Number(process.env.PORT ?? 8080),
-            host: '127.0.0.1',
-        }),
-    )
+    console.log(server.url)
+    for (const signal of ['SIGINT', 'SIGTERM'])
+        process.once(
+            signal,
+            () => void server.close().finally(() => process.exit()),
+        )
 }

@@ -1,0 +1,97 @@
+import { gzip } from 'pako'
+import { keysSchema } from './keys'
+import { z } from 'zod'
+import type { LiveBatch, LiveFix } from '@vario/types/live'
+
+export const BATCH_LIMITS = {
+    sentBytes: 64_000,
+    unpackedBytes: 256_000,
+    fixes: 200,
+} as const
+
+const FORMAT_VERSION = 1
+
+/** Steps to a unit: 1 s, about 1 m of position, 1 m of height and 10 m of distance. */
+const STEPS = { t: 1e-3, lat: 1e5, lon: 1e5, altM: 1, distKm: 100 } as const
+type Column = keyof typeof STEPS
+
+export const altitudeSchema = z.number().min(-1000).max(20_000).nullable()
+export const distanceSchema = z.number().min(0).max(40_000).nullable()
+
+export const liveFixSchema = z.object({
+    t: z.number().min(0),
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+    altM: altitudeSchema,
+    distKm: distanceSchema,
+})
+
+/** Each value less the last known one. Null stands for an unknown value. */
+const toDeltas = (fixes: readonly LiveFix[], column: Column) => {
+    let last = 0
+    return fixes.map(({ [column]: value }) => {
+        if (value === null) return null
+        const delta = Math.round(value * STEPS[column]) - last
+        last += delta
+        return delta
+    })
+}
+
+const fromDeltas = (deltas: readonly (number | null)[], column: Column) => {
+    let sum = 0
+    return deltas.map(delta => {
+        if (delta === null) return null
+        sum += delta
+        return column === 't' ? sum * 1000 : sum / STEPS[column]
+    })
+}
+
+const eachColumn = <Value>(make: (column: Column) => Value) =>
+    Object.fromEntries(
+        (Object.keys(STEPS) as Column[]).map(column => [column, make(column)]),
+    ) as Record<Column, Value>
+
+/** The body of `POST /live/fixes`: gzipped JSON with a column of deltas for each field. */
+export const packBatch = ({ fixes, ...keys }: LiveBatch): Uint8Array =>
+    gzip(
+        JSON.stringify({
+            version: FORMAT_VERSION,
+            ...keys,
+            ...eachColumn(column => toDeltas(fixes, column)),
+        }),
+        // A batch is a few kB; the default tables take longer to clear than the text takes to pack.
+        { windowBits: 12, memLevel: 5, level: 4 },
+    )
+
+export class TooManyFixes extends Error {}
+
+const packedSchema = keysSchema.extend({
+    version: z.literal(FORMAT_VERSION),
+    ...eachColumn(() => z.array(z.int().nullable())),
+})
+const fixesSchema = z.object({ fixes: z.array(liveFixSchema) })
+
+/** Reads a batch's unpacked JSON. Throws `TooManyFixes`, or a ZodError that names the field at fault. */
+export const readBatch = (json: unknown): LiveBatch => {
+    // Before the schema, which would look at every value.
+    for (const column of Object.values(json ?? {})) {
+        if (Array.isArray(column) && column.length > BATCH_LIMITS.fixes) {
+            throw new TooManyFixes(
+                `The batch holds ${column.length} fixes; the limit is ${BATCH_LIMITS.fixes}`,
+            )
+        }
+    }
+    const packed = packedSchema.parse(json)
+    const columns = eachColumn(column => fromDeltas(packed[column], column))
+    // The longest, so that a value missing from any other column is named.
+    const length = Math.max(...Object.values(columns).map(each => each.length))
+    return {
+        shareCode: packed.shareCode,
+        writeSecret: packed.writeSecret,
+        ...fixesSchema.parse({
+            fixes: Array.from({ length }, (_, index) =>
+                eachColumn(column => columns[column][index]),
+            ),
+        }),
+    }
+}

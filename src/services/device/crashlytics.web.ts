@@ -1,0 +1,2 @@
+/** The browser app reports nothing. */
+export const startCrashReports = async (): Promise<void> => {}

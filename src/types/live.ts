@@ -1,0 +1,42 @@
+import type { LatLon } from './geo'
+
+export interface LiveFix extends LatLon {
+    /** UTC, in epoch milliseconds. Only whole seconds travel. */
+    t: number
+    /** Above sea level. */
+    altM: number | null
+    /** Null before take-off. */
+    distKm: number | null
+}
+
+/** The code lets anyone read a track; the secret lets its pilot write it. */
+export interface LiveKeys {
+    shareCode: string
+    writeSecret: string
+}
+
+export interface LiveBatch extends LiveKeys {
+    fixes: readonly LiveFix[]
+}
+
+export interface LiveSession {
+    /** Null until the keys have been read from the phone's encrypted storage. */
+    shareCode: string | null
+    active: boolean
+    /** True while a replay is tracked, under a throwaway code. */
+    isReplay: boolean
+    /** ISO. */
+    lastSentAt: string | null
+    pendingCount: number
+    /** Why the last attempt to send failed. */
+    problem: string | null
+}
+
+/** A followed pilot's fix, as a viewer keeps it. */
+export interface SeenFix extends LiveFix {
+    /** The fix's time on this phone's clock, so that a wrong clock does not falsify the age. */
+    localT: number
+}
+
+/** How the last read of a followed code went. */
+export type ReadOutcome = 'found' | 'unknown' | 'refused' | 'unreachable'
