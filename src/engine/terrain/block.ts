@@ -1,0 +1,174 @@
+import type { Job } from '@vario/engine/job'
+
+/** The .hgt mark for a sample that the survey lacks. */
+export const VOID = -32768
+
+/**
+ * In memory a sample is twice its height, plus one if it is only an estimate,
+ * so that one read gives both. This one is an estimate of nothing.
+ */
+export const UNKNOWN = -32767
+
+const estimate = (heightM: number | null): number =>
+    heightM === null ? UNKNOWN : Math.round(heightM) * 2 + 1
+
+/** A tenth of a degree of terrain, ready for rays. It shares its edge samples with its neighbours. */
+export interface Block {
+    /** Cells along a side; there is one more sample than that. */
+    cells: number
+    samples: Int16Array
+    /** Patches along a side. */
+    patches: number
+    /** The highest sample of each patch, marked as an estimate if any is: a glide above it skips the patch. */
+    peaks: Int16Array
+}
+
+/** About 700 m a side: a glide meets few patches, and clears most of them whole. */
+const PATCHES = 15
+/** A coarse height counts as much as a real sample this many cells away, so it rules only deep inside a void. */
+const COARSE_AS_CELLS = 40
+const SMOOTHING_PASSES = 2
+
+export const blockBytes = (cells: number): number => (cells + 1) ** 2 * 2
+
+/** The coarse height at a point of the block; `east` and `south` run from 0 to 1. */
+export type Fallback = (east: number, south: number) => number | null
+
+/** Adds, to each void along one line, the nearest real height on either side, weighted by nearness. */
+const weighLine = (
+    samples: Int16Array,
+    start: number,
+    stride: number,
+    side: number,
+    sums: Float32Array,
+    weights: Float32Array,
+): void => {
+    for (let step = 0; step < side; step++) {
+        if (samples[start + step * stride] !== UNKNOWN) continue
+        const before = step - 1
+        while (step < side && samples[start + step * stride] === UNKNOWN) step++
+        for (const edge of [before, step]) {
+            if (edge < 0 || edge >= side) continue
+            const heightM = samples[start + edge * stride] >> 1
+            for (let gap = before + 1; gap < step; gap++) {
+                const weight = 1 / Math.abs(gap - edge)
+                sums[start + gap * stride] += weight * heightM
+                weights[start + gap * stride] += weight
+            }
+        }
+    }
+}
+
+/** Gives each void an estimate, so that pictures have no holes. The mark of an estimate stays on it. */
+function* fillVoids(
+    samples: Int16Array,
+    side: number,
+    fallback: Fallback,
+): Job<void> {
+    const sums = new Float32Array(samples.length)
+    const weights = new Float32Array(samples.length)
+    for (let line = 0; line < side; line++) {
+        weighLine(samples, line * side, 1, side, sums, weights)
+        weighLine(samples, line, side, side, sums, weights)
+        yield
+    }
+    for (let row = 0; row < side; row++) {
+        for (let at = row * side; at < (row + 1) * side; at++) {
+            if (samples[at] !== UNKNOWN) continue
+            const lack = 1 / COARSE_AS_CELLS - weights[at]
+            const coarseM =
+                lack > 0
+                    ? fallback((at % side) / (side - 1), row / (side - 1))
+                    : null
+            if (coarseM !== null)
+                samples[at] = estimate(
+                    (sums[at] + lack * coarseM) * COARSE_AS_CELLS,
+                )
+            else if (weights[at] > 0)
+                samples[at] = estimate(sums[at] / weights[at])
+        }
+        yield
+    }
+    if (samples.includes(UNKNOWN)) return
+    // Rows and columns were filled each by itself, which leaves stripes.
+    for (let pass = 0; pass < SMOOTHING_PASSES; pass++) {
+        for (let row = 1; row < side - 1; row++) {
+            for (let at = row * side + 1; at < (row + 1) * side - 1; at++) {
+                if (samples[at] & 1) {
+                    const across = samples[at - 1] + samples[at + 1]
+                    const down = samples[at - side] + samples[at + side]
+                    samples[at] = ((across + down) >> 2) | 1
+                }
+            }
+            if (row % 8 === 0) yield
+        }
+    }
+}
+
+/** The highest sample of a square, marked as an estimate if any of them is. */
+const peakOf = (
+    samples: Int16Array,
+    side: number,
+    start: number,
+    cells: number,
+): number => {
+    let peak = UNKNOWN
+    let marks = 0
+    for (let row = 0; row <= cells; row++) {
+        const end = start + row * side + cells
+        for (let at = end - cells; at <= end; at++) {
+            const sample = samples[at]
+            if (sample > peak) peak = sample
+            marks |= sample
+        }
+    }
+    return peak | (marks & 1)
+}
+
+/** Turns stored heights into a block, in place. */
+export function* prepareBlock(
+    samples: Int16Array,
+    cells: number,
+    fallback: Fallback,
+): Job<Block> {
+    const side = cells + 1
+    let hasVoids = false
+    for (let row = 0; row < side; row++) {
+        for (let at = row * side, end = at + side; at < end; at++) {
+            const heightM = samples[at]
+            if (heightM === VOID) hasVoids = true
+            samples[at] = heightM === VOID ? UNKNOWN : heightM * 2
+        }
+        if (row % 16 === 0) yield
+    }
+    if (hasVoids) yield* fillVoids(samples, side, fallback)
+
+    const span = cells / PATCHES
+    const peaks = new Int16Array(PATCHES * PATCHES)
+    for (let row = 0; row < PATCHES; row++) {
+        for (let column = 0; column < PATCHES; column++) {
+            const start = (row * side + column) * span
+            peaks[row * PATCHES + column] = peakOf(samples, side, start, span)
+        }
+        yield
+    }
+    return { cells, samples, patches: PATCHES, peaks }
+}
+
+/** The coarse layer has a sample every 5 arc minutes, so a cell of 1.5 loses nothing. */
+const COARSE_CELLS = 4
+
+/** A block made of coarse heights alone. */
+export const coarseBlock = (fallback: Fallback): Block => {
+    const side = COARSE_CELLS + 1
+    const samples = new Int16Array(side * side).map((_, at) =>
+        estimate(
+            fallback(
+                (at % side) / COARSE_CELLS,
+                Math.floor(at / side) / COARSE_CELLS,
+            ),
+        ),
+    )
+    const peaks = Int16Array.of(peakOf(samples, side, 0, COARSE_CELLS))
+    return { cells: COARSE_CELLS, samples, patches: 1, peaks }
+}

@@ -1,0 +1,39 @@
+import type { HeightGrid } from '@vario/types/terrain'
+import type { Job } from '@vario/engine/job'
+import type { Bounds, GroundSource } from '@vario/types/geo'
+
+export const emptyGrid = (
+    bounds: Bounds,
+    columns: number,
+    rows: number,
+): HeightGrid => ({
+    bounds,
+    columns,
+    rows,
+    heights: new Float32Array(columns * rows),
+    certain: new Uint8Array(columns * rows),
+})
+
+export const latOfRow = ({ bounds, rows }: HeightGrid, row: number): number =>
+    bounds.north - ((bounds.north - bounds.south) * row) / (rows - 1)
+
+/** Fills the rows of a grid from `first` up to `end`, from the terrain in memory. */
+export function* sampleGrid(
+    source: GroundSource,
+    grid: HeightGrid,
+    first = 0,
+    end = grid.rows,
+): Job<HeightGrid> {
+    const { bounds, columns, heights, certain } = grid
+    const step = (bounds.east - bounds.west) / (columns - 1)
+    for (let row = first; row < end; row++) {
+        const lat = latOfRow(grid, row)
+        for (let column = 0; column < columns; column++) {
+            const ground = source.groundAt(lat, bounds.west + column * step)
+            heights[row * columns + column] = ground ? ground.elevM : NaN
+            certain[row * columns + column] = ground?.certain ? 1 : 0
+        }
+        yield
+    }
+    return grid
+}

@@ -1,0 +1,134 @@
+import type { ElevationStore } from './elevation-store'
+import type { Job } from '@vario/engine/job'
+import type { Target } from '@vario/types/geo'
+import type { Wind } from '@vario/types/flight'
+import type { Wing } from '@vario/types/terrain'
+import { bearingDeg } from '@vario/engine/geo/sphere'
+import { ratioOverGround } from './wing'
+import {
+    type GlideCheck,
+    type Pilot,
+    RANGE_M,
+    checkGlide,
+    traceGlide,
+} from './glide'
+import { type GroundProfile, profileGround } from './profile'
+
+/** What the terrain view works from. */
+export interface Situation {
+    pilot: Pilot
+    /** Null while standing still. */
+    trackDeg: number | null
+    wind: Wind | null
+    wing: Wing
+    /** The glide being flown over the ground. Null while climbing, level or circling. */
+    flownRatio: number | null
+    target: Target | null
+}
+
+export interface Touchdown {
+    atM: number
+    /** All the ground up to it is surveyed. */
+    certain: boolean
+}
+
+export interface Outlook {
+    /** Where the glide being flown meets the ground. */
+    touchdown: Touchdown | null
+    glide: GlideCheck | null
+}
+
+function* findTouchdown(
+    store: ElevationStore,
+    pilot: Pilot,
+    bearing: number,
+    ratio: number,
+): Job<Touchdown | null> {
+    const { hitM, doubtM } = yield* traceGlide(
+        store,
+        pilot,
+        bearing,
+        ratio,
+        RANGE_M,
+    )
+    return hitM === null ? null : { atM: hitM, certain: doubtM === null }
+}
+
+/** The two answers: where the present glide ends, and whether the wing makes the target. */
+export function* findOutlook(
+    store: ElevationStore,
+    situation: Situation,
+): Job<Outlook> {
+    const { pilot, trackDeg, wind, wing, flownRatio, target } = situation
+    return {
+        touchdown:
+            trackDeg === null || flownRatio === null
+                ? null
+                : yield* findTouchdown(store, pilot, trackDeg, flownRatio),
+        glide:
+            target &&
+            (yield* checkGlide(
+                store,
+                pilot,
+                target,
+                ratioOverGround(wing, wind, bearingDeg(pilot, target)),
+                wing.marginM,
+            )),
+    }
+}
+
+export interface Section extends GroundProfile {
+    pilot: Pilot
+    bearingDeg: number
+    /** The wing's, over the ground on this bearing. */
+    ratio: number
+    /** Where the wing's glide meets the ground. */
+    end: Touchdown | null
+    /** Only along the track. */
+    flownRatio: number | null
+    /** Only on the way to the target. */
+    glide: GlideCheck | null
+}
+
+/** Lengths that the profile snaps to, so that its scale does not creep with every fix. */
+const LENGTHS_M = [1, 2, 3, 5, 7.5, 10, 15, 20, 30, 40, 50].map(km => km * 1000)
+
+/** The profile to the target, or along the track. Null when there is no such line. */
+export function* cutSection(
+    store: ElevationStore,
+    situation: Situation,
+    along: 'track' | 'target',
+): Job<Section | null> {
+    const { pilot, wind, wing } = situation
+    const target = along === 'target' ? situation.target : null
+    const bearing = target
+        ? bearingDeg(pilot, target)
+        : along === 'track'
+          ? situation.trackDeg
+          : null
+    if (bearing === null) return null
+    const ratio = ratioOverGround(wing, wind, bearing)
+    const glide =
+        target && (yield* checkGlide(store, pilot, target, ratio, wing.marginM))
+    const end = yield* findTouchdown(store, pilot, bearing, ratio)
+    const wantedM = glide
+        ? glide.distanceM * 1.1
+        : Math.max(3000, (end?.atM ?? 10_000) * 1.3)
+    const lengthM = LENGTHS_M.find(each => each >= wantedM) ?? RANGE_M
+    return {
+        ...(yield* profileGround(
+            store,
+            pilot,
+            bearing,
+            lengthM,
+            ratio,
+            glide?.distanceM,
+        )),
+        pilot,
+        bearingDeg: bearing,
+        ratio,
+        end,
+        flownRatio: target ? null : situation.flownRatio,
+        glide,
+    }
+}

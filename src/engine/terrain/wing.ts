@@ -1,0 +1,47 @@
+import { RAD } from '@vario/engine/geo/sphere'
+import type { Wind } from '@vario/types/flight'
+import type { Wing } from '@vario/types/terrain'
+
+/** A little below what makers claim for an intermediate wing, since their figures are for calm air. */
+export const WING_PRESETS: Record<Wing['kind'], Wing> = {
+    paraglider: {
+        kind: 'paraglider',
+        glideRatio: 8,
+        trimKmh: 37,
+        marginM: 100,
+    },
+    hangGlider: {
+        kind: 'hangGlider',
+        glideRatio: 11,
+        trimKmh: 45,
+        marginM: 150,
+    },
+}
+
+type Air = Pick<Wind, 'dirDeg' | 'speedKmh'> | null
+
+/** Metres over the ground for a metre of height, holding a track at trim speed. 0 where the wind forbids that track. */
+export const ratioOverGround = (
+    wing: Wing,
+    wind: Air,
+    trackDeg: number,
+): number => {
+    if (!wind) return wing.glideRatio
+    const angle = (wind.dirDeg - trackDeg) * RAD
+    const cross = (wind.speedKmh * Math.sin(angle)) / wing.trimKmh
+    const head = (wind.speedKmh * Math.cos(angle)) / wing.trimKmh
+    if (Math.abs(cross) >= 1) return 0
+    return wing.glideRatio * Math.max(0, Math.sqrt(1 - cross * cross) - head)
+}
+
+/** How far the track lies to the right of where the wing points, in degrees. */
+export const driftDeg = (
+    wind: NonNullable<Air>,
+    trackDeg: number,
+    groundKmh: number,
+): number => {
+    const angle = (wind.dirDeg - trackDeg) * RAD
+    const right = wind.speedKmh * Math.sin(angle)
+    const forward = groundKmh + wind.speedKmh * Math.cos(angle)
+    return -Math.atan2(right, forward) / RAD
+}

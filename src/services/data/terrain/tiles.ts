@@ -1,0 +1,70 @@
+import type { InputFile } from '@vario/types/files'
+import { describeTile } from '@vario/engine/terrain/tile-blocks'
+import { forgetTile } from './elevation'
+import { messageOf } from '@vario/utils/errors'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { type PackedTile, findTiles } from '@vario/formats/hgt/read'
+import { removeTile, saveTile } from '@vario/services/local/terrain-tiles'
+
+export interface TileProgress {
+    name: string
+    /** Counted from 1. */
+    number: number
+    count: number
+    /** Of the whole import, from 0 to 1. */
+    share: number
+}
+
+export interface TileReport {
+    imported: string[]
+    /** One for each file or tile that was refused, with the cause. */
+    refusals: string[]
+}
+
+/** Unpacking takes about this share of a tile's time, and writing the rest. */
+const READ_SHARE = 0.6
+
+/** Imports each tile whole or not at all. One that is refused does not stop the others. */
+export const importTiles = async (
+    files: readonly InputFile[],
+    onProgress: (progress: TileProgress) => void,
+): Promise<TileReport> => {
+    const report: TileReport = { imported: [], refusals: [] }
+    const refuse = (error: unknown): void =>
+        void report.refusals.push(messageOf(error))
+    const found: PackedTile[] = []
+    for (const file of files)
+        await findTiles(file).then(tiles => found.push(...tiles), refuse)
+
+    let percent = -1
+    for (const [done, { name, read }] of found.entries()) {
+        const advance = (shareOfTile: number): void => {
+            const share = (done + shareOfTile) / found.length
+            if (percent === Math.floor(share * 100) && shareOfTile > 0) return
+            percent = Math.floor(share * 100)
+            onProgress({ name, number: done + 1, count: found.length, share })
+        }
+        try {
+            advance(0)
+            const tile = await read(runJob, share =>
+                advance(READ_SHARE * share),
+            )
+            const info = await runJob(describeTile(tile))
+            await saveTile(tile, info, share =>
+                advance(READ_SHARE + (1 - READ_SHARE) * share),
+            ).catch(error => {
+                throw new Error(
+                    `${name} could not be stored: ${messageOf(error)}`,
+                )
+            })
+            forgetTile(name)
+            report.imported.push(name)
+        } catch (error) {
+            refuse(error)
+        }
+    }
+    return report
+}
+
+export const deleteTile = (name: string): Promise<void> =>
+    removeTile(name).finally(() => forgetTile(name))
