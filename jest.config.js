@@ -1,6 +1,8 @@
 const moduleNameMapper = { '^@vario/(.*)$': '<rootDir>/src/$1' }
 const modulePathIgnorePatterns = ['<rootDir>/dist']
+const esmOnly = ['@exodus', 'flatbush', 'flatqueue', 'lineclip', 'metar-taf-parser']
 const untranspiled = [
+    ...esmOnly,
     '(jest-)?react-native',
     '@react-native',
     '@react-navigation',
@@ -22,6 +24,7 @@ module.exports = {
             transform: {
                 '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }],
             },
+            transformIgnorePatterns: [`node_modules/(?!${esmOnly.join('|')})`],
             // Looking Math up through the sandbox slows numeric tests many times over.
             sandboxInjectedGlobals: ['Math'],
             moduleNameMapper,
