@@ -5,6 +5,9 @@ const UNKNOWN_SPEED_MS = 100
 
 /** Tells a spike in a position or height from movement, by how fast it was changing before. */
 export class JumpFilter {
+    /** The last sample was accepted only because its jump had lasted. */
+    jumped = false
+
     private lastS = NaN
     private speedMs = UNKNOWN_SPEED_MS
     private doubtedSinceS = NaN
@@ -18,7 +21,9 @@ export class JumpFilter {
     /** `movedM` is measured from the last sample that was accepted. */
     accepts(timeS: number, movedM: number): boolean {
         const elapsedS = timeS - this.lastS
-        if (movedM > this.slackM + (this.speedMs + this.surgeMs) * elapsedS) {
+        this.jumped =
+            movedM > this.slackM + (this.speedMs + this.surgeMs) * elapsedS
+        if (this.jumped) {
             if (Number.isNaN(this.doubtedSinceS)) this.doubtedSinceS = timeS
             if (timeS - this.doubtedSinceS < LONGEST_SPIKE_S) return false
         }

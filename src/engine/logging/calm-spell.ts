@@ -1,19 +1,25 @@
 import type { Motion } from './motion'
 import { distanceM } from '@vario/engine/geo/sphere'
 
-/** How far the height wanders on the ground. A soaring glider leaves the barometer's band within seconds. */
+/** How far the height wanders on the ground.  */
 const BARO_BAND_M = 3
 const GNSS_BAND_M = 12
+/** One step of a log's 2 m grid reads as 3.3 km/h. */
+const STANDING_KMH = 3.5
+const STANDING_SHARE = 0.7
 /** A gap in the log says nothing about what happened in it, so it counts only for this long. */
 const LONGEST_STEP_S = 20
 
 /** A time in which the pilot moved no faster than on foot: on the ground, or parked in the wind. */
 export class CalmSpell {
     durationS = 0
-    /** How long the height has now stayed within its band. */
+    /** The longest that the height has stayed within its band. */
     flatS = 0
-    longestFlatS = 0
+    /** The same, while mostly standing. A hovering glider can hold its height, but it keeps shifting about. */
+    restS = 0
 
+    private inBandS = 0
+    private standingS = 0
     private last: Motion
     private lowM = Infinity
     private highM = -Infinity
@@ -36,7 +42,8 @@ export class CalmSpell {
         const stepS = Math.min(LONGEST_STEP_S, (motion.t - this.last.t) / 1000)
         this.last = motion
         this.durationS += stepS
-        this.flatS += stepS
+        this.inBandS += stepS
+        if ((motion.speedKmh ?? 0) <= STANDING_KMH) this.standingS += stepS
         const { heightM } = motion
         if (heightM !== null) {
             this.lowM = Math.min(this.lowM, heightM)
@@ -44,9 +51,11 @@ export class CalmSpell {
             const bandM = motion.isBarometric ? BARO_BAND_M : GNSS_BAND_M
             if (this.highM - this.lowM > bandM) {
                 this.lowM = this.highM = heightM
-                this.flatS = 0
+                this.inBandS = this.standingS = 0
             }
         }
-        this.longestFlatS = Math.max(this.longestFlatS, this.flatS)
+        this.flatS = Math.max(this.flatS, this.inBandS)
+        if (this.standingS >= STANDING_SHARE * this.inBandS)
+            this.restS = Math.max(this.restS, this.inBandS)
     }
 }

@@ -24,10 +24,10 @@ export const speedKmhAt = (track: Track, index: number): number | null => {
     // A log of nothing but long steps has no better measure.
     if (from === to) from = Math.max(0, index - 1)
     const metres = metresBetween(lat[from], lon[from], lat[to], lon[to])
-    return from === to ? null : (metres / (t[to] - t[from])) * 3600
+    return t[to] > t[from] ? (metres / (t[to] - t[from])) * 3600 : null
 }
 
-export const motionAt = (track: Track, index: number): Motion => {
+const motionAt = (track: Track, index: number): Motion => {
     const isBarometric = !Number.isNaN(track.baroAltM[index])
     return {
         t: track.t[index],
@@ -55,13 +55,17 @@ const indexAt = (track: Track, t: number): number => {
 export const trackBetween = (track: Track, fromT: number, toT: number): Track =>
     sliceTrack(track, indexAt(track, fromT), indexAt(track, toT + 1))
 
-/** The flights and rides in a clean track, in order. */
-export function* findFlights(track: Track): Job<FoundFlight[]> {
-    const detector = new FlightDetector()
+export function* detectOver(track: Track, detector: FlightDetector): Job<void> {
     for (let index = 0; index < track.t.length; index++) {
         detector.push(motionAt(track, index))
         if (index % FIXES_PER_STEP === 0) yield
     }
+}
+
+/** The flights and rides in a clean track, in order. */
+export function* findFlights(track: Track): Job<FoundFlight[]> {
+    const detector = new FlightDetector()
+    yield* detectOver(track, detector)
     detector.end()
     return detector.legs.map(({ fromT, toT, looksLikeRide }) => ({
         track: trackBetween(track, fromT, toT),
@@ -69,9 +73,29 @@ export function* findFlights(track: Track): Job<FoundFlight[]> {
     }))
 }
 
+const preferFlights = (
+    found: readonly FoundFlight[],
+): readonly FoundFlight[] => {
+    const flights = found.filter(each => !each.looksLikeRide)
+    return flights.length > 0 ? flights : found
+}
+
 /** What there is to score in a log: its flights, or its rides if it has no flight. */
 export function* airborneTracks(logged: Track): Job<Track[]> {
     const found = yield* findFlights(yield* cleanTrack(logged))
-    const flights = found.filter(each => !each.looksLikeRide)
-    return (flights.length > 0 ? flights : found).map(each => each.track)
+    return preferFlights(found).map(each => each.track)
+}
+
+/** One log as one entry: from its first take-off to its last landing. All of it, if it never left the ground. */
+export const mainFlight = (
+    track: Track,
+    found: readonly FoundFlight[],
+): FoundFlight => {
+    const parts = preferFlights(found)
+    if (parts.length === 0) return { track, looksLikeRide: true }
+    const { t } = parts[parts.length - 1].track
+    return {
+        track: trackBetween(track, parts[0].track.t[0], t[t.length - 1]),
+        looksLikeRide: parts[0].looksLikeRide,
+    }
 }

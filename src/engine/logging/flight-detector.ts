@@ -22,8 +22,8 @@ const FOOT_GNSS_M = 10
 const APPROACH_M = 15
 const APPROACH_S = 40
 /** How long to wait before calling it a landing. A false one splits a flight, while a late one costs nothing. */
-const AFTER_APPROACH = { flatS: 90, walkingS: 240, calmS: 900 }
-const WITHOUT_APPROACH = { flatS: 600, walkingS: 600, calmS: 1800 }
+const AFTER_APPROACH = { restS: 90, walkingS: 240, calmS: 900 }
+const WITHOUT_APPROACH = { restS: 600, walkingS: 900, calmS: 1800 }
 const WALKED_M = 150
 /** A stop this long and flat may be a change between vehicle and glider. */
 const STOP_S = 40
@@ -60,7 +60,7 @@ export class FlightDetector {
         if (this.isLively(motion)) {
             this.livelySinceT ??= this.briskSinceT ?? motion.t
             this.calm = null
-            if (this.takeoffT !== null && calm && calm.longestFlatS >= STOP_S) {
+            if (this.takeoffT !== null && calm && this.wasStop(calm)) {
                 this.endLeg(calm.first.t)
                 this.beginLeg(this.livelySinceT)
             }
@@ -72,14 +72,29 @@ export class FlightDetector {
 
         if (this.takeoffT === null) return this.takeOff(motion)
         if (!this.calm) this.judge.push(motion)
-        return this.calm && this.hasLanded(this.calm) ? this.end() : null
+        return this.calm && this.hasLanded(this.calm)
+            ? this.land(this.calm.first.t)
+            : null
     }
 
-    /** Ends the flight, as at the end of a log: where it became calm, or else at the last moment. */
+    /** No faster than on foot just now, which may be on the ground. */
+    get isSlow(): boolean {
+        return this.briskSinceT === null
+    }
+
+    /** Ends the flight where a log ends: at a landing that was not yet certain, or else at the last moment. */
     end(): DetectorEvent | null {
-        const last = this.calm?.first ?? this.recent.at(-1)
-        if (this.takeoffT === null || !last) return null
-        const t = Math.max(last.t, this.legFromT)
+        const { calm } = this
+        const landed =
+            calm &&
+            (calm.cameDown ||
+                calm.restS >= Math.min(STOP_S, calm.durationS / 2))
+        const last = landed ? calm.first : this.recent.at(-1)
+        return this.takeoffT !== null && last ? this.land(last.t) : null
+    }
+
+    private land(atT: number): DetectorEvent {
+        const t = Math.max(atT, this.legFromT)
         this.endLeg(t)
         this.takeoffT = this.fastSinceT = null
         this.recent = []
@@ -120,14 +135,16 @@ export class FlightDetector {
         return this.climbedM(now, APPROACH_S) <= -APPROACH_M
     }
 
+    private wasStop(calm: CalmSpell): boolean {
+        return (calm.cameDown ? calm.flatS : calm.restS) >= STOP_S
+    }
+
     private hasLanded(calm: CalmSpell): boolean {
+        const wait = calm.cameDown ? AFTER_APPROACH : WITHOUT_APPROACH
         // A ride must end soon, or it would run on into the flight that follows it.
-        const wait =
-            calm.cameDown || this.judge.looksLikeRide
-                ? AFTER_APPROACH
-                : WITHOUT_APPROACH
+        const { restS } = this.judge.looksLikeRide ? AFTER_APPROACH : wait
         return (
-            calm.flatS >= wait.flatS ||
+            calm.restS >= restS ||
             calm.durationS >= wait.calmS ||
             (calm.durationS >= wait.walkingS && calm.walkedM >= WALKED_M)
         )

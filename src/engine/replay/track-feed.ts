@@ -33,14 +33,18 @@ function* secondsOf(
     track: Track,
     geoid: Geoid,
 ): Generator<Second | null, null> {
-    const hasBarometer = track.baroAltM.some(metres => !Number.isNaN(metres))
+    const hasBarometer = track.baroAltM.some(Number.isFinite)
+    const hasGnssHeight = track.gnssAltM.some(Number.isFinite)
     const fixAt = (index: number): Second => {
         const { ellM, mslM } = gnssHeights(track, index, geoid)
         return {
             t: track.t[index],
             lat: track.lat[index],
             lon: track.lon[index],
-            ellM,
+            ellM: hasGnssHeight
+                ? ellM
+                : track.baroAltM[index] +
+                  geoid(track.lat[index], track.lon[index]),
             pressureAltM: hasBarometer ? track.baroAltM[index] : mslM,
         }
     }
@@ -101,7 +105,7 @@ const smoothHeight = (heights: number[], share: number): number => {
     )
 }
 
-/** Flies a logged track again, as pressure samples, fixes and ticks. Without pressure altitude, GNSS height stands in. */
+/** Flies a logged track again, as pressure samples, fixes and ticks. Where a file has only one of the two heights, it stands in for the other. */
 export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
     const track = finishJob(cleanTrack(logged))
     let durationS = 0

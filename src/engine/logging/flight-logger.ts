@@ -1,0 +1,204 @@
+import { EventEmitter } from 'eventemitter3'
+import type { InterruptedLog } from './interrupted-log'
+import { FlightDetector, LOOK_BACK_S } from './flight-detector'
+import type { FlightEvents, FlightState, TrackPoint } from '@vario/types/flight'
+import type { GroundSource, LatLon } from '@vario/types/geo'
+
+const PRE_ROLL_MS = 60_000
+const RESUME_WITHIN_MS = 10 * 60_000
+/** An IGC file holds times of day only. A reader cannot tell a longer silence from a step back. */
+const LONGEST_SILENCE_MS = 11 * 3_600_000
+/** A smaller step back is a late fix for a second that is already written. */
+const STEP_BACK_MS = 60_000
+/** A second without a fix is reported half a second late. */
+const OVERDUE_MS = 500
+/** Beyond the errors of height and terrain beside a cliff. */
+const ALOFT_M = 150
+
+/** One second of the log. */
+export interface LogRecord extends TrackPoint {
+    valid: boolean
+}
+
+interface LoggerEvents extends Pick<
+    FlightEvents,
+    'flightBegan' | 'flightPoint' | 'flightEnded'
+> {
+    /** A new log begins. Its first records follow at once. */
+    opened: (firstT: number) => void
+    /** The log given to `offerResume` goes on. */
+    resumed: () => void
+    records: (records: readonly LogRecord[]) => void
+    closed: () => void
+    takeoff: (t: number) => void
+    landing: (t: number) => void
+}
+
+/** Decides what is logged and when. It is given the flight computer's state each second. */
+export class FlightLogger extends EventEmitter<LoggerEvents> {
+    autoStart = true
+    /** Start was pressed, and the log opens with the next fix. */
+    isWaiting = false
+    /** The time of the open log's first record. */
+    logSinceT: number | null = null
+    /** The take-off, between `flightBegan` and `flightEnded`. */
+    flightSinceT: number | null = null
+
+    private detector = new FlightDetector()
+    private recent: LogRecord[] = []
+    private lastT = -Infinity
+    private offered: InterruptedLog | null = null
+
+    constructor(private readonly ground?: GroundSource) {
+        super()
+    }
+
+    update(state: FlightState): void {
+        if (state.t === null) return
+        // A fix may be a little late. Only once it is given up does the log go on without one.
+        if (state.position && !state.hasNewFix) return
+        const t =
+            Math.floor((state.t - (state.position ? 0 : OVERDUE_MS)) / 1000) *
+            1000
+        if (state.position) this.considerResuming(t)
+        if (
+            this.recent.length > 0 &&
+            (t < this.lastT - STEP_BACK_MS ||
+                t > this.lastT + LONGEST_SILENCE_MS)
+        ) {
+            const wasWanted = this.logSinceT !== null || this.isWaiting
+            this.reset()
+            this.isWaiting = wasWanted
+        }
+        const place = state.position ?? this.recent.at(-1)
+        if (t <= this.lastT || !place) return
+
+        const record = this.remember(t, place, state)
+        if (this.logSinceT !== null) this.emit('records', [record])
+        if (this.flightSinceT !== null && record.valid)
+            this.emit('flightPoint', record)
+
+        const event = this.detector.push({
+            t,
+            position: state.position,
+            speedKmh: state.speedKmh,
+            heightM: state.baroAltM ?? state.gnssEllM,
+            isBarometric: state.baroAltM !== null,
+            isAloft: this.isAloft(state),
+        })
+        if (event?.kind === 'takeoff') {
+            if (this.autoStart || this.isWaiting) this.open(event.t)
+            this.emit('takeoff', event.t)
+            this.beginFlight(event.t)
+        } else if (event) {
+            this.emit('landing', event.t)
+            this.finish()
+        } else if (this.isWaiting && record.valid) {
+            this.open(t)
+            if (this.detector.takeoffT !== null)
+                this.beginFlight(t - PRE_ROLL_MS)
+        }
+    }
+
+    start(): void {
+        this.isWaiting = this.logSinceT === null
+    }
+
+    /** In the air, nothing starts again by itself until after a landing. On the ground, the next take-off does. */
+    stop(): void {
+        const landing = this.detector.isSlow ? this.detector.end() : null
+        if (landing) this.emit('landing', landing.t)
+        this.isWaiting = false
+        this.finish()
+    }
+
+    /** Ends the log, and forgets the past. */
+    reset(): void {
+        this.stop()
+        this.detector = new FlightDetector()
+        this.recent = []
+        this.lastT = -Infinity
+    }
+
+    /** The next fix continues this log, if it comes soon enough after the log's last. Null takes the offer back. */
+    offerResume(log: InterruptedLog | null): void {
+        this.offered = log
+    }
+
+    private considerResuming(t: number): void {
+        const log = this.offered
+        // A phone's first fix is often an old one from its cache.
+        if (!log || t <= log.lastT) return
+        this.offered = null
+        if (this.logSinceT !== null || t - log.lastFixT >= RESUME_WITHIN_MS)
+            return
+        this.finish()
+        this.detector = log.detector
+        this.recent = []
+        this.lastT = log.lastT
+        this.logSinceT = log.firstT
+        this.flightSinceT = log.detector.takeoffT
+        this.isWaiting = false
+        this.emit('resumed')
+        if (this.flightSinceT !== null) this.emit('flightBegan', log.points)
+    }
+
+    private remember(
+        t: number,
+        { lat, lon }: LatLon,
+        state: FlightState,
+    ): LogRecord {
+        const { gnssMslM, gnssEllM, baroAltM, varioMs, speedKmh, satCount } =
+            state
+        const valid = state.position !== null && gnssEllM !== null
+        const record = {
+            t,
+            lat,
+            lon,
+            gnssMslM,
+            gnssEllM,
+            baroAltM,
+            varioMs,
+            speedKmh,
+            satCount,
+            valid,
+        }
+        this.lastT = t
+        this.recent.push(record)
+        while (t - this.recent[0].t > LOOK_BACK_S * 1000 + PRE_ROLL_MS)
+            this.recent.shift()
+        return record
+    }
+
+    private isAloft({ position, altitudeM }: FlightState): boolean {
+        if (!position || altitudeM === null) return false
+        const ground = this.ground?.groundAt(position.lat, position.lon)
+        return !!ground?.certain && altitudeM - ground.elevM > ALOFT_M
+    }
+
+    private open(startT: number): void {
+        this.isWaiting = false
+        if (this.logSinceT !== null) return
+        const records = this.recent.filter(({ t }) => t >= startT - PRE_ROLL_MS)
+        this.logSinceT = records[0].t
+        this.emit('opened', records[0].t)
+        this.emit('records', records)
+    }
+
+    private beginFlight(sinceT: number): void {
+        if (this.flightSinceT !== null) return
+        const fromT = Math.max(sinceT, this.detector.takeoffT ?? sinceT)
+        this.flightSinceT = fromT
+        this.emit(
+            'flightBegan',
+            this.recent.filter(({ t, valid }) => valid && t >= fromT),
+        )
+    }
+
+    private finish(): void {
+        const { logSinceT, flightSinceT } = this
+        this.logSinceT = this.flightSinceT = null
+        if (logSinceT !== null) this.emit('closed')
+        if (flightSinceT !== null) this.emit('flightEnded')
+    }
+}

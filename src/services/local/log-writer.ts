@@ -1,0 +1,58 @@
+import type { LogStore } from '@vario/types/log-store'
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
+
+/** A backlog goes out in pieces, so that a retry costs the same however long the disk has been full. */
+const PIECE_LENGTH = 8192
+
+/** Appends ASCII text to one file, in order, and keeps whatever a failed write did not take. */
+export class LogWriter {
+    private readonly backlog: string[] = []
+    private flushing: Promise<void> | null = null
+    /** The file may end in part of a line. */
+    private mayBeTorn: boolean
+
+    /** `soundBytes` is how much of an existing file is whole lines. */
+    constructor(
+        private readonly store: LogStore,
+        private readonly path: string,
+        private soundBytes = 0,
+    ) {
+        this.mayBeTorn = soundBytes > 0
+    }
+
+    add(text: string): void {
+        this.backlog.push(text)
+    }
+
+    /** Resolves once all that was added is in the file. After a failure, call it again. */
+    flush(): Promise<void> {
+        if (this.backlog.length > 0) this.flushing ??= this.drain()
+        return this.flushing ?? Promise.resolve()
+    }
+
+    private async drain(): Promise<void> {
+        try {
+            do await this.writePiece()
+            while (this.backlog.length > 0)
+        } finally {
+            this.flushing = null
+        }
+    }
+
+    private async writePiece(): Promise<void> {
+        const { store, path, backlog } = this
+        let text = ''
+        let count = 0
+        while (count < backlog.length && text.length < PIECE_LENGTH)
+            text += backlog[count++]
+        const bytes = utf8fromStringLoose(text)
+        const isRepair = this.mayBeTorn
+        this.mayBeTorn = true
+        await (isRepair
+            ? store.writeAt(path, this.soundBytes, bytes)
+            : store.append(path, bytes))
+        this.mayBeTorn = false
+        this.soundBytes += bytes.length
+        backlog.splice(0, count)
+    }
+}
