@@ -26,6 +26,12 @@ export interface SoundProfile extends ToneRule {
     preset: boolean
 }
 
+/** Without an id, it is a new profile. */
+export interface ProfileDraft extends ToneRule {
+    id?: string
+    name: string
+}
+
 /** Each from 0 to 100. */
 export interface Volumes {
     varioVol: number

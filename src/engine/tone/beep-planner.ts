@@ -15,7 +15,7 @@ const MIN_INTERVAL_S = 0.015
 /** The ear tells pitches apart from about 0.3 %. */
 const AUDIBLE_CHANGE = 0.003
 /** As in XC Tracer's editor. */
-const CONTINUOUS_DUTY_PCT = 99
+export const CONTINUOUS_DUTY_PCT = 99
 /** Pre-lift is a short, quiet tick, which cannot be taken for a weak climb. */
 const PRE_LIFT_DUTY_PCT = 15
 const ZONE_LEVEL: Record<ToneZone, number> = {
@@ -88,7 +88,7 @@ export class BeepPlanner {
         const sounding = atS < this.endS && phaseNow < this.duty
         if (restart || retuned) {
             this.freqHz = tone.freqHz
-            this.voice.pitch(tone.freqHz, atS, sounding && !restart)
+            this.voice.pitch(tone.freqHz, atS, sounding)
         }
         this.phase = restart ? 0 : phaseNow
         this.startS = atS

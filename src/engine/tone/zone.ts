@@ -1,7 +1,7 @@
 import type { Thresholds, ToneZone } from '@vario/types/sound'
 
 /** Keeps a climb that hovers at a threshold from switching its tone on and off. */
-const HYSTERESIS_MS = 0.05
+export const HYSTERESIS_MS = 0.05
 
 /** A tone starts exactly at its threshold. One that is sounding (`before`) stops just past it. */
 export const toneZone = (

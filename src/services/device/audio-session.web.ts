@@ -1,7 +1,9 @@
+export const prepareAudioSession = (): void => {}
+
 /** A browser lets sound start only from a touch or a key. */
-export const prepareAudioSession = (onChange: () => void): void => {
+export const onChanceOfSound = (listener: () => void): void => {
     for (const gesture of ['pointerup', 'keydown'])
-        window.addEventListener(gesture, onChange, { capture: true })
+        window.addEventListener(gesture, listener, { capture: true })
 }
 
 export const claimAudioSession = async (): Promise<boolean> =>

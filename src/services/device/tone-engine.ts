@@ -3,7 +3,11 @@ import { HORIZON_S } from '@vario/engine/tone/beep-planner'
 import { ToneGraph } from './tone-graph'
 import { reportError } from './crash-reports'
 import type { Note, ToneEngine, Voice } from '@vario/types/sound'
-import { claimAudioSession, prepareAudioSession } from './audio-session'
+import {
+    claimAudioSession,
+    onChanceOfSound,
+    prepareAudioSession,
+} from './audio-session'
 
 /** Longer than any audio buffer, Bluetooth's included, so a clock that stood still for this long has stopped. */
 const WATCH_MS = 500
@@ -29,10 +33,11 @@ class AudioToneEngine implements ToneEngine {
     }
 
     constructor() {
-        prepareAudioSession(() => {
+        prepareAudioSession()
+        this.graph = new ToneGraph(new AudioContext())
+        onChanceOfSound(() => {
             if (this.graph.context.state !== 'running') this.revive()
         })
-        this.graph = new ToneGraph(new AudioContext())
     }
 
     get nowS(): number {

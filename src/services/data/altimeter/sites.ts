@@ -18,11 +18,13 @@ export const sitesSetting = defineSetting<Site[]>(
     [],
 )
 
+export type SiteDraft = Omit<Site, 'id'> & { id?: string }
+
 /** Adds a site, or replaces the one with its id. The list stays in order of name. */
 export const saveSite = ({
     id = nanoid(),
     ...fields
-}: Omit<Site, 'id'> & { id?: string }): Promise<void> =>
+}: SiteDraft): Promise<void> =>
     sitesSetting.set(
         [
             ...sitesSetting.get().filter(site => site.id !== id),

@@ -3,7 +3,7 @@ import { PRESETS } from '@vario/engine/tone/presets'
 import { defineSetting } from '@vario/services/local/settings'
 import { nanoid } from '@reduxjs/toolkit'
 import { z } from 'zod'
-import type { SoundProfile, ToneRule, Volumes } from '@vario/types/sound'
+import type { ProfileDraft, SoundProfile, Volumes } from '@vario/types/sound'
 
 export interface SoundLibrary {
     activeId: string
@@ -66,7 +66,7 @@ export const saveProfile = async ({
     id,
     name,
     ...rule
-}: ToneRule & { id?: string; name: string }): Promise<SoundProfile> => {
+}: ProfileDraft): Promise<SoundProfile> => {
     const library = soundSetting.get()
     const old = library.own.find(profile => profile.id === id)
     const taken = new Set(

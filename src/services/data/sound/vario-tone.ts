@@ -35,15 +35,17 @@ export const soundClimb = (climbMs: number | null): void => {
 }
 
 /** Plays a climb rate in place of the real one, muted or not, with no hysteresis. */
-export const testTone = (
-    tested: ToneRule,
-    climbMs: number,
-    volume: number,
-): void => {
+export const testTone = (tested: ToneRule, climbMs: number): void => {
     withSpeaker(({ engine, planner }) => {
         const { nowS } = engine
         testEndS = nowS + TEST_LIFETIME_S
-        planner.update(nowS, tested, climbMs, levelOfVolume(volume), false)
+        planner.update(
+            nowS,
+            tested,
+            climbMs,
+            levelOfVolume(volumesSetting.get().varioVol),
+            false,
+        )
     })
 }
 

@@ -1,0 +1,5 @@
+import { clearQnh } from '@vario/services/data/altimeter/setting'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+
+export const useClearQnh = (): UseMutationResult<void, Error, void> =>
+    useMutation({ mutationFn: clearQnh })

@@ -1,0 +1,9 @@
+import type { AltimeterMode } from '@vario/types/altimeter'
+import { setAltimeterMode } from '@vario/services/data/altimeter/setting'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+
+export const useSetAltimeterMode = (): UseMutationResult<
+    void,
+    Error,
+    AltimeterMode
+> => useMutation({ mutationFn: setAltimeterMode })

@@ -1,0 +1,9 @@
+import type { FoundDevice } from '@vario/types/external'
+import { chooseDevice } from '@vario/services/data/external/device'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+
+export const useChooseDevice = (): UseMutationResult<
+    void,
+    Error,
+    FoundDevice | null
+> => useMutation({ mutationFn: chooseDevice })

@@ -1,0 +1,38 @@
+import { scanFor } from '@vario/services/data/external/scan'
+import type { FoundDevice, VarioTransport } from '@vario/types/external'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+import { useEffect, useRef, useState } from 'react'
+
+export { transports } from '@vario/services/data/external/scan'
+
+/** A vario advertises at least once a second, and scanning costs battery. The rest is time to answer the permission question. */
+const SCAN_MS = 20_000
+
+export const useDeviceScan = (
+    transport: VarioTransport,
+): {
+    devices: FoundDevice[]
+    scan: UseMutationResult<void, Error, void>
+    stop: () => void
+} => {
+    const [devices, setDevices] = useState<FoundDevice[]>([])
+    const running = useRef<AbortController>(null)
+    useEffect(() => () => running.current?.abort(), [])
+
+    const add = (found: FoundDevice): void =>
+        setDevices(known =>
+            known.some(({ id }) => id === found.id) ? known : [...known, found],
+        )
+
+    const scan = useMutation({
+        mutationFn: () => {
+            const controller = (running.current = new AbortController())
+            const timer = setTimeout(() => controller.abort(), SCAN_MS)
+            setDevices([])
+            return scanFor(transport, add, controller.signal).finally(() =>
+                clearTimeout(timer),
+            )
+        },
+    })
+    return { devices, scan, stop: () => running.current?.abort() }
+}
