@@ -1,0 +1,129 @@
+import { HeightTracker } from './height-tracker'
+import { JitterWatch } from './jitter-watch'
+import { Fusion, type PhoneTraits } from './fusion'
+import { InertialPath, STEP_HZ } from './inertial-path'
+
+export const BARO_SMOOTHING_S = 1
+/** Under half of a finger press, and five times the noise of a poor barometer. */
+export const BARO_JUMP_M = 1.2
+
+/** Longer than the wait for a batch of samples. */
+export const IMU_LOST_S = 0.5
+/** Three samples of a 1 Hz barometer; the accelerometer alone holds the climb that long. */
+const BARO_LOST_S = 3.6
+/** Pressure is averaged over about this time for the fusion: faster, its noise only repeats itself. */
+const AVERAGE_S = 0.18
+/** The fused climb is faded in until its variance is down to this, so that starting makes no beep. */
+const SETTLED_VARIANCE = 0.2 ** 2
+/** Corrections of the height, unlike the motion itself, are spread over this time. */
+const HEIGHT_EASE_S = 1
+/** GNSS height has to move this far for an unchanging pressure to count as stuck. */
+const STUCK_M = 30
+
+/** Climb and pressure altitude from the phone's own barometer and, while it works, its IMU. */
+export class PhoneSensors {
+    source: 'fused' | 'baro' | 'none' = 'none'
+    climbMs = 0
+    heightM = 0
+    readonly path = new InertialPath()
+
+    private fusion = new Fusion(this.path, null)
+    private readonly tracker = new HeightTracker(BARO_SMOOTHING_S, BARO_JUMP_M)
+    private readonly jitter = new JitterWatch(0.003)
+    /** Samples wait here for the step that they belong to, as they may come before the IMU's. */
+    private readonly waiting: { timeS: number; metres: number }[] = []
+    private lastM = NaN
+    private gnssAtChangeM: number | null = null
+    private stuck = false
+    private heardS = -Infinity
+    private readonly sum = { count: 0, timeS: 0, metres: 0, closedS: -Infinity }
+    private firstClimbMs = 0
+    private trust = 0
+    private heightMissM = 0
+
+    get traits(): PhoneTraits | null {
+        return this.fusion.traits
+    }
+
+    recall(traits: PhoneTraits | null): void {
+        this.fusion = new Fusion(this.path, traits)
+        this.interrupt()
+    }
+
+    /** Steps were missed, so the fusion must start again. */
+    interrupt(): void {
+        this.source = 'none'
+    }
+
+    pressureAltitude(timeS: number, metres: number): void {
+        if (metres !== this.lastM) {
+            this.lastM = metres
+            this.gnssAtChangeM = null
+            this.stuck = false
+        }
+        if (!this.jitter.isStale(metres) && !this.stuck)
+            this.waiting.push({ timeS, metres })
+    }
+
+    /** Exposes a barometer that has been stuck since before its noise was known. */
+    gnssAltitude(metres: number): void {
+        this.gnssAtChangeM ??= metres
+        if (Math.abs(metres - this.gnssAtChangeM) > STUCK_M) this.stuck = true
+    }
+
+    step(step: number): void {
+        const clockS = step / STEP_HZ
+        const { fusion, path, tracker, waiting } = this
+        const hasImu = clockS - path.sampleS <= IMU_LOST_S
+        const fusing = hasImu && this.source === 'fused'
+        if (fusing) path.record(step)
+        while (waiting.length > 0 && waiting[0].timeS <= clockS + 1e-6) {
+            const { timeS, metres } = waiting[0]
+            waiting.shift()
+            if (timeS <= tracker.sampleS) continue
+            this.heardS = clockS
+            tracker.measure(timeS, metres)
+            if (fusing) this.average(timeS, metres, clockS)
+        }
+
+        if (clockS - this.heardS > BARO_LOST_S) this.source = 'none'
+        else if (fusing) {
+            const first = this.firstClimbMs
+            this.climbMs = first + (fusion.climbAt(clockS) - first) * this.trust
+            const easedM = this.heightMissM / (HEIGHT_EASE_S * STEP_HZ)
+            this.heightMissM -= easedM
+            this.heightM += this.climbMs / STEP_HZ + easedM
+        } else {
+            this.source = hasImu ? 'fused' : 'baro'
+            this.climbMs = tracker.climbMs
+            this.heightM = tracker.heightAt(clockS)
+            if (hasImu) this.startFusion(step)
+        }
+    }
+
+    private startFusion(step: number): void {
+        this.fusion.restart(step, this.heightM, this.climbMs)
+        this.firstClimbMs = this.climbMs
+        this.trust = this.heightMissM = 0
+        this.sum.count = this.sum.timeS = this.sum.metres = 0
+    }
+
+    private average(timeS: number, metres: number, clockS: number): void {
+        const { fusion, sum } = this
+        sum.count++
+        sum.timeS += timeS
+        sum.metres += metres
+        if (timeS - sum.closedS < AVERAGE_S) return
+        fusion.measure(
+            Math.min(clockS, sum.timeS / sum.count),
+            sum.metres / sum.count,
+        )
+        sum.count = sum.timeS = sum.metres = 0
+        sum.closedS = timeS
+
+        const settled = Math.min(1, SETTLED_VARIANCE / fusion.climbVariance)
+        this.trust = Math.max(this.trust, settled)
+        const sinceS = clockS - 1 / STEP_HZ - fusion.measuredS
+        this.heightMissM = fusion.heightM + this.climbMs * sinceS - this.heightM
+    }
+}
