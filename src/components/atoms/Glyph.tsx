@@ -1,0 +1,20 @@
+import { Icon } from 'react-native-paper'
+import React from 'react'
+import { View } from 'react-native'
+import { type Tone, usePalette } from '@vario/theme'
+
+interface GlyphProps {
+    /** A Material Design icon's name. */
+    name: string
+    size?: number
+    tone?: Tone
+}
+
+/** A decorative icon: what it stands beside carries the label. */
+const Glyph: React.FC<GlyphProps> = ({ name, size = 24, tone = 'inkSoft' }) => (
+    <View aria-hidden>
+        <Icon source={name} size={size} color={usePalette()[tone]} />
+    </View>
+)
+
+export default Glyph

@@ -1,0 +1,98 @@
+import Copy from './Copy'
+import React from 'react'
+import {
+    KeyboardAvoidingView,
+    Modal,
+    Pressable,
+    ScrollView,
+    StyleSheet,
+    View,
+} from 'react-native'
+import { corner, space, themedStyles } from '@vario/theme'
+
+interface PopupProps extends React.PropsWithChildren {
+    visible: boolean
+    title: string
+    onClose: () => void
+    /** The buttons along the bottom. */
+    actions?: React.ReactNode
+    /** False when the children hold their own list. */
+    scroll?: boolean
+}
+
+const useStyles = themedStyles(palette => ({
+    backdrop: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: '#000000a0',
+    },
+    card: {
+        width: '92%',
+        maxWidth: 480,
+        maxHeight: '88%',
+        padding: space.l,
+        gap: space.m,
+        borderRadius: corner.l,
+        borderWidth: 1,
+        borderColor: palette.rule,
+        backgroundColor: palette.panel,
+    },
+    scroller: { flexGrow: 0 },
+    body: { gap: space.m },
+    actions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        gap: space.s,
+    },
+}))
+
+/** A rounded dialog. */
+const Popup: React.FC<PopupProps> = ({
+    visible,
+    title,
+    onClose,
+    actions,
+    scroll = true,
+    children,
+}) => {
+    const styles = useStyles()
+    if (!visible) return null
+    return (
+        <Modal
+            transparent
+            aria-label={title}
+            supportedOrientations={['portrait', 'landscape']}
+            onRequestClose={onClose}>
+            <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    style={StyleSheet.absoluteFill}
+                    onPress={onClose}
+                />
+                <View style={styles.card}>
+                    <Copy variant="title" numberOfLines={2}>
+                        {title}
+                    </Copy>
+                    {scroll ? (
+                        <ScrollView
+                            style={styles.scroller}
+                            contentContainerStyle={styles.body}
+                            keyboardShouldPersistTaps="handled">
+                            {children}
+                        </ScrollView>
+                    ) : (
+                        children
+                    )}
+                    {actions ? (
+                        <View style={styles.actions}>{actions}</View>
+                    ) : null}
+                </View>
+            </KeyboardAvoidingView>
+        </Modal>
+    )
+}
+
+export default Popup

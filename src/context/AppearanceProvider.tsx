@@ -1,0 +1,30 @@
+import { PaletteContext } from './palette-context'
+import { PaperProvider } from 'react-native-paper'
+import { paperThemeOf } from '@vario/theme/library-themes'
+import { useThemeChoice } from '@vario/hooks/use-preferences'
+import React, { useMemo } from 'react'
+import { StatusBar, useColorScheme } from 'react-native'
+import { darkPalette, lightPalette } from '@vario/theme/palettes'
+
+const AppearanceProvider: React.FC<React.PropsWithChildren> = ({
+    children,
+}) => {
+    const [choice] = useThemeChoice()
+    const system = useColorScheme()
+    const palette =
+        (choice === 'system' ? system : choice) === 'light'
+            ? lightPalette
+            : darkPalette
+    const paperTheme = useMemo(() => paperThemeOf(palette), [palette])
+
+    return (
+        <PaletteContext.Provider value={palette}>
+            <StatusBar
+                barStyle={palette.dark ? 'light-content' : 'dark-content'}
+            />
+            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+        </PaletteContext.Provider>
+    )
+}
+
+export default AppearanceProvider

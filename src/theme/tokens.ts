@@ -1,0 +1,16 @@
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const
+export const corner = { s: 6, m: 10, l: 16 } as const
+export const typeSize = {
+    caption: 13,
+    body: 16,
+    heading: 18,
+    title: 22,
+    figure: 28,
+} as const
+export const typeWeight = { plain: '400', strong: '700', heavy: '900' } as const
+
+/** The smallest target on the ground, and in flight. */
+export const touch = { ground: 44, flight: 56 } as const
+
+/** Forms and lists stop growing here on a tablet. */
+export const READABLE_WIDTH = 720
