@@ -19,6 +19,8 @@ export interface PreflightItem {
     detail: string
     /** The screen that mends it. */
     screen?: Extract<keyof RootRoutes, 'TerrainData' | 'Altimeter'>
+    /** It is mended in the system's settings for this app. */
+    systemSettings?: boolean
 }
 
 /** A short sound that is not the vario tone. Mute never silences an alert. */

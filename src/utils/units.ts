@@ -64,3 +64,6 @@ export const bearingText = (deg: number | null | undefined): string =>
     typeof deg === 'number'
         ? `${String(Math.round(deg) % 360).padStart(3, '0')}°`
         : DASH
+
+export const unitNames = (kind: keyof UnitChoice): string[] =>
+    Object.keys(SCALES[kind])

@@ -1,6 +1,55 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import Cockpit from '@vario/components/organisms/Cockpit'
+import Placard from '@vario/components/molecules/Placard'
+import React from 'react'
+import { space } from '@vario/theme'
+import { useOnScreen } from '@vario/hooks/use-on-screen'
+import { usePower } from '@vario/hooks/cockpit-actions/use-power'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useScreenAwake } from '@vario/hooks/use-screen-awake'
+import { useSize } from '@vario/hooks/use-size'
+import { StyleSheet, View } from 'react-native'
 
-const FlightScreen: React.FC = () => null
+const styles = StyleSheet.create({
+    screen: { flex: 1, overflow: 'hidden' },
+    room: { flex: 1, margin: space.xs, marginTop: 0 },
+})
+
+const FlightScreen: React.FC = () => {
+    const { top, left, right, bottom } = useSafeAreaInsets()
+    const [size, onLayout] = useSize()
+    const { off, setOn } = usePower()
+    // Unseen, the instruments and the map are not mounted, so they cost nothing.
+    const seen = useOnScreen()
+    useScreenAwake(!off)
+
+    return (
+        <View
+            style={[
+                styles.screen,
+                {
+                    paddingTop: top,
+                    paddingLeft: left,
+                    paddingRight: right,
+                    paddingBottom: bottom,
+                },
+            ]}>
+            <View style={styles.room} onLayout={onLayout}>
+                {off ? (
+                    <Placard
+                        icon="power"
+                        message="The vario is switched off: no tone, no alerts and no logging.">
+                        <ActionButton
+                            label="Switch on"
+                            onPress={() => setOn(true)}
+                        />
+                    </Placard>
+                ) : (
+                    seen && size.width > 0 && <Cockpit {...size} />
+                )}
+            </View>
+        </View>
+    )
+}
 
 export default FlightScreen

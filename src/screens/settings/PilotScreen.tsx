@@ -1,6 +1,49 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import FormField from '@vario/components/atoms/FormField'
+import Page from '@vario/components/atoms/Page'
+import Section from '@vario/components/atoms/Section'
+import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
+import { useForm } from 'react-hook-form'
+import { usePilot } from '@vario/hooks/use-preferences'
+import React, { useState } from 'react'
 
-const PilotScreen: React.FC = () => null
+/** An IGC line holds 99 characters, and spelling out accents may lengthen a name. */
+const MAX_LENGTH = 60
+
+const PilotScreen: React.FC = () => {
+    const [pilot, save] = usePilot()
+    const [saved, setSaved] = useState(false)
+    const { control, formState, handleSubmit } = useForm({
+        defaultValues: pilot,
+    })
+    const submit = handleSubmit(({ name, glider }) =>
+        save(
+            { name: name.trim(), glider: glider.trim() },
+            { onSuccess: () => setSaved(true) },
+        ),
+    )
+
+    return (
+        <Page footer={<ActionButton label="Save" onPress={submit} />}>
+            <Section hint="They go into the header of each new IGC file, which allows only plain Latin letters.">
+                <FormField
+                    control={control}
+                    name="name"
+                    label="Pilot name"
+                    autoCapitalize="words"
+                    maxLength={MAX_LENGTH}
+                />
+                <FormField
+                    control={control}
+                    name="glider"
+                    label="Glider"
+                    autoCapitalize="words"
+                    maxLength={MAX_LENGTH}
+                />
+            </Section>
+            <UnsavedGuard dirty={formState.isDirty} saved={saved} />
+        </Page>
+    )
+}
 
 export default PilotScreen

@@ -1,6 +1,166 @@
-// PLACEHOLDER
-import type React from 'react'
+import Choice from '@vario/components/atoms/Choice'
+import ListRow from '@vario/components/atoms/ListRow'
+import Page from '@vario/components/atoms/Page'
+import React from 'react'
+import Section from '@vario/components/atoms/Section'
+import ToggleRow from '@vario/components/atoms/ToggleRow'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useSendFeedback } from '@vario/hooks/cockpit-actions/use-send-feedback'
+import { useSilentUntilTakeoff } from '@vario/hooks/cockpit-actions/use-backup-mode'
+import { useUnits } from '@vario/hooks/use-units'
+import {
+    useAutoStart,
+    usePilot,
+    useThemeChoice,
+} from '@vario/hooks/use-preferences'
 
-const SettingsScreen: React.FC = () => null
+const THEMES = [
+    { value: 'dark', label: 'Dark' },
+    { value: 'light', label: 'Light' },
+    { value: 'system', label: 'System' },
+] as const
+
+const SettingsScreen: React.FC = () => {
+    const { navigate } = useAppNavigation()
+    const [theme, setTheme] = useThemeChoice()
+    const [autoStart, setAutoStart] = useAutoStart()
+    const [silent, setSilent] = useSilentUntilTakeoff()
+    const [pilot] = usePilot()
+    const units = useUnits()
+    const sendFeedback = useSendFeedback()
+
+    return (
+        <Page>
+            <Section title="Vario" flush>
+                <ListRow
+                    icon="volume-high"
+                    title="Sound"
+                    detail="Tone, thresholds and volume"
+                    onPress={() => navigate('Sound')}
+                />
+                <ListRow
+                    icon="altimeter"
+                    title="Altimeter"
+                    detail="QNH, QNE, QFE and METAR"
+                    onPress={() => navigate('Altimeter')}
+                />
+                <ListRow
+                    icon="bluetooth"
+                    title="Sensor source"
+                    detail="This phone or an external vario"
+                    onPress={() => navigate('SensorSource')}
+                />
+                <ToggleRow
+                    icon="volume-off"
+                    title="Silent until take-off"
+                    detail="In backup mode"
+                    value={silent}
+                    onChange={setSilent}
+                />
+            </Section>
+            <Section title="Flying" flush>
+                <ToggleRow
+                    icon="record-circle"
+                    title="Auto-start"
+                    detail="Start logging at take-off"
+                    value={autoStart}
+                    onChange={setAutoStart}
+                />
+                <ListRow
+                    icon="account"
+                    title="Pilot"
+                    detail={
+                        [pilot.name, pilot.glider]
+                            .filter(Boolean)
+                            .join(' · ') || 'Name and glider for the IGC header'
+                    }
+                    onPress={() => navigate('Pilot')}
+                />
+                <ListRow
+                    icon="paragliding"
+                    title="Wing"
+                    detail="Glide ratio, trim speed and safety margin"
+                    onPress={() => navigate('Wing')}
+                />
+                <ListRow
+                    icon="access-point"
+                    title="Live tracking"
+                    detail="Share code, interval and server"
+                    onPress={() => navigate('LiveTracking')}
+                />
+                <ListRow
+                    icon="play-circle"
+                    title="Replay"
+                    detail="Fly the demo or an IGC file"
+                    onPress={() => navigate('Replay')}
+                />
+            </Section>
+            <Section title="Places and data" flush>
+                <ListRow
+                    icon="flag"
+                    title="Sites"
+                    detail="Start and landing sites"
+                    onPress={() => navigate('Sites')}
+                />
+                <ListRow
+                    icon="map-marker-path"
+                    title="Waypoints and routes"
+                    onPress={() => navigate('Routes')}
+                />
+                <ListRow
+                    icon="layers-triple"
+                    title="Airspace"
+                    detail="Classes to show and warn of"
+                    onPress={() => navigate('Airspace')}
+                />
+                <ListRow
+                    icon="file-import"
+                    title="Data import"
+                    detail="Airspace, waypoint and obstacle files"
+                    onPress={() => navigate('DataImport')}
+                />
+                <ListRow
+                    icon="terrain"
+                    title="Terrain data"
+                    detail="Elevation tiles"
+                    onPress={() => navigate('TerrainData')}
+                />
+            </Section>
+            <Section title="Theme">
+                <Choice
+                    label="Theme"
+                    options={THEMES}
+                    value={theme}
+                    onChange={setTheme}
+                />
+            </Section>
+            <Section
+                title="App"
+                flush
+                hint="This is an early-access beta. It may contain errors: do not make it your only instrument, and tell us what you find.">
+                <ListRow
+                    icon="ruler"
+                    title="Units"
+                    detail={Object.values(units)
+                        .map(({ unit }) => unit)
+                        .join(', ')}
+                    onPress={() => navigate('Units')}
+                />
+                <ListRow
+                    icon="email"
+                    title="Send feedback"
+                    detail="A mail with the app version and device model"
+                    onPress={sendFeedback}
+                />
+                <ListRow
+                    icon="information"
+                    title="About"
+                    detail="Version, credits and licences"
+                    onPress={() => navigate('About')}
+                />
+            </Section>
+        </Page>
+    )
+}
 
 export default SettingsScreen

@@ -26,3 +26,15 @@ export const glideTarget = defineReading<Target | null>('glideTarget', null)
 
 /** False when location is denied: the vario works, and logging is disabled. */
 export const locationAllowed = defineReading('locationAllowed', true)
+
+/** The climb rate for the large number, which is fresher than `flightState`'s. */
+export const climbRate = defineReading<number | null>('climbRate', null)
+
+export const publishStatus = (): void => {
+    computer.on('second', flightState.set)
+    computer.on('vario', (_clockS, climbMs) => climbRate.set(climbMs))
+    computer.on('reset', () => {
+        flightState.set(computer.state)
+        climbRate.set(null)
+    })
+}

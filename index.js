@@ -1,0 +1,4 @@
+import App from './App'
+import { registerRootComponent } from 'expo'
+
+registerRootComponent(App)

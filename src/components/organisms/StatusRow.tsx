@@ -1,0 +1,72 @@
+import ActionButton from '@vario/components/atoms/ActionButton'
+import Copy from '@vario/components/atoms/Copy'
+import FlightMenu from './FlightMenu'
+import GlyphButton from '@vario/components/atoms/GlyphButton'
+import PreflightLine from './PreflightLine'
+import ProgressLine from '@vario/components/atoms/ProgressLine'
+import React from 'react'
+import Tag from '@vario/components/atoms/Tag'
+import Tappable from '@vario/components/atoms/Tappable'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useReplay } from '@vario/hooks/cockpit-actions/use-replay'
+import { Platform, StyleSheet, View } from 'react-native'
+import { space, touch } from '@vario/theme'
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', height: touch.flight },
+    replay: {
+        flex: 1,
+        justifyContent: 'center',
+        gap: space.xs,
+        height: touch.flight,
+        paddingLeft: space.xs,
+    },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+    name: { flex: 1 },
+})
+
+/** The top of the flight screen: the pre-flight line, or the mark of a replay. */
+const StatusRow: React.FC = () => {
+    const { status, end } = useReplay()
+    const navigation = useAppNavigation()
+    const openReplay = (): void => navigation.navigate('Replay')
+
+    return (
+        <View style={styles.row}>
+            {status ? (
+                <Tappable
+                    aria-label={`Replay of ${status.name} at ${status.speed}×`}
+                    style={styles.replay}
+                    onPress={openReplay}>
+                    <View style={styles.heading}>
+                        <Tag label={`REPLAY ${status.speed}×`} tone="accent" />
+                        <Copy
+                            variant="label"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.2}
+                            style={styles.name}>
+                            {status.name}
+                        </Copy>
+                    </View>
+                    <ProgressLine fraction={status.progress} />
+                </Tappable>
+            ) : null}
+            <PreflightLine compact={status !== null} />
+            {status ? (
+                <GlyphButton
+                    icon="close"
+                    label="End replay"
+                    size="flight"
+                    onPress={end}
+                />
+            ) : null}
+            {/* A browser has no sensors, so there a replay is the way to fly. */}
+            {!status && Platform.OS === 'web' ? (
+                <ActionButton label="Replay" icon="play" onPress={openReplay} />
+            ) : null}
+            <FlightMenu />
+        </View>
+    )
+}
+
+export default StatusRow

@@ -1,0 +1,32 @@
+import BannerStrip from '@vario/components/organisms/BannerStrip'
+import { NavigationContainer } from '@react-navigation/native'
+import RootNavigator from './RootNavigator'
+import SnackbarHost from '@vario/components/organisms/SnackbarHost'
+import { View } from 'react-native'
+import { linking } from './linking'
+import { navigationThemeOf } from '@vario/theme/library-themes'
+import React, { useMemo } from 'react'
+import { themedStyles, usePalette } from '@vario/theme'
+
+const useStyles = themedStyles(palette => ({
+    frame: { flex: 1, backgroundColor: palette.ground },
+}))
+
+/** The navigators, with the alerts and messages that show on every screen. */
+const AppFrame: React.FC = () => {
+    const styles = useStyles()
+    const palette = usePalette()
+    const theme = useMemo(() => navigationThemeOf(palette), [palette])
+    return (
+        <View style={styles.frame}>
+            <BannerStrip>
+                <NavigationContainer theme={theme} linking={linking}>
+                    <RootNavigator />
+                </NavigationContainer>
+            </BannerStrip>
+            <SnackbarHost />
+        </View>
+    )
+}
+
+export default AppFrame

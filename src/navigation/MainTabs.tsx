@@ -1,0 +1,101 @@
+import BookNavigator from './BookNavigator'
+import FlightScreen from '@vario/screens/fly/FlightScreen'
+import Glyph from '@vario/components/atoms/Glyph'
+import React from 'react'
+import SettingsNavigator from './SettingsNavigator'
+import StackHeader from './StackHeader'
+import type { TabRoutes } from '@vario/types/navigation'
+import TrackingScreen from '@vario/screens/tracking/TrackingScreen'
+import { useWindowDimensions } from 'react-native'
+import {
+    type BottomTabNavigationOptions,
+    createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs'
+import {
+    SafeAreaInsetsContext,
+    useSafeAreaInsets,
+} from 'react-native-safe-area-context'
+import { touch, typeWeight, usePalette } from '@vario/theme'
+
+const Tabs = createBottomTabNavigator<TabRoutes>()
+
+const RAIL_WIDTH = 68
+
+const tab = (title: string, icon: string): BottomTabNavigationOptions => ({
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+        <Glyph name={icon} tone={focused ? 'accent' : 'inkSoft'} />
+    ),
+})
+
+const MainTabs: React.FC = () => {
+    const palette = usePalette()
+    const insets = useSafeAreaInsets()
+    const { width, height } = useWindowDimensions()
+    // Sideways, height is scarce, so the tabs stand in a rail.
+    const rail = width > height
+    // The bar covers one edge's inset, so the screens beside it must not pad for it again.
+    const screenInsets = { ...insets, [rail ? 'left' : 'bottom']: 0 }
+
+    return (
+        <Tabs.Navigator
+            screenLayout={({ children }) => (
+                <SafeAreaInsetsContext.Provider value={screenInsets}>
+                    {children}
+                </SafeAreaInsetsContext.Provider>
+            )}
+            screenOptions={{
+                headerShown: false,
+                tabBarPosition: rail ? 'left' : 'bottom',
+                tabBarVariant: rail ? 'material' : 'uikit',
+                tabBarLabelPosition: 'below-icon',
+                tabBarShowLabel: !rail,
+                tabBarAllowFontScaling: false,
+                tabBarActiveBackgroundColor: rail ? palette.panel : undefined,
+                tabBarInactiveTintColor: palette.inkSoft,
+                tabBarLabelStyle: {
+                    fontSize: 12,
+                    lineHeight: 16,
+                    fontWeight: typeWeight.strong,
+                },
+                tabBarStyle: rail
+                    ? {
+                          width: RAIL_WIDTH + insets.left,
+                          minWidth: 0,
+                          paddingStart: insets.left,
+                          paddingEnd: 0,
+                      }
+                    : { height: touch.flight + 1 + insets.bottom },
+            }}>
+            <Tabs.Screen
+                name="Fly"
+                component={FlightScreen}
+                options={tab('Fly', 'paragliding')}
+            />
+            <Tabs.Screen
+                name="BookTab"
+                component={BookNavigator}
+                options={tab('Flight book', 'book-open-variant')}
+            />
+            <Tabs.Screen
+                name="Tracking"
+                component={TrackingScreen}
+                options={{
+                    ...tab('Tracking', 'map-marker-radius'),
+                    headerShown: true,
+                    header: () => (
+                        <StackHeader options={{ title: 'Tracking' }} />
+                    ),
+                }}
+            />
+            <Tabs.Screen
+                name="SettingsTab"
+                component={SettingsNavigator}
+                options={tab('Settings', 'cog')}
+            />
+        </Tabs.Navigator>
+    )
+}
+
+export default MainTabs

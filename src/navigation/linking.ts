@@ -1,0 +1,52 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import { Platform } from 'react-native'
+import type { RootRoutes } from '@vario/types/navigation'
+
+/** Addresses for the browser, so that reload and Back work. The phone app takes no links. */
+export const linking: LinkingOptions<RootRoutes> = {
+    enabled: Platform.OS === 'web',
+    prefixes: [],
+    config: {
+        initialRouteName: 'Tabs',
+        screens: {
+            Tabs: {
+                screens: {
+                    Fly: '',
+                    BookTab: {
+                        initialRouteName: 'FlightBook',
+                        screens: {
+                            FlightBook: 'book',
+                            FlightDetail: 'book/:flightId',
+                        },
+                    },
+                    Tracking: 'tracking',
+                    SettingsTab: {
+                        initialRouteName: 'Settings',
+                        screens: {
+                            Settings: 'settings',
+                            Sound: 'settings/sound',
+                            SensorSource: 'settings/sensor-source',
+                            Wing: 'settings/wing',
+                            Pilot: 'settings/pilot',
+                            Units: 'settings/units',
+                            Airspace: 'settings/airspace',
+                            Routes: 'settings/routes',
+                            RouteEditor: 'settings/route',
+                            LiveTracking: 'settings/live-tracking',
+                            About: 'settings/about',
+                        },
+                    },
+                },
+            },
+            Terrain: 'fly/terrain',
+            Backup: 'fly/backup',
+            Replay: 'fly/replay',
+            Globe: 'globe/:flightId',
+            Altimeter: 'setup/altimeter',
+            Sites: 'setup/sites',
+            SiteForm: 'setup/site',
+            DataImport: 'setup/import',
+            TerrainData: 'setup/terrain',
+        },
+    },
+}

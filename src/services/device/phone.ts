@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export { phone } from './phone.web'

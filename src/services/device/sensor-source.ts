@@ -1,0 +1,2 @@
+// PLACEHOLDER
+export { sensorSource } from './sensor-source.web'
