@@ -19,20 +19,37 @@ export const decodeText = (bytes: Uint8Array): string => {
     }
 }
 
+/** The last bytes of a piece, if they begin a UTF-8 letter and do not finish it. */
+const unfinishedLetter = (piece: Uint8Array): number[] => {
+    for (let count = 1; count <= 3; count++) {
+        const byte = piece[piece.length - count]
+        if (byte >= 0x80 && byte < 0xc0) continue
+        const needed =
+            byte >= 0xf0 ? 4 : byte >= 0xe0 ? 3 : byte >= 0xc0 ? 2 : 0
+        return needed > count ? Array.from(piece.subarray(-count)) : []
+    }
+    return []
+}
+
 /** `decodeText` for a file that arrives in pieces. Call the result with each piece in turn. */
 export const pieceDecoder = (): ((
     piece: Uint8Array,
     isLast: boolean,
 ) => string) => {
     let decoder: InstanceType<typeof TextDecoder> | undefined
+    let pending: number[] = []
     return (piece, isLast) => {
         const marked = decoder ? null : getBOMEncoding(piece)
         decoder ??= new TextDecoder(marked ?? 'utf-8', { fatal: !marked })
         try {
-            return decoder.decode(piece, { stream: !isLast })
+            const text = decoder.decode(piece, { stream: !isLast })
+            pending = unfinishedLetter(piece)
+            return text
         } catch {
             decoder = new TextDecoder('windows-1252')
-            return decoder.decode(piece)
+            return (
+                decoder.decode(Uint8Array.from(pending)) + decoder.decode(piece)
+            )
         }
     }
 }
@@ -41,12 +58,9 @@ export const pieceDecoder = (): ((
 export function* decodeTextInSteps(bytes: Uint8Array): Job<string> {
     const decode = pieceDecoder()
     const parts: string[] = []
-    for (let start = 0; start < bytes.length;) {
-        let end = start + STEP_BYTES
-        // A step ends on an ASCII byte, so that no letter is left pending if the encoding turns out not to be UTF-8.
-        while (bytes[end - 1] > 127 && end < start + 2 * STEP_BYTES) end++
+    for (let start = 0; start < bytes.length; start += STEP_BYTES) {
+        const end = start + STEP_BYTES
         parts.push(decode(bytes.subarray(start, end), end >= bytes.length))
-        start = end
         yield
     }
     return parts.join('')

@@ -1,0 +1,107 @@
+import { BoxIndex } from '@vario/engine/geo/box-index'
+import type { FlightState } from '@vario/types/flight'
+import type { GroundSource } from '@vario/types/geo'
+import type { Obstacle } from '@vario/types/aero'
+import { nearnessTo } from '@vario/engine/geo/outline'
+import {
+    type Estimate,
+    altitudeEstimate,
+    groundEstimate,
+} from '@vario/engine/airspace/limits'
+import { type ObstacleIndex, courseOf } from './obstacle-index'
+import { RAD, boundsAround, wrap360 } from '@vario/engine/geo/sphere'
+
+const ALERT_SIDEWAYS_M = 500
+const ALERT_ABOVE_TOP_M = 50
+/** An approach ends only this far out, so that circling at the alert's edge does not sound with each turn. */
+const RELEASE_SIDEWAYS_M = 700
+const RELEASE_ABOVE_TOP_M = 100
+
+export interface ObstacleAlert {
+    obstacle: Obstacle
+    /** To its nearest part. */
+    distanceM: number
+    bearingDeg: number
+    /** Its top or the pilot's altitude is unsure, and was taken the cautious way. */
+    approximate: boolean
+    /** The first alert of an approach. */
+    began: boolean
+}
+
+/** Tells, fix by fix, which obstacles the pilot is near and not clear above. */
+export class ObstacleWatch {
+    /** Whether each obstacle being approached is acknowledged. */
+    private approaches = new Map<Obstacle, boolean>()
+
+    constructor(
+        private readonly ground: GroundSource,
+        private index: ObstacleIndex = new BoxIndex(),
+    ) {}
+
+    setIndex(index: ObstacleIndex): void {
+        this.index = index
+    }
+
+    /** Quiets the obstacles now in range, until the pilot has left them. */
+    acknowledge(): void {
+        for (const obstacle of this.approaches.keys())
+            this.approaches.set(obstacle, true)
+    }
+
+    reset(): void {
+        this.approaches.clear()
+    }
+
+    /** The alerts that hold now, the nearest first. Without a position there are none, and no approach ends. */
+    update(state: FlightState): ObstacleAlert[] {
+        const { position } = state
+        if (!position) return []
+        const altitude = altitudeEstimate(state)
+        const going = new Map<Obstacle, boolean>()
+        const alerts: ObstacleAlert[] = []
+        for (const { obstacle } of this.index.search(
+            boundsAround(position, RELEASE_SIDEWAYS_M),
+        )) {
+            const top = this.topOf(obstacle)
+            const errorM = altitude.errorM + top.errorM
+            const aboveM = altitude.metres - top.metres - errorM
+            if (aboveM >= RELEASE_ABOVE_TOP_M) continue
+            const { distanceM, eastM, northM } = nearnessTo(
+                courseOf(obstacle),
+                false,
+                position,
+                2 * RELEASE_SIDEWAYS_M,
+            )
+            if (distanceM > RELEASE_SIDEWAYS_M) continue
+
+            const acknowledged = this.approaches.get(obstacle)
+            const inRange =
+                distanceM <= ALERT_SIDEWAYS_M && aboveM < ALERT_ABOVE_TOP_M
+            if (inRange || acknowledged !== undefined)
+                going.set(obstacle, acknowledged ?? false)
+            if (inRange && !acknowledged)
+                alerts.push({
+                    obstacle,
+                    distanceM,
+                    bearingDeg: wrap360(Math.atan2(eastM, northM) / RAD),
+                    approximate: errorM > 0,
+                    began: acknowledged === undefined,
+                })
+        }
+        this.approaches = going
+        return alerts.sort((a, b) => a.distanceM - b.distanceM)
+    }
+
+    /** The file's top, or else the height on the highest ground that it stands on. */
+    private topOf({ topMslM, heightAglM, span, lat, lon }: Obstacle): Estimate {
+        if (topMslM !== null) return { metres: topMslM, errorM: 0 }
+        const { metres, errorM } = (span ?? [[lat, lon]])
+            .map(vertex =>
+                groundEstimate(this.ground.groundAt(vertex[0], vertex[1])),
+            )
+            .reduce((a, b) =>
+                a.metres + a.errorM >= b.metres + b.errorM ? a : b,
+            )
+        return { metres: metres + heightAglM, errorM }
+    }
+}

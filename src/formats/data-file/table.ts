@@ -1,0 +1,101 @@
+import Papa from 'papaparse'
+import type { Findings, LineReader } from './findings'
+
+const DELIMITERS = [',', ';', '\t', '|']
+/** Two decimal numbers of a coordinate's precision: such a line is a record, never the rest of a quoted cell. */
+const HAS_POSITION = /\d[.,]\d{2,16}[NS]?"?\s?[,;\t|]\s?"?-?\d{1,5}[.,]\d\d/i
+/** A quote left open for longer than this was a slip. */
+const MAX_CELL_LINES = 50
+
+/** Where each known column is; -1 for one that the table lacks. */
+export interface Table<Column extends string> {
+    delimiter: string
+    width: number
+    columns: Record<Column, number>
+}
+
+const parseRow = (
+    text: string,
+    delimiter: string,
+): { cells: string[]; quoteOpen: boolean } => {
+    const { data, errors }: Papa.ParseResult<string[]> = new Papa.Parser({
+        delimiter,
+        newline: '\r',
+    }).parse(text, 0, false)
+    return {
+        cells: (data[0] ?? []).map(cell => cell.trim()),
+        quoteOpen: errors.some(error => error.code === 'MissingQuotes'),
+    }
+}
+
+export const cellsOf = (text: string, delimiter: string): string[] =>
+    parseRow(text, delimiter).cells
+
+/** The table that this line heads, if it names a latitude and a longitude. `names` match headings in lower case, without punctuation. */
+export const tableHeadedBy = <Column extends string>(
+    text: string,
+    names: Record<Column | 'lat' | 'lon', RegExp>,
+): Table<Column | 'lat' | 'lon'> | null => {
+    if (!/lat/i.test(text)) return null
+    for (const delimiter of DELIMITERS) {
+        const headings = cellsOf(text, delimiter).map(cell =>
+            cell.toLowerCase().replace(/[^a-z]/g, ''),
+        )
+        const columns = Object.fromEntries(
+            Object.entries<RegExp>(names).map(([column, name]) => [
+                column,
+                headings.findIndex(heading => name.test(heading)),
+            ]),
+        ) as Record<Column | 'lat' | 'lon', number>
+        if (columns.lat >= 0 && columns.lon >= 0)
+            return { delimiter, columns, width: headings.length }
+    }
+    return null
+}
+
+export const POSITION_HEADINGS = {
+    lat: /^lat(itude)?$/,
+    lon: /^(lon|lng|long|longitude)$/,
+}
+
+/** Hands on a table's rows. Lines are parsed one by one, so that a stray quote costs only its own row. */
+export const rowReader = (
+    delimiter: string,
+    findings: Findings,
+    onRow: (cells: string[], lineNumber: number) => void,
+): Required<LineReader> => {
+    let open: { lines: string[]; lineNumber: number } | null = null
+
+    const emit = (cells: string[], lineNumber: number): void => {
+        if (cells.some(cell => cell !== ''))
+            findings.attempt(lineNumber, () => onRow(cells, lineNumber))
+    }
+    const end = (): void => {
+        if (!open) return
+        const { lines, lineNumber } = open
+        open = null
+        lines.forEach((text, index) =>
+            emit(cellsOf(text, delimiter), lineNumber + index),
+        )
+    }
+
+    return {
+        line: (text, lineNumber) => {
+            if (
+                open &&
+                (open.lines.length >= MAX_CELL_LINES || HAS_POSITION.test(text))
+            )
+                end()
+            if (!open && /^[*#]/.test(text) && !HAS_POSITION.test(text)) return
+            const row = open ?? { lines: [], lineNumber }
+            row.lines.push(text)
+            const { cells, quoteOpen } = parseRow(
+                row.lines.join(' '),
+                delimiter,
+            )
+            open = quoteOpen ? row : null
+            if (!quoteOpen) emit(cells, row.lineNumber)
+        },
+        end,
+    }
+}

@@ -1,0 +1,86 @@
+import type { LatLon } from '@vario/types/geo'
+import type { Waypoint } from '@vario/types/aero'
+import { type Findings, quoted } from '@vario/formats/data-file/findings'
+import { heightM, orUnknown } from '@vario/formats/data-file/values'
+
+/** Longer descriptions are whole guidebook pages, which nothing shows. */
+const MAX_TEXT_LENGTH = 120
+
+export interface WaypointRecord {
+    line: number
+    name: string | undefined
+    at: LatLon
+    /** As written, with any unit. */
+    elevation?: string
+    commaDecimals?: boolean
+    description?: string
+}
+
+const tidy = (text = ''): string =>
+    text
+        .slice(0, 4 * MAX_TEXT_LENGTH)
+        .replace(/\s+/g, ' ')
+        .trim()
+        .slice(0, MAX_TEXT_LENGTH)
+
+/** Adds a file's waypoints and routes to its findings. */
+export class WaypointCollector {
+    private readonly byPlace = new Map<string, Waypoint>()
+
+    constructor(private readonly findings: Findings) {}
+
+    add({
+        line,
+        at,
+        elevation,
+        commaDecimals,
+        ...record
+    }: WaypointRecord): Waypoint {
+        const { waypoints } = this.findings
+        const name = tidy(record.name) || `Point ${waypoints.length + 1}`
+        const elevM = orUnknown(
+            () => heightM(elevation, commaDecimals),
+            cause =>
+                this.findings.note(
+                    line,
+                    `${quoted(name)} has no elevation: ${cause}`,
+                ),
+        )
+        const description = tidy(record.description)
+        const waypoint: Waypoint = {
+            id: `w${waypoints.length + 1}`,
+            name,
+            ...at,
+            elevM: elevM === null ? null : Math.round(elevM * 10) / 10,
+            description: description === name ? '' : description,
+        }
+        waypoints.push(waypoint)
+        this.byPlace.set(`${record.name}/${at.lat}/${at.lon}`, waypoint)
+        return waypoint
+    }
+
+    /** For a route's points, which may come more than once. */
+    addOnce(record: WaypointRecord): Waypoint {
+        return (
+            this.byPlace.get(
+                `${record.name}/${record.at.lat}/${record.at.lon}`,
+            ) ?? this.add(record)
+        )
+    }
+
+    /** A task names one place twice running when it is both take-off and start. */
+    addRoute(name: string | undefined, points: Waypoint[]): void {
+        const { routes, title } = this.findings
+        const waypoints = points.filter(
+            (point, index) => point !== points[index - 1],
+        )
+        if (waypoints.length === 0) return
+        const fallback =
+            routes.length === 0 ? title : `${title} ${routes.length + 1}`
+        routes.push({
+            id: `r${routes.length + 1}`,
+            name: tidy(name) || fallback,
+            waypoints,
+        })
+    }
+}

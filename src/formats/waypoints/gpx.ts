@@ -1,0 +1,35 @@
+import type { Findings } from '@vario/formats/data-file/findings'
+import { decimalPosition } from '@vario/formats/data-file/values'
+import { WaypointCollector, type WaypointRecord } from './collect'
+import {
+    type XmlElement,
+    type XmlRecords,
+    attribute,
+    childText,
+    descendants,
+} from '@vario/formats/data-file/xml-element'
+
+const recordOf = (point: XmlElement): WaypointRecord => ({
+    line: point.line,
+    name: childText(point, 'name'),
+    at: decimalPosition(attribute(point, 'lat'), attribute(point, 'lon')),
+    elevation: childText(point, 'ele'),
+    description: childText(point, 'desc') || childText(point, 'cmt'),
+})
+
+export const gpxRecords = (findings: Findings): XmlRecords => {
+    findings.kind = 'waypoints'
+    const collector = new WaypointCollector(findings)
+    return {
+        names: ['wpt', 'rte'],
+        read: element => {
+            if (element.name === 'wpt')
+                return void collector.add(recordOf(element))
+            const points = descendants(element, 'rtept').map(recordOf)
+            collector.addRoute(
+                childText(element, 'name'),
+                points.map(point => collector.addOnce(point)),
+            )
+        },
+    }
+}

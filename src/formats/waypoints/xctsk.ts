@@ -1,0 +1,90 @@
+import type { Job } from '@vario/engine/job'
+import type { Waypoint } from '@vario/types/aero'
+import { WaypointCollector } from './collect'
+import { messageOf } from '@vario/utils/errors'
+import { position } from '@vario/formats/data-file/values'
+import { z } from 'zod'
+import {
+    BadRecord,
+    type Findings,
+    type TextReader,
+} from '@vario/formats/data-file/findings'
+
+/** A task is a few kilobytes, and is parsed in one step. */
+const MAX_LENGTH = 1_000_000
+
+const point = z.object({
+    name: z.string().nullish(),
+    description: z.string().nullish(),
+    lat: z.number(),
+    lon: z.number(),
+    altSmoothed: z.number().nullish(),
+})
+const turnpoint = z.union([
+    point,
+    z.object({ waypoint: point }).transform(({ waypoint }) => waypoint),
+])
+const task = z.union([
+    z
+        .object({ turnpoints: z.array(z.unknown()) })
+        .transform(({ turnpoints }) => turnpoints),
+    z
+        .object({ points: z.array(z.unknown()) })
+        .transform(({ points }) => points),
+])
+
+const entriesOf = (text: string): unknown[] => {
+    let json: unknown
+    try {
+        json = JSON.parse(text.replace(/^\s*XCTSK:/, ''))
+    } catch (error) {
+        throw new Error(`its JSON is damaged (${messageOf(error)})`)
+    }
+    const { data } = task.safeParse(json)
+    if (data) return data
+    throw new Error(
+        text.includes('XCTSK:')
+            ? 'it is the text of a QR code; save the task as an .xctsk file'
+            : 'it is JSON, but not an XCTrack task',
+    )
+}
+
+/** An XCTrack task, or burnair's list of points: its waypoints, and the route through them. */
+export const taskReader = (findings: Findings): TextReader => {
+    findings.kind = 'waypoints'
+    let text = ''
+    return {
+        *write(piece): Job<void> {
+            text += piece
+            if (text.length > MAX_LENGTH)
+                throw new Error(
+                    'it is JSON of more than 1 MB, which is no XCTrack task',
+                )
+            yield
+        },
+        end: () => {
+            const collector = new WaypointCollector(findings)
+            const points: Waypoint[] = []
+            entriesOf(text).forEach((entry, index) =>
+                findings.attempt(1, () => {
+                    const { data } = turnpoint.safeParse(entry)
+                    if (!data)
+                        throw new BadRecord(
+                            `turnpoint ${index + 1} has no position`,
+                        )
+                    points.push(
+                        collector.addOnce({
+                            line: 1,
+                            name: data.name ?? '',
+                            at: position(data.lat, data.lon),
+                            // Planners write 0 where they know no elevation.
+                            elevation: String(data.altSmoothed || ''),
+                            description: data.description ?? '',
+                        }),
+                    )
+                }),
+            )
+            collector.addRoute(undefined, points)
+        },
+    }
+}
