@@ -1,4 +1,4 @@
-import type { LandColors } from '@vario/engine/terrain/tints'
+import type { LandColors, Rgb } from '@vario/engine/terrain/tints'
 
 /** Meadow, forest, pasture, rock and snow, as on a topographic map. */
 export const DAY_LAND: LandColors = {
@@ -37,3 +37,12 @@ export const DUSK_LAND: LandColors = {
     above: [168, 56, 50],
     near: [190, 136, 30],
 }
+
+export const cssColor = (color: Rgb): string =>
+    `rgb(${color.map(Math.round).join(',')})`
+
+/** From the top of the view down to the horizon. */
+export const skyColors = (
+    isDark: boolean,
+): [zenith: string, horizon: string] =>
+    isDark ? ['#0a1426', '#5a7096'] : ['#6aa9e4', '#e2eef8']

@@ -1,15 +1,12 @@
 import type { Bounds } from '@vario/types/geo'
 import { ElevationStore } from '@vario/engine/terrain/elevation-store'
+import type { JobRunner } from '@vario/formats/zip/entry'
 import { addTile } from '@vario/engine/terrain/tile-blocks'
 import { finishJob } from '@vario/engine/job'
 import { join } from 'node:path'
 import { openInputFile } from '../cli/input-file'
 import { tileNameIn } from '@vario/formats/hgt/decode'
-import {
-    type JobRunner,
-    type PackedTile,
-    findTiles,
-} from '@vario/formats/hgt/read'
+import { type PackedTile, findTiles } from '@vario/formats/hgt/read'
 import { blockTouches, tileNamesIn } from '@vario/engine/terrain/lattice'
 import { readdirSync, statSync } from 'node:fs'
 

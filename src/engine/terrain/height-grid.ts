@@ -37,3 +37,15 @@ export function* sampleGrid(
     }
     return grid
 }
+
+/** What a picture of the grid covers: each sample is the centre of a pixel. */
+export const outerBounds = ({ bounds, columns, rows }: HeightGrid): Bounds => {
+    const halfLat = (bounds.north - bounds.south) / (rows - 1) / 2
+    const halfLon = (bounds.east - bounds.west) / (columns - 1) / 2
+    return {
+        south: bounds.south - halfLat,
+        north: bounds.north + halfLat,
+        west: bounds.west - halfLon,
+        east: bounds.east + halfLon,
+    }
+}

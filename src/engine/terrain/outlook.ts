@@ -84,8 +84,8 @@ export interface Section extends GroundProfile {
     ratio: number
     /** Where the wing's glide meets the ground. */
     end: Touchdown | null
-    /** Only along the track. */
-    flownRatio: number | null
+    /** Along the track, the glide being flown, up to the ground or the profile's end. */
+    flown: { ratio: number; lengthM: number } | null
     /** Only on the way to the target. */
     glide: GlideCheck | null
 }
@@ -111,6 +111,11 @@ export function* cutSection(
     const glide =
         target && (yield* checkGlide(store, pilot, target, ratio, wing.marginM))
     const end = yield* findTouchdown(store, pilot, bearing, ratio)
+    const flownRatio = target ? null : situation.flownRatio
+    const flownEnd =
+        flownRatio === null
+            ? null
+            : yield* findTouchdown(store, pilot, bearing, flownRatio)
     const wantedM = glide
         ? glide.distanceM * 1.1
         : Math.max(3000, (end?.atM ?? 10_000) * 1.3)
@@ -128,7 +133,13 @@ export function* cutSection(
         bearingDeg: bearing,
         ratio,
         end,
-        flownRatio: target ? null : situation.flownRatio,
+        flown:
+            flownRatio === null
+                ? null
+                : {
+                      ratio: flownRatio,
+                      lengthM: Math.min(lengthM, flownEnd?.atM ?? Infinity),
+                  },
         glide,
     }
 }

@@ -14,6 +14,7 @@ const ABOVE = NEAR + 1
 const WATER = ABOVE + 1
 const NOTHING = 255
 
+const SLOPE_BASE_M = 50
 const BAND_STEP_M = 50
 const BAND_OF = new Uint8Array(9000 / BAND_STEP_M + 1).map(
     (_, step) => BANDS_M.filter(bandM => bandM <= step * BAND_STEP_M).length,
@@ -40,24 +41,28 @@ export function* shadeRelief(grid: HeightGrid): Job<Relief> {
         (columns - 1)
     // Slopes flatten when they are measured over a longer base, so a wider map exaggerates more.
     const boost = Math.max(1.2, Math.sqrt(rowM / 70))
+    // Over less than a cell, the light would show each cell as a facet.
+    const base = Math.max(1, Math.round(SLOPE_BASE_M / rowM))
     const pixels = new Uint8Array(columns * rows)
     for (let row = 0; row < rows; row++) {
-        const up = row > 0 ? columns : 0
-        const down = row < rows - 1 ? columns : 0
+        const up = Math.min(base, row)
+        const down = Math.min(base, rows - 1 - row)
         for (
             let column = 0, at = row * columns;
             column < columns;
             column++, at++
         ) {
             const heightM = heights[at]
-            const left = column > 0 ? 1 : 0
-            const right = column < columns - 1 ? 1 : 0
+            const left = column < base ? column : base
+            const right = column + base < columns ? base : columns - 1 - column
             const east =
                 (boost * (heights[at + right] - heights[at - left])) /
-                    (2 * columnM) || 0
+                    ((left + right) * columnM) || 0
             const north =
-                (boost * (heights[at - up] - heights[at + down])) /
-                    (2 * rowM) || 0
+                (boost *
+                    (heights[at - up * columns] -
+                        heights[at + down * columns])) /
+                    ((up + down) * rowM) || 0
             const light = lightOn(
                 (north - east) * Math.SQRT1_2,
                 east * east + north * north,

@@ -1,0 +1,11 @@
+import { deleteTile } from '@vario/services/data/terrain/tiles'
+import { useSnackbar } from '@vario/hooks/use-snackbar'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+
+export const useRemoveTile = (): UseMutationResult<void, Error, string> => {
+    const confirm = useSnackbar()
+    return useMutation({
+        mutationFn: deleteTile,
+        onSuccess: (_, name) => confirm(`${name} removed`),
+    })
+}

@@ -1,0 +1,20 @@
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { store } from '@vario/services/data/terrain/elevation'
+import { useLiveResult } from './use-live-result'
+import {
+    type Outlook,
+    type Situation,
+    findOutlook,
+} from '@vario/engine/terrain/outlook'
+
+/** With this pause, every fix is seen. */
+export const REFRESH_MS = 500
+
+export const useOutlook = (situation: Situation | null): Outlook | null =>
+    useLiveResult<Outlook>(
+        situation && (signal => runJob(findOutlook(store, situation), signal)),
+        {
+            subject: situation?.target,
+            everyMs: REFRESH_MS,
+        },
+    )

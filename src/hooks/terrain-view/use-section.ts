@@ -1,0 +1,42 @@
+import type { Job } from '@vario/engine/job'
+import { REFRESH_MS } from './use-outlook'
+import { airspaceSection } from '@vario/services/data/airspace/section'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { store } from '@vario/services/data/terrain/elevation'
+import { useLiveResult } from './use-live-result'
+import {
+    type Section,
+    type Situation,
+    cutSection,
+} from '@vario/engine/terrain/outlook'
+
+export type SectionAirspaces =
+    ReturnType<typeof airspaceSection> extends Job<infer Cuts> ? Cuts : never
+type FullSection = Section & { airspaces: SectionAirspaces }
+
+function* withAirspace(cut: Job<Section | null>): Job<FullSection | null> {
+    const section = yield* cut
+    return (
+        section && {
+            ...section,
+            airspaces: yield* airspaceSection(
+                section.pilot,
+                section.bearingDeg,
+                section.lengthM,
+            ),
+        }
+    )
+}
+
+export const useSection = (
+    situation: Situation,
+    along: 'track' | 'target',
+): FullSection | null =>
+    useLiveResult<FullSection | null>(
+        signal =>
+            runJob(withAirspace(cutSection(store, situation, along)), signal),
+        {
+            subject: along === 'target' ? situation.target : along,
+            everyMs: REFRESH_MS,
+        },
+    )

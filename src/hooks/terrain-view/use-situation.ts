@@ -1,0 +1,46 @@
+import type { Situation } from '@vario/engine/terrain/outlook'
+import { glideTarget } from '@vario/services/data/cockpit/status'
+import { useClimbReadings } from '@vario/hooks/use-climb-readings'
+import { useFlightState } from '@vario/hooks/use-flight-state'
+import { useReading } from '@vario/hooks/use-reading'
+import { useSetting } from '@vario/hooks/use-setting'
+import { wingSetting } from '@vario/services/data/terrain/wing'
+
+/** Below this, GNSS's track is noise. */
+const MIN_TRACK_KMH = 3
+
+export interface Motion {
+    speedKmh: number | null
+    /** The rise of the flight path over the ground; negative in a glide. Null while circling. */
+    slope: number | null
+}
+
+/** Null without a fresh position and height. */
+export const useSituation = (): (Situation & Motion) | null => {
+    const { position, altitudeM, trackDeg, speedKmh, wind } = useFlightState(
+        state => state,
+    )
+    const { glideRatio, averageMs, circling } = useClimbReadings()
+    const wing = useSetting(wingSetting)
+    const target = useReading(glideTarget)
+    if (!position || altitudeM === null) return null
+
+    const isMoving = speedKmh !== null && speedKmh >= MIN_TRACK_KMH
+    const isStraight = isMoving && !circling
+    const flownRatio =
+        isStraight && glideRatio !== null && glideRatio > 0 ? glideRatio : null
+    const climbSlope =
+        isStraight && averageMs !== null && averageMs >= 0
+            ? (3.6 * averageMs) / speedKmh
+            : null
+    return {
+        pilot: { ...position, altitudeM },
+        trackDeg: isMoving ? trackDeg : null,
+        wind,
+        wing,
+        flownRatio,
+        target,
+        speedKmh,
+        slope: flownRatio === null ? climbSlope : -1 / flownRatio,
+    }
+}

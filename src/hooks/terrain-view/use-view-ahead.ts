@@ -1,0 +1,79 @@
+import type { Job } from '@vario/engine/job'
+import type { LandColors } from '@vario/engine/terrain/tints'
+import type { Motion } from './use-situation'
+import type { Size } from '@vario/types/scene'
+import { bearingDeg } from '@vario/engine/geo/sphere'
+import { pngUri } from '@vario/formats/png'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { store } from '@vario/services/data/terrain/elevation'
+import { useLandColors } from './use-land-colors'
+import { useLiveResult } from './use-live-result'
+import { type Lens, lensFor } from '@vario/engine/terrain/lens'
+import {
+    type Outlook,
+    type Situation,
+    findOutlook,
+} from '@vario/engine/terrain/outlook'
+import { type ViewAhead, renderAhead } from '@vario/engine/terrain/view-ahead'
+
+/** A picture with what is marked on it, all from one moment. */
+export interface AheadFrame extends Omit<ViewAhead, 'picture'>, Outlook {
+    uri: string
+    lens: Lens
+    facingDeg: number
+    situation: Situation & Motion
+    /** For placing the target, where its elevation is only an estimate. */
+    targetGroundM: number | null
+}
+
+/** A picture for each fix. */
+const REFRESH_MS = 900
+
+function* frameOf(
+    situation: Situation & Motion,
+    lens: Lens,
+    colors: LandColors,
+    lastFacingDeg: number,
+): Job<AheadFrame> {
+    const { pilot, trackDeg, target } = situation
+    const facingDeg =
+        trackDeg ?? (target ? bearingDeg(pilot, target) : lastFacingDeg)
+    const { picture, ...view } = yield* renderAhead(
+        store,
+        pilot,
+        facingDeg,
+        lens,
+        colors,
+    )
+    return {
+        ...view,
+        ...(yield* findOutlook(store, situation)),
+        uri: yield* pngUri(picture),
+        lens,
+        facingDeg,
+        situation,
+        targetGroundM:
+            (target && store.groundAt(target.lat, target.lon)?.elevM) ?? null,
+    }
+}
+
+export const useViewAhead = (
+    situation: Situation & Motion,
+    size: Size | null,
+): AheadFrame | null => {
+    const colors = useLandColors()
+    return useLiveResult<AheadFrame>(
+        size &&
+            ((signal, last) =>
+                runJob(
+                    frameOf(
+                        situation,
+                        lensFor(size.width, size.height),
+                        colors,
+                        last?.facingDeg ?? 0,
+                    ),
+                    signal,
+                )),
+        { subject: size, everyMs: REFRESH_MS },
+    )
+}
