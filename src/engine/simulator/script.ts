@@ -50,6 +50,8 @@ export interface Phone {
     baroSdM: number
     baroNoiseS: number
     baroDelayS: number
+    /** The time constant with which the phone smooths its pressure, on top of the delay. */
+    baroSmoothingS: number
     fixHz: number
     gnssSdM: number
     gnssSpeedSdMs: number
@@ -66,6 +68,7 @@ export const TYPICAL_PHONE: Phone = {
     baroSdM: 0.1,
     baroNoiseS: 0.2,
     baroDelayS: 0.15,
+    baroSmoothingS: 0,
     fixHz: 1,
     gnssSdM: 1.5,
     gnssSpeedSdMs: 0.1,

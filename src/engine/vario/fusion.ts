@@ -1,249 +1,56 @@
-import { BaroNoise } from './baro-noise'
-import { BIAS, CLIMB, Covariance, HEIGHT, TURN } from './covariance'
-import { DELAY_COUNT, DELAY_STEP_S, DelayScores } from './delay-scores'
-import { type InertialPath, STEP_HZ, type Trace } from './inertial-path'
+import type { InertialPath } from './inertial-path'
+import { Kalman } from './kalman'
+import type { PhoneTraits } from './phone-traits'
 
-/** What the filter has learned about a phone, to start from next time. */
-export interface PhoneTraits {
-    baroDelayS: number
-    /** The share of the bank angle that its attitude estimate loses in a long turn. */
-    turnError: number
-}
+/** Some phones smooth pressure before they report it: an iPhone hides a sway of 0.3 m every 3 s. */
+const SMOOTHINGS_S = [0, 0.7, 1.3, 2, 2.9]
+/** Another filter takes over once it has been less surprised by this much, which chance does not reach. */
+const TAKEOVER_LEAD = 20
+/** A filter never falls further behind than this, so that it can come back. */
+const GREATEST_LAG = 60
 
-const DELAY_STEPS = DELAY_STEP_S * STEP_HZ
-const LONGEST_DELAY_S = DELAY_COUNT * DELAY_STEP_S
-
-// How uncertain each state is at the start.
-const UNKNOWN_HEIGHT = 100 ** 2
-const UNKNOWN_CLIMB = 1.5 ** 2
-const UNKNOWN_BIAS = 0.15 ** 2
-const UNKNOWN_TURN_ERROR = 0.15 ** 2
-const REMEMBERED_TURN_ERROR = 0.05 ** 2
-/** The turn error wanders by this variance per m/s of the turn integral. */
-const TURN_ERROR_NOISE = 1e-5
-
-/** A miss beyond both of these is not the pilot's motion: a finger press gives 2.5 m. */
-const GATE_SD = 4
-const GATE_M = 0.9
-/** Between here and the gate, a sample counts less and less. */
-const FULL_WEIGHT_SD = 2.5
-/** Pressure that stays away this long is no press, but the new level. */
-const LONGEST_PRESS_S = 2
-
-// Misses that keep one sign mean that the accelerometer is worse than assumed.
-const DRIFT_MEMORY_S = 2
-/** The mean miss, in its own standard deviations, that chance explains. */
-const DRIFT_SD = 2.2
-const DRIFT_CLIMB_NOISE = 0.01
-const DRIFT_BIAS_NOISE = 0.004
-
-const perDelay = (): Float64Array => new Float64Array(DELAY_COUNT)
-
-/**
- * The Kalman filter that corrects the inertial path with the barometer. Its
- * states are the path's errors in height and climb, the accelerometer's bias,
- * and the turn error, all at the moment that the barometer reports on.
- *
- * How long ago that is differs between phones, so the states are kept once for
- * each possible delay. They share one covariance, which makes that cheap, and
- * the copy that agrees best with the barometer is carried on to the present.
- */
+/** Runs a Kalman filter for each way in which the barometer may be smoothed, and follows the one that foresees it best. */
 export class Fusion {
-    /** The best height at `measuredS`. */
-    heightM = 0
-    measuredS = NaN
+    best: Kalman
 
-    private readonly covariance = new Covariance()
-    private readonly noise = new BaroNoise()
-    private readonly delays: DelayScores
-    private readonly heights = perDelay()
-    private readonly climbs = perDelay()
-    private readonly biases = perDelay()
-    private readonly turnErrors = perDelay()
-    /** The path's turn integral at each copy's moment. */
-    private readonly turns = perDelay()
-    private readonly misses = perDelay()
-
-    private startS = 0
-    private bias = 0
-    private turnError: number
-    private climbOffset = 0
-    private drift = 0
-    private firstRefused: { timeS: number; miss: number } | null = null
+    private readonly filters: Kalman[]
+    /** How much more each filter has been surprised than the best. */
+    private lags = SMOOTHINGS_S.map(() => 0)
 
     constructor(
         private readonly path: InertialPath,
         traits: PhoneTraits | null,
     ) {
-        this.delays = new DelayScores(traits?.baroDelayS ?? null)
-        this.turnError = traits?.turnError ?? 0
-        this.covariance.restart(
-            TURN,
-            traits ? REMEMBERED_TURN_ERROR : UNKNOWN_TURN_ERROR,
-        )
+        this.filters = SMOOTHINGS_S.map(each => new Kalman(path, each, traits))
+        this.best =
+            this.filters.find(
+                ({ smoothingS }) => smoothingS === traits?.baroSmoothingS,
+            ) ?? this.filters[0]
     }
 
-    /** Null until the flight has shown them. */
-    get traits(): PhoneTraits | null {
-        return this.delays.learned
-            ? { baroDelayS: this.delays.delayS, turnError: this.turnError }
-            : null
-    }
-
-    get climbVariance(): number {
-        return this.covariance.variance(CLIMB)
-    }
-
-    /** The climb at the path's last step, whose time is `clockS`. */
-    climbAt(clockS: number): number {
-        const { path } = this
-        return (
-            path.climbMs +
-            this.climbOffset -
-            this.bias * (clockS - this.measuredS) -
-            this.turnError * path.turn.now
-        )
-    }
-
-    /** Starts the path and the filter at `step`, from a rough height and climb. What is known of the phone stays. */
+    /** Starts at `step`, from a rough height and climb. What is known of the phone stays. */
     restart(step: number, heightM: number, climbMs: number): void {
-        const { bias, covariance, path } = this
-        path.restingAccel = bias
-        path.restart(step)
-        this.startS = this.measuredS = step / STEP_HZ
-        for (let index = 0; index < DELAY_COUNT; index++) {
-            this.heights[index] =
-                heightM - path.height.at(step - index * DELAY_STEPS)
-            this.climbs[index] = climbMs + bias * index * DELAY_STEP_S
-        }
-        this.biases.fill(bias)
-        this.turnErrors.fill(this.turnError)
-        this.turns.fill(0)
-        covariance.restart(HEIGHT, UNKNOWN_HEIGHT)
-        covariance.restart(CLIMB, UNKNOWN_CLIMB)
-        covariance.restart(BIAS, UNKNOWN_BIAS)
-        this.heightM = heightM
-        this.climbOffset = climbMs
-        this.drift = 0
-        this.firstRefused = null
+        this.path.restart(step)
+        this.filters.forEach(each => each.restart(step, heightM, climbMs))
     }
 
-    /** Takes a barometric height, stamped no later than the path's last step. */
+    record(step: number): void {
+        const { filters } = this
+        this.path.record(step)
+        for (let index = 0; index < filters.length; index++)
+            filters[index].record(step)
+    }
+
     measure(timeS: number, heightM: number): void {
-        const dt = timeS - this.measuredS
-        if (dt < 0) return
-        this.predict(timeS, dt, heightM)
-
-        const { covariance, delays, misses, noise } = this
-        const spread = covariance.variance(HEIGHT)
-        const sd = Math.sqrt(spread + noise.variance)
-        const gateM = Math.max(GATE_M, GATE_SD * sd)
-        const leastMiss = delays.leastMiss(misses)
-        if (leastMiss > gateM) this.refuse(timeS, gateM)
-        else {
-            this.firstRefused = null
-            const discount = Math.max(1, (leastMiss / sd / FULL_WEIGHT_SD) ** 2)
-            const variance = noise.whiteVariance * discount
-            // Before that, the longer delays reach back to before the first sample.
-            if (timeS - this.startS > LONGEST_DELAY_S)
-                delays.score(misses, (spread + noise.whiteVariance) * discount)
-            const miss = delays.pick(index => misses[index])
-            if (spread < UNKNOWN_CLIMB)
-                noise.add(timeS, miss, noise.variance / sd ** 2)
-            this.correct(variance)
-            this.watchDrift(dt, miss / Math.sqrt(spread + noise.whiteVariance))
-        }
-        this.carryToPresent()
-    }
-
-    private predict(timeS: number, dt: number, heightM: number): void {
-        const { path, heights, climbs, biases, turnErrors, turns } = this
-        const step = timeS * STEP_HZ
-        for (let index = 0; index < DELAY_COUNT; index++) {
-            const then = step - index * DELAY_STEPS
-            const turn = path.turn.at(then)
-            const lost =
-                biases[index] * dt + turnErrors[index] * (turn - turns[index])
-            turns[index] = turn
-            heights[index] += (climbs[index] - lost / 2) * dt
-            climbs[index] -= lost
-            this.misses[index] = heightM - path.height.at(then) - heights[index]
-        }
-
-        const to = step - this.delays.delayS * STEP_HZ
-        const from = to - dt * STEP_HZ
-        const grown = (trace: Trace): number =>
-            Math.max(0, trace.at(to) - trace.at(from))
-        const turn = grown(path.turn)
-        this.covariance.widen(BIAS, grown(path.biasVariance))
-        this.covariance.widen(TURN, TURN_ERROR_NOISE * turn)
-        this.covariance.predict(dt, turn, grown(path.climbVariance))
-        this.measuredS = timeS
-    }
-
-    private correct(variance: number): void {
-        const { heights, climbs, biases, turnErrors, misses } = this
-        this.covariance.measure(variance)
-        const { gain } = this.covariance
-        for (let index = 0; index < DELAY_COUNT; index++) {
-            const miss = misses[index]
-            heights[index] += gain[HEIGHT] * miss
-            climbs[index] += gain[CLIMB] * miss
-            biases[index] += gain[BIAS] * miss
-            turnErrors[index] += gain[TURN] * miss
-        }
-    }
-
-    /** Sits out a press. If the miss lasts, takes the new level without reading the jump as climb. */
-    private refuse(timeS: number, gateM: number): void {
-        const { covariance } = this
-        const miss = this.delays.pick(index => this.misses[index])
-        const first = (this.firstRefused ??= { timeS, miss })
-        if (timeS - first.timeS < LONGEST_PRESS_S) return
-        if (Math.abs(miss - first.miss) > gateM) {
-            // Not a jump but a slope: the climb itself is wrong.
-            const slope = (miss - first.miss) / (timeS - first.timeS)
-            covariance.restart(CLIMB, UNKNOWN_CLIMB + slope ** 2)
-            covariance.restart(BIAS, UNKNOWN_BIAS + (slope / 4) ** 2)
-            this.delays.doubt()
-        }
-        covariance.restart(HEIGHT, UNKNOWN_HEIGHT + miss ** 2 * 100)
-        this.correct(this.noise.whiteVariance)
-        this.firstRefused = null
-    }
-
-    private watchDrift(dt: number, missSd: number): void {
-        const fresh = 1 - Math.exp(-dt / DRIFT_MEMORY_S)
-        const capped = Math.max(-GATE_SD, Math.min(GATE_SD, missSd))
-        this.drift += (capped - this.drift) * fresh
-        const chance = (DRIFT_SD ** 2 * fresh) / (2 - fresh)
-        const excess = (this.drift ** 2 / chance - 1) * dt
-        if (!(excess > 0)) return
-        this.covariance.widen(CLIMB, DRIFT_CLIMB_NOISE * excess)
-        this.covariance.widen(BIAS, DRIFT_BIAS_NOISE * excess)
-    }
-
-    private carryToPresent(): void {
-        const { delays, path, heights, climbs, biases, turnErrors, turns } =
-            this
-        const step = this.measuredS * STEP_HZ
-        const turn = path.turn.at(step)
-        const lostSince = (index: number): number =>
-            biases[index] * index * DELAY_STEP_S +
-            turnErrors[index] * (turn - turns[index])
-        this.bias = path.restingAccel = delays.pick(index => biases[index])
-        this.turnError = delays.pick(index => turnErrors[index])
-        this.climbOffset =
-            delays.pick(index => climbs[index] - lostSince(index)) +
-            this.turnError * turn
-        this.heightM =
-            path.height.at(step) +
-            delays.pick(
-                index =>
-                    heights[index] +
-                    (climbs[index] - lostSince(index) / 2) *
-                        index *
-                        DELAY_STEP_S,
-            )
+        const { filters } = this
+        const totals = filters.map(
+            (each, index) => this.lags[index] + each.measure(timeS, heightM),
+        )
+        const least = Math.min(...totals)
+        if (least < totals[filters.indexOf(this.best)] - TAKEOVER_LEAD)
+            this.best = filters[totals.indexOf(least)]
+        const own = totals[filters.indexOf(this.best)]
+        this.lags = totals.map(total => Math.min(GREATEST_LAG, total - own))
+        this.path.restingAccel = this.best.bias
     }
 }

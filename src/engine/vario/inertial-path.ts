@@ -1,49 +1,33 @@
 import { GRAVITY } from '@vario/engine/geo/atmosphere'
 import { JitterWatch } from './jitter-watch'
-
-export const STEP_HZ = 50
-/** Ten seconds: the barometer's longest delay, and a late delivery on top. */
-const SLOTS = 512
+import { SLOTS, STEP_HZ, Trace } from './trace'
 
 /** A sample stands for this long. After that the acceleration is unknown. */
 const HOLD_S = 0.12
 /** Past the range of any phone's accelerometer (16 g). */
 const MAX_FORCE = 160
-/** Sideways force that lasts this long is a turn, not a shake. */
+/** Force that lasts this long is a turn or a surge, not a shake. */
 const SWING_S = 0.7
 /** About how long phones' attitude filters take to lean towards a banked vertical. */
 const LEAN_S = 8
 
 // How fast the errors of the integral grow, as variance per second.
 /** Climb: sensor noise, at several times that of a data sheet. */
-const CLIMB_NOISE = 1e-4
-/** Climb: a scale error of 2 % of the acceleration, and as much from sideways force leaking in. */
-const CLIMB_NOISE_PER_ACCEL = 4e-4
-const CLIMB_NOISE_PER_SIDEWAYS = 5e-5
+const CLIMB_NOISE = 5e-5
+/** Climb: a scale error of a few percent of an acceleration that lasts. */
+const CLIMB_NOISE_PER_ACCEL = 8e-4
+/** Climb: an iPhone shaken at 3 m/s² drifts by only 0.02 m/s, as the errors of a shake cancel. */
+const CLIMB_NOISE_PER_SHAKE = 1e-5
 /** Climb: unmeasured turbulence, while samples are missing. */
 const CLIMB_NOISE_BLIND = 2
 /** Climb: the seconds before the first sample, which are usually calm. */
 const CLIMB_NOISE_UNSEEN = 0.2
 /** Bias: warming and ageing. */
-const BIAS_NOISE = 1e-5
+const BIAS_NOISE = 2e-6
 /** Bias: the part of the attitude error that the turn term does not explain. */
 const BIAS_NOISE_PER_SIDEWAYS = 1e-5
 /** Bias: each axis has its own, so it changes as the phone tilts; per unit of tilt. */
 const BIAS_NOISE_PER_TILT = 0.003
-
-/** A running sum, with its values at the last steps. */
-export class Trace {
-    now = 0
-    readonly past = new Float64Array(SLOTS)
-
-    /** The value at a step, which may be fractional. */
-    at(step: number): number {
-        const whole = Math.floor(step)
-        const before = this.past[whole & (SLOTS - 1)]
-        const after = this.past[(whole + 1) & (SLOTS - 1)]
-        return before + (after - before) * (step - whole)
-    }
-}
 
 /**
  * Integrates the phone's vertical acceleration, errors and all, and keeps the
@@ -67,6 +51,7 @@ export class InertialPath {
     private north = 0
     private swingEast = 0
     private swingNorth = 0
+    private surge = 0
     private lean = 0
     /** Earth's "up" on the phone's axes: now, and when the tilt was last counted. */
     private readonly up = [0, 0, 0]
@@ -118,15 +103,11 @@ export class InertialPath {
     /** Starts the sums at `step`. What came before counts as unmeasured. */
     restart(step: number): void {
         this.timeS = step / STEP_HZ
-        this.climbMs = this.height.now = this.turn.now = 0
-        this.climbVariance.now = this.biasVariance.now = 0
-        for (let back = 0; back < SLOTS; back++) {
-            const slot = (step - back) & (SLOTS - 1)
-            const agoS = back / STEP_HZ
-            this.height.past[slot] = (this.restingAccel * agoS * agoS) / 2
-            this.turn.past[slot] = this.biasVariance.past[slot] = 0
-            this.climbVariance.past[slot] = -agoS * CLIMB_NOISE_UNSEEN
-        }
+        this.climbMs = 0
+        this.height.fill(step, agoS => (this.restingAccel * agoS ** 2) / 2)
+        this.turn.fill(step, () => 0)
+        this.biasVariance.fill(step, () => 0)
+        this.climbVariance.fill(step, agoS => -agoS * CLIMB_NOISE_UNSEEN)
         this.countedUp.splice(0, 3, ...this.up)
     }
 
@@ -141,16 +122,17 @@ export class InertialPath {
         const swingNorth = (this.swingNorth +=
             ((north - this.swingNorth) * dt) / SWING_S)
         const held = Math.sqrt(swingEast * swingEast + swingNorth * swingNorth)
+        const surge = (this.surge += ((accel - this.surge) * dt) / SWING_S)
         this.lean += ((held / GRAVITY - this.lean) * dt) / LEAN_S
 
         turn.now += Math.sqrt(sideways2) * this.lean * dt
         climbVariance.now +=
             dt *
             (CLIMB_NOISE +
-                CLIMB_NOISE_PER_ACCEL * accel * accel +
-                CLIMB_NOISE_PER_SIDEWAYS * sideways2)
+                CLIMB_NOISE_PER_ACCEL * surge * surge +
+                CLIMB_NOISE_PER_SHAKE * (accel * accel + sideways2))
         biasVariance.now +=
-            dt * (BIAS_NOISE + BIAS_NOISE_PER_SIDEWAYS * sideways2)
+            dt * (BIAS_NOISE + BIAS_NOISE_PER_SIDEWAYS * held * held)
         if (step % 10 === 0) this.countTilt()
 
         const slot = step & (SLOTS - 1)

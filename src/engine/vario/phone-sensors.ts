@@ -1,7 +1,9 @@
+import { Fusion } from './fusion'
 import { HeightTracker } from './height-tracker'
+import { InertialPath } from './inertial-path'
 import { JitterWatch } from './jitter-watch'
-import { Fusion, type PhoneTraits } from './fusion'
-import { InertialPath, STEP_HZ } from './inertial-path'
+import type { PhoneTraits } from './phone-traits'
+import { STEP_HZ } from './trace'
 
 export const BARO_SMOOTHING_S = 1
 /** Under half of a finger press, and five times the noise of a poor barometer. */
@@ -42,7 +44,7 @@ export class PhoneSensors {
     private heightMissM = 0
 
     get traits(): PhoneTraits | null {
-        return this.fusion.traits
+        return this.fusion.best.traits
     }
 
     recall(traits: PhoneTraits | null): void {
@@ -76,7 +78,7 @@ export class PhoneSensors {
         const { fusion, path, tracker, waiting } = this
         const hasImu = clockS - path.sampleS <= IMU_LOST_S
         const fusing = hasImu && this.source === 'fused'
-        if (fusing) path.record(step)
+        if (fusing) fusion.record(step)
         while (waiting.length > 0 && waiting[0].timeS <= clockS + 1e-6) {
             const { timeS, metres } = waiting[0]
             waiting.shift()
@@ -89,7 +91,8 @@ export class PhoneSensors {
         if (clockS - this.heardS > BARO_LOST_S) this.source = 'none'
         else if (fusing) {
             const first = this.firstClimbMs
-            this.climbMs = first + (fusion.climbAt(clockS) - first) * this.trust
+            this.climbMs =
+                first + (fusion.best.climbAt(clockS) - first) * this.trust
             const easedM = this.heightMissM / (HEIGHT_EASE_S * STEP_HZ)
             this.heightMissM -= easedM
             this.heightM += this.climbMs / STEP_HZ + easedM
@@ -121,9 +124,13 @@ export class PhoneSensors {
         sum.count = sum.timeS = sum.metres = 0
         sum.closedS = timeS
 
-        const settled = Math.min(1, SETTLED_VARIANCE / fusion.climbVariance)
+        const settled = Math.min(
+            1,
+            SETTLED_VARIANCE / fusion.best.climbVariance,
+        )
         this.trust = Math.max(this.trust, settled)
-        const sinceS = clockS - 1 / STEP_HZ - fusion.measuredS
-        this.heightMissM = fusion.heightM + this.climbMs * sinceS - this.heightM
+        const sinceS = clockS - 1 / STEP_HZ - fusion.best.measuredS
+        this.heightMissM =
+            fusion.best.heightM + this.climbMs * sinceS - this.heightM
     }
 }
