@@ -1,6 +1,66 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import Copy from '@vario/components/atoms/Copy'
+import DeviceScan from '@vario/components/organisms/DeviceScan'
+import LinkReport from '@vario/components/organisms/LinkReport'
+import Page from '@vario/components/atoms/Page'
+import React from 'react'
+import Section from '@vario/components/atoms/Section'
+import StandInControls from '@vario/components/organisms/StandInControls'
+import type { VarioSource } from '@vario/types/flight'
+import { View } from 'react-native'
+import { transports } from '@vario/hooks/external-actions/use-device-scan'
+import { useChooseDevice } from '@vario/hooks/external-actions/use-choose-device'
+import { useExternalDevice } from '@vario/hooks/external-actions/use-external-vario'
+import { useFlightState } from '@vario/hooks/use-flight-state'
+import { useUnits } from '@vario/hooks/use-units'
 
-const SensorSourceScreen: React.FC = () => null
+const SOURCES: Record<VarioSource, string> = {
+    fused: 'the barometer and motion sensors',
+    baro: 'the barometer alone',
+    gnss: 'GNSS height, which is slow',
+    external: 'the external vario',
+    none: '',
+}
+
+const SensorSourceScreen: React.FC = () => {
+    const { climb } = useUnits()
+    const device = useExternalDevice()
+    const choose = useChooseDevice()
+    const reading = useFlightState(({ varioMs, varioSource }) =>
+        varioSource === 'none'
+            ? 'Nothing measures climb at the moment.'
+            : `${climb.text(varioMs)} from ${SOURCES[varioSource]}`,
+    )
+    return (
+        <Page>
+            <Section title="Source">
+                <View>
+                    <Copy variant="strong" numberOfLines={2}>
+                        {device?.name ?? 'The phone’s own sensors'}
+                    </Copy>
+                    <Copy variant="caption" testID="source-reading">
+                        {reading}
+                    </Copy>
+                </View>
+                {device && <LinkReport device={device} />}
+                {device && (
+                    <ActionButton
+                        kind="outline"
+                        label="Use the phone’s sensors"
+                        onPress={() => choose.mutate(null)}
+                    />
+                )}
+            </Section>
+            {device?.transport === 'standIn' && <StandInControls />}
+            {transports.map(transport => (
+                <DeviceScan
+                    key={transport}
+                    transport={transport}
+                    onChoose={choose.mutate}
+                />
+            ))}
+        </Page>
+    )
+}
 
 export default SensorSourceScreen

@@ -1,6 +1,46 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import Page from '@vario/components/atoms/Page'
+import Placard from '@vario/components/molecules/Placard'
+import React from 'react'
+import Section from '@vario/components/atoms/Section'
+import SiteRow from '@vario/components/molecules/SiteRow'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useSites } from '@vario/hooks/use-sites'
 
-const SitesScreen: React.FC = () => null
+const SitesScreen: React.FC = () => {
+    const navigation = useAppNavigation()
+    const sites = useSites()
+    return (
+        <Page
+            footer={
+                <ActionButton
+                    icon="plus"
+                    label="Add a site"
+                    onPress={() => navigation.navigate('SiteForm')}
+                />
+            }>
+            {sites.length === 0 ? (
+                <Placard
+                    icon="map-marker-plus-outline"
+                    message="No sites yet. A site sets the altimeter, names your flights, and can be the target of a glide."
+                />
+            ) : (
+                <Section flush>
+                    {sites.map(site => (
+                        <SiteRow
+                            key={site.id}
+                            site={site}
+                            onPress={() =>
+                                navigation.navigate('SiteForm', {
+                                    siteId: site.id,
+                                })
+                            }
+                        />
+                    ))}
+                </Section>
+            )}
+        </Page>
+    )
+}
 
 export default SitesScreen
