@@ -11,6 +11,19 @@ const LONGEST_STEP_MS = LONGEST_STEP_S * 1000
 const MOVING_MS = 4
 const FIXES_PER_STEP = 200
 
+export const blankTrack = (
+    length: number,
+    gnssDatum: Track['gnssDatum'],
+): Track => ({
+    t: new Float64Array(length),
+    lat: new Float64Array(length),
+    lon: new Float64Array(length),
+    baroAltM: new Float64Array(length),
+    gnssAltM: new Float64Array(length),
+    valid: new Uint8Array(length).fill(1),
+    gnssDatum,
+})
+
 /** The fixes from `from` up to, and without, `to`. It shares the memory of `track`. */
 export const sliceTrack = (track: Track, from: number, to: number): Track => ({
     t: track.t.subarray(from, to),
@@ -35,15 +48,7 @@ const heightCleaner = (): ((timeS: number, metres: number) => number) => {
 /** The valid fixes of a log, with times that only rise, clock jumps mended, and no spikes. */
 export function* cleanTrack(raw: Track): Job<Track> {
     const { length } = raw.t
-    const clean: Track = {
-        t: new Float64Array(length),
-        lat: new Float64Array(length),
-        lon: new Float64Array(length),
-        baroAltM: new Float64Array(length),
-        gnssAltM: new Float64Array(length),
-        valid: new Uint8Array(length).fill(1),
-        gnssDatum: raw.gnssDatum,
-    }
+    const clean = blankTrack(length, raw.gnssDatum)
     const { t, lat, lon } = clean
     const positions = positionFilter()
     const cleanBaro = heightCleaner()

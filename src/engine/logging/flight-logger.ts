@@ -37,6 +37,8 @@ interface LoggerEvents extends Pick<
 /** Decides what is logged and when. It is given the flight computer's state each second. */
 export class FlightLogger extends EventEmitter<LoggerEvents> {
     autoStart = true
+    /** False during a replay, whose fixes must never go into a real flight's log. */
+    canResume = true
     /** Start was pressed, and the log opens with the next fix. */
     isWaiting = false
     /** The time of the open log's first record. */
@@ -60,7 +62,7 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
         const t =
             Math.floor((state.t - (state.position ? 0 : OVERDUE_MS)) / 1000) *
             1000
-        if (state.position) this.considerResuming(t)
+        if (state.position && this.canResume) this.considerResuming(t)
         if (
             this.recent.length > 0 &&
             (t < this.lastT - STEP_BACK_MS ||

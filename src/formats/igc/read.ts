@@ -21,6 +21,14 @@ export interface IgcFile {
     problems: ParseProblem[]
 }
 
+export class NotAFlight extends Error {}
+
+/** For a stored log that was cut off before its first fix, or is damaged: it keeps its entry, and can be exported. */
+export const nullIfNoFlight = (error: unknown): null => {
+    if (error instanceof NotAFlight) return null
+    throw error
+}
+
 const [LF, CR, SPACE, B, H, I, L] = Array.from('\n\r BHIL', letter =>
     letter.charCodeAt(0),
 )
@@ -84,16 +92,18 @@ export function* readIgc(file: Uint8Array): Job<IgcFile> {
     const cause = problems[0]
         ? ` (line ${problems[0].line}: ${problems[0].message})`
         : ''
-    if (length === 0) throw new Error('not a flight: the file is empty')
+    if (length === 0) throw new NotAFlight('not a flight: the file is empty')
     if (fixes.validCount === 0) {
-        throw new Error(
+        throw new NotAFlight(
             header.dateT === null
                 ? 'not a flight: this is not an IGC file'
                 : `not a flight: the IGC file has no valid position fix${cause}`,
         )
     }
     if (header.dateT === null)
-        throw new Error(`the IGC file has no flight date (HFDTE line)${cause}`)
+        throw new NotAFlight(
+            `the IGC file has no flight date (HFDTE line)${cause}`,
+        )
     const track = yield* fixes.finish(header.dateT, header.gnssDatum)
     return { track, header, problems }
 }

@@ -7,7 +7,6 @@ const PIECE_LENGTH = 8192
 /** Appends ASCII text to one file, in order, and keeps whatever a failed write did not take. */
 export class LogWriter {
     private readonly backlog: string[] = []
-    private flushing: Promise<void> | null = null
     /** The file may end in part of a line. */
     private mayBeTorn: boolean
 
@@ -20,23 +19,17 @@ export class LogWriter {
         this.mayBeTorn = soundBytes > 0
     }
 
+    get isFlushed(): boolean {
+        return this.backlog.length === 0
+    }
+
     add(text: string): void {
         this.backlog.push(text)
     }
 
-    /** Resolves once all that was added is in the file. After a failure, call it again. */
-    flush(): Promise<void> {
-        if (this.backlog.length > 0) this.flushing ??= this.drain()
-        return this.flushing ?? Promise.resolve()
-    }
-
-    private async drain(): Promise<void> {
-        try {
-            do await this.writePiece()
-            while (this.backlog.length > 0)
-        } finally {
-            this.flushing = null
-        }
+    /** Resolves once all that was added is in the file. After a failure, call it again; never call it twice at once. */
+    async flush(): Promise<void> {
+        while (!this.isFlushed) await this.writePiece()
     }
 
     private async writePiece(): Promise<void> {

@@ -1,2 +1,219 @@
-// PLACEHOLDER
-export const replay = async (..._args: unknown[]): Promise<void> => {}
+import { APP_VERSION } from '@vario/utils/version'
+import { AirspaceWatch } from '@vario/engine/airspace/watch'
+import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import type { GroundSource } from '@vario/types/geo'
+import type { IgcHeader } from '@vario/formats/igc/header'
+import type { LogRecord } from '@vario/engine/logging/flight-logger'
+import { ObstacleWatch } from '@vario/engine/obstacles/watch'
+import { boundsOf } from '@vario/engine/geo/bounds'
+import { buildProfile } from '@vario/engine/analysis/profile'
+import { finishJob } from '@vario/engine/job'
+import { indexAirspaces } from '@vario/engine/airspace/airspace-index'
+import { indexObstacles } from '@vario/engine/obstacles/obstacle-index'
+import { join } from 'node:path'
+import { loadTerrainFolder } from '../../terrain/folder'
+import { messageOf } from '@vario/utils/errors'
+import { openInputFile } from '../input-file'
+import { readDataFile } from '@vario/formats/data-file/read'
+import { readLog } from '@vario/engine/book/log-contents'
+import { readWithinLimit } from '@vario/formats/limits'
+import { scoreFlight } from '@vario/engine/scoring/solve'
+import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
+import { trackFeed } from '@vario/engine/replay/track-feed'
+import type { FlightState, Track } from '@vario/types/flight'
+import { type Geoid, loadGeoid } from '@vario/engine/geo/geoid'
+import { type IgcFile, readIgc } from '@vario/formats/igc/read'
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs'
+import { igcBaseName, igcFixLine, igcHeading } from '@vario/formats/igc/write'
+
+interface Options {
+    out: string
+    airspace?: string
+    obstacles?: string
+    terrain?: string
+}
+
+type Event = { event: string } & Record<string, unknown>
+/** Gives the events of one second. */
+type Watcher = (state: FlightState) => Event[]
+
+/** Beyond the reach of any alert. */
+const TERRAIN_MARGIN_DEG = 0.05
+
+const readFlight = async (path: string): Promise<IgcFile> => {
+    const bytes = await readWithinLimit(
+        await openInputFile(path),
+        'an IGC file',
+    )
+    try {
+        return finishJob(readIgc(bytes))
+    } catch (error) {
+        throw new Error(`${path}: ${messageOf(error)}`)
+    }
+}
+
+const groundUnder = async (
+    { lat, lon, valid }: Track,
+    folder?: string,
+): Promise<GroundSource> => {
+    const box = boundsOf(
+        Array.from(lat, (north, i) => ({ lat: north, lon: lon[i] })).filter(
+            (_, i) => valid[i],
+        ),
+    )
+    if (!folder || !box) return { groundAt: () => null }
+    return loadTerrainFolder(folder, {
+        south: box.south - TERRAIN_MARGIN_DEG,
+        north: box.north + TERRAIN_MARGIN_DEG,
+        west: box.west - TERRAIN_MARGIN_DEG,
+        east: box.east + TERRAIN_MARGIN_DEG,
+    })
+}
+
+const readData = async (path: string): ReturnType<typeof readDataFile> => {
+    const data = await readDataFile(await openInputFile(path))
+    for (const { line, message } of data.problems)
+        console.error(`warning: ${path}, line ${line}: ${message}`)
+    return data
+}
+
+const airspaceWatcher = async (
+    path: string,
+    ground: GroundSource,
+): Promise<Watcher> => {
+    const data = await readData(path)
+    if (data.kind !== 'airspace')
+        throw new Error(`${path}: not an airspace file`)
+    const watch = new AirspaceWatch(
+        ground,
+        finishJob(indexAirspaces(data.airspaces)),
+    )
+    return state =>
+        watch
+            .update(state)
+            .filter(alert => alert.began)
+            .map(({ airspace, approximate }) => ({
+                event: 'airspace',
+                name: airspace.name,
+                approximate,
+            }))
+}
+
+const obstacleWatcher = async (
+    path: string,
+    ground: GroundSource,
+): Promise<Watcher> => {
+    const data = await readData(path)
+    if (data.kind !== 'obstacles')
+        throw new Error(`${path}: not an obstacle file`)
+    const watch = new ObstacleWatch(
+        ground,
+        finishJob(indexObstacles(data.obstacles)),
+    )
+    return state =>
+        watch
+            .update(state)
+            .filter(alert => alert.began)
+            .map(({ obstacle, approximate }) => ({
+                event: 'obstacle',
+                id: obstacle.id,
+                approximate,
+            }))
+}
+
+/** Reports the wind whenever it changes by as much as the flight screen would show. */
+const windWatcher = (): Watcher => {
+    let last = ''
+    return ({ wind }) => {
+        if (!wind) return []
+        const shown = `${Math.round(wind.dirDeg)} ${Math.round(wind.speedKmh)} ${wind.quality}`
+        if (shown === last) return []
+        last = shown
+        const dirDeg = (Math.round(wind.dirDeg * 10) % 3600) / 10
+        return [
+            {
+                event: 'wind',
+                dirDeg,
+                speedKmh: Math.round(wind.speedKmh * 10) / 10,
+                quality: wind.quality,
+            },
+        ]
+    }
+}
+
+/** A log takes the day's first free number, so that nothing in the folder is overwritten. */
+const writeLog = (
+    folder: string,
+    records: LogRecord[],
+    source: IgcHeader,
+    geoid: Geoid,
+): void => {
+    const firstT = records[0].t
+    let flightOfDay = 1
+    const path = (extension: string): string =>
+        join(folder, igcBaseName(firstT, flightOfDay) + extension)
+    while (existsSync(path('.igc')) || existsSync(path('.kml'))) flightOfDay++
+
+    const { pilot, glider } = source
+    const igc = Buffer.from(
+        igcHeading({
+            firstT,
+            flightOfDay,
+            pilot,
+            glider,
+            appVersion: APP_VERSION,
+            device: 'command line',
+            isReplay: true,
+        }) + records.map(igcFixLine).join(''),
+    )
+    writeFileSync(path('.igc'), igc)
+    if (!records.some(record => record.valid)) return
+    const { track } = finishJob(readLog(igc)).main
+    const flight = {
+        name: `${igcBaseName(firstT, flightOfDay)} (replay)`,
+        profile: finishJob(buildProfile(track, geoid)),
+    }
+    writeFileSync(
+        path('.kml'),
+        finishJob(scoredFlightKml(flight, finishJob(scoreFlight(track)))),
+    )
+}
+
+export const replay = async (path: string, options: Options): Promise<void> => {
+    const { track, header } = await readFlight(path)
+    const geoid = await loadGeoid()
+    const ground = await groundUnder(track, options.terrain)
+    const watchers = [windWatcher()]
+    if (options.airspace)
+        watchers.push(await airspaceWatcher(options.airspace, ground))
+    if (options.obstacles)
+        watchers.push(await obstacleWatcher(options.obstacles, ground))
+    mkdirSync(options.out, { recursive: true })
+
+    const events: (Event & { t: number })[] = []
+    const desk = new DeskFlight(geoid, ground)
+    desk.logger.on('takeoff', t => events.push({ t, event: 'takeoff' }))
+    desk.logger.on('landing', t => events.push({ t, event: 'landing' }))
+    desk.computer.on('second', state => {
+        const { t } = state
+        if (t !== null)
+            for (const watcher of watchers)
+                events.push(...watcher(state).map(event => ({ t, ...event })))
+    })
+    desk.fly(trackFeed(track, geoid))
+
+    for (const records of desk.logs)
+        writeLog(options.out, records, header, geoid)
+    if (desk.logs.length === 0)
+        console.error(`warning: ${path} never takes off, so no log was written`)
+    // A take-off or landing is certain only some time after it happened.
+    events.sort((a, b) => a.t - b.t)
+    process.stdout.write(
+        events
+            .map(
+                event =>
+                    `${JSON.stringify({ ...event, t: new Date(event.t).toISOString() })}\n`,
+            )
+            .join(''),
+    )
+}

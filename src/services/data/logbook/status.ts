@@ -6,6 +6,8 @@ export interface LoggingStatus {
     airborne: boolean
     /** UTC in epoch ms: the take-off, or before it the start of the log. */
     since: number | null
+    /** Start was pressed, and the log opens with the next fix. */
+    waitingForFix?: boolean
 }
 
 export const loggingStatus = defineReading<LoggingStatus>('loggingStatus', {

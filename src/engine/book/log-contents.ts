@@ -1,0 +1,33 @@
+import type { IgcHeader } from '@vario/formats/igc/header'
+import type { Job } from '@vario/engine/job'
+import { cleanTrack } from '@vario/engine/logging/clean-track'
+import { fingerprintOf } from './summary'
+import { readIgc } from '@vario/formats/igc/read'
+import {
+    type FoundFlight,
+    findFlights,
+    mainFlight,
+} from '@vario/engine/logging/find-flights'
+
+export interface LogContents {
+    header: IgcHeader
+    fingerprint: string
+    /** The log as one entry. */
+    main: FoundFlight
+    /** Each flight as an entry of its own; a log without a flight is still one entry. */
+    flights: FoundFlight[]
+}
+
+export function* readLog(bytes: Uint8Array): Job<LogContents> {
+    const { header, track: logged } = yield* readIgc(bytes)
+    const track = yield* cleanTrack(logged)
+    const found = yield* findFlights(track)
+    const main = mainFlight(track, found)
+    const flights = found.filter(each => !each.looksLikeRide)
+    return {
+        header,
+        fingerprint: fingerprintOf(track),
+        main,
+        flights: flights.length > 0 ? flights : [main],
+    }
+}

@@ -1,0 +1,101 @@
+import type { FlightSummary } from '@vario/types/book'
+import type { Score } from '@vario/types/score'
+import { blankSummary } from '@vario/engine/book/summary'
+import { z } from 'zod'
+import { originOf, startTOf } from './flight-id'
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js'
+
+const FORMAT_VERSION = 1
+
+const figure = z.number().nullable()
+
+const summarySchema: z.ZodType<FlightSummary> = z.object({
+    startedAt: z.iso.datetime(),
+    endedAt: z.iso.datetime().nullable(),
+    durationS: z.number(),
+    maxAltM: figure,
+    maxClimbMs: figure,
+    minSinkMs: figure,
+    openKm: z.number(),
+    threeTpKm: z.number(),
+    triangleKm: z.number(),
+    triangleType: z.enum(['none', 'flat', 'fai']),
+    scoredKm: z.number(),
+    scoredAs: z.enum(['threeTp', 'flat', 'fai']),
+    xcontestPoints: z.number(),
+    takeoff: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+    thumbnail: z.string(),
+    pilot: z.string(),
+    glider: z.string(),
+    headerSite: z.string(),
+    looksLikeRide: z.boolean(),
+    fingerprint: z.string(),
+})
+
+const recordSchema = z.object({
+    state: z.enum(['recording', 'finished', 'corrupt']),
+    notes: z.string(),
+    /** The pilot has said that it is a flight, whatever it looks like. */
+    isConfirmedFlight: z.boolean(),
+    /** Of an imported file, whose bytes are kept as they came. */
+    fileName: z.string().nullable(),
+    // The rest is worked out from the IGC file, and kept only to save time.
+    stage: z.enum(['unread', 'provisional', 'exact']),
+    summary: summarySchema,
+    score: z
+        .custom<Score>(
+            value => typeof value === 'object' && !!value && 'routes' in value,
+        )
+        .nullable(),
+    hasKml: z.boolean(),
+})
+
+const lineSchema = recordSchema
+    .partial()
+    .extend({ version: z.literal(FORMAT_VERSION) })
+
+/** What the file beside an IGC file says. */
+export type FlightRecord = z.infer<typeof recordSchema>
+export type RecordChange = Partial<FlightRecord>
+
+/** What holds for an IGC file of which nothing else is known. */
+export const blankRecord = (id: string): FlightRecord => ({
+    state: originOf(id) === 'imported' ? 'finished' : 'recording',
+    notes: '',
+    isConfirmedFlight: false,
+    fileName: null,
+    stage: 'unread',
+    summary: blankSummary(startTOf(id)),
+    score: null,
+    hasKml: false,
+})
+
+/**
+ * The file is only ever appended to, a JSON line for each change, since phones
+ * cannot replace a file in one step. The line break comes first, and shuts off a torn line.
+ */
+export const encodeChange = (change: RecordChange): Uint8Array =>
+    utf8fromStringLoose(
+        `\n${JSON.stringify({ version: FORMAT_VERSION, ...change })}`,
+    )
+
+const decodeLine = (line: string): RecordChange => {
+    try {
+        const { version, ...change } = lineSchema.parse(JSON.parse(line))
+        return change
+    } catch {
+        // A torn line is a change that was never saved, and was reported then.
+        return {}
+    }
+}
+
+export const decodeRecord = (
+    id: string,
+    bytes: Uint8Array | null,
+): FlightRecord =>
+    (bytes ? utf8toStringLoose(bytes).split('\n') : [])
+        .filter(Boolean)
+        .reduce<FlightRecord>(
+            (record, line) => ({ ...record, ...decodeLine(line) }),
+            blankRecord(id),
+        )

@@ -1,0 +1,8 @@
+/** The flight index at version n is the result of the first n steps. Add steps; never change one. */
+export const INDEX_MIGRATIONS: readonly string[] = [
+    `CREATE TABLE flights (
+        id TEXT PRIMARY KEY,
+        record_bytes INTEGER NOT NULL,
+        record TEXT NOT NULL
+    ) STRICT`,
+]

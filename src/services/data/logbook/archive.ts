@@ -1,0 +1,83 @@
+import type { ImportProgress } from '@vario/types/book'
+import { ZipPacker } from '@vario/formats/zip/packer'
+import { allEntries } from './entries'
+import dayjs from 'dayjs'
+import { igcForExport } from './exports'
+import { isFlightId } from '@vario/models/flight-id'
+import { readWithinLimit } from '@vario/formats/limits'
+import { readZipEntry } from '@vario/formats/zip/entry'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import type { InputFile, OutputFile } from '@vario/types/files'
+import {
+    type RecordChange,
+    decodeRecord,
+    encodeChange,
+} from '@vario/models/flight-record'
+import { type ZipEntry, listZip } from '@vario/formats/zip/directory'
+import { igcPathOf, recordPathOf } from '@vario/services/local/flight-files'
+
+export interface ArchivedLog {
+    file: InputFile
+    /** For a flight out of an archive of the book. */
+    saved?: { id: string; readMarks(): Promise<RecordChange> }
+}
+
+/** What only the pilot can tell. Everything else follows from the IGC file. */
+const marksOf = ({
+    state,
+    notes,
+    isConfirmedFlight,
+    fileName,
+}: RecordChange): RecordChange => ({
+    state,
+    notes,
+    isConfirmedFlight,
+    fileName,
+})
+
+/** The whole book as one zip: each flight's IGC file, and its notes and marks. */
+export const bookArchive = async (
+    onProgress: (progress: ImportProgress) => void = () => {},
+): Promise<OutputFile> => {
+    const entries = await allEntries()
+    const zip = new ZipPacker()
+    for (const [done, entry] of entries.entries()) {
+        const { id, record } = entry
+        onProgress({ done, total: entries.length, name: record.fileName ?? id })
+        await runJob(zip.add(igcPathOf(id), await igcForExport(entry)))
+        await runJob(zip.add(recordPathOf(id), encodeChange(marksOf(record))))
+    }
+    return {
+        name: `flight-book-${dayjs().format('YYYY-MM-DD')}.zip`,
+        mimeType: 'application/zip',
+        bytes: await runJob(zip.finish()),
+    }
+}
+
+const baseName = (path: string): string => path.replace(/^.*[/\\]/, '')
+
+/** The IGC files in a zip, none of them unpacked yet. Any other file is taken for one IGC file. */
+export const logsIn = async (file: InputFile): Promise<ArchivedLog[]> => {
+    if (!/\.zip$/i.test(file.name)) return [{ file }]
+    const fileOf = (entry: ZipEntry): InputFile => ({
+        name: baseName(entry.name),
+        size: entry.bytes,
+        read: async (start, end) =>
+            (await readZipEntry(file, entry, runJob)).subarray(start, end),
+    })
+    const packed = (await listZip(file)).map(fileOf)
+    const byName = new Map(packed.map(each => [each.name, each]))
+    // macOS adds a "._" twin of each file to the archives that it makes.
+    const logs = packed.filter(({ name }) => /^(?!\._).*\.igc$/i.test(name))
+    if (logs.length === 0) throw new Error('the zip file holds no IGC file')
+    return logs.map(log => {
+        const id = log.name.slice(0, -'.igc'.length)
+        const record = byName.get(baseName(recordPathOf(id)))
+        if (!record || !isFlightId(id)) return { file: log }
+        const readMarks = async (): Promise<RecordChange> =>
+            marksOf(
+                decodeRecord(id, await readWithinLimit(record, 'an IGC file')),
+            )
+        return { file: log, saved: { id, readMarks } }
+    })
+}

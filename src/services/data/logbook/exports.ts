@@ -1,0 +1,77 @@
+import type { Flight } from '@vario/types/book'
+import type { IndexEntry } from '@vario/services/local/flight-index'
+import type { OutputFile } from '@vario/types/files'
+import dayjs from 'dayjs'
+import { readIgcOf } from './study'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
+import { type LoadedFlight, loadFlight } from './detail'
+import { allEntries, requireEntry } from './entries'
+import { flightOfDay, originOf, startTOf } from '@vario/models/flight-id'
+import { igcBaseName, wholeLines } from '@vario/formats/igc/write'
+
+const MIME_TYPES = {
+    igc: 'application/vnd.fai.igc',
+    kml: 'application/vnd.google-earth.kml+xml',
+}
+
+const titleOf = ({ startedAt, siteName, origin }: Flight): string =>
+    [
+        dayjs(startedAt).format('YYYY-MM-DD HH:mm'),
+        siteName,
+        origin === 'replay' && '(replay)',
+    ]
+        .filter(Boolean)
+        .join(' ')
+
+export const kmlOf = ({
+    flight,
+    profile,
+    score,
+}: LoadedFlight): Promise<string> =>
+    runJob(
+        scoredFlightKml(
+            {
+                name: titleOf(flight),
+                description:
+                    [flight.pilot, flight.glider].filter(Boolean).join(', ') ||
+                    undefined,
+                profile,
+            },
+            score,
+        ),
+    )
+
+export const flightKml = async (id: string): Promise<string> =>
+    kmlOf(await loadFlight(id))
+
+/** An imported file comes back byte for byte, so that its signature holds. */
+export const igcForExport = async ({
+    id,
+    record,
+}: IndexEntry): Promise<Uint8Array> => {
+    const bytes = await readIgcOf(id)
+    return record.fileName === null && originOf(id) !== 'imported'
+        ? wholeLines(bytes)
+        : bytes
+}
+
+export const flightFile = async (
+    id: string,
+    format: 'igc' | 'kml',
+): Promise<OutputFile> => {
+    const entry = await requireEntry(id)
+    const ids = (await allEntries()).map(each => each.id)
+    const baseName =
+        entry.record.fileName?.replace(/\.\w+$/, '') ??
+        igcBaseName(startTOf(id), flightOfDay(id, ids))
+    return {
+        name: `${baseName}.${format}`,
+        mimeType: MIME_TYPES[format],
+        bytes:
+            format === 'igc'
+                ? await igcForExport(entry)
+                : utf8fromStringLoose(await flightKml(id)),
+    }
+}

@@ -1,0 +1,148 @@
+import type { InputFile } from '@vario/types/files'
+import type { RecordChange } from '@vario/models/flight-record'
+import { files } from '@vario/services/device/files'
+import { igcPathOf } from '@vario/services/local/flight-files'
+import { messageOf } from '@vario/utils/errors'
+import { nullIfNoFlight } from '@vario/formats/igc/read'
+import { readWithinLimit } from '@vario/formats/limits'
+import { refineFlights } from './refine'
+import { reportError } from '@vario/services/device/crash-reports'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { type ArchivedLog, logsIn } from './archive'
+import type { ImportProgress, ImportReport } from '@vario/types/book'
+import { type LogContents, readLog } from '@vario/engine/book/log-contents'
+import {
+    allEntries,
+    changeEntry,
+    findEntry,
+    putEntry,
+    removeEntry,
+} from './entries'
+import { newFlightId, originOf } from '@vario/models/flight-id'
+import { partFor, studyPart } from './study'
+
+interface NewEntry {
+    id: string
+    figures: RecordChange
+}
+
+/** All of a file's entries, or none. */
+const store = async (
+    bytes: Uint8Array,
+    entries: NewEntry[],
+    marks: RecordChange,
+): Promise<string[]> => {
+    try {
+        for (const { id, figures } of entries) {
+            await files.write(igcPathOf(id), bytes)
+            await putEntry(id, { ...figures, ...marks })
+        }
+    } catch (error) {
+        for (const { id } of entries) await removeEntry(id).catch(reportError)
+        throw error
+    }
+    return entries.map(({ id }) => id)
+}
+
+const copiesOf = async (log: LogContents) =>
+    (await allEntries()).filter(
+        ({ record }) => record.summary.fingerprint === log.fingerprint,
+    )
+
+const importLog = async (file: InputFile): Promise<string[]> => {
+    const bytes = await readWithinLimit(file, 'an IGC file')
+    const log = await runJob(readLog(bytes))
+    const { isReplay } = log.header
+    if (
+        (await copiesOf(log)).some(
+            ({ id }) => (originOf(id) === 'replay') === isReplay,
+        )
+    )
+        return []
+    const entries: NewEntry[] = []
+    for (const flight of isReplay ? [log.main] : log.flights)
+        entries.push({
+            id: newFlightId(
+                isReplay ? 'replay' : 'imported',
+                flight.track.t[0],
+            ),
+            figures: await studyPart(log, flight),
+        })
+    return store(bytes, entries, { state: 'finished', fileName: file.name })
+}
+
+/** Only the pilot's own marks are taken from the archive; the figures are worked out anew. */
+const restoreLog = async (
+    file: InputFile,
+    id: string,
+    marks: RecordChange,
+): Promise<string[]> => {
+    let twin = await findEntry(id)
+    if (!twin) {
+        const bytes = await readWithinLimit(file, 'an IGC file')
+        const log = await runJob(readLog(bytes)).catch(nullIfNoFlight)
+        const flight = log && partFor(id, log)
+        // The same flight may have come in under another id, as a plain IGC file.
+        if (log && flight && originOf(id) !== 'replay')
+            twin = (await copiesOf(log)).find(
+                other =>
+                    originOf(other.id) !== 'replay' &&
+                    Date.parse(other.record.summary.startedAt) ===
+                        flight.track.t[0],
+            )
+        if (!twin)
+            return store(
+                bytes,
+                [
+                    {
+                        id,
+                        figures:
+                            log && flight ? await studyPart(log, flight) : {},
+                    },
+                ],
+                marks,
+            )
+    }
+    if (marks.notes && !twin.record.notes)
+        await changeEntry(twin.id, { notes: marks.notes })
+    return []
+}
+
+/**
+ * Imports IGC files, zips of them, and archives of the whole book. Each file
+ * is taken whole or not at all. After `signal`, the rest is left out.
+ */
+export const importFlights = async (
+    picked: readonly InputFile[],
+    onProgress: (progress: ImportProgress) => void = () => {},
+    signal?: AbortSignal,
+): Promise<ImportReport> => {
+    const report: ImportReport = { added: [], duplicates: [], failed: [] }
+    const fail = ({ name }: InputFile, error: unknown): void => {
+        reportError(error)
+        report.failed.push({ name, message: messageOf(error) })
+    }
+    const logs: ArchivedLog[] = []
+    for (const file of picked) {
+        try {
+            for (const log of await logsIn(file)) logs.push(log)
+        } catch (error) {
+            fail(file, error)
+        }
+    }
+    for (const [done, { file, saved }] of logs.entries()) {
+        if (signal?.aborted) break
+        onProgress({ done, total: logs.length, name: file.name })
+        try {
+            const added = saved
+                ? await restoreLog(file, saved.id, await saved.readMarks())
+                : await importLog(file)
+            report.added.push(...added)
+            if (added.length === 0) report.duplicates.push(file.name)
+        } catch (error) {
+            fail(file, error)
+        }
+    }
+    void refineFlights()
+    return report
+}

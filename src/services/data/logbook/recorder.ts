@@ -1,0 +1,126 @@
+import type { FlightLogger } from '@vario/engine/logging/flight-logger'
+import type { Geoid } from '@vario/engine/geo/geoid'
+import type { LogStore } from '@vario/types/log-store'
+import { LogWriter } from '@vario/services/local/log-writer'
+import { igcPathOf } from '@vario/services/local/flight-files'
+import { recallLog } from '@vario/engine/logging/interrupted-log'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { igcFixLine, wholeLines } from '@vario/formats/igc/write'
+import { nullIfNoFlight, readIgc } from '@vario/formats/igc/read'
+
+export interface RecorderHost {
+    /** Names a new log, and gives the lines that it begins with. */
+    begin(firstT: number): { id: string; heading: string }
+    /** The log has ended, and all of it is on disk. If this fails, it is called again. */
+    conclude(id: string): Promise<void>
+    /** A write has failed. It is tried again at each `flush`. */
+    failed(error: unknown): void
+    /** After a failure, everything has been written. */
+    recovered(): void
+}
+
+interface Recording {
+    id: string
+    writer: LogWriter
+    isFailing?: boolean
+    saving?: Promise<void>
+}
+
+/** Writes what the logger decides to files. A failed write loses nothing, and never reaches the flight computer. */
+export class Recorder {
+    private open: Recording | null = null
+    private offered: Recording | null = null
+    /** The open log, and those that have ended but are not yet safe. */
+    private readonly unsaved = new Map<string, Recording>()
+
+    constructor(
+        private readonly logger: FlightLogger,
+        private readonly store: LogStore,
+        private readonly host: RecorderHost,
+    ) {
+        logger.on('opened', firstT => {
+            const { id, heading } = host.begin(firstT)
+            const writer = new LogWriter(store, igcPathOf(id))
+            writer.add(heading)
+            this.use({ id, writer })
+        })
+        logger.on('resumed', () => this.offered && this.use(this.offered))
+        logger.on('records', records =>
+            this.open?.writer.add(records.map(igcFixLine).join('')),
+        )
+        logger.on('closed', () => (this.open = null))
+    }
+
+    get openId(): string | null {
+        return this.open?.id ?? null
+    }
+
+    /** Lets the logger go on with a log that a crash cut short. */
+    async offerResume(id: string, geoid: Geoid): Promise<void> {
+        const bytes = wholeLines(
+            (await this.store.read(igcPathOf(id))) ?? new Uint8Array(),
+        )
+        const file = await runJob(readIgc(bytes)).catch(nullIfNoFlight)
+        if (!file) return
+        this.offered = {
+            id,
+            writer: new LogWriter(this.store, igcPathOf(id), bytes.length),
+        }
+        this.logger.offerResume(await runJob(recallLog(file.track, geoid)))
+    }
+
+    /** Call it each second. It never rejects. */
+    async flush(): Promise<void> {
+        await Promise.allSettled(
+            [...this.unsaved.values()].map(each => this.save(each)),
+        )
+    }
+
+    /** Stops writing to this log, if that is going on or could resume. Rejects while some of it cannot be saved. */
+    async release(id: string): Promise<void> {
+        if (this.offered?.id === id) this.logger.offerResume(null)
+        if (this.openId === id) this.logger.stop()
+        for (let left; (left = this.unsaved.get(id));) await this.save(left)
+    }
+
+    /** The same for a log that is being deleted: what cannot be saved is dropped. */
+    async discard(id: string): Promise<void> {
+        await Promise.allSettled([this.release(id)])
+        const dropped = this.unsaved.get(id)
+        this.unsaved.delete(id)
+        if (dropped) this.markSound(dropped)
+    }
+
+    private use(recording: Recording): void {
+        this.open = recording
+        this.unsaved.set(recording.id, recording)
+    }
+
+    private save(recording: Recording): Promise<void> {
+        return (recording.saving ??= this.write(recording).finally(
+            () => (recording.saving = undefined),
+        ))
+    }
+
+    private async write(recording: Recording): Promise<void> {
+        try {
+            await recording.writer.flush()
+            if (recording !== this.open && recording.writer.isFlushed) {
+                await this.host.conclude(recording.id)
+                this.unsaved.delete(recording.id)
+            }
+        } catch (error) {
+            if (!recording.isFailing) this.host.failed(error)
+            recording.isFailing = true
+            throw error
+        }
+        this.markSound(recording)
+    }
+
+    private markSound(recording: Recording): void {
+        if (!recording.isFailing) return
+        recording.isFailing = false
+        if (![...this.unsaved.values()].some(each => each.isFailing))
+            this.host.recovered()
+    }
+}

@@ -1,0 +1,41 @@
+import { ensureGeoid } from '@vario/services/data/cockpit/geoid'
+import { files } from '@vario/services/device/files'
+import { listFlightFiles } from '@vario/services/local/flight-files'
+import { originOf } from '@vario/models/flight-id'
+import { refineFlights } from './refine'
+import { studyFlight } from './study'
+import { allEntries, changeEntry, findEntry, readRecord } from './entries'
+import { knownIds, recorder } from './logging'
+
+let preparing: Promise<void> | undefined
+
+const offerNewestLog = async (): Promise<void> => {
+    const ids = (await listFlightFiles(files)).map(({ id }) => id)
+    knownIds.push(...ids)
+    const newest = ids
+        .filter(id => originOf(id) === 'logged')
+        .sort()
+        .at(-1)
+    if (newest && (await readRecord(newest)).state === 'recording')
+        await recorder.offerResume(newest, await ensureGeoid())
+}
+
+/** Gets the last log ready to go on, if a crash cut it short. It does not wait for the index, which may need rebuilding. */
+export const prepareResume = (): Promise<void> =>
+    (preparing ??= offerNewestLog())
+
+/** Brings the figures of unfinished logs up to date, and takes up any scoring that was cut short. */
+export const catchUp = async (): Promise<void> => {
+    for (const { id, record } of await allEntries()) {
+        if (record.state !== 'recording') continue
+        const change = await studyFlight(id)
+        const now = (await findEntry(id))?.record
+        if (
+            now?.state === 'recording' &&
+            change.summary &&
+            change.summary.fingerprint !== now.summary.fingerprint
+        )
+            await changeEntry(id, change)
+    }
+    await refineFlights()
+}

@@ -1,0 +1,44 @@
+import type { FoundFlight } from '@vario/engine/logging/find-flights'
+import type { RecordChange } from '@vario/models/flight-record'
+import { buildProfile } from '@vario/engine/analysis/profile'
+import { ensureGeoid } from '@vario/services/data/cockpit/geoid'
+import { estimateScore } from '@vario/engine/scoring/solve'
+import { files } from '@vario/services/device/files'
+import { igcPathOf } from '@vario/services/local/flight-files'
+import { nullIfNoFlight } from '@vario/formats/igc/read'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { summarise } from '@vario/engine/book/summary'
+import { type LogContents, readLog } from '@vario/engine/book/log-contents'
+import { originOf, startTOf } from '@vario/models/flight-id'
+
+export const readIgcOf = async (id: string): Promise<Uint8Array> =>
+    (await files.read(igcPathOf(id))) ?? new Uint8Array()
+
+/** The flight of a log that an entry stands for. An imported file has an entry for each, named after its take-off. */
+export const partFor = (id: string, log: LogContents): FoundFlight => {
+    if (originOf(id) !== 'imported') return log.main
+    const offMs = (flight: FoundFlight): number =>
+        Math.abs(flight.track.t[0] - startTOf(id))
+    return log.flights.reduce((nearest, each) =>
+        offMs(each) < offMs(nearest) ? each : nearest,
+    )
+}
+
+/** The figures of a flight, with a provisional score. */
+export const studyPart = async (
+    log: LogContents,
+    flight: FoundFlight,
+): Promise<RecordChange> => {
+    const profile = await runJob(
+        buildProfile(flight.track, await ensureGeoid()),
+    )
+    const score = await runJob(estimateScore(flight.track))
+    const summary = await runJob(summarise(log, flight, profile, score))
+    return { stage: 'provisional', summary, score }
+}
+
+/** The same, from an entry's IGC file as it is now. */
+export const studyFlight = async (id: string): Promise<RecordChange> => {
+    const log = await runJob(readLog(await readIgcOf(id))).catch(nullIfNoFlight)
+    return log ? studyPart(log, partFor(id, log)) : { stage: 'provisional' }
+}

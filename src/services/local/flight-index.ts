@@ -1,0 +1,93 @@
+import type { FlightRecord } from '@vario/models/flight-record'
+import { INDEX_MIGRATIONS } from '@vario/models/migrations'
+import { reportError } from '@vario/services/device/crash-reports'
+import {
+    type SQLiteDatabase,
+    deleteDatabaseAsync,
+    openDatabaseAsync,
+} from 'expo-sqlite'
+
+/** A flight's record without its routes, and the size of the file that it was read from. */
+export interface IndexEntry {
+    id: string
+    recordBytes: number
+    record: Omit<FlightRecord, 'score'>
+}
+
+/** A copy of the records, which saves reading thousands of files. Its failures lose nothing, so they are only reported. */
+export interface FlightIndex {
+    entries: IndexEntry[]
+    put(entries: readonly IndexEntry[]): void
+    remove(ids: readonly string[]): void
+}
+
+const NAME = 'flight-index.db'
+
+const migrate = async (db: SQLiteDatabase): Promise<void> => {
+    const row = await db.getFirstAsync<{ user_version: number }>(
+        'PRAGMA user_version',
+    )
+    const version = row?.user_version ?? 0
+    if (version > INDEX_MIGRATIONS.length)
+        throw new Error('The flight index is from a newer version')
+    for (let step = version; step < INDEX_MIGRATIONS.length; step++)
+        await db.execAsync(
+            `BEGIN; ${INDEX_MIGRATIONS[step]}; PRAGMA user_version = ${step + 1}; COMMIT`,
+        )
+}
+
+const readEntries = async (db: SQLiteDatabase): Promise<IndexEntry[]> => {
+    await migrate(db)
+    const rows = await db.getAllAsync<{
+        id: string
+        recordBytes: number
+        record: string
+    }>('SELECT id, record_bytes AS recordBytes, record FROM flights')
+    return rows.map(row => ({ ...row, record: JSON.parse(row.record) }))
+}
+
+const open = async (): Promise<FlightIndex> => {
+    const db = await openDatabaseAsync(NAME)
+    let writing: Promise<unknown> = Promise.resolve()
+    const run = (sql: string, items: readonly unknown[]): void => {
+        if (items.length > 0)
+            writing = writing
+                .then(() => db.runAsync(sql, JSON.stringify(items)))
+                .catch(reportError)
+    }
+    try {
+        return {
+            entries: await readEntries(db),
+            put: entries =>
+                run(
+                    `INSERT OR REPLACE INTO flights
+                     SELECT value ->> 'id', value ->> 'recordBytes', value -> 'record' FROM json_each(?)`,
+                    entries,
+                ),
+            remove: ids =>
+                run(
+                    'DELETE FROM flights WHERE id IN (SELECT value FROM json_each(?))',
+                    ids,
+                ),
+        }
+    } catch (error) {
+        await db.closeAsync()
+        throw error
+    }
+}
+
+/**
+ * A damaged index is thrown away and begins empty. Where there can be none (a
+ * second browser tab, or a page served without HTTPS), the book is read from its files each time.
+ */
+export const openFlightIndex = (): Promise<FlightIndex> =>
+    open()
+        .catch(async error => {
+            reportError(error)
+            await deleteDatabaseAsync(NAME)
+            return open()
+        })
+        .catch(error => {
+            reportError(error)
+            return { entries: [], put: () => {}, remove: () => {} }
+        })
