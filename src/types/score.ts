@@ -69,3 +69,41 @@ export interface FixColumns {
     lat: ArrayLike<number>
     lon: ArrayLike<number>
 }
+
+/** How far a triangle is closed: not yet, within 20 %, or within 5 %. */
+export type ClosingStage = 'open' | 'closed' | 'tight'
+
+/** The triangle of the flight so far that would be worth most if the pilot flew back to close it. */
+export interface Prospect {
+    /** In flight order. */
+    turnpoints: [RoutePoint, RoutePoint, RoutePoint]
+    isFai: boolean
+    perimeterKm: number
+    /** The shortest gap that has been flown. */
+    gapKm: number
+    /** The fix, at or before the first turnpoint, that is nearest to the pilot. */
+    closeAt: RoutePoint
+}
+
+/** What it takes to reach one of the two closing limits. */
+export interface ClosingGoal {
+    /** The longest gap that it allows. */
+    limitKm: number
+    /** From the pilot to its circle; 0 once it has been reached. */
+    toGoKm: number
+    /** On reaching it. */
+    xcontestPoints: number
+}
+
+export interface ClosingAdvice {
+    stage: ClosingStage
+    isFai: boolean
+    perimeterKm: number
+    /** The shortest gap that has been flown. */
+    gapKm: number
+    bearingDeg: number
+    closed: ClosingGoal
+    tight: ClosingGoal
+    /** With no gap at all. */
+    fullPoints: number
+}

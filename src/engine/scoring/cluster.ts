@@ -19,17 +19,18 @@ interface Roll {
  * hundred beats of a ridge no harder than one. Clusters are split on demand.
  */
 export class Cluster {
+    // NaN, not 0, so that the engine lays these out as fractions from the start.
     /** The centre. */
-    x = 0.5
-    y = 0.5
-    z = 0.5
+    x = NaN
+    y = NaN
+    z = NaN
     /** From the centre to one end of the line. */
-    halfX = 0.5
-    halfY = 0.5
-    halfZ = 0.5
-    radiusM = 0.5
+    halfX = NaN
+    halfY = NaN
+    halfZ = NaN
+    radiusM = NaN
     /** From the centre to the farthest point of the capsule; -1 for a single fix. */
-    sizeM = 0.5
+    sizeM = NaN
     /** The earliest fix, the latest, and one between. */
     readonly first: number
     readonly last: number
@@ -63,6 +64,12 @@ export class Cluster {
             )
             if (space.pace.spend(Math.min(count, RUN_LENGTH))) yield
         }
+        return yield* Cluster.around(space, fixes)
+    }
+
+    /** The cluster of some fixes, given in flight order. It reorders the list as it splits. */
+    static *around(space: FixSpace, fixes: Int32Array): Job<Cluster> {
+        const count = fixes.length
         const roll = {
             fixes,
             alongM: new Float64Array(count),
@@ -93,6 +100,11 @@ export class Cluster {
         both.low = earlier
         both.high = later
         return both
+    }
+
+    /** Its fixes, in flight order until it is split. Not for a joined cluster. */
+    get members(): Int32Array {
+        return this.roll.fixes.subarray(this.start, this.end)
     }
 
     /** Sets `low` and `high`, cutting across the middle of the axis. Not for a single fix. */

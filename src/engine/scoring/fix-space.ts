@@ -3,6 +3,12 @@ import { EARTH_RADIUS_M, RAD } from '@vario/engine/geo/sphere'
 import type { FixColumns, RoutePoint } from '@vario/types/score'
 import { Pace, RUN_LENGTH } from './pace'
 
+export interface Vector {
+    x: number
+    y: number
+    z: number
+}
+
 const DIAMETER_M = 2 * EARTH_RADIUS_M
 const CUBIC_TERM = 1 / (24 * EARTH_RADIUS_M ** 2)
 const QUINTIC_TERM = 3 / (640 * EARTH_RADIUS_M ** 4)
@@ -15,6 +21,18 @@ export const arcOver = (chordM: number): number => {
         return DIAMETER_M * Math.asin(Math.min(1, chordM / DIAMETER_M))
     const square = chordM * chordM
     return chordM * (1 + square * (CUBIC_TERM + square * QUINTIC_TERM))
+}
+
+/** A B record holds thousandths of a minute. */
+export const STEPS_PER_DEGREE = 60_000
+
+/**
+ * Some loggers add further decimals in an extension. Leagues score without
+ * them, and one metre can decide whether a triangle is FAI, so we do the same.
+ */
+const asLogged = (degrees: number): number => {
+    const steps = degrees * STEPS_PER_DEGREE
+    return ((steps < 0 ? steps - 1e-6 : steps + 1e-6) | 0) / STEPS_PER_DEGREE
 }
 
 /**
@@ -30,7 +48,7 @@ export class FixSpace {
     /** The fix that is farthest from the first. */
     farthest = 0
 
-    private farthestSquare = 0
+    private farthestSquare = -Infinity
     /** The row of `columns` that each fix came from. */
     private rows = new Int32Array(0)
     private rowsRead = 0
@@ -54,9 +72,21 @@ export class FixSpace {
     }
 
     metres(from: number, to: number): number {
+        return arcOver(this.chord(from, to))
+    }
+
+    chord(from: number, to: number): number {
         const dx = this.x[from] - this.x[to]
         const dy = this.y[from] - this.y[to]
         const dz = this.z[from] - this.z[to]
+        return Math.sqrt(dx * dx + dy * dy + dz * dz)
+    }
+
+    /** From a point on the earth's surface. */
+    metresFrom(point: Vector, to: number): number {
+        const dx = point.x - this.x[to]
+        const dy = point.y - this.y[to]
+        const dz = point.z - this.z[to]
         return arcOver(Math.sqrt(dx * dx + dy * dy + dz * dz))
     }
 
@@ -70,7 +100,7 @@ export class FixSpace {
     pointAt(fix: number): RoutePoint {
         const { t, lat, lon } = this.columns
         const row = this.rows[fix]
-        return { lat: lat[row], lon: lon[row], t: t[row] }
+        return { lat: asLogged(lat[row]), lon: asLogged(lon[row]), t: t[row] }
     }
 
     private read(end: number): void {
@@ -80,11 +110,13 @@ export class FixSpace {
         const spacingSquare = this.spacingM * this.spacingM
         let count = this.count
         for (let row = this.rowsRead; row < end; row++) {
-            const fromAxis = EARTH_RADIUS_M * cos(lat[row] * RAD)
-            const px = (x[count] = fromAxis * cos(lon[row] * RAD))
-            const py = (y[count] = fromAxis * sin(lon[row] * RAD))
-            const pz = (z[count] = EARTH_RADIUS_M * sin(lat[row] * RAD))
-            if (Number.isNaN(px)) continue
+            if (!Number.isFinite(lat[row] + lon[row])) continue
+            const north = asLogged(lat[row]) * RAD
+            const east = asLogged(lon[row]) * RAD
+            const fromAxis = EARTH_RADIUS_M * cos(north)
+            const px = (x[count] = fromAxis * cos(east))
+            const py = (y[count] = fromAxis * sin(east))
+            const pz = (z[count] = EARTH_RADIUS_M * sin(north))
             if (count > 0) {
                 let dx = px - x[count - 1]
                 let dy = py - y[count - 1]

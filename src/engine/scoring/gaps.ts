@@ -2,90 +2,122 @@ import type { Job } from '@vario/engine/job'
 import { type Cluster, leastChord } from './cluster'
 import { type FixSpace, arcOver } from './fix-space'
 
+/** So many answers, about 10 MB, are remembered at most. */
+const ANSWER_LIMIT = 100_000
+/** Lengths that differ by less than this differ by rounding. */
+const ROUNDING_M = 1e-6
+
 /** Two fixes that close a triangle. */
-export interface Gap {
-    start: number
-    finish: number
-    metres: number
+export class Gap {
+    /** Closes nothing, and rules nothing out. */
+    static readonly UNKNOWN = new Gap(2 ** 29, -1, Infinity, -ROUNDING_M)
+
+    constructor(
+        readonly start: number,
+        readonly finish: number,
+        readonly metres: number,
+        /** No other pair that was asked about is closer than this. */
+        readonly leastM: number,
+    ) {}
+
+    closes(firstTurnpoint: number, thirdTurnpoint: number): boolean {
+        return this.start <= firstTurnpoint && this.finish >= thirdTurnpoint
+    }
 }
 
-/** Finds the shortest gap between the fixes up to one and those from another on. */
+/**
+ * Finds the shortest gap between the fixes up to one and those from another
+ * on, by walking the tree of clusters in pairs, the nearest first. It takes one
+ * question at a time: `ask`, then `advance` and `unblock` in turn, as in `find`.
+ */
 export class GapFinder {
+    answer = Gap.UNKNOWN
+
     private readonly answers = new Map<number, Gap>()
-    /** Pairs of clusters still to look at, with the least chord between them. */
-    private readonly starts: Cluster[] = []
-    private readonly finishes: Cluster[] = []
-    private readonly chordsM: number[] = []
+    /** The pairs still to look at, with the least chord between them. */
+    private readonly starts: Cluster[]
+    private readonly finishes: Cluster[]
+    private readonly chordsM = [NaN]
     private waiting = 0
+    private unsplit: Cluster | null = null
+
     private until = 0
     private since = 0
-    private best: Gap = { start: 0, finish: 0, metres: 0.5 }
+    private toleranceM = NaN
+    private limitM = NaN
+    private start = 0
+    private finish = 0
+    private shortestM = NaN
+    /** The least chord of the pairs that were passed over. */
+    private passedM = NaN
 
     constructor(
         private readonly space: FixSpace,
         private readonly root: Cluster,
-    ) {}
-
-    /** The answer, if it takes no search. */
-    known(until: number, since: number): Gap | undefined {
-        if (until >= since) return { start: since, finish: since, metres: 0 }
-        return this.answers.get(until * this.space.count + since)
+    ) {
+        this.starts = [root]
+        this.finishes = [root]
     }
 
     *find(until: number, since: number): Job<Gap> {
-        const known = this.known(until, since)
-        if (known) return known
-        const { space, root } = this
+        this.ask(until, since, 0, ROUNDING_M, Infinity)
+        while (!this.advance()) yield* this.unblock()
+        return this.answer
+    }
+
+    /** The gap is at least `leastM`. It need be known only to `toleranceM`, or to be over `limitM`. */
+    ask(
+        until: number,
+        since: number,
+        leastM: number,
+        toleranceM: number,
+        limitM: number,
+    ): void {
+        const { space } = this
+        this.waiting = 0
+        if (until >= since) {
+            this.answer = new Gap(since, since, 0, 0)
+            return
+        }
+        const old = this.answers.get(until * space.count + since)
+        this.start = old ? old.start : until
+        this.finish = old ? old.finish : since
+        this.shortestM = space.chord(this.start, this.finish)
+        const metres = arcOver(this.shortestM)
+        const knownM = old && old.leastM > leastM ? old.leastM : leastM
+        this.answer = new Gap(this.start, this.finish, metres, knownM)
+        if (metres - knownM <= toleranceM || knownM > limitM) return
+
         this.until = until
         this.since = since
-        this.best = {
-            start: until,
-            finish: since,
-            metres: space.metres(until, since),
-        }
-        this.waiting = 0
-        this.push(root, root, 0)
-        while (this.waiting > 0) {
-            const unsplit = this.search()
-            if (unsplit) yield* unsplit.split(space)
-            else if (this.waiting > 0) yield
-        }
-        this.answers.set(until * space.count + since, this.best)
-        return this.best
+        // Finer than asked, so that the answer also serves the branches that inherit it.
+        this.toleranceM = toleranceM / 2
+        this.limitM = limitM
+        this.passedM = Infinity
+        this.push(this.root, this.root, 0)
     }
 
-    private push(start: Cluster, finish: Cluster, chordM: number): void {
-        if (chordM >= this.best.metres) return
-        this.starts[this.waiting] = start
-        this.finishes[this.waiting] = finish
-        this.chordsM[this.waiting++] = chordM
-    }
-
-    /** Goes on, nearest pair first, until it is done, a pause is due or it needs a cluster split. */
-    private search(): Cluster | null {
-        const { until, since, best, space } = this
+    /** Searches on, and says whether `answer` is ready. */
+    advance(): boolean {
+        if (this.waiting === 0) return true
+        const { until, since, space, starts, finishes, chordsM } = this
         while (this.waiting > 0) {
-            if (space.pace.spend(5)) return null
-            const top = --this.waiting
-            if (
-                arcOver(this.chordsM[top]) >= best.metres - 1e-6 ||
-                best.metres === 0
-            )
-                continue
-            const start = this.starts[top]
-            const finish = this.finishes[top]
+            const top = this.waiting - 1
+            const start = starts[top]
+            const finish = finishes[top]
             const wider = start.sizeM >= finish.sizeM ? start : finish
-            if (wider.sizeM < 1e-6) {
-                best.start = start.first
-                best.finish = finish.last
-                best.metres = space.metres(start.first, finish.last)
+            const { low, high } = wider
+            if (this.passesOver(chordsM[top])) {
+                this.waiting = top
                 continue
             }
-            const { low, high } = wider
-            if (!low || !high) {
-                this.waiting++
-                return wider
-            }
+            const isSpot = wider.sizeM < ROUNDING_M
+            if (!isSpot && !low) this.unsplit = wider
+            if (this.unsplit || space.pace.spend(6)) return false
+            this.waiting = top
+            this.tryPair(start, finish)
+            if (isSpot || !low || !high) continue
+
             if (wider === start) {
                 const lowM =
                     low.first <= until ? leastChord(low, finish) : Infinity
@@ -104,6 +136,55 @@ export class GapFinder {
                 if (lowM >= highM) this.push(start, high, highM)
             }
         }
-        return null
+        this.conclude()
+        return true
+    }
+
+    /** Splits the cluster that `advance` stopped at, or takes the pause that it stopped for. */
+    *unblock(): Job<void> {
+        if (this.unsplit) yield* this.unsplit.split(this.space)
+        else yield
+        this.unsplit = null
+    }
+
+    private passesOver(chordM: number): boolean {
+        if (chordM < this.shortestM - this.toleranceM && chordM <= this.limitM)
+            return false
+        if (chordM < this.passedM) this.passedM = chordM
+        return true
+    }
+
+    private push(start: Cluster, finish: Cluster, chordM: number): void {
+        if (chordM >= this.shortestM) return
+        this.starts[this.waiting] = start
+        this.finishes[this.waiting] = finish
+        this.chordsM[this.waiting++] = chordM > 0 ? chordM : 0
+    }
+
+    /** The fixes that are nearest in time are often the nearest in space. */
+    private tryPair(starts: Cluster, finishes: Cluster): void {
+        const start = starts.last <= this.until ? starts.last : starts.first
+        const finish =
+            finishes.first >= this.since ? finishes.first : finishes.last
+        const chordM = this.space.chord(start, finish)
+        if (chordM >= this.shortestM) return
+        this.start = start
+        this.finish = finish
+        this.shortestM = chordM
+    }
+
+    private conclude(): void {
+        const leastM = arcOver(Math.min(this.passedM, this.shortestM))
+        this.answer = new Gap(
+            this.start,
+            this.finish,
+            arcOver(this.shortestM),
+            Math.max(this.answer.leastM, leastM),
+        )
+        if (this.answers.size >= ANSWER_LIMIT) this.answers.clear()
+        this.answers.set(
+            this.until * this.space.count + this.since,
+            this.answer,
+        )
     }
 }

@@ -1,9 +1,9 @@
 import { Cluster } from './cluster'
 import type { FixSpace } from './fix-space'
-import { GapFinder } from './gaps'
 import type { Job } from '@vario/engine/job'
 import { Stretch } from './stretch'
 import { CLOSING_SHARE, TIGHT_CLOSING_SHARE, triangleMultiplier } from './rules'
+import { Gap, GapFinder } from './gaps'
 import { type Path, longestPath } from './longest-path'
 import { type Triangle, longestTriangle } from './triangle-search'
 
@@ -28,6 +28,9 @@ interface Part {
 /** A part is merged into the one before once it has this share of its size, which keeps the parts few. */
 const MERGE_SHARE = 1 / 8
 
+/** Half a turn in a flight of 400 km is more than this. Without it, a ruler-straight track is searched fix by fix. */
+const SMALLEST_TRIANGLE_SHARE = 1e-4
+
 const NO_PATH: Path = { fixes: [0], metres: 0 }
 
 export const multiplierOf = ({ isFai, gap, perimeterM }: Triangle): number =>
@@ -46,8 +49,10 @@ export class Optimiser {
         richest: null,
     }
 
+    /** The first fix that the last update took in. */
+    firstNew = 0
+
     private readonly parts: Part[] = []
-    private firstNew = 0
     private searched = 0
     private index: { root: Cluster; gaps: GapFinder } | null = null
 
@@ -63,10 +68,11 @@ export class Optimiser {
         if (this.space.count < 2 || this.space.count === this.searched)
             return false
         yield* this.indexNewFixes()
-        this.optimum = {
-            ...(yield* this.paths()),
-            ...(yield* this.triangles()),
-        }
+        const paths = yield* this.paths()
+        const triangles = yield* this.triangles(
+            SMALLEST_TRIANGLE_SHARE * paths.open.metres,
+        )
+        this.optimum = { ...paths, ...triangles }
         return true
     }
 
@@ -91,8 +97,11 @@ export class Optimiser {
         )
     }
 
-    get gaps(): GapFinder | null {
-        return this.index?.gaps ?? null
+    /** The shortest gap between a fix up to `until` and one from `since` on. */
+    *gap(until: number, since: number): Job<Gap> {
+        return this.index
+            ? yield* this.index.gaps.find(until, since)
+            : Gap.UNKNOWN
     }
 
     private *indexNewFixes(): Job<void> {
@@ -152,13 +161,15 @@ export class Optimiser {
         return { open, threeTp }
     }
 
-    private *triangles(): Job<Pick<Optimum, 'free' | 'fai' | 'richest'>> {
+    private *triangles(
+        smallestM: number,
+    ): Job<Pick<Optimum, 'free' | 'fai' | 'richest'>> {
         let { free, fai, richest } = this.optimum
         free =
             (yield* this.newTriangle(
                 false,
                 CLOSING_SHARE,
-                free?.metres ?? 0,
+                free?.metres ?? smallestM,
             )) ?? free
         if (free?.isFai) fai = free
         else if (free)
@@ -166,7 +177,7 @@ export class Optimiser {
                 (yield* this.newTriangle(
                     true,
                     CLOSING_SHARE,
-                    fai?.metres ?? 0,
+                    fai?.metres ?? smallestM,
                 )) ?? fai
         if (fai && free && fai.metres > free.metres) free = fai
 

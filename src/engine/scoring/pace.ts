@@ -6,6 +6,8 @@ export const RUN_LENGTH = 2000
 
 /** Counts work, so that nested searches pause at an even pace. */
 export class Pace {
+    /** Pauses so far: a clock that runs the same on every machine. */
+    steps = 0
     private units = 0
 
     /** Books some work, and says whether it is time to yield. */
@@ -13,6 +15,7 @@ export class Pace {
         this.units += units
         if (this.units < UNITS_PER_STEP) return false
         this.units = 0
+        this.steps++
         return true
     }
 }

@@ -1,3 +1,4 @@
+import { Departures } from './departures'
 import type { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
 
@@ -28,28 +29,21 @@ export function* addLeg(
     direction: number,
 ): Job<Arrivals> {
     const arrivals: Arrivals = { metres: [], via: [] }
-    let usable = 0
+    const departures = new Departures(space, from.fixes, direction)
+    yield* departures.prepare()
+    let next = 0
     for (const fix of to.fixes) {
         while (
-            usable < from.fixes.length &&
-            (fix - from.fixes[usable]) * direction >= 0
-        )
-            usable++
-        let best = -Infinity
-        let via = 0
-        for (let at = 0; at < usable; at++) {
-            const metres =
-                soFar.metres[at] +
-                from.bonusM[at] +
-                space.metres(from.fixes[at], fix)
-            if (metres > best) {
-                best = metres
-                via = at
-            }
+            next < from.fixes.length &&
+            (fix - from.fixes[next]) * direction >= 0
+        ) {
+            departures.add(next, soFar.metres[next] + from.bonusM[next])
+            next++
+            if (departures.isPauseDue()) yield
         }
-        arrivals.metres.push(best)
-        arrivals.via.push(via)
-        if (space.pace.spend(usable + 2)) yield
+        arrivals.metres.push(departures.longestTo(fix))
+        arrivals.via.push(departures.via)
+        if (departures.isPauseDue()) yield
     }
     return arrivals
 }

@@ -1,3 +1,4 @@
+import { EARTH_RADIUS_M } from '@vario/engine/geo/sphere'
 import { FAI_LEG_SHARE } from './rules'
 import { arcOver } from './fix-space'
 import { type Cluster, leastChord } from './cluster'
@@ -38,6 +39,33 @@ const measureLeg = (a: Cluster, b: Cluster, at: number): number => {
     return arcM
 }
 
+/** The flattest FAI triangle, with legs of 28, 28 and 44 %, is this share of its perimeter wide. */
+const FAI_WIDTH_SHARE = Math.sqrt(
+    FAI_LEG_SHARE ** 2 - (0.5 - FAI_LEG_SHARE) ** 2,
+)
+
+/** How wide three clusters are together, measured across the line from `a` to `b`. */
+const widthAcross = (a: Cluster, b: Cluster, c: Cluster): number => {
+    const dx = a === b ? a.halfX : b.x - a.x
+    const dy = a === b ? a.halfY : b.y - a.y
+    const dz = a === b ? a.halfZ : b.z - a.z
+    let nx = dy * a.z - dz * a.y
+    let ny = dz * a.x - dx * a.z
+    let nz = dx * a.y - dy * a.x
+    const length = Math.sqrt(nx * nx + ny * ny + nz * nz)
+    // Under a millimetre apart, they point nowhere.
+    if (length < 1e-3 * EARTH_RADIUS_M) return Infinity
+    nx /= length
+    ny /= length
+    nz /= length
+    const { abs, max } = Math
+    const reachA = abs(nx * a.halfX + ny * a.halfY + nz * a.halfZ) + a.radiusM
+    const reachB = abs(nx * b.halfX + ny * b.halfY + nz * b.halfZ) + b.radiusM
+    const reachC = abs(nx * c.halfX + ny * c.halfY + nz * c.halfZ) + c.radiusM
+    const offsetC = abs(nx * c.x + ny * c.y + nz * c.z)
+    return max(reachA + reachB, max(reachA, reachB) + offsetC + reachC)
+}
+
 const leastLeg = (a: Cluster, b: Cluster): number => {
     const chordM = leastChord(a, b)
     return chordM > 0 ? arcOver(chordM) : 0
@@ -75,6 +103,16 @@ export const greatestPerimeter = (
     )
     if (!isFai || perimeterM <= floorM) return perimeterM
 
+    const marginM = ab + bc + ca
+    let acrossM = 0
+    if (ab >= bc && ab >= ca) acrossM = widthAcross(a, b, c)
+    else acrossM = bc >= ca ? widthAcross(b, c, a) : widthAcross(c, a, b)
+    // The margin covers the earth's curvature.
+    let widthLimitM =
+        (acrossM / FAI_WIDTH_SHARE) * (1 + (marginM / EARTH_RADIUS_M) ** 2)
+    if (marginM > EARTH_RADIUS_M) widthLimitM = Infinity
+    if (widthLimitM <= floorM) return widthLimitM
+
     const leastAb = leastLeg(a, b)
     const leastBc = leastLeg(b, c)
     const leastCa = leastLeg(c, a)
@@ -83,5 +121,5 @@ export const greatestPerimeter = (
         others * ab >= leastBc + leastCa &&
         others * bc >= leastCa + leastAb &&
         others * ca >= leastAb + leastBc
-    return canBeFai ? perimeterM : 0
+    return canBeFai ? Math.min(perimeterM, widthLimitM) : 0
 }

@@ -4,7 +4,7 @@ import type { Job } from '@vario/engine/job'
 import TinyQueue from 'tinyqueue'
 import { greatestPerimeter } from './triangle-bound'
 import { hasFaiShape } from './rules'
-import type { Gap, GapFinder } from './gaps'
+import { Gap, type GapFinder } from './gaps'
 
 export interface Triangle {
     /** In flight order. */
@@ -41,16 +41,25 @@ interface Branch {
 
 /** Past this many waiting branches, about 20 MB, the search goes depth first, which needs no more room. */
 const QUEUE_LIMIT = 200_000
-const NO_GAP: Gap = { start: Infinity, finish: -1, metres: 0 }
+/** A branch's gap is worth knowing only to this share of its size, since its perimeter is no better known. */
+const GAP_PRECISION = 0.5
+/**
+ * Real flights need under half as many steps. A drawn figure, such as a perfect
+ * spiral, has countless near ties: there a tie widens each time that these pass.
+ */
+const PATIENCE_STEPS = 5000
+const WIDER_TIES_M = [2, 4, 8]
+
+const byPromise = (p: Branch, q: Branch): number => q.boundM - p.boundM
 
 /** Branch and bound, the most promising branch first. */
 class TriangleSearch {
     private best: Triangle | null = null
-    private floorM: number
-    private readonly queue = new TinyQueue<Branch>(
-        [],
-        (p, q) => q.boundM - p.boundM,
-    )
+    private floorM = NaN
+    private toleranceM = NaN
+    private readonly widerTiesM = [...WIDER_TIES_M]
+    private widenAtStep: number
+    private readonly queue = new TinyQueue<Branch>([], byPromise)
     private readonly stack: Branch[] = []
 
     constructor(
@@ -58,40 +67,71 @@ class TriangleSearch {
         private readonly gaps: GapFinder,
         private readonly quest: TriangleQuest,
     ) {
+        this.widenAtStep = space.pace.steps + PATIENCE_STEPS
+        this.toleranceM = quest.toleranceM
         this.floorM = quest.floorM + quest.toleranceM
     }
 
     *run(root: Cluster): Job<Triangle | null> {
-        const { space, gaps, quest } = this
-        this.open(root, root, root, NO_GAP)
+        const { space, gaps } = this
+        this.open(root, root, root, Gap.UNKNOWN)
         for (let branch = this.next(); branch; branch = this.next()) {
             if (space.pace.spend(80)) yield
-            const { a, b, c } = branch
-            if (quest.closingShare !== null) {
-                const until = Math.min(a.last, b.last, c.last)
-                const since = Math.max(
-                    a.first,
-                    b.first,
-                    c.first,
-                    quest.firstNew,
-                )
-                if (branch.gap.start > until || branch.gap.finish < since) {
-                    const gap =
-                        gaps.known(until, since) ??
-                        (yield* gaps.find(until, since))
-                    if (!this.narrow(branch, gap)) continue
-                }
+            const widest = widestOf(branch)
+            if (this.asksForGap(branch, widest)) {
+                while (!gaps.advance()) yield* gaps.unblock()
+                if (!this.narrow(branch, gaps.answer)) continue
             }
-            this.tryTriangle(a.sample, b.sample, c.sample, branch.gap)
-
-            const widest = widestOf(a, b, c)
-            if (widest.sizeM < 0 || branch.boundM <= this.floorM) continue
+            if (!this.isWorthDividing(branch) || widest.sizeM < 0) continue
             if (!widest.low) yield* widest.split(space)
-            if (widest === a) this.divide(a, b, c, branch.gap)
-            else if (widest === b) this.divide(b, c, a, branch.gap)
-            else this.divide(c, a, b, branch.gap)
+            const { a, b, c, gap } = branch
+            if (widest === a) this.divide(a, b, c, gap)
+            else if (widest === b) this.divide(b, c, a, gap)
+            else this.divide(c, a, b, gap)
         }
         return this.best
+    }
+
+    /** Puts the question to the gap finder, unless the gap that the branch inherited still does. */
+    private asksForGap(
+        { a, b, c, gap, perimeterM, boundM }: Branch,
+        widest: Cluster,
+    ): boolean {
+        const { closingShare, firstNew } = this.quest
+        if (closingShare === null) return false
+        const until = Math.min(a.last, b.last, c.last)
+        const since = Math.max(a.first, b.first, c.first, firstNew)
+        const toleranceM =
+            GAP_PRECISION *
+            Math.max(
+                1e-4,
+                Math.min(widest.sizeM, boundM - this.floorM + this.toleranceM),
+            )
+        if (gap.closes(until, since) && gap.metres - gap.leastM <= toleranceM)
+            return false
+        const limitM = Math.min(
+            closingShare * perimeterM,
+            perimeterM - this.floorM,
+        )
+        this.gaps.ask(until, since, gap.leastM, toleranceM, limitM)
+        return true
+    }
+
+    /** Tries one triangle of the branch, which may be as good as any. */
+    private isWorthDividing({ a, b, c, gap, boundM }: Branch): boolean {
+        this.tryTriangle(a.sample, b.sample, c.sample, gap)
+        if (this.space.pace.steps >= this.widenAtStep) this.widenTies()
+        return boundM > this.floorM
+    }
+
+    private widenTies(): void {
+        const toleranceM = Math.max(
+            this.toleranceM,
+            this.widerTiesM.shift() ?? 0,
+        )
+        this.floorM += toleranceM - this.toleranceM
+        this.toleranceM = toleranceM
+        this.widenAtStep += PATIENCE_STEPS
     }
 
     private next(): Branch | undefined {
@@ -104,7 +144,7 @@ class TriangleSearch {
     /** Gives a branch its own gap, and says whether it is still the one to work on. */
     private narrow(branch: Branch, gap: Gap): boolean {
         branch.gap = gap
-        branch.boundM = this.boundOf(branch.perimeterM, gap)
+        branch.boundM = this.closedLength(branch.perimeterM, gap.leastM)
         if (branch.boundM <= this.floorM) return false
         const rival = this.queue.peek()
         if (
@@ -117,9 +157,9 @@ class TriangleSearch {
         return false
     }
 
-    private boundOf(perimeterM: number, gap: Gap): number {
+    private closedLength(perimeterM: number, gapM: number): number {
         const share = this.quest.closingShare ?? 1
-        return gap.metres <= share * perimeterM ? perimeterM - gap.metres : 0
+        return gapM <= share * perimeterM ? perimeterM - gapM : 0
     }
 
     /** Splits `whole`. Where it stands for several corners, mirror images are left out. */
@@ -154,9 +194,9 @@ class TriangleSearch {
             b,
             c,
             isFai,
-            this.floorM + gap.metres,
+            this.floorM + gap.leastM,
         )
-        const boundM = this.boundOf(perimeterM, gap)
+        const boundM = this.closedLength(perimeterM, gap.leastM)
         if (boundM <= this.floorM) return
         const branch = { a, b, c, perimeterM, gap, boundM }
         if (this.queue.length < QUEUE_LIMIT) this.queue.push(branch)
@@ -174,15 +214,13 @@ class TriangleSearch {
         const across = space.metres(second, third)
         const back = space.metres(third, first)
         const perimeterM = out + across + back
-        if (perimeterM - near.metres <= this.floorM) return
+        if (perimeterM - near.leastM <= this.floorM) return
         const isFai = hasFaiShape(out, across, back)
         if (quest.isFai && !isFai) return
 
-        const fits =
-            quest.closingShare === null ||
-            (near.start <= first && near.finish >= third)
-        const gap = fits ? near : { start: first, finish: third, metres: back }
-        const metres = this.boundOf(perimeterM, gap)
+        const fits = quest.closingShare === null || near.closes(first, third)
+        const gap = fits ? near : new Gap(first, third, back, 0)
+        const metres = this.closedLength(perimeterM, gap.metres)
         if (metres <= this.floorM) return
         this.best = {
             fixes: [first, second, third],
@@ -191,11 +229,11 @@ class TriangleSearch {
             gap,
             metres,
         }
-        this.floorM = metres + quest.toleranceM
+        this.floorM = metres + this.toleranceM
     }
 }
 
-const widestOf = (a: Cluster, b: Cluster, c: Cluster): Cluster => {
+const widestOf = ({ a, b, c }: Branch): Cluster => {
     const wider = a.sizeM >= b.sizeM ? a : b
     return wider.sizeM >= c.sizeM ? wider : c
 }

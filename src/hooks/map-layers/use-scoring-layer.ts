@@ -1,8 +1,62 @@
-// PLACEHOLDER
+import type { Prospect } from '@vario/types/score'
+import { routeShapes } from '@vario/utils/route-shapes'
+import { useMapColors } from '@vario/theme/map-colors'
+import { useMemo } from 'react'
+import { CLOSING_SHARE, TIGHT_CLOSING_SHARE } from '@vario/engine/scoring/rules'
 import type { MapShape, MapWindow } from '@vario/types/map'
+import { type Palette, usePalette } from '@vario/theme'
+import { faiSectors, sectorLeg } from '@vario/engine/scoring/fai-sectors'
+import { useLiveScore, useProspect } from '@vario/hooks/use-live-score'
 
-const NONE: MapShape[] = []
+const prospectShapes = (prospect: Prospect, palette: Palette): MapShape[] => {
+    const { turnpoints, closeAt, perimeterKm } = prospect
+    return [
+        ...faiSectors(...sectorLeg(prospect)).map((ring, side): MapShape => ({
+            id: `score-sector-${side}`,
+            kind: 'area',
+            ring,
+            fill: `${palette.lift}22`,
+            stroke: { color: palette.lift, width: 1 },
+        })),
+        {
+            id: 'score-prospect',
+            kind: 'line',
+            points: [...turnpoints, turnpoints[0]],
+            stroke: { color: palette.caution, width: 1, dash: [2, 4] },
+        },
+        ...[CLOSING_SHARE, TIGHT_CLOSING_SHARE].map((share): MapShape => ({
+            id: `score-circle-${share}`,
+            kind: 'circle',
+            centre: closeAt,
+            radiusM: share * perimeterKm * 1000,
+            stroke: {
+                color: palette.caution,
+                width: 2,
+                dash: share === CLOSING_SHARE ? [8, 5] : undefined,
+            },
+        })),
+    ]
+}
 
+/** The best route so far, and the FAI sectors and closing circles of the triangle in the making. */
 export const useScoringLayer = (
     _window: MapWindow | null,
-): readonly MapShape[] => NONE
+): readonly MapShape[] => {
+    const palette = usePalette()
+    const { route: color } = useMapColors()
+    const score = useLiveScore()
+    const prospect = useProspect()
+    return useMemo(() => {
+        const route = score?.best && score.routes[score.best]
+        const best = route ? routeShapes(route, color) : []
+        return [
+            ...(prospect ? prospectShapes(prospect, palette) : []),
+            // Names would crowd the small map, and the finish trails just behind the pilot.
+            ...best.map((shape): MapShape =>
+                shape.kind === 'marker'
+                    ? { ...shape, symbol: 'dot', label: undefined }
+                    : shape,
+            ),
+        ]
+    }, [score, prospect, palette, color])
+}
