@@ -1,9 +1,10 @@
 import type { AirspaceAlert } from '@vario/engine/airspace/watch'
+import type { Leg } from '@vario/engine/navigation/leg'
 import { METRES_PER_FOOT } from '@vario/engine/geo/atmosphere'
 import type { ObstacleAlert } from '@vario/engine/obstacles/watch'
 import { UNLIMITED_M } from '@vario/engine/airspace/limits'
-import type { Units } from './units'
-import type { Airspace, LimitRef } from '@vario/types/aero'
+import type { Airspace, ImportedFile, LimitRef } from '@vario/types/aero'
+import { DASH, type Units, bearingText } from './units'
 
 export const OBSTACLE_CAUTION =
     'Obstacle data is beta and may contain errors. Keep looking out.'
@@ -27,8 +28,9 @@ const gapText = (metres: number, { altitude }: Units): string => {
     return `${shown < 10 ? Math.ceil(shown) : Math.floor(shown / 10) * 10} ${altitude.unit}`
 }
 
-const remarks = (approximate: boolean, more: number): string =>
-    `${approximate ? ', approximate' : ''}${more > 0 ? ` (+${more} more)` : ''}`
+const doubt = (approximate: boolean): string =>
+    approximate ? ', approximate' : ''
+const others = (more: number): string => (more > 0 ? `; ${more} more here` : '')
 
 export const airspaceAlertText = (
     { airspace, level, sidewaysM, verticalM, approximate }: AirspaceAlert,
@@ -42,7 +44,7 @@ export const airspaceAlertText = (
     ].filter(Boolean)
     const where =
         level === 'inside' ? 'Inside airspace' : `Airspace ${gaps.join(', ')}`
-    return `${where}${remarks(approximate, more)}: ${airspace.name} (${airspace.class}), ${airspace.floorText} – ${airspace.ceilingText}`
+    return `${where}${doubt(approximate)}: ${airspace.name} (${airspace.class}), ${airspace.floorText} – ${airspace.ceilingText}${others(more)}`
 }
 
 export const obstacleAlertText = (
@@ -55,9 +57,40 @@ export const obstacleAlertText = (
         obstacle.topMslM === null
             ? ''
             : `, top ${units.altitude.text(obstacle.topMslM)}`
-    return `Obstacle ${gapText(distanceM, units)} ${direction}${remarks(approximate, more)}: ${obstacle.type.toLowerCase().replace(/_/g, ' ')}${top} (beta data)`
+    return `Obstacle ${gapText(distanceM, units)} ${direction}${doubt(approximate)}: ${obstacle.type.toLowerCase().replace(/_/g, ' ')}${top} (beta data)${others(more)}`
 }
 
 /** "1 route", "2 routes". */
 export const counted = (count: number, noun: string): string =>
     `${count} ${noun}${count === 1 ? '' : 's'}`
+
+const NOUNS = {
+    airspace: 'airspace',
+    waypoints: 'waypoint',
+    obstacles: 'obstacle',
+}
+
+/** "183 waypoints, 1 route, 2 problems". */
+export const contentsText = ({
+    kind,
+    count,
+    routeCount,
+    problemCount,
+}: ImportedFile): string =>
+    [
+        counted(count, NOUNS[kind]),
+        routeCount > 0 && counted(routeCount, 'route'),
+        problemCount > 0 && counted(problemCount, 'problem'),
+    ]
+        .filter(Boolean)
+        .join(', ')
+
+export const glideText = (leg: Leg | null): string => {
+    const glide = leg?.glide ?? null
+    if (typeof glide !== 'number') return glide ?? DASH
+    return glide > 99 ? '>99' : glide.toFixed(1)
+}
+
+/** "3.2 km · 045°". */
+export const courseText = (leg: Leg | null, units: Units): string =>
+    `${units.distance.text(leg?.distanceKm)} · ${bearingText(leg?.bearingDeg)}`

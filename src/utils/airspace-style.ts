@@ -56,24 +56,22 @@ const STYLES = new Map<string, ClassStyle>([
 const ORDER = [...STYLES.keys()]
 
 export interface AirspaceStyle {
-    title: string
     /** `#rrggbb`. */
     color: string
     dash?: [number, number]
     fill?: string
 }
 
-/** How a class is named and drawn, after ICAO charts. */
+/** How a class is drawn, after ICAO charts. */
 export const airspaceStyle = (
     airspaceClass: string,
     isDark: boolean,
 ): AirspaceStyle => {
-    const { title, ink, dash, tint }: ClassStyle = STYLES.get(
+    const { ink, dash, tint }: Omit<ClassStyle, 'title'> = STYLES.get(
         airspaceClass,
-    ) ?? { title: airspaceClass, ink: 'grey' }
+    ) ?? { ink: 'grey' }
     const shade = isDark ? 1 : 0
     return {
-        title,
         color: INKS[ink][shade],
         dash,
         fill: tint && `${INKS[tint][shade]}24`,
@@ -83,3 +81,6 @@ export const airspaceStyle = (
 /** The strictest first, and classes that are not known here last. */
 export const classRank = (airspaceClass: string): number =>
     STYLES.has(airspaceClass) ? ORDER.indexOf(airspaceClass) : ORDER.length
+
+export const classTitle = (airspaceClass: string): string =>
+    STYLES.get(airspaceClass)?.title ?? airspaceClass

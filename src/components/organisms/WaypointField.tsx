@@ -1,6 +1,34 @@
-// PLACEHOLDER
-import type React from 'react'
+import Instrument from '@vario/components/atoms/Instrument'
+import WaypointDialog from './WaypointDialog'
+import { useUnits } from '@vario/hooks/use-units'
+import React, { useState } from 'react'
+import { courseText, glideText } from '@vario/utils/aero-text'
+import { useLeg, useRoutes, useTarget } from '@vario/hooks/use-waypoints'
 
-const WaypointField: React.FC = () => null
+/** The glide needed to reach the target, which the terrain view may also have set. */
+const WaypointField: React.FC = () => {
+    const { enabled } = useRoutes()
+    const target = useTarget()
+    const leg = useLeg(target)
+    const units = useUnits()
+    const [choosing, setChoosing] = useState(false)
+    const hint = enabled ? 'Tap to choose' : 'Waypoints are off'
+    return (
+        <>
+            <Instrument
+                testID="required-glide"
+                label={target?.name ?? 'Waypoint'}
+                value={glideText(leg)}
+                unit={target ? 'glide needed' : undefined}
+                tone={leg?.outOfReach ? 'danger' : 'ink'}
+                note={target ? courseText(leg, units) : hint}
+                onPress={enabled ? () => setChoosing(true) : undefined}
+            />
+            {enabled && choosing ? (
+                <WaypointDialog onClose={() => setChoosing(false)} />
+            ) : null}
+        </>
+    )
+}
 
 export default WaypointField

@@ -7,8 +7,8 @@ import { type Clearance, clearanceFrom, heightsByRef } from './limits'
 import type { GroundSource, LatLon } from '@vario/types/geo'
 import { boundsAround, distanceM } from '@vario/engine/geo/sphere'
 
-const ALERT_SIDEWAYS_M = 200
-const ALERT_VERTICAL_M = 100
+export const ALERT_SIDEWAYS_M = 200
+export const ALERT_VERTICAL_M = 100
 /** An approach ends this far out, which a thermalling circle or GNSS noise at the alert's edge does not reach... */
 const RELEASE_SIDEWAYS_M = 400
 const RELEASE_VERTICAL_M = 200

@@ -1,8 +1,48 @@
-// PLACEHOLDER
+import { chartObstacles } from '@vario/engine/obstacles/chart'
+import { useAeroLibrary } from '@vario/hooks/use-aero-data'
+import { useJobResult } from '@vario/hooks/use-job-result'
+import { useMapColors } from '@vario/theme/map-colors'
 import type { MapShape, MapWindow } from '@vario/types/map'
+import { useCallback, useMemo } from 'react'
 
-const NONE: MapShape[] = []
+/** Orange, which no airspace has. */
+const COLORS = { light: '#b34700', dark: '#ffa94d' }
 
 export const useObstacleLayer = (
-    _window: MapWindow | null,
-): readonly MapShape[] => NONE
+    window: MapWindow | null,
+): readonly MapShape[] => {
+    const { obstacles } = useAeroLibrary()
+    const color = useMapColors().isDark ? COLORS.dark : COLORS.light
+    const charted = useJobResult(
+        useCallback(
+            function* () {
+                return window ? yield* chartObstacles(obstacles, window) : []
+            },
+            [obstacles, window],
+        ),
+    )
+    return useMemo(
+        () =>
+            (charted ?? []).map(({ span, lat, lon }, index): MapShape => {
+                const id = `obstacle-${index}`
+                return span
+                    ? {
+                          id,
+                          kind: 'line',
+                          points: span.map(vertex => ({
+                              lat: vertex[0],
+                              lon: vertex[1],
+                          })),
+                          stroke: { color, width: 2.5 },
+                      }
+                    : {
+                          id,
+                          kind: 'marker',
+                          at: { lat, lon },
+                          symbol: 'obstacle',
+                          color,
+                      }
+            }),
+        [charted, color],
+    )
+}

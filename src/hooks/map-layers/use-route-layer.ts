@@ -1,7 +1,47 @@
-// PLACEHOLDER
+import { boundsOverlap } from '@vario/engine/geo/bounds'
+import { useMapColors } from '@vario/theme/map-colors'
+import { useMemo } from 'react'
+import { useRoutes } from '@vario/hooks/use-waypoints'
 import type { MapShape, MapWindow } from '@vario/types/map'
 
-const NONE: MapShape[] = []
+/** A route that was traced from a track has thousands of points. */
+const MAX_MARKERS = 40
 
-export const useRouteLayer = (_window: MapWindow | null): readonly MapShape[] =>
-    NONE
+export const useRouteLayer = (
+    window: MapWindow | null,
+): readonly MapShape[] => {
+    const { enabled, active } = useRoutes()
+    const { route: color } = useMapColors()
+    return useMemo(() => {
+        if (!enabled || !active || !window) return []
+        const inView = active.waypoints.filter(({ lat, lon }) =>
+            boundsOverlap(window.bounds, {
+                south: lat,
+                north: lat,
+                west: lon,
+                east: lon,
+            }),
+        )
+        const places = new Map(
+            inView
+                .slice(0, MAX_MARKERS)
+                .map(point => [`route-${point.lat}-${point.lon}`, point]),
+        )
+        return [
+            {
+                id: 'route',
+                kind: 'line',
+                points: active.waypoints,
+                stroke: { color, width: 2, dash: [10, 5] },
+            },
+            ...[...places].map(([id, at]): MapShape => ({
+                id,
+                kind: 'marker',
+                at,
+                symbol: 'turnpoint',
+                color,
+                label: at.name,
+            })),
+        ]
+    }, [enabled, active, window, color])
+}

@@ -1,6 +1,120 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import Copy from '@vario/components/atoms/Copy'
+import ListRow from '@vario/components/atoms/ListRow'
+import Page from '@vario/components/atoms/Page'
+import RouteRow from '@vario/components/molecules/RouteRow'
+import SearchField from '@vario/components/atoms/SearchField'
+import Section from '@vario/components/atoms/Section'
+import ToggleRow from '@vario/components/atoms/ToggleRow'
+import { counted } from '@vario/utils/aero-text'
+import { matcherFor } from '@vario/engine/navigation/search'
+import { routeLengthKm } from '@vario/engine/navigation/leg'
+import { useActivateRoute } from '@vario/hooks/aero-actions/use-activate-route'
+import { useAeroLibrary } from '@vario/hooks/use-aero-data'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useEnableWaypoints } from '@vario/hooks/aero-actions/use-enable-waypoints'
+import { useRoutes } from '@vario/hooks/use-waypoints'
+import { useUnits } from '@vario/hooks/use-units'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { READABLE_WIDTH, space } from '@vario/theme'
+import React, { useState } from 'react'
 
-const RoutesScreen: React.FC = () => null
+/** With more routes than fit on a screen, there is a search field. */
+const SEARCH_FROM = 8
+
+const styles = StyleSheet.create({
+    list: {
+        width: '100%',
+        maxWidth: READABLE_WIDTH,
+        alignSelf: 'center',
+        padding: space.l,
+        gap: space.s,
+    },
+    head: { gap: space.s },
+})
+
+const RoutesScreen: React.FC = () => {
+    const { navigate } = useAppNavigation()
+    const units = useUnits()
+    const { enabled, all, active } = useRoutes()
+    const { waypoints } = useAeroLibrary()
+    const { mutate: enable } = useEnableWaypoints()
+    const { mutate: activate } = useActivateRoute()
+    const [query, setQuery] = useState('')
+    const matches = matcherFor(query)
+
+    const head = (
+        <View style={styles.head}>
+            <Section flush>
+                <ToggleRow
+                    title="Waypoints"
+                    detail="Tap the waypoint field in flight to choose a target"
+                    value={enabled}
+                    onChange={enable}
+                />
+                <ListRow
+                    title="Import waypoints"
+                    detail={
+                        waypoints.length > 0
+                            ? `${counted(waypoints.length, 'waypoint')} loaded`
+                            : 'None yet: a route is made from them'
+                    }
+                    onPress={() => navigate('DataImport')}
+                />
+            </Section>
+            <Copy variant="heading">Active route</Copy>
+            {all.length >= SEARCH_FROM ? (
+                <SearchField
+                    label="Search routes"
+                    value={query}
+                    onChange={setQuery}
+                />
+            ) : null}
+            <RouteRow
+                name="No route"
+                detail="Choose from all waypoints"
+                active={!active}
+                onChoose={() => activate(null)}
+            />
+        </View>
+    )
+    return (
+        <Page
+            scroll={false}
+            footer={
+                <ActionButton
+                    icon="plus"
+                    label="New route"
+                    disabled={waypoints.length === 0}
+                    onPress={() => navigate('RouteEditor')}
+                />
+            }>
+            <FlatList
+                contentContainerStyle={styles.list}
+                keyboardShouldPersistTaps="handled"
+                data={all.filter(({ name }) => matches(name))}
+                ListHeaderComponent={head}
+                ListEmptyComponent={
+                    <Copy variant="caption">
+                        {all.length > 0
+                            ? 'No route matches. Try fewer letters.'
+                            : 'No routes yet. Make one, or import a task (CUP, GPX or XCTSK).'}
+                    </Copy>
+                }
+                renderItem={({ item: route }) => (
+                    <RouteRow
+                        name={route.name}
+                        detail={`${counted(route.waypoints.length, 'waypoint')} · ${units.distance.text(routeLengthKm(route.waypoints))}`}
+                        active={route === active}
+                        onChoose={() => activate(route.id)}
+                        onEdit={() =>
+                            navigate('RouteEditor', { routeId: route.id })
+                        }
+                    />
+                )}
+            />
+        </Page>
+    )
+}
 
 export default RoutesScreen

@@ -1,0 +1,45 @@
+import ActionButton from '@vario/components/atoms/ActionButton'
+import Copy from '@vario/components/atoms/Copy'
+import type { ImportOutcome } from '@vario/hooks/aero-actions/use-import-data'
+import type { ImportedFile } from '@vario/types/aero'
+import React from 'react'
+import Section from '@vario/components/atoms/Section'
+import { contentsText } from '@vario/utils/aero-text'
+
+interface ImportOutcomeCardProps {
+    outcome: ImportOutcome
+    onShowProblems: (file: ImportedFile) => void
+}
+
+const ImportOutcomeCard: React.FC<ImportOutcomeCardProps> = ({
+    outcome,
+    onShowProblems,
+}) => {
+    if ('refusal' in outcome)
+        return (
+            <Section>
+                <Copy role="alert" tone="danger">
+                    Not imported. {outcome.refusal}
+                </Copy>
+            </Section>
+        )
+    const { file } = outcome
+    return (
+        <Section>
+            <Copy
+                role="status"
+                tone={file.problemCount > 0 ? 'caution' : 'lift'}>
+                Imported {file.name}: {contentsText(file)}.
+            </Copy>
+            {file.problemCount > 0 ? (
+                <ActionButton
+                    kind="outline"
+                    label="Show problems"
+                    onPress={() => onShowProblems(file)}
+                />
+            ) : null}
+        </Section>
+    )
+}
+
+export default ImportOutcomeCard

@@ -1,0 +1,39 @@
+import type { LatLon } from '@vario/types/geo'
+import { bearingDeg, distanceM } from '@vario/engine/geo/sphere'
+
+/** More than a paraglider can count on. */
+const SAFE_GLIDE = 8
+
+export interface Leg {
+    distanceKm: number
+    bearingDeg: number
+    /** The glide ratio needed; `below` at or under the target's elevation; null when either height is unknown. */
+    glide: number | 'below' | null
+    outOfReach: boolean
+}
+
+export const legTo = (
+    from: LatLon,
+    altitudeM: number | null,
+    to: LatLon,
+    elevM: number | null,
+): Leg => {
+    const metres = distanceM(from, to)
+    const heightM =
+        altitudeM === null || elevM === null ? null : altitudeM - elevM
+    const glide =
+        heightM === null ? null : heightM > 0 ? metres / heightM : 'below'
+    return {
+        distanceKm: metres / 1000,
+        bearingDeg: bearingDeg(from, to),
+        glide,
+        outOfReach: glide === 'below' || (glide !== null && glide > SAFE_GLIDE),
+    }
+}
+
+export const routeLengthKm = (points: readonly LatLon[]): number =>
+    points.reduce(
+        (sum, point, index) =>
+            sum + (index > 0 ? distanceM(points[index - 1], point) : 0),
+        0,
+    ) / 1000

@@ -1,0 +1,11 @@
+import { switchClass } from '@vario/services/data/airspace/classes'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+
+export const useSwitchClass = (): UseMutationResult<
+    void,
+    Error,
+    { airspaceClass: string; on: boolean }
+> =>
+    useMutation({
+        mutationFn: ({ airspaceClass, on }) => switchClass(airspaceClass, on),
+    })
