@@ -40,3 +40,10 @@ export interface SeenFix extends LiveFix {
 
 /** How the last read of a followed code went. */
 export type ReadOutcome = 'found' | 'unknown' | 'refused' | 'unreachable'
+
+export interface FollowedPilot {
+    shareCode: string
+    fix: SeenFix | null
+    /** Null until the first answer. */
+    outcome: ReadOutcome | null
+}

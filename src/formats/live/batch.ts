@@ -1,5 +1,6 @@
 import { gzip } from 'pako'
 import { keysSchema } from './keys'
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
 import { z } from 'zod'
 import type { LiveBatch, LiveFix } from '@vario/types/live'
 
@@ -11,8 +12,8 @@ export const BATCH_LIMITS = {
 
 const FORMAT_VERSION = 1
 
-/** Steps to a unit: 1 s, about 1 m of position, 1 m of height and 10 m of distance. */
-const STEPS = { t: 1e-3, lat: 1e5, lon: 1e5, altM: 1, distKm: 100 } as const
+/** Steps to a unit. Finer ones would only pack noise: a position is kept to ±6 m, as good as GNSS, and a distance as it is shown. */
+const STEPS = { t: 1e-3, lat: 1e4, lon: 1e4, altM: 1, distKm: 10 } as const
 type Column = keyof typeof STEPS
 
 export const altitudeSchema = z.number().min(-1000).max(20_000).nullable()
@@ -54,13 +55,15 @@ const eachColumn = <Value>(make: (column: Column) => Value) =>
 /** The body of `POST /live/fixes`: gzipped JSON with a column of deltas for each field. */
 export const packBatch = ({ fixes, ...keys }: LiveBatch): Uint8Array =>
     gzip(
-        JSON.stringify({
-            version: FORMAT_VERSION,
-            ...keys,
-            ...eachColumn(column => toDeltas(fixes, column)),
-        }),
+        utf8fromStringLoose(
+            JSON.stringify({
+                version: FORMAT_VERSION,
+                ...keys,
+                ...eachColumn(column => toDeltas(fixes, column)),
+            }),
+        ),
         // A batch is a few kB; the default tables take longer to clear than the text takes to pack.
-        { windowBits: 12, memLevel: 5, level: 4 },
+        { windowBits: 12, memLevel: 6 },
     )
 
 export class TooManyFixes extends Error {}

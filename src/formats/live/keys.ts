@@ -33,6 +33,14 @@ const randomText = (length: number, randomBytes: RandomBytes): string => {
     return text
 }
 
+/** What the pilot sends to those who are to follow. */
+export const invitation = (
+    shareCode: string,
+    serverUrl: string | null,
+): string =>
+    `Follow my flight in Vario Flight, under Tracking. Code: ${shareCode}` +
+    (serverUrl ? `\nServer: ${serverUrl}` : '')
+
 export const makeKeys = (randomBytes: RandomBytes): LiveKeys => ({
     shareCode: randomText(CODE_LENGTH, randomBytes),
     writeSecret: randomText(SECRET_LENGTH, randomBytes),
@@ -54,6 +62,8 @@ export const typedCodesSchema = z
         ...new Set(
             text
                 .toUpperCase()
+                // The whole invitation may have been pasted.
+                .replace(/^.*CODE: (\w+)[^]*$/, '$1')
                 .replace(/\b(\w{4})[\s-]+(\w{4})\b/g, '$1$2')
                 .split(/[\s,;.]+/)
                 .filter(Boolean),

@@ -4,7 +4,8 @@ export const STATION_DATA_UNAVAILABLE = 'Station data unavailable'
 
 export const icaoSchema = z
     .string()
-    .regex(/^[a-z0-9]{4}$/i, 'an ICAO code has 4 letters or digits')
+    .trim()
+    .regex(/^[a-z0-9]{4}$/i, 'An ICAO code has 4 letters or digits')
     .toUpperCase()
 
 export const nearbyStationSchema = z.object({

@@ -1,6 +1,110 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import Copy from '@vario/components/atoms/Copy'
+import FormField from '@vario/components/atoms/FormField'
+import type { LiveSession } from '@vario/types/live'
+import Page from '@vario/components/atoms/Page'
+import React from 'react'
+import Section from '@vario/components/atoms/Section'
+import ShareCodeCard from '@vario/components/organisms/ShareCodeCard'
+import ToggleRow from '@vario/components/atoms/ToggleRow'
+import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
+import dayjs from 'dayjs'
+import { useForm } from 'react-hook-form'
+import { useLiveSession } from '@vario/hooks/use-live-session'
+import { useLiveSettings } from '@vario/hooks/use-live-settings'
+import { useSnackbar } from '@vario/hooks/use-snackbar'
+import { useSwitchLiveTracking } from '@vario/hooks/live-actions/use-switch-live-tracking'
+import { zodResolver } from '@hookform/resolvers/zod'
+import {
+    INTERVAL_S,
+    type LiveSettings,
+    liveSettingsForm,
+} from '@vario/formats/live/settings'
 
-const LiveTrackingScreen: React.FC = () => null
+const resolver = zodResolver(liveSettingsForm)
+
+const asTyped = ({ intervalS, serverUrl }: LiveSettings) => ({
+    intervalS: String(intervalS),
+    serverUrl: serverUrl ?? '',
+})
+
+const statusOf = ({
+    active,
+    problem,
+    pendingCount,
+    lastSentAt,
+}: LiveSession): string => {
+    if (!active) return 'Off: no position leaves this device'
+    if (problem) return `${pendingCount} queued: ${problem}`
+    return lastSentAt
+        ? `Last sent ${dayjs(lastSentAt).format('D MMM, HH:mm:ss')}`
+        : 'Waiting for a position'
+}
+
+const LiveTrackingScreen: React.FC = () => {
+    const session = useLiveSession()
+    const { mutate: turn } = useSwitchLiveTracking()
+    const { settings, builtInUrl, save } = useLiveSettings()
+    const confirm = useSnackbar()
+    const { control, handleSubmit, reset, formState } = useForm({
+        resolver,
+        mode: 'onTouched',
+        defaultValues: asTyped(settings),
+    })
+    const submit = handleSubmit(typed =>
+        save.mutate(typed, {
+            onSuccess: () => {
+                reset(asTyped(typed))
+                confirm('Saved')
+            },
+        }),
+    )
+
+    return (
+        <Page>
+            <UnsavedGuard dirty={formState.isDirty} />
+            <Section flush>
+                <ToggleRow
+                    icon="access-point"
+                    title="Live track"
+                    detail={statusOf(session)}
+                    value={session.active}
+                    onChange={on => turn(on)}
+                />
+            </Section>
+            <ShareCodeCard />
+            <Section title="Sending">
+                <FormField
+                    control={control}
+                    name="intervalS"
+                    label="Interval"
+                    unit="s"
+                    keypad="decimal"
+                />
+                <Copy variant="caption">
+                    From {INTERVAL_S.min} to {INTERVAL_S.max} seconds between
+                    positions.
+                </Copy>
+                <FormField
+                    control={control}
+                    name="serverUrl"
+                    label="Server address"
+                    keypad="url"
+                />
+                <Copy variant="caption">
+                    {builtInUrl
+                        ? `Leave it empty to use ${builtInUrl}.`
+                        : 'Live tracking and METAR lookup need a server.'}{' '}
+                    You and your viewers must use the same one.
+                </Copy>
+                <ActionButton
+                    label="Save"
+                    disabled={!formState.isDirty}
+                    onPress={submit}
+                />
+            </Section>
+        </Page>
+    )
+}
 
 export default LiveTrackingScreen

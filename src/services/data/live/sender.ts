@@ -4,7 +4,7 @@ import type { LiveBatch, LiveFix, LiveKeys } from '@vario/types/live'
 
 export const QUEUE_LIMIT = 200
 /** About 500 bytes: one packet on a weak link, and packed well within the time that a vario sample may wait. */
-const FIXES_A_BATCH = 50
+export const FIXES_A_BATCH = 50
 /** The wait doubles after each failure. Coverage in the air comes and goes quickly, so it stays short. */
 const RETRY_MS = { first: 2000, longest: 30_000 }
 

@@ -17,7 +17,15 @@ import {
     saveKeys,
 } from '@vario/services/local/live'
 
-const BANNER_ID = 'liveRefused'
+const BANNER_ID = 'liveStopped'
+
+const sayStopped = (why: string): void =>
+    raiseBanner({
+        id: BANNER_ID,
+        level: 'warning',
+        text: `Live tracking stopped: ${why}`,
+        actionLabel: 'Dismiss',
+    })
 
 export const liveSession = defineReading<LiveSession>('liveSession', {
     shareCode: null,
@@ -54,15 +62,11 @@ const links: SenderLinks = {
     now: () => Date.now(),
     onChange: publish,
     onRefused: status =>
-        raiseBanner({
-            id: BANNER_ID,
-            level: 'warning',
-            text:
-                status === 403
-                    ? 'Live tracking stopped: the server refused your share code. Get a new code in Settings.'
-                    : 'Live tracking stopped: the server refused access. Check its address in Settings.',
-            actionLabel: 'Dismiss',
-        }),
+        sayStopped(
+            status === 403
+                ? 'the server refused your share code. Get a new code in Settings.'
+                : 'the server refused access. Check its address in Settings.',
+        ),
 }
 
 const adopt = (keys: LiveKeys): void => {
@@ -109,11 +113,19 @@ const renewOwnKeys = async (): Promise<void> => {
 }
 
 /** Reads the pilot's keys, or makes them on the first run. */
-export const openOwnCode = async (): Promise<void> => {
+const openOwnCode = async (): Promise<void> => {
     const keys = await readKeys()
     if (keys) adopt(keys)
     else await renewOwnKeys()
 }
+
+/** At start-up. Tracking that was on goes on. */
+export const resumeTracking = (): Promise<void> =>
+    openOwnCode().catch(error => {
+        reportError(error)
+        if (liveSwitch.get())
+            sayStopped('your share code could not be read. Turn it on again.')
+    })
 
 export const retryNow = (): void => {
     own?.retryNow()

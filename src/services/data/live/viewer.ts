@@ -11,7 +11,6 @@ const POLLS_AN_UNKNOWN_READ = 6
 export interface ViewerListener {
     onFix(message: FixMessage): void
     onOutcome(shareCode: string, outcome: ReadOutcome): void
-    onSocket(connected: boolean): void
 }
 
 const outcomeOf = (status: number | null): ReadOutcome => {
@@ -35,17 +34,14 @@ export class Viewer {
         this.socket = openViewerSocket(serverUrl)
         this.socket.on('fix', message => this.found(message))
         this.socket.on('connect', () => {
-            listener.onSocket(true)
             for (const code of this.outcomes.keys()) this.join(code)
         })
         this.socket.on('disconnect', reason => {
             this.joined.clear()
-            listener.onSocket(false)
             this.poll()
             // The one case in which Socket.IO does not reconnect by itself.
             if (reason === 'io server disconnect') this.socket.connect()
         })
-        this.socket.once('connect_error', () => this.poll())
     }
 
     follow(codes: readonly string[]): void {

@@ -1,0 +1,262 @@
+import type { FakeBackend } from '../../../support/live-stand-ins'
+import type { FlightState } from '@vario/types/flight'
+
+const mockPhone = {
+    backend: undefined as unknown as FakeBackend,
+    storage: new Map<string, string>(),
+    secrets: new Map<string, string>(),
+    locked: false,
+    server: null as string | null,
+    backOnline: () => {},
+}
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+    getAllKeys: async () => [...mockPhone.storage.keys()],
+    multiGet: async () => [...mockPhone.storage],
+    setItem: async (key: string, text: string) =>
+        mockPhone.storage.set(key, text),
+}))
+jest.mock('@vario/services/device/secrets', () => ({
+    randomBytes: require('node:crypto').randomBytes,
+    readSecret: async (name: string) => {
+        if (mockPhone.locked) throw new Error('The phone is locked')
+        return mockPhone.secrets.get(name) ?? null
+    },
+    writeSecret: async (name: string, text: string) =>
+        mockPhone.secrets.set(name, text),
+}))
+jest.mock('@vario/services/device/connectivity', () => ({
+    builtInServerUrl: () => mockPhone.server,
+    watchBackOnline: (listener: () => void) =>
+        (mockPhone.backOnline = listener),
+}))
+jest.mock('@vario/services/network/live', () => ({
+    postBatch: (_: string, batch: never) => mockPhone.backend.postBatch(batch),
+}))
+
+const settle = () => jest.advanceTimersByTimeAsync(0)
+
+/** Starts the app anew on the same phone. */
+const launch = async () => {
+    jest.resetModules()
+    const { FakeBackend } = await import('../../../support/live-stand-ins')
+    const backend = (mockPhone.backend = new FakeBackend())
+    await (await import('@vario/services/local/settings')).loadSettings()
+    await (await import('@vario/services/data/live/start')).startLiveTracking()
+    const tracking = await import('@vario/services/data/live/tracking')
+    const { computer } = await import('@vario/services/data/cockpit/computer')
+    const { banners } = await import('@vario/services/data/cockpit/notices')
+    const { replayStatus } = await import('@vario/services/data/cockpit/status')
+    const { liveSettings } = await import('@vario/services/local/live')
+    const session = tracking.liveSession.get
+    let clockS = 0
+    return {
+        ...tracking,
+        ...{ backend, computer, banners, liveSettings, session },
+        sent: () => backend.track(session().shareCode),
+        replay: (on: boolean) => {
+            computer.reset()
+            replayStatus.set(
+                on ? { name: 'old.igc', speed: 1, progress: 0 } : null,
+            )
+        },
+        /** No timer runs: only the wall clock and the computer's events move. */
+        fly: async (
+            seconds: number,
+            state: Partial<FlightState> = {},
+            speed = 1,
+        ) => {
+            for (let i = 0; i < seconds; i++) {
+                jest.setSystemTime(Date.now() + 1000 / speed)
+                computer.emit('second', {
+                    ...computer.state,
+                    clockS: ++clockS,
+                    t: Date.now(),
+                    position: { lat: 46, lon: 8 },
+                    hasNewFix: true,
+                    altitudeM: 1000 + clockS,
+                    ...state,
+                })
+                for (let turn = 0; turn < 60; turn++) await null
+            }
+        },
+    }
+}
+
+const launchTracking = async () => {
+    const app = await launch()
+    await app.setLiveTracking(true)
+    await settle()
+    return app
+}
+
+beforeEach(() => {
+    jest.useFakeTimers({ now: Date.UTC(2026, 5, 1, 12) })
+    mockPhone.storage.clear()
+    mockPhone.secrets.clear()
+    mockPhone.locked = false
+    mockPhone.server = 'https://track.test'
+})
+
+it('sends nothing until it is turned on, nor after it is turned off', async () => {
+    const app = await launch()
+    await app.fly(60)
+    expect(app.backend.attempts).toEqual([])
+
+    await app.setLiveTracking(true)
+    app.backend.failure = 'offline'
+    await app.fly(60)
+    await app.setLiveTracking(false)
+    const { length } = app.backend.attempts
+    mockPhone.backOnline()
+    await app.fly(60)
+    expect(app.backend.attempts).toHaveLength(length)
+})
+
+it('sends a fix at once, one each interval, and one on landing', async () => {
+    const app = await launchTracking()
+    await app.fly(61)
+    await app.liveSettings.set({ intervalS: 10, serverUrl: null })
+    await app.fly(12)
+    app.computer.emit('flightEnded')
+    await app.fly(1)
+    expect(app.sent().map(fix => fix.altM)).toEqual([
+        1001, 1031, 1061, 1071, 1074,
+    ])
+})
+
+it('sends no stale position, and no wild altitude', async () => {
+    const app = await launchTracking()
+    await app.fly(3, { hasNewFix: false })
+    await app.fly(60, { position: null })
+    await app.fly(1, { altitudeM: NaN })
+    expect(app.sent()).toEqual([
+        { t: Date.now(), lat: 46, lon: 8, altM: null, distKm: null },
+    ])
+})
+
+it('keeps the latest 200 fixes over a restart, and sends the latest first', async () => {
+    const before = await launchTracking()
+    await before.liveSettings.set({ intervalS: 10, serverUrl: null })
+    before.backend.failure = 'offline'
+    await before.fly(2050)
+    expect(before.session()).toMatchObject({
+        pendingCount: 200,
+        problem: 'Offline',
+    })
+    expect(before.backend.attempts.length).toBeLessThan(2050 / 25)
+
+    const app = await launch()
+    mockPhone.backOnline()
+    await settle()
+    expect(app.session()).toMatchObject({
+        shareCode: before.session().shareCode,
+        active: true,
+        pendingCount: 0,
+    })
+    expect(app.sent().map(fix => fix.altM)).toEqual(
+        Array.from({ length: 200 }, (_, index) => 3041 - index * 10),
+    )
+    const { writeSecret } = app.backend.attempts[0]
+    expect([...mockPhone.storage.values()].join()).not.toContain(writeSecret)
+})
+
+it('keeps one request in flight to a slow server, and loses nothing meanwhile', async () => {
+    const app = await launchTracking()
+    const release = app.backend.hold()
+    await app.fly(91)
+    expect(
+        app.backend.attempts.filter(batch => batch.fixes.length),
+    ).toHaveLength(1)
+    release()
+    await settle()
+    expect(app.sent().map(fix => fix.altM)).toEqual([1001, 1091, 1061, 1031])
+})
+
+it.each([429, 500, 404])('tries again by itself after a %i', async status => {
+    const app = await launchTracking()
+    app.backend.failure = status
+    await app.fly(60)
+    app.backend.failure = null
+    await app.fly(30)
+    expect(app.sent()).toHaveLength(3)
+    expect(app.session()).toMatchObject({ active: true, problem: null })
+})
+
+it('drops a batch that the server finds malformed, so that later fixes get through', async () => {
+    const app = await launchTracking()
+    app.backend.failure = 400
+    await app.fly(1)
+    app.backend.failure = null
+    await app.fly(30)
+    expect(app.sent().map(fix => fix.altM)).toEqual([1031])
+})
+
+it.each([401, 403])(
+    'stops with a banner on a %i, until there is a new code',
+    async status => {
+        const app = await launchTracking()
+        const { shareCode } = app.session()
+        app.backend.failure = status
+        await app.fly(120)
+        expect(app.backend.attempts).toHaveLength(2)
+        expect(app.banners.get()[0].text).toMatch(/^Live tracking stopped: /)
+        expect(app.session().active).toBe(false)
+
+        const next = await launch()
+        expect(next.session().active).toBe(false)
+        await next.renewShareCode()
+        await next.setLiveTracking(true)
+        await next.fly(1)
+        expect(next.session().shareCode).not.toBe(shareCode)
+        expect(next.sent()).toHaveLength(1)
+        expect(next.backend.track(shareCode)).toEqual([])
+    },
+)
+
+it('tracks a fast replay of an old flight as happening now, under a throwaway code', async () => {
+    const app = await launchTracking()
+    const own = app.session().shareCode
+    app.replay(true)
+    const startT = Date.now()
+    await app.fly(1000, { t: Date.UTC(2003, 4, 7) }, 100)
+    expect(app.session()).toMatchObject({ isReplay: true, active: true })
+    expect(app.sent().map(fix => (fix.t - startT) / 1000)).toEqual([
+        0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10,
+    ])
+    expect(app.backend.track(own)).toEqual([])
+
+    app.replay(false)
+    await app.fly(1)
+    expect(app.backend.track(own)).toHaveLength(1)
+})
+
+it('does not start the real code when it is turned on for a replay', async () => {
+    const app = await launch()
+    app.replay(true)
+    await app.setLiveTracking(true)
+    await app.fly(1)
+    expect(app.sent()).toHaveLength(1)
+    app.replay(false)
+    await app.fly(60)
+    expect(app.session().active).toBe(false)
+    expect(app.sent()).toEqual([])
+})
+
+it('never replaces keys that cannot be read for the moment', async () => {
+    const { shareCode } = (await launchTracking()).session()
+    mockPhone.locked = true
+    const app = await launch()
+    expect(app.banners.get()).toHaveLength(1)
+    mockPhone.locked = false
+    await app.setLiveTracking(true)
+    expect(app.session()).toMatchObject({ shareCode, active: true })
+    expect(app.banners.get()).toEqual([])
+})
+
+it('says what is missing on a phone without a server', async () => {
+    mockPhone.server = null
+    const app = await launch()
+    await expect(app.setLiveTracking(true)).rejects.toThrow('No server is set')
+    expect(app.session().active).toBe(false)
+})

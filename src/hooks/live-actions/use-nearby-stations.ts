@@ -1,0 +1,9 @@
+import type { NearbyStation } from '@vario/formats/metar/messages'
+import { findNearbyStations } from '@vario/services/data/altimeter/metar'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+
+export const useNearbyStations = (): UseMutationResult<
+    NearbyStation[],
+    Error,
+    void
+> => useMutation({ mutationFn: findNearbyStations, meta: { showsError: true } })

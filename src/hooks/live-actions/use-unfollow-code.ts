@@ -1,0 +1,11 @@
+import { unfollowCode } from '@vario/services/data/live/followed'
+import { useSnackbar } from '@vario/hooks/use-snackbar'
+import { type UseMutationResult, useMutation } from '@tanstack/react-query'
+
+export const useUnfollowCode = (): UseMutationResult<void, Error, string> => {
+    const confirm = useSnackbar()
+    return useMutation({
+        mutationFn: unfollowCode,
+        onSuccess: (_, code) => confirm(`No longer following ${code}`),
+    })
+}
