@@ -1,13 +1,13 @@
 import HaloText from '@vario/components/atoms/HaloText'
 import type { ProfileScale } from '@vario/utils/profile-scale'
 import React from 'react'
-import type { SectionAirspaces } from '@vario/hooks/terrain-view/use-section'
+import type { AirspaceSlab } from '@vario/services/data/airspace/section'
 import { airspaceStyle } from '@vario/utils/airspace-style'
 import { usePalette } from '@vario/theme'
 import { G, Rect } from 'react-native-svg'
 
 interface ProfileAirspaceProps {
-    airspaces: SectionAirspaces
+    airspaces: readonly AirspaceSlab[]
     scale: ProfileScale
 }
 

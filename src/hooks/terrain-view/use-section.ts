@@ -1,6 +1,6 @@
 import type { Job } from '@vario/engine/job'
 import { REFRESH_MS } from './use-outlook'
-import { airspaceSection } from '@vario/services/data/airspace/section'
+import { type AirspaceSlab, airspaceSection } from '@vario/services/data/airspace/section'
 import { runJob } from '@vario/services/data/cockpit/jobs'
 import { store } from '@vario/services/data/terrain/elevation'
 import { useLiveResult } from './use-live-result'
@@ -10,9 +10,7 @@ import {
     cutSection,
 } from '@vario/engine/terrain/outlook'
 
-export type SectionAirspaces =
-    ReturnType<typeof airspaceSection> extends Job<infer Cuts> ? Cuts : never
-type FullSection = Section & { airspaces: SectionAirspaces }
+type FullSection = Section & { airspaces: AirspaceSlab[] }
 
 function* withAirspace(cut: Job<Section | null>): Job<FullSection | null> {
     const section = yield* cut
