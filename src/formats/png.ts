@@ -1,7 +1,7 @@
 import type { Job } from '@vario/engine/job'
 import type { Picture } from '@vario/engine/terrain/picture'
 import crc32 from 'crc-32'
-import { fromByteArray } from 'base64-js'
+import { toBase64 } from '@exodus/bytes/base64.js'
 import { Zlib, strToU8 } from 'fflate'
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10)
@@ -58,7 +58,9 @@ export function* pngUri({
                 row * (rowBytes + 1) + 1,
             )
         }
-        zlib.push(rows, top + count === height)
+        const isLast = top + count === height
+        zlib.push(rows, isLast)
+        if (!isLast) zlib.flush()
         parts.push(...packed.splice(0).map(data => chunk('IDAT', data)))
         yield
     }
@@ -70,7 +72,7 @@ export function* pngUri({
     parts.reduce((at, part) => (file.set(part, at), at + part.length), 0)
     const text = ['data:image/png;base64,']
     for (let at = 0; at < file.length; at += STEP_BYTES) {
-        text.push(fromByteArray(file.subarray(at, at + STEP_BYTES)))
+        text.push(toBase64(file.subarray(at, at + STEP_BYTES)))
         yield
     }
     return text.join('')

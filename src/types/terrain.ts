@@ -29,6 +29,8 @@ export interface HeightGrid {
     heights: Float32Array
     /** 1 where the height is surveyed, 0 where it is coarse or fills a void. */
     certain: Uint8Array
+    /** 1 where the ground looks like a lake or the sea. */
+    water: Uint8Array
 }
 
 export interface Wing {

@@ -14,8 +14,8 @@ interface HaloTextProps {
     within?: number
 }
 
-/** A bold letter's usual width, in font sizes. */
-const LETTER_WIDTH = 0.62
+/** A bold digit's width, in font sizes, in the widest of the system typefaces. */
+const LETTER_WIDTH = 0.68
 
 /** Text in a drawing, with an outline that lifts it off whatever is behind. */
 const HaloText: React.FC<HaloTextProps> = ({

@@ -1,7 +1,7 @@
+import type { AirspaceSlab } from '@vario/services/data/airspace/section'
 import HaloText from '@vario/components/atoms/HaloText'
 import type { ProfileScale } from '@vario/utils/profile-scale'
 import React from 'react'
-import type { AirspaceSlab } from '@vario/services/data/airspace/section'
 import { airspaceStyle } from '@vario/utils/airspace-style'
 import { usePalette } from '@vario/theme'
 import { G, Rect } from 'react-native-svg'

@@ -56,7 +56,11 @@ const ProfileGround: React.FC<ProfileGroundProps> = ({ section, scale }) => {
         roundStepBelow((high - low) / Math.max(2, (bottom - top) / 90)),
     )
         .map(altitude.toStored)
-        .filter(levelM => y(levelM) > top + 16)
+        .filter(
+            levelM =>
+                y(levelM) > top + 16 &&
+                Math.abs(y(levelM) - y(section.pilot.altitudeM) - 8) > 30,
+        )
     const length = distance.fromStored(section.lengthM / 1000)
     const step = roundStepBelow(length / 3)
     const marks = multiplesWithin(step, 0.95 * length, step).map(
@@ -114,10 +118,10 @@ const ProfileGround: React.FC<ProfileGroundProps> = ({ section, scale }) => {
             {levels.map(levelM => (
                 <HaloText
                     key={levelM}
-                    x={right - 4}
+                    x={left + 2}
                     y={y(levelM) - 4}
                     size={11}
-                    anchor="end"
+                    anchor="start"
                     text={altitude.text(levelM)}
                     color={inkSoft}
                     halo={panel}

@@ -21,6 +21,8 @@ export interface Block {
     patches: number
     /** The highest sample of each patch, marked as an estimate if any is: a glide above it skips the patch. */
     peaks: Int16Array
+    /** The sample at the level of a lake or the sea, if the block holds one. */
+    waterLevel: number | null
 }
 
 /** About 700 m a side: a glide meets few patches, and clears most of them whole. */
@@ -125,6 +127,44 @@ const peakOf = (
     return peak | (marks & 1)
 }
 
+/** Tiles mark no water, but they level it exactly. This many level patches, about a square kilometre, are water. */
+const WATER_PATCHES = 3
+/** A plain can be that level too, so a lake counts only among hills this high. */
+const SHORE_M = 150
+
+const findWater = (
+    samples: Int16Array,
+    cells: number,
+    peaks: Int16Array,
+): number | null => {
+    const span = cells / PATCHES
+    const levels: number[] = []
+    peaks.forEach((peak, patch) => {
+        const start =
+            (Math.floor(patch / PATCHES) * (cells + 1) + (patch % PATCHES)) *
+            span
+        // A patch counts as level when both its diagonals are at its peak.
+        for (let step = 0; step <= span; step++) {
+            const row = start + step * (cells + 1)
+            if (
+                samples[row + step] !== peak ||
+                samples[row + span - step] !== peak
+            )
+                return
+        }
+        if ((peak & 1) === 0) levels.push(peak)
+    })
+    const level = levels.sort((one, other) => one - other)[levels.length >> 1]
+    if (levels.filter(each => each === level).length < WATER_PATCHES)
+        return null
+    const isAllLevel = levels.length === peaks.length
+    return level === 0 ||
+        isAllLevel ||
+        peaks.some(peak => peak > level + 2 * SHORE_M)
+        ? level
+        : null
+}
+
 /** Turns stored heights into a block, in place. */
 export function* prepareBlock(
     samples: Int16Array,
@@ -152,7 +192,13 @@ export function* prepareBlock(
         }
         yield
     }
-    return { cells, samples, patches: PATCHES, peaks }
+    return {
+        cells,
+        samples,
+        patches: PATCHES,
+        peaks,
+        waterLevel: findWater(samples, cells, peaks),
+    }
 }
 
 /** The coarse layer has a sample every 5 arc minutes, so a cell of 1.5 loses nothing. */
@@ -170,5 +216,5 @@ export const coarseBlock = (fallback: Fallback): Block => {
         ),
     )
     const peaks = Int16Array.of(peakOf(samples, side, 0, COARSE_CELLS))
-    return { cells: COARSE_CELLS, samples, patches: 1, peaks }
+    return { cells: COARSE_CELLS, samples, patches: 1, peaks, waterLevel: null }
 }

@@ -1,6 +1,7 @@
 import { METRES_PER_DEGREE } from '@vario/engine/geo/sphere'
 import {
     BLOCKS_PER_DEGREE,
+    BLOCK_COLUMNS,
     blockKey,
     blockX,
     blockY,
@@ -14,6 +15,14 @@ const MEMORY_BYTES = 64_000_000
 /** More than any view needs at once. With their bookkeeping they take about a megabyte. */
 const COARSE_BLOCKS_KEPT = 2000
 const COARSE_BLOCKS_BYTES = 1_000_000
+/** An estimate of exactly 0 m, which the coarse layer gives only at sea. */
+const COARSE_SEA = 1
+const NEIGHBOURS = [0, -1, 1, -BLOCK_COLUMNS, BLOCK_COLUMNS]
+
+export interface Surface extends Ground {
+    /** For pictures alone: it is a guess from the lie of the land. */
+    isWater: boolean
+}
 
 const bytesOf = (block: Block): number =>
     block.samples.byteLength + block.peaks.byteLength
@@ -91,7 +100,17 @@ export class ElevationStore implements GroundSource {
         return block
     }
 
-    groundAt(lat: number, lon: number): Ground | null {
+    /** Whether level ground at this sample's height is water. A lake's tip may reach into a block from the next. */
+    isWaterLevel(key: number, sample: number): boolean {
+        if (sample === COARSE_SEA) return true
+        for (const offset of NEIGHBOURS) {
+            if (this.blocks.get(key + offset)?.waterLevel === sample)
+                return true
+        }
+        return false
+    }
+
+    groundAt(lat: number, lon: number): Surface | null {
         if (!(lat >= -90 && lat <= 90 && lon > -540)) return null
         const x = blockX(lon)
         const y = blockY(lat)
@@ -111,7 +130,12 @@ export class ElevationStore implements GroundSource {
         const elevM = this.coarse.heightAt(lat, lon)
         return elevM === null
             ? null
-            : { elevM, resolutionM: COARSE_RESOLUTION_M, certain: false }
+            : {
+                  elevM,
+                  resolutionM: COARSE_RESOLUTION_M,
+                  certain: false,
+                  isWater: elevM === 0,
+              }
     }
 
     private surveyed(
@@ -119,8 +143,9 @@ export class ElevationStore implements GroundSource {
         y: number,
         column: number,
         row: number,
-    ): Ground | null {
-        const block = this.blocks.get(blockKey(column, row))
+    ): Surface | null {
+        const key = blockKey(column, row)
+        const block = this.blocks.get(key)
         if (!block) return null
         const { cells, samples } = block
         const u = (x - column) * cells
@@ -140,6 +165,7 @@ export class ElevationStore implements GroundSource {
             elevM: (top + (bottom - top) * (v - j)) / 2,
             resolutionM: METRES_PER_DEGREE / BLOCKS_PER_DEGREE / cells,
             certain,
+            isWater: a === b && a === c && a === d && this.isWaterLevel(key, a),
         }
     }
 }

@@ -1,6 +1,7 @@
+import type { Bounds } from '@vario/types/geo'
+import type { ElevationStore } from './elevation-store'
 import type { HeightGrid } from '@vario/types/terrain'
 import type { Job } from '@vario/engine/job'
-import type { Bounds, GroundSource } from '@vario/types/geo'
 
 export const emptyGrid = (
     bounds: Bounds,
@@ -12,6 +13,7 @@ export const emptyGrid = (
     rows,
     heights: new Float32Array(columns * rows),
     certain: new Uint8Array(columns * rows),
+    water: new Uint8Array(columns * rows),
 })
 
 export const latOfRow = ({ bounds, rows }: HeightGrid, row: number): number =>
@@ -19,12 +21,12 @@ export const latOfRow = ({ bounds, rows }: HeightGrid, row: number): number =>
 
 /** Fills the rows of a grid from `first` up to `end`, from the terrain in memory. */
 export function* sampleGrid(
-    source: GroundSource,
+    source: ElevationStore,
     grid: HeightGrid,
     first = 0,
     end = grid.rows,
 ): Job<HeightGrid> {
-    const { bounds, columns, heights, certain } = grid
+    const { bounds, columns, heights, certain, water } = grid
     const step = (bounds.east - bounds.west) / (columns - 1)
     for (let row = first; row < end; row++) {
         const lat = latOfRow(grid, row)
@@ -32,6 +34,7 @@ export function* sampleGrid(
             const ground = source.groundAt(lat, bounds.west + column * step)
             heights[row * columns + column] = ground ? ground.elevM : NaN
             certain[row * columns + column] = ground?.certain ? 1 : 0
+            water[row * columns + column] = ground?.isWater ? 1 : 0
         }
         yield
     }

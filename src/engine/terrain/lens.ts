@@ -23,7 +23,7 @@ export const lensFor = (width: number, height: number): Lens => ({
     height,
     // About 55° across an upright phone: wide enough for the drift, and a glide of 8 lies well below the horizon.
     focal: 0.95 * Math.min(width, 1.5 * height),
-    horizonY: 0.38 * height,
+    horizonY: 0.33 * height,
 })
 
 /** How far the Earth's surface has fallen away, for each square metre of distance. */

@@ -21,7 +21,7 @@ const BAND_OF = new Uint8Array(9000 / BAND_STEP_M + 1).map(
 )
 
 /** Lets the base map's roads and towns show through. */
-const OPACITY = 215
+const OPACITY = 225
 
 export interface Relief {
     grid: HeightGrid
@@ -31,7 +31,7 @@ export interface Relief {
 
 /** Shades a grid as maps do, with the sun in the north-west. */
 export function* shadeRelief(grid: HeightGrid): Job<Relief> {
-    const { bounds, columns, rows, heights } = grid
+    const { bounds, columns, rows, heights, water } = grid
     const rowM =
         ((bounds.north - bounds.south) * METRES_PER_DEGREE) / (rows - 1)
     const columnM =
@@ -67,8 +67,8 @@ export function* shadeRelief(grid: HeightGrid): Job<Relief> {
                 (north - east) * Math.SQRT1_2,
                 east * east + north * north,
             )
-            const isSea = heightM === 0 && east === 0 && north === 0
-            const kind = isSea
+
+            const kind = water[at]
                 ? WATER
                 : BAND_OF[heightM > 0 ? (heightM / BAND_STEP_M) | 0 : 0]
             pixels[at] =

@@ -10,16 +10,20 @@ import { type Pilot, RANGE_M } from './glide'
 import { type RidgeLine, RidgeLinker } from './ridge-lines'
 
 /** The shading is soft and the crests are drawn over it as lines, so few pixels are enough. */
-const PIXELS = 20_000
-const MOST_COLUMNS = 150
+const PIXELS = 25_000
+const MOST_COLUMNS = 160
 /** Each step along a ray is this much farther than the last. */
 const STEP_RATIO = 1.035
 /** Ground that shows again this many steps behind a crest makes it a ridge line. */
 const HIDDEN_STEPS = 3
+/** Nearer than this, a cell is wider than two pixels. */
+const SMOOTH_M = 7000
 /** The distance at which the haze has taken 63 % of a colour. */
-const HAZE_M = 24_000
+const HAZE_M = 30_000
 /** Steep ground is bare, so it takes the tint of ground this much higher. */
 const BARE_M = 450
+/** A block of fewer cells is coarse, and its cells are wide at any distance. */
+const COARSE_CELLS_BELOW = 100
 const TINT_STEP_M = 75
 const TINTS = 64
 const LIGHTS = 32
@@ -144,13 +148,36 @@ export function* renderAhead(
             const b = samples[at + 1]
             const c = samples[at + cells + 1]
             const twist = a - b - c + samples[at + cells + 2]
-            const south = c - a + twist * u
+            let south = c - a + twist * u
             const elevM = (a + (b - a) * u + south * v) / 2
             const screenY =
                 horizon + focal * ((eyeM - elevM) / depthM + fall * depthM)
             if (screenY >= seenY || a === UNKNOWN) continue
 
-            const riseEast = ((b - a + twist * v) * cells) / (2 * blockEastM)
+            let east = b - a + twist * v
+            const isWater =
+                east === 0 && south === 0 && store.isWaterLevel(key, a)
+            if (depthM < SMOOTH_M || cells < COARSE_CELLS_BELOW) {
+                // A cell's own slope would show it as a facet, so it is blended with the nearer neighbour's.
+                const stride = cells + 1
+                const i = at % stride
+                if (u < 0.5 ? i > 0 : i < cells - 1) {
+                    const next = u < 0.5 ? at - 1 : at + 1
+                    const other =
+                        (samples[next + 1] - samples[next]) * (1 - v) +
+                        (samples[next + stride + 1] - samples[next + stride]) *
+                            v
+                    east += (other - east) * (u < 0.5 ? 0.5 - u : u - 0.5)
+                }
+                if (v < 0.5 ? at > cells : at < (cells - 1) * stride) {
+                    const next = v < 0.5 ? at - stride : at + stride
+                    const other =
+                        (samples[next + stride] - samples[next]) * (1 - u) +
+                        (samples[next + stride + 1] - samples[next + 1]) * u
+                    south += (other - south) * (v < 0.5 ? 0.5 - v : v - 0.5)
+                }
+            }
+            const riseEast = (east * cells) / (2 * blockEastM)
             const riseNorth = (-south * cells) / (2 * BLOCK_M)
             const steepness = riseEast * riseEast + riseNorth * riseNorth
             const light = lightOn(
@@ -161,14 +188,13 @@ export function* renderAhead(
                 ((elevM + BARE_M * (steepness < 1 ? steepness : 1)) /
                     TINT_STEP_M) |
                 0
-            tint =
-                a >> 1 === 0 && steepness === 0
-                    ? TINTS
-                    : tint < 0
-                      ? 0
-                      : tint < TINTS
-                        ? tint
-                        : TINTS - 1
+            tint = isWater
+                ? TINTS
+                : tint < 0
+                  ? 0
+                  : tint < TINTS
+                    ? tint
+                    : TINTS - 1
             const color = blend(
                 swatch[tint * LIGHTS + ((light * LIGHTS) | 0)],
                 haze,

@@ -18,7 +18,7 @@ import {
 } from '@vario/services/data/terrain/elevation'
 
 /** The vario shares the thread, so a picture has at most this many pixels. */
-const MOST_PIXELS = 160_000
+const MOST_PIXELS = 200_000
 /** Finer than this, even 1 arc second has nothing more to show. */
 const FINEST_M = 15
 /** The colours follow a climb or a glide no more often than this. */

@@ -1,9 +1,12 @@
 import type { Job } from '@vario/engine/job'
 import { REFRESH_MS } from './use-outlook'
-import { type AirspaceSlab, airspaceSection } from '@vario/services/data/airspace/section'
 import { runJob } from '@vario/services/data/cockpit/jobs'
 import { store } from '@vario/services/data/terrain/elevation'
 import { useLiveResult } from './use-live-result'
+import {
+    type AirspaceSlab,
+    airspaceSection,
+} from '@vario/services/data/airspace/section'
 import {
     type Section,
     type Situation,
