@@ -4,7 +4,6 @@ import type { SampleSink } from './samples'
 export interface SensorInventory {
     imu: boolean
     barometer: boolean
-    gnss: boolean
 }
 
 /** The phone's IMU, barometer and GNSS on one clock, and what keeps them running with the screen off. */
@@ -34,7 +33,7 @@ export interface PhoneStatus {
 
 export interface Phone {
     status(): Promise<PhoneStatus>
-    /** Asks for what flying needs and has not been refused for good. */
+    /** Asks for what flying needs. */
     askPermissions(): Promise<void>
     openSystemSettings(): Promise<void>
     /** For the feedback mail. */

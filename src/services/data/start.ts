@@ -2,7 +2,6 @@ import { ensureGeoid } from './cockpit/geoid'
 import { loadSettings } from '@vario/services/local/settings'
 import { loggingStatus } from './logbook/status'
 import { messageOf } from '@vario/utils/errors'
-import { phone } from '@vario/services/device/phone'
 import { publishStatus } from './cockpit/status'
 import { raiseBanner } from './cockpit/notices'
 import { reportError } from '@vario/services/device/crash-reports'
@@ -19,7 +18,11 @@ import { startTerrain } from './terrain/start'
 import { startVario } from './vario/start'
 import { switchOn } from './cockpit/source'
 import { watchSensors } from './cockpit/watchdog'
-import { checkPhone, watchReadiness } from './cockpit/readiness'
+import {
+    askPermissionsOnce,
+    checkPhone,
+    watchReadiness,
+} from './cockpit/readiness'
 
 /** The tone comes first, so that it is the first to hear each sample; the logger follows those that listen to it. */
 const FEATURES: Record<string, () => void | Promise<void>> = {
@@ -58,8 +61,7 @@ const startSensors = async (): Promise<void> => {
     // The vario runs at once; it starts again with what the pilot then allows.
     await switchOn()
     await checkPhone()
-    await phone.askPermissions()
-    await checkPhone()
+    await askPermissionsOnce()
 }
 
 /** Starts everything that runs outside React. Resolves as soon as the first screen can be drawn. */

@@ -9,7 +9,7 @@ export const sensorSource: SensorSource = {
     start: async sink => {
         clearInterval(timer)
         timer = setInterval(() => sink.tick(performance.now() / 1000), TICK_MS)
-        return { imu: false, barometer: false, gnss: false }
+        return { imu: false, barometer: false }
     },
     revive: () => {},
     setLogging: () => {},

@@ -1,9 +1,11 @@
 import { AppState } from 'react-native'
 import type { PhoneStatus } from '@vario/types/devices'
 import { computer } from './computer'
+import { defineSetting } from '@vario/services/local/settings'
 import { phone } from '@vario/services/device/phone'
 import { playCue } from '@vario/services/data/sound/cues'
 import { reportError } from '@vario/services/device/crash-reports'
+import { z } from 'zod'
 import {
     LOW_BATTERY,
     percent,
@@ -52,7 +54,10 @@ export const checkPhone = async (): Promise<void> => {
     )
 
     // Android lets a location service start only while the app is visible.
-    if (AppState.currentState === 'background') return
+    if (AppState.currentState === 'background') {
+        lastPermissions ??= 'started unseen'
+        return
+    }
     const permissions = `${status.location} ${status.motionDenied}`
     const changed = lastPermissions !== null && permissions !== lastPermissions
     lastPermissions = permissions
@@ -77,4 +82,22 @@ export const watchReadiness = (): void => {
         poll()
     })
     AppState.addEventListener('change', poll)
+}
+
+const permissionsAskedSetting = defineSetting(
+    'permissionsAsked',
+    z.boolean(),
+    false,
+)
+
+/**
+ * Asks at the first start, and later only when a permission that flying needs is missing
+ * (such as after "only this time"). The system itself stops asking once it is refused for good.
+ */
+export const askPermissionsOnce = async (): Promise<void> => {
+    if (AppState.currentState === 'background') return
+    if (permissionsAskedSetting.get() && locationAllowed.get()) return
+    await phone.askPermissions()
+    await permissionsAskedSetting.set(true)
+    await checkPhone()
 }

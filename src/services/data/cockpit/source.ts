@@ -1,3 +1,4 @@
+import { AppState } from 'react-native'
 import { ReplayPacer } from '@vario/engine/flight/replay-pacer'
 import type { SensorInventory } from '@vario/types/devices'
 import { computer } from './computer'
@@ -47,12 +48,19 @@ const phoneSink: SampleSink = {
 const isLoggingRealFlight = (): boolean =>
     !pacer && loggingStatus.get().flightId !== null
 
+/** Switched off from outside the app, the vario comes back when the app is opened, as at a fresh start. */
+const switchOffUntilOpened = (): void => {
+    switchOff().catch(reportError)
+    const subscription = AppState.addEventListener('change', state => {
+        if (state !== 'active') return
+        subscription.remove()
+        switchOn().catch(reportError)
+    })
+}
+
 export const switchOn = async (): Promise<void> => {
     sensorInventory.set(
-        await sensorSource.start(
-            phoneSink,
-            () => void switchOff().catch(reportError),
-        ),
+        await sensorSource.start(phoneSink, switchOffUntilOpened),
     )
     switchedOff.set(false)
 }

@@ -1,4 +1,4 @@
 <resources>
-  <color name="splashscreen_background">#FFFFFF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="charcoal">#1A1A1A</color>
+  <color name="colorPrimary">#004F7C</color>
 </resources>

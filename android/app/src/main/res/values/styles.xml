@@ -6,6 +6,7 @@
     <item name="android:navigationBarColor">@android:color/transparent</item>
   </style>
   <style name="Theme.App.SplashScreen" parent="AppTheme">
-    <item name="android:windowBackground">@drawable/splashscreen_logo</item>
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+    <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/charcoal</item>
   </style>
 </resources>

@@ -1,0 +1,4 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+  <item android:drawable="@color/charcoal"/>
+  <item android:drawable="@drawable/ic_mark" android:width="200dp" android:height="200dp" android:gravity="center"/>
+</layer-list>

@@ -1,0 +1,48 @@
+import ObjC from 'tree-sitter-objc'
+import Parser from 'tree-sitter'
+import Swift from 'tree-sitter-swift'
+import { XMLValidator } from 'fast-xml-parser'
+import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
+import { run } from './run'
+
+const tracked = (...patterns: string[]): string[] =>
+    run('git', 'ls-files', ...patterns)
+        .trim()
+        .split('\n')
+
+const parseAll = (files: string[], grammar: unknown): string => {
+    const parser = new Parser()
+    parser.setLanguage(grammar as Parser.Language)
+    for (const file of files) {
+        const { rootNode } = parser.parse(readFileSync(file, 'utf8'))
+        const line =
+            rootNode.descendantsOfType('ERROR')[0]?.startPosition.row ?? 0
+        assert(!rootNode.hasError, `${file}:${line + 1}: syntax error`)
+    }
+    return `${files.length} files`
+}
+
+export const checkSwift = (): string => parseAll(tracked('ios/*.swift'), Swift)
+
+/** No grammar reads Objective-C++, so the one .mm file holds nothing but the glue. */
+export const checkObjectiveC = (): string =>
+    parseAll(tracked('ios/*.m', 'ios/*.h'), ObjC)
+
+/** ktlint parses with the Kotlin compiler's own parser. */
+export const checkKotlin = (): string => {
+    const files = tracked('android/*.kt')
+    run('ktlint', ...files)
+    return `${files.length} files`
+}
+
+export const checkXml = (): string => {
+    const files = tracked('android/*.xml', 'ios/*.plist', 'ios/*.storyboard')
+    for (const file of files)
+        assert.equal(
+            XMLValidator.validate(readFileSync(file, 'utf8')),
+            true,
+            `${file} is not well-formed`,
+        )
+    return `${files.length} files`
+}
