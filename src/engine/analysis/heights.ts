@@ -7,6 +7,10 @@ const MIN_BARO_SHARE = 0.9
 const OFFSET_BLOCK_MS = 30_000
 /** Climb is the mean over ten seconds, since logs give heights in whole metres. */
 const HALF_WINDOW_MS = 5000
+/** No wing changes its climb by this many m/s between two fixes: the receiver is correcting itself. */
+const JOLT_MS = 15
+/** Real logs show such a correction fading out over eight to ten seconds. */
+const SETTLE_MS = 10_000
 
 /** A barometer that is absent is often logged as one constant value. */
 function* isAlive(heights: Float64Array): Job<boolean> {
@@ -51,6 +55,23 @@ function* seaLevelOffsets(
     return offsets
 }
 
+/** The heights with NaN where they jolt, and while they settle from that. */
+function* steady(t: Float64Array, heights: Float64Array): Job<Float64Array> {
+    const kept = heights.slice()
+    let last = -1
+    let lastRateMs = NaN
+    let settledAt = -Infinity
+    yield* eachIndex(t.length, i => {
+        if (Number.isNaN(heights[i])) return
+        const rateMs = ((heights[i] - heights[last]) * 1000) / (t[i] - t[last])
+        if (Math.abs(rateMs - lastRateMs) > JOLT_MS) settledAt = t[i] + SETTLE_MS
+        if (t[i] < settledAt) kept[i] = NaN
+        last = i
+        lastRateMs = rateMs
+    })
+    return kept
+}
+
 /** No window reaches across a gap or a dropped height, so neither reads as a climb. */
 function* climbRates(
     t: Float64Array,
@@ -84,7 +105,7 @@ export function* soundHeights(
 ): Job<{ altM: Float64Array; varioMs: Float64Array }> {
     const hasBaro = yield* isAlive(baroAltM)
     const altM = (hasBaro ? baroAltM : gnssMslM).slice()
-    const varioMs = yield* climbRates(t, altM)
+    const varioMs = yield* climbRates(t, yield* steady(t, altM))
     if (hasBaro) {
         const offsets = yield* seaLevelOffsets(t, altM, gnssMslM)
         yield* eachIndex(t.length, i => {
