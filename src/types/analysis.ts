@@ -1,3 +1,4 @@
+import type { Ground } from './geo'
 import type { Wind } from './flight'
 
 /** The sound fixes of a flight, as columns of one length, with time strictly rising. */
@@ -62,4 +63,10 @@ export interface WindLayer {
     speedKmh: number
     quality: Wind['quality']
     samples: number
+}
+
+/** The ground under one fix. Null where it is unknown. */
+export interface GroundSample {
+    t: number
+    ground: Ground | null
 }

@@ -64,7 +64,8 @@ function* steady(t: Float64Array, heights: Float64Array): Job<Float64Array> {
     yield* eachIndex(t.length, i => {
         if (Number.isNaN(heights[i])) return
         const rateMs = ((heights[i] - heights[last]) * 1000) / (t[i] - t[last])
-        if (Math.abs(rateMs - lastRateMs) > JOLT_MS) settledAt = t[i] + SETTLE_MS
+        if (Math.abs(rateMs - lastRateMs) > JOLT_MS)
+            settledAt = t[i] + SETTLE_MS
         if (t[i] < settledAt) kept[i] = NaN
         last = i
         lastRateMs = rateMs
@@ -90,7 +91,7 @@ function* climbRates(
             to++
         const spanMs = t[to] - t[from]
         rates[i] =
-            spanMs >= HALF_WINDOW_MS
+            spanMs >= 2 * HALF_WINDOW_MS
                 ? ((heights[to] - heights[from]) * 1000) / spanMs
                 : NaN
     })

@@ -1,7 +1,7 @@
 import type { FlightProfile } from '@vario/types/analysis'
 import type { Job } from '@vario/engine/job'
 import type { LatLon } from '@vario/types/geo'
-import { metresBetween } from '@vario/engine/geo/sphere'
+import { RAD, metresBetween, wrap180 } from '@vario/engine/geo/sphere'
 
 /** Some loggers write a fix a minute. A longer silence is a gap, across which nothing is measured. */
 export const GAP_MS = 65_000
@@ -86,4 +86,24 @@ export const spreadIndices = (length: number, count: number): number[] => {
     return Array.from({ length: kept }, (_, i) =>
         Math.round((i * (length - 1)) / Math.max(1, kept - 1)),
     )
+}
+
+/** The fix from `from` to `to` that lies nearest to a place. */
+export const nearestFix = (
+    { lat, lon }: Positions,
+    place: LatLon,
+    from: number,
+    to: number,
+): number => {
+    const shrink = Math.cos(place.lat * RAD)
+    let nearest = from
+    let least = Infinity
+    for (let i = from; i <= to; i++) {
+        const east = wrap180(lon[i] - place.lon) * shrink
+        const north = lat[i] - place.lat
+        if (east * east + north * north >= least) continue
+        least = east * east + north * north
+        nearest = i
+    }
+    return nearest
 }

@@ -9,7 +9,7 @@ export const LABEL_GAP = 12
 /** The mean width of a bold letter. */
 const LETTER_WIDTH = LABEL_SIZE * 0.62
 const LINE_HEIGHT = LABEL_SIZE + 3
-const MAX_LETTERS = 26
+const MAX_LETTERS = 36
 /** More than this cannot be read at a glance. */
 const MAX_LABELS = 20
 

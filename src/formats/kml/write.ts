@@ -1,14 +1,14 @@
 import type { FlightProfile } from '@vario/types/analysis'
 import type { Job } from '@vario/engine/job'
-import type { LatLon } from '@vario/types/geo'
+import type { RoutePoint } from '@vario/types/score'
 import XMLBuilder from 'fast-xml-builder'
-import { eachIndex } from '@vario/engine/analysis/series'
 import { CLIMB_BANDS, climbBand } from '@vario/utils/climb-colors'
+import { eachIndex, indexAtTime } from '@vario/engine/analysis/series'
 
 export interface KmlRoute {
     name: string
     /** In flight order. */
-    points: readonly LatLon[]
+    points: readonly RoutePoint[]
     /** True for a triangle, whose points are all turnpoints. A path has a start and a finish. */
     closed: boolean
 }
@@ -96,29 +96,14 @@ function* fixMarkup(
     }
 }
 
-/** The fix that a turnpoint lies on, for its height. */
-function* nearestFix({ lat, lon }: FlightProfile, to: LatLon): Job<number> {
-    let nearest = 0
-    let least = Infinity
-    yield* eachIndex(lat.length, i => {
-        const apart = Math.abs(lat[i] - to.lat) + Math.abs(lon[i] - to.lon)
-        if (apart >= least) return
-        least = apart
-        nearest = i
-    })
-    return nearest
-}
-
-function* routeFolder(
+const routeFolder = (
     profile: FlightProfile,
     { name, points, closed }: KmlRoute,
     altitudeMode: string,
-): Job<object> {
-    const corners: string[] = []
-    for (const point of points) {
-        const fix = yield* nearestFix(profile, point)
-        corners.push(tuple(point.lat, point.lon, profile.altM[fix]))
-    }
+): object => {
+    const corners = points.map(({ lat, lon, t }) =>
+        tuple(lat, lon, profile.altM[indexAtTime(profile.t, t)]),
+    )
     const cornerName = (i: number): string => {
         if (closed) return `TP${i + 1}`
         return i === 0 ? 'Start' : i === points.length - 1 ? 'Finish' : `TP${i}`
@@ -181,7 +166,7 @@ export function* writeKml(flight: KmlFlight): Job<string> {
         },
     ]
     if (hasFixes && route && route.points.length > 1)
-        folders.push(yield* routeFolder(profile, route, altitudeMode))
+        folders.push(routeFolder(profile, route, altitudeMode))
 
     return builder.build({
         '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },

@@ -1,6 +1,179 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import BookTotals from '@vario/components/organisms/BookTotals'
+import FlightList from '@vario/components/organisms/FlightList'
+import GlyphButton from '@vario/components/atoms/GlyphButton'
+import ImportOutcome from '@vario/components/molecules/ImportOutcome'
+import type { ImportProgress } from '@vario/types/book'
+import ListRow from '@vario/components/atoms/ListRow'
+import Page from '@vario/components/atoms/Page'
+import Placard from '@vario/components/molecules/Placard'
+import Popup from '@vario/components/atoms/Popup'
+import ProgressLine from '@vario/components/atoms/ProgressLine'
+import TabPages from '@vario/components/molecules/TabPages'
+import { messageOf } from '@vario/utils/errors'
+import { space } from '@vario/theme'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useExportBook } from '@vario/hooks/book-actions/use-export-book'
+import { useFlights } from '@vario/hooks/book-queries/use-flights'
+import { useImportFlights } from '@vario/hooks/book-actions/use-import-flights'
+import React, { useLayoutEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-const FlightBookScreen: React.FC = () => null
+const styles = StyleSheet.create({
+    task: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.s,
+        paddingHorizontal: space.l,
+        paddingVertical: space.xs,
+    },
+    progress: { flex: 1 },
+})
+
+const progressLine = (
+    verb: string,
+    { done, total }: ImportProgress,
+): React.ReactElement => (
+    <View style={styles.progress}>
+        <ProgressLine
+            fraction={done / Math.max(1, total)}
+            label={`${verb} ${Math.min(done + 1, total)} of ${total}`}
+        />
+    </View>
+)
+
+const FlightBookScreen: React.FC = () => {
+    const navigation = useAppNavigation()
+    const { data: flights, error, refetch } = useFlights()
+    const importing = useImportFlights()
+    const exporting = useExportBook()
+    const [page, setPage] = useState<'flights' | 'totals'>('flights')
+    const [isMenuOpen, setMenuOpen] = useState(false)
+    const isBusy = importing.progress !== null || exporting.progress !== null
+
+    useLayoutEffect(() => {
+        navigation.setOptions({
+            headerRight: () => (
+                <GlyphButton
+                    icon="folder-swap-outline"
+                    label="Import and export"
+                    disabled={isBusy}
+                    onPress={() => setMenuOpen(true)}
+                />
+            ),
+        })
+    }, [navigation, isBusy])
+
+    // The menu stays open under the system's picker: iOS cannot show one from a dialog that is closing.
+    if (isMenuOpen && (isBusy || importing.report)) setMenuOpen(false)
+
+    const renderBook = (): React.ReactElement => {
+        if (error)
+            return (
+                <Placard
+                    state="error"
+                    message={`The flight book could not be read. ${messageOf(error)}`}>
+                    <ActionButton label="Try again" onPress={refetch} />
+                </Placard>
+            )
+        if (!flights)
+            return (
+                <Placard state="loading" message="Opening the flight book…" />
+            )
+        if (flights.length === 0)
+            return (
+                <Placard
+                    icon="paragliding"
+                    message="No flights yet — your first logged flight appears here.">
+                    <ActionButton
+                        kind="outline"
+                        icon="import"
+                        label="Import flights"
+                        disabled={isBusy}
+                        onPress={importing.start}
+                    />
+                </Placard>
+            )
+        return (
+            <TabPages
+                current={page}
+                onChange={setPage}
+                pages={[
+                    {
+                        key: 'flights',
+                        title: 'Flights',
+                        content: <FlightList flights={flights} />,
+                    },
+                    {
+                        key: 'totals',
+                        title: 'Totals',
+                        content: <BookTotals flights={flights} />,
+                    },
+                ]}
+            />
+        )
+    }
+
+    return (
+        <Page scroll={false}>
+            {importing.progress && (
+                <View style={styles.task}>
+                    {progressLine('Importing', importing.progress)}
+                    <ActionButton
+                        kind="plain"
+                        label="Stop"
+                        onPress={importing.stop}
+                    />
+                </View>
+            )}
+            {exporting.progress && (
+                <View style={styles.task}>
+                    {progressLine('Packing', exporting.progress)}
+                </View>
+            )}
+            {renderBook()}
+            {importing.report && (
+                <ImportOutcome
+                    report={importing.report}
+                    onClose={importing.dismissReport}
+                />
+            )}
+            <Popup
+                visible={isMenuOpen}
+                title="Import and export"
+                onClose={() => setMenuOpen(false)}
+                actions={
+                    <ActionButton
+                        kind="plain"
+                        label="Close"
+                        onPress={() => setMenuOpen(false)}
+                    />
+                }>
+                <View>
+                    <ListRow
+                        icon="import"
+                        title="Import IGC files"
+                        detail="From any instrument, many at once"
+                        onPress={importing.start}
+                    />
+                    {!!flights?.length && (
+                        <ListRow
+                            icon="folder-zip-outline"
+                            title="Export the whole book"
+                            detail="One zip file, with your notes"
+                            onPress={exporting.start}
+                        />
+                    )}
+                    <ListRow
+                        icon="backup-restore"
+                        title="Restore a book"
+                        detail="Adds the flights of an exported zip file"
+                        onPress={importing.start}
+                    />
+                </View>
+            </Popup>
+        </Page>
+    )
+}
 
 export default FlightBookScreen

@@ -1,0 +1,127 @@
+import { boundsOf } from '@vario/engine/geo/bounds'
+import fc from 'fast-check'
+import { travel } from '@vario/engine/geo/sphere'
+import {
+    fillPath,
+    isInFrame,
+    project,
+    ribbonPaths,
+    strokePath,
+} from '@vario/engine/map/paths'
+import {
+    frameAround,
+    frameServes,
+    offsetOf,
+    panned,
+    positionAt,
+    viewOf,
+    zoomed,
+} from '@vario/engine/map/projection'
+
+const size = { width: 360, height: 240 }
+const place = fc.record({
+    lat: fc.double({ min: -70, max: 70, noNaN: true }),
+    lon: fc.oneof(
+        fc.double({ min: -180, max: 179.9, noNaN: true }),
+        fc.constant(179.999),
+    ),
+})
+const view = { centre: { lat: -17, lon: 179.99 }, metresPerPoint: 10 }
+const frame = frameAround(view, size)
+
+describe('the map projection', () => {
+    it('is true to scale in every direction', () => {
+        fc.assert(
+            fc.property(place, fc.nat(359), (centre, bearing) => {
+                const offset = offsetOf(
+                    viewOf({ centre, spanM: 2400 }, size),
+                    travel(centre, bearing, 1000),
+                )
+                expect(Math.hypot(...offset)).toBeCloseTo(100, 0)
+            }),
+            { seed: 1 },
+        )
+    })
+
+    it('keeps the place under the fingers while zooming', () => {
+        const under = positionAt(view, [150, -80])
+        const [x, y] = offsetOf(zoomed(view, 3, [150, -80]), under)
+        expect([x, y]).toEqual([expect.closeTo(150, 1), expect.closeTo(-80, 1)])
+    })
+
+    it('fits any flight, across the date line too', () => {
+        const leg = fc.tuple(fc.nat(359), fc.nat(200_000))
+        fc.assert(
+            fc.property(
+                place,
+                fc.array(leg, { minLength: 1 }),
+                (start, legs) => {
+                    const points = legs.map(([bearing, m]) =>
+                        travel(start, bearing, m),
+                    )
+                    const fitted = viewOf({ fit: boundsOf(points)! }, size)
+                    expect(fitted.metresPerPoint).toBeLessThan(2500)
+                    for (const point of points) {
+                        const [x, y] = offsetOf(fitted, point)
+                        expect(Math.abs(x)).toBeLessThan(size.width / 2)
+                        expect(Math.abs(y)).toBeLessThan(size.height / 2)
+                    }
+                },
+            ),
+            { seed: 2 },
+        )
+    })
+
+    it('keeps its frame for a small move, and not for a large one or a zoom', () => {
+        expect(frameServes(frame, panned(view, [100, 60]), size)).toBe(true)
+        expect(frameServes(frame, panned(view, [0, 120]), size)).toBe(false)
+        expect(frameServes(frame, zoomed(view, 2), size)).toBe(false)
+    })
+})
+
+describe('paths', () => {
+    const along = (...metres: number[]) =>
+        metres.map(m => travel(view.centre, 90, m))
+
+    it('cross the date line without a jump', () => {
+        expect(strokePath(project(along(0, 2000), frame), frame)).toBe(
+            'M0 0L200 0',
+        )
+    })
+
+    it('are cut to the frame', () => {
+        const line = project(along(-30_000, 30_000), frame)
+        expect(strokePath(line, frame)).toMatch(/^M-324 \S+L324 \S+$/)
+        const ring = [0, 90, 180, 270].map(to =>
+            travel(view.centre, to, 50_000),
+        )
+        expect(
+            fillPath(project(ring, frame), frame)
+                .match(/-?[\d.]+/g)
+                ?.map(n => Math.abs(+n))
+                .sort(),
+        ).toEqual([216, 216, 216, 216, 324, 324, 324, 324])
+    })
+
+    it('are left out for a shape beyond the frame, or with no points', () => {
+        const line = (points: ReturnType<typeof along>) =>
+            ({
+                id: 'a',
+                kind: 'line',
+                points,
+                stroke: { color: '#000000', width: 1 },
+            }) as const
+        expect(isInFrame(line(along(2000, 3000)), frame)).toBe(true)
+        expect(isInFrame(line(along(4000, 5000)), frame)).toBe(false)
+        expect(isInFrame(line([]), frame)).toBe(false)
+    })
+
+    it('join the colours of a ribbon end to end', () => {
+        expect(
+            ribbonPaths(along(0, 100, 200, 300), ['a', 'a', 'b', 'a'], frame),
+        ).toEqual([
+            { color: 'a', path: 'M0 0L10 0M20 0L30 0' },
+            { color: 'b', path: 'M10 0L20 0' },
+        ])
+    })
+})

@@ -1,0 +1,76 @@
+import ActionButton from '@vario/components/atoms/ActionButton'
+import { ActivityIndicator } from 'react-native-paper'
+import Copy from '@vario/components/atoms/Copy'
+import type { Flight } from '@vario/types/book'
+import ListRow from '@vario/components/atoms/ListRow'
+import Popup from '@vario/components/atoms/Popup'
+import React from 'react'
+import { View } from 'react-native'
+import { messageOf } from '@vario/utils/errors'
+import { useExportFlight } from '@vario/hooks/book-actions/use-export-flight'
+import { useShareSummary } from '@vario/hooks/book-actions/use-share-summary'
+
+interface ExportDialogProps {
+    flight: Flight
+    onClose: () => void
+}
+
+/** It stays open until the share sheet is done: iOS cannot show one from a dialog that is closing. */
+const ExportDialog: React.FC<ExportDialogProps> = ({ flight, onClose }) => {
+    const file = useExportFlight(flight.id)
+    const summary = useShareSummary()
+    const error = file.error ?? summary.error
+    const fileRow = (
+        format: 'igc' | 'kml',
+        icon: string,
+        detail: string,
+    ): React.ReactElement => (
+        <ListRow
+            icon={icon}
+            title={`Export ${format.toUpperCase()}`}
+            detail={detail}
+            end={
+                file.isPending &&
+                file.variables === format && <ActivityIndicator />
+            }
+            onPress={() =>
+                file.isPending || file.mutate(format, { onSuccess: onClose })
+            }
+        />
+    )
+    return (
+        <Popup
+            visible
+            title="Export and share"
+            onClose={onClose}
+            actions={
+                <ActionButton kind="plain" label="Close" onPress={onClose} />
+            }>
+            <View>
+                {fileRow(
+                    'igc',
+                    'file-document-outline',
+                    flight.origin === 'imported'
+                        ? 'The file as it was imported'
+                        : 'The log. It is unsigned, so a league may refuse it.',
+                )}
+                {fileRow('kml', 'earth', 'For Google Earth, coloured by climb')}
+                <ListRow
+                    icon="message-text-outline"
+                    title="Share a summary"
+                    detail="Site, distance and airtime as text"
+                    onPress={() =>
+                        summary.mutate(flight, { onSuccess: onClose })
+                    }
+                />
+            </View>
+            {error && (
+                <Copy tone="danger" role="alert">
+                    {messageOf(error)}
+                </Copy>
+            )}
+        </Popup>
+    )
+}
+
+export default ExportDialog

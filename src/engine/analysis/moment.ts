@@ -1,0 +1,28 @@
+import type { FlightProfile } from '@vario/types/analysis'
+import { bearingDeg } from '@vario/engine/geo/sphere'
+import { GAP_MS, MAX_SPEED_MS, metresAcross, positionOf } from './series'
+
+/** Slower than this, the direction between two fixes is noise. */
+const MIN_MOVING_MS = 1
+
+/** The ground speed and track at a fix, from its neighbours. Null beside a gap or a leap. */
+export const motionAt = (
+    profile: FlightProfile,
+    fix: number,
+): { speedKmh: number; trackDeg: number | undefined } | null => {
+    const from = Math.max(0, fix - 1)
+    const to = Math.min(profile.t.length - 1, fix + 1)
+    const spanMs = profile.t[to] - profile.t[from]
+    const speedMs = (metresAcross(profile, from, to) * 1000) / spanMs
+    if (spanMs > GAP_MS || !(speedMs <= MAX_SPEED_MS)) return null
+    return {
+        speedKmh: speedMs * 3.6,
+        trackDeg:
+            speedMs < MIN_MOVING_MS
+                ? undefined
+                : bearingDeg(
+                      positionOf(profile, from),
+                      positionOf(profile, to),
+                  ),
+    }
+}

@@ -1,0 +1,37 @@
+import { importFlights } from '@vario/services/data/logbook/import'
+import { pickFiles } from '@vario/services/device/file-picker'
+import { useMutation } from '@tanstack/react-query'
+import type { ImportProgress, ImportReport } from '@vario/types/book'
+import { useRef, useState } from 'react'
+
+export interface FlightImport {
+    /** Asks for IGC files or a book's zip, and imports them. */
+    start: () => void
+    /** Keeps what has been imported so far. */
+    stop: () => void
+    progress: ImportProgress | null
+    report: ImportReport | null
+    dismissReport: () => void
+}
+
+export const useImportFlights = (): FlightImport => {
+    const [progress, setProgress] = useState<ImportProgress | null>(null)
+    const running = useRef<AbortController | null>(null)
+    const { mutate, data, reset } = useMutation({
+        mutationFn: async () => {
+            const files = await pickFiles({ multiple: true })
+            if (files.length === 0) return null
+            running.current = new AbortController()
+            setProgress({ done: 0, total: files.length, name: files[0].name })
+            return importFlights(files, setProgress, running.current.signal)
+        },
+        onSettled: () => setProgress(null),
+    })
+    return {
+        start: () => mutate(),
+        stop: () => running.current?.abort(),
+        progress,
+        report: data ?? null,
+        dismissReport: reset,
+    }
+}

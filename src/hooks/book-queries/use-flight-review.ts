@@ -1,0 +1,63 @@
+import type { Score } from '@vario/types/score'
+import { bookRevision } from '@vario/services/data/logbook/book'
+import { loadFlight } from '@vario/services/data/logbook/detail'
+import { measureFlight } from '@vario/engine/analysis/statistics'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { useEffect } from 'react'
+import type {
+    FlightProfile,
+    FlightStatistics,
+    Glide,
+    Thermal,
+} from '@vario/types/analysis'
+import { type UseQueryResult, useQuery } from '@tanstack/react-query'
+import { findGlides, findThermals } from '@vario/engine/analysis/phases'
+
+export interface FlightReview {
+    profile: FlightProfile
+    score: Score | null
+    statistics: FlightStatistics
+    thermals: Thermal[]
+    glides: Glide[]
+    /** False while the track or the score may still change. */
+    isFinal: boolean
+    /** The book's revision when it was read. */
+    revision: number
+}
+
+const review = async (
+    id: string,
+    signal: AbortSignal,
+): Promise<FlightReview> => {
+    const revision = bookRevision.get()
+    const { flight, profile, score } = await loadFlight(id)
+    const thermals = await runJob(findThermals(profile), signal)
+    return {
+        profile,
+        score,
+        thermals,
+        glides: await runJob(findGlides(profile, thermals), signal),
+        statistics: await runJob(measureFlight(profile), signal),
+        isFinal:
+            flight.state !== 'recording' && !flight.isRide && !!score?.exact,
+        revision,
+    }
+}
+
+/** A flight's track, score and analysis. A long flight takes megabytes, so it is let go with its screen. */
+export const useFlightReview = (id: string): UseQueryResult<FlightReview> => {
+    const query = useQuery({
+        queryKey: ['flight-review', id],
+        queryFn: ({ signal }) => review(id, signal),
+        structuralSharing: false,
+        gcTime: 0,
+    })
+    const { data, refetch } = query
+    useEffect(() => {
+        if (!data || data.isFinal) return
+        const reload = (): void => void refetch({ cancelRefetch: false })
+        if (data.revision !== bookRevision.get()) reload()
+        return bookRevision.watch(reload)
+    }, [data, refetch])
+    return query
+}

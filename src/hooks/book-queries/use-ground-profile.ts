@@ -1,0 +1,20 @@
+import type { Ground } from '@vario/types/geo'
+import { elevation } from '@vario/services/data/terrain/elevation'
+import { groundUnder } from '@vario/services/data/map/ground-profile'
+import type { FlightProfile, GroundSample } from '@vario/types/analysis'
+import { type UseQueryResult, useQuery } from '@tanstack/react-query'
+
+export const useGroundProfile = (
+    profile: FlightProfile,
+    from: number,
+    to: number,
+): UseQueryResult<GroundSample[]> =>
+    useQuery({
+        queryKey: ['ground-profile', profile.t[from], profile.lat[from], to],
+        queryFn: () => groundUnder(profile, from, to),
+        gcTime: 0,
+    })
+
+/** The ground at a place that `useGroundProfile` has loaded. */
+export const useGroundAt = (lat: number, lon: number): Ground | null =>
+    elevation.groundAt(lat, lon)
