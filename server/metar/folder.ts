@@ -1,5 +1,6 @@
 import { Stations } from './stations'
 import type { Surroundings } from '../stores/store'
+import { decodeText } from '@vario/formats/text'
 import { gunzipSync } from 'node:zlib'
 import { join } from 'node:path'
 import { messageOf } from '@vario/utils/errors'
@@ -33,7 +34,7 @@ export const watchMetarFolder = (
         try {
             const bytes = readFileSync(join(dir, name))
             const plain = /\.gz$/i.test(name) ? gunzipSync(bytes) : bytes
-            return readStationFile(new TextDecoder().decode(plain))
+            return readStationFile(decodeText(plain))
         } catch (error) {
             log(`Cannot read METAR file ${name}: ${messageOf(error)}`)
             // It may be half written. Its earlier reports go stale by themselves.

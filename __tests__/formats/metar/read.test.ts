@@ -28,6 +28,7 @@ describe('a CSV file', () => {
             'semicolons and decimal commas',
             clean.replace(/,/g, ';').replace(/\./g, ','),
         ],
+        ['mixed line ends', `${header}\n${row}\r\n\r\n\r\n`],
         ['capitals and CRLF', `${header.toUpperCase()}\r\n${row}\r\n`],
     ])('reads the same with %s', (_, text) => {
         expect(readStationFile(text)).toEqual([

@@ -66,7 +66,7 @@ const FollowedPilots: React.FC<FollowedPilotsProps> = ({
                   {
                       id: shareCode,
                       kind: 'marker',
-                      symbol: 'dot',
+                      symbol: 'pilot',
                       at: fix,
                       color:
                           now - fix.localT > STALE_MS

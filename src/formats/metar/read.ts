@@ -59,7 +59,9 @@ const readCsv = (text: string): StationRow[] => {
     // Some years' files have a preamble above the header.
     const start = text.search(/^.*raw_text/im)
     if (start < 0) throw new Error('it is neither a JSON list nor METAR CSV')
-    const [header, ...lines] = Papa.parse<string[]>(text.slice(start), {
+    // Files joined by hand may mix line ends.
+    const table = text.slice(start).replace(/\r\n?/g, '\n')
+    const [header, ...lines] = Papa.parse<string[]>(table, {
         skipEmptyLines: 'greedy',
         transform: cell => cell.trim(),
     }).data
@@ -68,7 +70,8 @@ const readCsv = (text: string): StationRow[] => {
         if (index < 0) throw new Error(`it has no column ${name}`)
         return index
     })
-    const degrees = (cell?: string) => Number(cell?.replace(',', '.') || NaN)
+    const degrees = (cell?: string) =>
+        Number(cell?.replace(',', '.').replace('−', '-') || NaN)
     const rows = lines.flatMap(cells => {
         const [rawText, icao, time, lat, lon] = columns.map(at => cells[at])
         const t = timeSchema.safeParse(time).data

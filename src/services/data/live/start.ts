@@ -1,4 +1,5 @@
 import { computer } from '@vario/services/data/cockpit/computer'
+import { distanceFlownKm } from '@vario/services/data/scoring/readings'
 import { liveSettings } from '@vario/services/local/live'
 import { replayStatus } from '@vario/services/data/cockpit/status'
 import { reportError } from '@vario/services/device/crash-reports'
@@ -14,7 +15,7 @@ import {
 export const startLiveTracking = async (): Promise<void> => {
     computer.on('second', state => {
         try {
-            track(state, null)
+            track(state, distanceFlownKm.get())
         } catch (error) {
             reportError(error)
         }

@@ -1,0 +1,53 @@
+import LiveTrackingScreen from '@vario/screens/settings/LiveTrackingScreen'
+import { PaperProvider } from 'react-native-paper'
+import { Provider } from 'react-redux'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { Share } from 'react-native'
+import { liveSession } from '@vario/services/data/live/tracking'
+import { postBatch } from '@vario/services/network/live'
+import { queryClient } from '@vario/store/query-client'
+import { startLiveTracking } from '@vario/services/data/live/start'
+import { store } from '@vario/store'
+import { render, screen, userEvent } from '@testing-library/react-native'
+
+jest.mock('@vario/services/network/live', () => ({
+    postBatch: jest.fn(async () => {}),
+}))
+jest.mock('@vario/components/molecules/UnsavedGuard', () => () => null)
+jest.useFakeTimers()
+
+// The long limit is for a first run, which compiles React Native as it renders.
+it('on a phone, needs a server first, then claims the code as it is shared', async () => {
+    const share = jest
+        .spyOn(Share, 'share')
+        .mockResolvedValue({ action: 'sharedAction' })
+    await startLiveTracking()
+    render(
+        <Provider store={store}>
+            <QueryClientProvider client={queryClient}>
+                <PaperProvider>
+                    <LiveTrackingScreen />
+                </PaperProvider>
+            </QueryClientProvider>
+        </Provider>,
+    )
+    const user = userEvent.setup()
+    await user.press(screen.getByRole('switch'))
+    expect(JSON.stringify(store.getState().snackbar)).toContain(
+        'No server is set',
+    )
+
+    await user.paste(screen.getByLabelText('Server address'), 'track.test')
+    await user.press(screen.getByLabelText('Save'))
+    await user.press(screen.getByLabelText('Share'))
+    const { shareCode } = liveSession.get()
+    expect(share).toHaveBeenCalledWith({
+        message: expect.stringContaining(
+            `${shareCode}\nServer: https://track.test`,
+        ),
+    })
+    expect(postBatch).toHaveBeenCalledWith(
+        'https://track.test',
+        expect.objectContaining({ shareCode, fixes: [] }),
+    )
+}, 180_000)
