@@ -1,12 +1,5 @@
-// PLACEHOLDER
-export const useClimbReadings = (): {
-    averageMs: number | null
-    thermalGainM: number | null
-    glideRatio: number | null
-    circling: boolean
-} => ({
-    averageMs: null,
-    thermalGainM: null,
-    glideRatio: null,
-    circling: false,
-})
+import type { ClimbReadings } from '@vario/engine/thermal/thermal-assistant'
+import { climbReadings } from '@vario/services/data/vario/readings'
+import { useReading } from './use-reading'
+
+export const useClimbReadings = (): ClimbReadings => useReading(climbReadings)

@@ -2,7 +2,7 @@ import type { LatLon } from '@vario/types/geo'
 import type { FlightScript, Phase } from './script'
 import { RAD, wrap180 } from '@vario/engine/geo/sphere'
 import { Random, Wander } from './random'
-import { eastOf, northOf, shift } from '@vario/engine/vario/local-plane'
+import { eastOf, northOf, shift } from '@vario/engine/geo/local-plane'
 
 const SINK_MS = -1.1
 const AIRSPEED_MS = 10.5
@@ -129,7 +129,7 @@ export class Motion implements LatLon {
             case 'glide':
                 return this.glide(phase) || timeUp
             case 'thermal':
-                return this.thermal(phase) || timeUp
+                return this.thermal(phase, inS) || timeUp
         }
     }
 
@@ -152,9 +152,10 @@ export class Motion implements LatLon {
         return leftM <= 0
     }
 
-    private thermal(phase: PhaseOf<'thermal'>): boolean {
+    private thermal(phase: PhaseOf<'thermal'>, inS: number): boolean {
         const { turnS = TURN_S, strengthMs = 4, radiusM = 80 } = phase
-        const core = (this.core ??= this.placeCore(turnS, phase.offsetM ?? 20))
+        const { offsetM = 20, approachS = 0 } = phase
+        const core = (this.core ??= this.placeCore(turnS, offsetM, approachS))
         this.gusts ??= new Wander(
             this.random,
             phase.gustMs ?? 0.3,
@@ -163,14 +164,18 @@ export class Motion implements LatLon {
         )
         const away = Math.hypot(eastOf(this, core), northOf(this, core))
         const liftMs = strengthMs * Math.exp(-((away / radiusM) ** 2))
-        this.turn(360 / turnS)
+        this.turn(inS > approachS ? 360 / turnS : 0)
         this.followClimb(SINK_MS + liftMs + this.gusts.next())
         return this.altitudeM >= (phase.topM ?? Infinity)
     }
 
-    private placeCore(turnS: number, offsetM: number): LatLon {
+    private placeCore(
+        turnS: number,
+        offsetM: number,
+        approachS: number,
+    ): LatLon {
         const rightM = (this.airspeedMs * turnS) / (2 * Math.PI)
-        const aheadM = this.airspeedMs * RESPONSE_S
+        const aheadM = this.airspeedMs * (RESPONSE_S + approachS)
         const sin = Math.sin(this.headingDeg * RAD)
         const cos = Math.cos(this.headingDeg * RAD)
         const side = this.random.between(0, 2 * Math.PI)

@@ -33,6 +33,8 @@ export type Phase =
           /** Where it has fallen to 37 % of that. */
           radiusM?: number
           offsetM?: number
+          /** Flies straight for this long first, from outside the thermal into it. */
+          approachS?: number
           /** The standard deviation of its gusts. */
           gustMs?: number
       }

@@ -1,8 +1,53 @@
-// PLACEHOLDER
+import type { LatLon } from '@vario/types/geo'
+import type { ThermalPicture } from '@vario/engine/thermal/thermal-assistant'
+import { climbColor } from '@vario/utils/climb-colors'
+import { thermalPicture } from '@vario/services/data/vario/readings'
+import { useMapColors } from '@vario/theme/map-colors'
+import { useMemo } from 'react'
+import { useReading } from '@vario/hooks/use-reading'
 import type { MapShape, MapWindow } from '@vario/types/map'
 
-const NONE: MapShape[] = []
+/** On a wider view, a whole circle would be a blob of 20 points. */
+const COARSEST_M_PER_POINT = 5
+/** Lift is drawn bolder than sink, so that the trail reads without its colours too. */
+const LIFT_WIDTH = 6
+const SINK_WIDTH = 3
 
+const shapesOf = ({ trail, core }: ThermalPicture, ink: string): MapShape[] => {
+    const runs: { points: LatLon[]; color: string; width: number }[] = []
+    trail.slice(1).forEach((point, index) => {
+        const color = climbColor(point.climbMs)
+        const width = point.climbMs > 0 ? LIFT_WIDTH : SINK_WIDTH
+        const run = runs[runs.length - 1]
+        if (run?.color === color && run.width === width) run.points.push(point)
+        else runs.push({ points: [trail[index], point], color, width })
+    })
+    const shapes = runs.map(({ points, ...stroke }, index): MapShape => ({
+        id: `thermal-trail-${index}`,
+        kind: 'line',
+        points,
+        stroke,
+    }))
+    if (core)
+        shapes.push({
+            id: 'thermal-core',
+            kind: 'marker',
+            at: core,
+            symbol: 'core',
+            color: ink,
+        })
+    return shapes
+}
+
+/** While circling: the trail through the air, coloured by lift, and the estimated core. */
 export const useThermalLayer = (
-    _window: MapWindow | null,
-): readonly MapShape[] => NONE
+    window: MapWindow | null,
+): readonly MapShape[] => {
+    const close = !!window && window.metresPerPoint <= COARSEST_M_PER_POINT
+    const picture = useReading(thermalPicture, each => (close ? each : null))
+    const { ink } = useMapColors()
+    return useMemo(
+        () => (picture ? shapesOf(picture, ink) : []),
+        [picture, ink],
+    )
+}

@@ -1,5 +1,5 @@
 import type { LatLon } from '@vario/types/geo'
-import { METRES_PER_DEGREE, RAD, wrap180 } from '@vario/engine/geo/sphere'
+import { METRES_PER_DEGREE, RAD, wrap180 } from './sphere'
 
 // Metres east and north on a flat earth, which is exact enough within a few kilometres.
 

@@ -1,0 +1,37 @@
+import type { Wind } from '@vario/types/flight'
+import { RAD, wrap180 } from '@vario/engine/geo/sphere'
+
+/** In km/h. */
+export interface Velocity {
+    east: number
+    north: number
+}
+
+export const velocityOf = (speedKmh: number, trackDeg: number): Velocity => ({
+    east: speedKmh * Math.sin(trackDeg * RAD),
+    north: speedKmh * Math.cos(trackDeg * RAD),
+})
+
+/** Which way the air moves; no wind while it is unknown. */
+export const driftOf = (wind: Wind | null): Velocity =>
+    wind ? velocityOf(-wind.speedKmh, wind.dirDeg) : { east: 0, north: 0 }
+
+export const airspeedKmh = (ground: Velocity, drift: Velocity): number =>
+    Math.sqrt(
+        (ground.east - drift.east) ** 2 + (ground.north - drift.north) ** 2,
+    )
+
+export const headingDeg = (ground: Velocity, drift: Velocity): number =>
+    Math.atan2(ground.east - drift.east, ground.north - drift.north) / RAD
+
+/** The headings through the air, counted on past 360° so that their differences are turns. */
+export const unwrappedHeadings = (
+    ground: readonly Velocity[],
+    drift: Velocity,
+): number[] => {
+    let last = 0
+    return ground.map(each => (last += wrap180(headingDeg(each, drift) - last)))
+}
+
+export const spanOf = (values: readonly number[]): number =>
+    Math.max(...values) - Math.min(...values)
