@@ -15,8 +15,9 @@ import {
 import {
     navigationSetting,
     ownRoutes,
+    waypointDialogOpen,
 } from '@vario/services/data/waypoints/routes'
-import { useCallback, useMemo } from 'react'
+import { useCallback, useMemo, useSyncExternalStore } from 'react'
 
 export { aimAt } from '@vario/services/data/waypoints/routes'
 
@@ -45,6 +46,14 @@ export const useRoutes = (): Routes => {
         }
     }, [enabled, activeRouteId, own, routes])
 }
+
+export const useWaypointDialog = (): [
+    isOpen: boolean,
+    setOpen: (open: boolean) => void,
+] => [
+    useSyncExternalStore(waypointDialogOpen.watch, waypointDialogOpen.get),
+    waypointDialogOpen.set,
+]
 
 export const useTarget = (): Target | null => useReading(glideTarget)
 

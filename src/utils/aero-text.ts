@@ -28,6 +28,16 @@ const gapText = (metres: number, { altitude }: Units): string => {
     return `${shown < 10 ? Math.ceil(shown) : Math.floor(shown / 10) * 10} ${altitude.unit}`
 }
 
+/** Brackets, or a word that is no unit or datum, such as NOTAM. */
+const REMARK = /\(|\b(?!UNLIM|GROUND|SURFACE|MET[ER])[A-Z]{5}/i
+
+/** The file's own words, where they say more than a height. */
+const limitRemarks = ({ floorText, ceilingText }: Airspace): string =>
+    [floorText, ceilingText]
+        .filter(text => REMARK.test(text))
+        .map(text => ` [${text}]`)
+        .join('')
+
 const doubt = (approximate: boolean): string =>
     approximate ? ', approximate' : ''
 const others = (more: number): string => (more > 0 ? `; ${more} more here` : '')
@@ -44,7 +54,7 @@ export const airspaceAlertText = (
     ].filter(Boolean)
     const where =
         level === 'inside' ? 'Inside airspace' : `Airspace ${gaps.join(', ')}`
-    return `${where}${doubt(approximate)}: ${airspace.name} (${airspace.class}), ${airspace.floorText} – ${airspace.ceilingText}${others(more)}`
+    return `${where}${doubt(approximate)}: ${airspace.name} (${airspace.class}), ${limitsText(airspace, units)}${limitRemarks(airspace)}${others(more)}`
 }
 
 export const obstacleAlertText = (

@@ -1,9 +1,14 @@
 import Instrument from '@vario/components/atoms/Instrument'
+import React from 'react'
 import WaypointDialog from './WaypointDialog'
 import { useUnits } from '@vario/hooks/use-units'
-import React, { useState } from 'react'
 import { courseText, glideText } from '@vario/utils/aero-text'
-import { useLeg, useRoutes, useTarget } from '@vario/hooks/use-waypoints'
+import {
+    useLeg,
+    useRoutes,
+    useTarget,
+    useWaypointDialog,
+} from '@vario/hooks/use-waypoints'
 
 /** The glide needed to reach the target, which the terrain view may also have set. */
 const WaypointField: React.FC = () => {
@@ -11,7 +16,7 @@ const WaypointField: React.FC = () => {
     const target = useTarget()
     const leg = useLeg(target)
     const units = useUnits()
-    const [choosing, setChoosing] = useState(false)
+    const [choosing, setChoosing] = useWaypointDialog()
     const hint = enabled ? 'Tap to choose' : 'Waypoints are off'
     return (
         <>

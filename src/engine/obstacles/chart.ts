@@ -40,7 +40,9 @@ export function* chartObstacles(
         ]
         const spot = `${Math.floor(obstacle.lat / spotDeg)} ${Math.floor(obstacle.lon / spotDeg)}`
         if (obstacle.span) spans.push(entry)
-        else if (obstacle.heightAglM > (symbols.get(spot)?.[0].heightAglM ?? 0))
+        else if (
+            obstacle.heightAglM > (symbols.get(spot)?.[0].heightAglM ?? -1)
+        )
             symbols.set(spot, entry)
     }
     const nearest = (

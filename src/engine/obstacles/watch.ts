@@ -93,8 +93,16 @@ export class ObstacleWatch {
     }
 
     /** The file's top, or else the height on the highest ground that it stands on. */
-    private topOf({ topMslM, heightAglM, span, lat, lon }: Obstacle): Estimate {
-        if (topMslM !== null) return { metres: topMslM, errorM: 0 }
+    private topOf({
+        topMslM,
+        heightAglM,
+        heightAssumed,
+        span,
+        lat,
+        lon,
+    }: Obstacle): Estimate {
+        if (topMslM !== null && !heightAssumed)
+            return { metres: topMslM, errorM: 0 }
         const { metres, errorM } = (span ?? [[lat, lon]])
             .map(vertex =>
                 groundEstimate(this.ground.groundAt(vertex[0], vertex[1])),
@@ -102,6 +110,12 @@ export class ObstacleWatch {
             .reduce((a, b) =>
                 a.metres + a.errorM >= b.metres + b.errorM ? a : b,
             )
-        return { metres: metres + heightAglM, errorM }
+        if (topMslM === null) return { metres: metres + heightAglM, errorM }
+        // Where nobody measured the height, the listed top may be only the ground's.
+        return {
+            metres:
+                errorM === 0 ? Math.max(topMslM, metres + heightAglM) : topMslM,
+            errorM: 0,
+        }
     }
 }

@@ -39,8 +39,7 @@ export const addObstacle = (
                 const metres = heightM(text, record.commaDecimals)
                 if (aboveGround && metres !== null && metres < 0)
                     throw new BadRecord(`the height ${metres} is negative`)
-                // Registers write 0 where nobody measured.
-                return metres || null
+                return metres
             },
             cause =>
                 findings.note(
@@ -48,14 +47,17 @@ export const addObstacle = (
                     `${quoted(id)} is loaded without its ${aboveGround ? 'height' : 'top'}: ${cause}`,
                 ),
         )
-    const heightAglM = read(record.height, true)
+    // Registers write 0 where nobody measured, which must not leave an obstacle with no top at all.
+    const topMslM = read(record.top, false) || null
+    const written = read(record.height, true)
+    const heightAglM = written === 0 && topMslM === null ? null : written
     const obstacle: Obstacle = {
         id,
         lat: record.at.lat,
         lon: record.at.lon,
         heightAglM: heightAglM ?? ASSUMED_HEIGHT_M,
         type: detached(record.type || 'obstacle'),
-        topMslM: read(record.top, false),
+        topMslM,
     }
     if (heightAglM === null) obstacle.heightAssumed = true
     if (record.span) obstacle.span = record.span

@@ -1,4 +1,5 @@
 import { aeroLibrary } from '@vario/services/data/airspace/library'
+import { defineReading } from '@vario/services/data/cockpit/readings'
 import { defineSetting } from '@vario/services/local/settings'
 import { glideTarget } from '@vario/services/data/cockpit/status'
 import { nanoid } from '@reduxjs/toolkit'
@@ -32,6 +33,9 @@ export const ownRoutes = defineSetting<Route[]>(
     ),
     [],
 )
+
+/** Kept outside the field, which is mounted anew when the phone is turned. */
+export const waypointDialogOpen = defineReading('waypointDialogOpen', false)
 
 const dropWaypointTarget = (): void => {
     if (glideTarget.get()?.kind === 'waypoint') glideTarget.set(null)

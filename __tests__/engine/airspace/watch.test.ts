@@ -1,0 +1,215 @@
+import type { Airspace } from '@vario/types/aero'
+import { chartAirspaces } from '@vario/engine/airspace/chart'
+import fc from 'fast-check'
+import { finishJob } from '@vario/engine/job'
+import { indexAirspaces } from '@vario/engine/airspace/airspace-index'
+import { ACKNOWLEDGED_S, AirspaceWatch } from '@vario/engine/airspace/watch'
+import {
+    ORIGIN,
+    airspaceFactory,
+    flatGround,
+    offset,
+    square,
+    stateAt,
+    vertex,
+} from '../../../fixtures/aero'
+import { airspacesAlong, limitsAboveSea } from '@vario/engine/airspace/section'
+import { boundsAround, travel } from '@vario/engine/geo/sphere'
+
+const indexOf = (airspace: Partial<Airspace> = {}) =>
+    finishJob(indexAirspaces([{ ...airspaceFactory.build(), ...airspace }]))
+const watchOf = (airspace: Partial<Airspace> = {}, ground = flatGround(500)) =>
+    new AirspaceWatch(ground, indexOf(airspace))
+const MIDDLE = offset(1000)
+
+it.each([
+    [-201, 1500, undefined],
+    [-199, 1500, 'near'],
+    [1, 1500, 'inside'],
+    [1000, 899, undefined],
+    [1000, 901, 'near'],
+    [1000, 2099, 'near'],
+    [1000, 2101, undefined],
+    [-199, 2099, 'near'],
+])('%d m north of the edge at %d m is %s', (northM, altitudeM, level) =>
+    expect(watchOf().update(stateAt(offset(northM), altitudeM))[0]?.level).toBe(
+        level,
+    ),
+)
+
+it('alerts at 200 m from any direction, anywhere on Earth, after a long way in', () =>
+    fc.assert(
+        fc.property(
+            fc.integer({ min: -75, max: 75 }),
+            fc.constantFrom(7, -120, 179.999, -179.999),
+            fc.integer({ min: 0, max: 359 }),
+            (lat, lon, bearing) => {
+                const centre = { lat, lon }
+                const polygon = Array.from({ length: 360 }, (_, deg) =>
+                    travel(centre, deg, 3000),
+                ).map((at): [number, number] => [at.lat, at.lon])
+                const watch = watchOf({ polygon })
+                let outM = 4005
+                while (
+                    outM > 0 &&
+                    watch.update(
+                        stateAt(travel(centre, bearing, 3000 + outM), 1500),
+                    ).length === 0
+                )
+                    outM -= 10
+                expect(outM).toBe(195)
+            },
+        ),
+        { seed: 10, numRuns: 40 },
+    ))
+
+it('measures flight levels by pressure altitude, and others by height above sea level', () => {
+    const state = stateAt(MIDDLE, 800, { baroAltM: 1010 })
+    expect(watchOf({ floorRef: 'FL' }).update(state)).toMatchObject([
+        { level: 'inside', approximate: false },
+    ])
+    expect(watchOf().update(state)).toEqual([])
+    expect(
+        watchOf({ floorRef: 'FL' }).update({ ...state, baroAltM: null }),
+    ).toMatchObject([{ approximate: true }])
+})
+
+it.each([
+    [
+        'surveyed',
+        flatGround(2000),
+        2399,
+        [{ level: 'near', approximate: false }],
+    ],
+    ['surveyed', flatGround(2000), 2401, []],
+    [
+        'coarse',
+        flatGround(2000, false),
+        2899,
+        [{ level: 'near', approximate: true }],
+    ],
+    ['coarse', flatGround(2000, false), 2901, []],
+    ['unknown', flatGround(null), 4000, [{ approximate: true }]],
+])(
+    'takes a ceiling of 300 m AGL over %s ground, case %#',
+    (_kind, ground, altitudeM, alerts) =>
+        expect(
+            watchOf(
+                {
+                    floorM: 0,
+                    floorRef: 'AGL',
+                    ceilingM: 300,
+                    ceilingRef: 'AGL',
+                },
+                ground,
+            ).update(stateAt(MIDDLE, altitudeM)),
+        ).toMatchObject(alerts),
+)
+
+it('needs no terrain for a floor at the surface, and assumes the worst without an altitude', () => {
+    expect(
+        watchOf({ floorM: 0, floorRef: 'AGL' }, flatGround(3000, false)).update(
+            stateAt(MIDDLE, 900),
+        ),
+    ).toMatchObject([{ level: 'inside', approximate: false }])
+    expect(watchOf().update(stateAt(MIDDLE, null))).toMatchObject([
+        { level: 'inside', approximate: true },
+    ])
+})
+
+it('sounds once while circling at the edge, once on entering, and again on a new approach', () => {
+    const watch = watchOf()
+    const circling = Array.from(
+        { length: 200 },
+        (_, s) => -230 + 50 * Math.sin(s / 4),
+    )
+    const sounds = [...circling, -10, 10, -10, 10, -500, -150].flatMap(
+        (northM, clockS) =>
+            watch
+                .update(stateAt(offset(northM), 1500, { clockS }))
+                .filter(alert => alert.sounds),
+    )
+    expect(sounds.map(({ level, began }) => [level, began])).toEqual([
+        ['near', true],
+        ['inside', false],
+        ['near', true],
+    ])
+})
+
+it('does not sound again after a gap in the fixes', () => {
+    const watch = watchOf()
+    watch.update(stateAt(MIDDLE, 1500))
+    expect(watch.update(stateAt(null, 1500))).toEqual([])
+    expect(watch.update(stateAt(MIDDLE, 1500))).toMatchObject([
+        { sounds: false },
+    ])
+})
+
+it('keeps an acknowledged airspace quiet for a while, unless it is entered', () => {
+    const watch = watchOf()
+    const at = (northM: number, clockS: number) =>
+        watch.update(stateAt(offset(northM), 1500, { clockS }))
+    watch.acknowledge(at(-100, 0)[0], 0)
+    expect(at(-50, 1)).toEqual([])
+    const [entered] = at(50, 2)
+    expect(entered).toMatchObject({ level: 'inside', sounds: true })
+    watch.acknowledge(entered, 2)
+    expect(at(50, ACKNOWLEDGED_S + 1)).toEqual([])
+    expect(at(50, ACKNOWLEDGED_S + 2)).toHaveLength(1)
+})
+
+it('ignores a class that is switched off', () => {
+    const watch = watchOf()
+    watch.hiddenClasses = ['D']
+    expect(watch.update(stateAt(MIDDLE, 1500))).toEqual([])
+})
+
+it('cuts a line where it passes through each arm of an airspace', () => {
+    const polygon = [
+        vertex(0, -500),
+        vertex(3000, -500),
+        vertex(3000, 500),
+        vertex(2000, 500),
+        vertex(2000, -200),
+        vertex(1000, -200),
+        vertex(1000, 500),
+        vertex(0, 500),
+    ]
+    const cuts = finishJob(
+        airspacesAlong(indexOf({ polygon }), offset(500), offset(5000)),
+    )
+    expect(
+        cuts.map(({ fromM, toM }) => [Math.round(fromM), Math.round(toM)]),
+    ).toEqual([
+        [0, 500],
+        [1500, 2500],
+    ])
+    const airspace = airspaceFactory.build({
+        floorRef: 'AGL',
+        ceilingRef: 'FL',
+    })
+    expect(
+        limitsAboveSea(airspace, flatGround(700, false).groundAt(0, 0), 80),
+    ).toEqual({ floorM: 1200, ceilingM: 2080 })
+})
+
+it('charts only what is in the window, with a label inside the border', () => {
+    const index = finishJob(
+        indexAirspaces([
+            airspaceFactory.build({ name: 'Here' }),
+            airspaceFactory.build({ polygon: square({ lat: 47, lon: 7 }) }),
+        ]),
+    )
+    const window = {
+        bounds: boundsAround(offset(-300), 2000),
+        metresPerPoint: 5,
+    }
+    const [charted, ...others] = finishJob(chartAirspaces(index, window, []))
+    expect([charted.airspace.name, charted.ring.length, others]).toEqual([
+        'Here',
+        4,
+        [],
+    ])
+    expect(charted.labelAt!.lat).toBeGreaterThan(ORIGIN.lat)
+    expect(finishJob(chartAirspaces(index, window, ['D']))).toEqual([])
+})

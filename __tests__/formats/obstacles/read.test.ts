@@ -1,0 +1,112 @@
+import { readDataFile } from '@vario/formats/data-file/read'
+import {
+    OBSTACLE_CSV,
+    SWISS_KML,
+    fileOf,
+    swissPlacemark,
+} from '../../../fixtures/aero'
+import { strToU8, zipSync } from 'fflate'
+
+const read = (content: string | Uint8Array) => readDataFile(fileOf(content))
+
+it.each([
+    ['KML', SWISS_KML],
+    ['KML with prefixes', SWISS_KML.replace(/<(\/?)(?=\w)/g, '<$1kml:')],
+    [
+        'KMZ',
+        zipSync({
+            'icon.png': new Uint8Array(3000),
+            'doc.kml': strToU8(SWISS_KML),
+        }),
+    ],
+])('reads Swiss %s, with cables as spans', async (_form, content) => {
+    const { kind, obstacles, problems } = await read(content)
+    expect([kind, problems]).toEqual(['obstacles', []])
+    expect(obstacles).toEqual([
+        {
+            id: 'mast-1',
+            lat: 45.994,
+            lon: 7.004,
+            heightAglM: 42,
+            type: 'POLE',
+            topMslM: 1342,
+        },
+        {
+            id: 'lift_0001',
+            lat: 45.9925,
+            lon: 6.987,
+            heightAglM: 150,
+            heightAssumed: true,
+            type: 'CABLE_CAR',
+            topMslM: 1300,
+            span: [
+                [45.99, 6.98],
+                [45.995, 6.994],
+            ],
+        },
+    ])
+})
+
+it('streams a KMZ in small reads, and reports progress', async () => {
+    const placemarks = Array.from({ length: 3000 }, (_, i) =>
+        swissPlacemark(
+            `m${i}`,
+            'POLE',
+            '30',
+            '900',
+            `<Point><coordinates>7,${46 + i / 1e4}</coordinates></Point>`,
+        ),
+    )
+    const file = fileOf(
+        zipSync(
+            { 'doc.kml': strToU8(`<kml>${placemarks.join('')}</kml>`) },
+            { level: 0 },
+        ),
+    )
+    const reads = jest.spyOn(file, 'read')
+    const onProgress = jest.fn()
+    expect((await readDataFile(file, { onProgress })).count).toBe(3000)
+    expect(
+        Math.max(...reads.mock.calls.map(([start, end]) => end! - start!)),
+    ).toBeLessThan(file.size / 3)
+    expect(onProgress).toHaveBeenLastCalledWith(1)
+})
+
+it('refuses a KMZ that is cut short, or that holds no KML', async () => {
+    await expect(
+        read(zipSync({ 'doc.kml': strToU8(SWISS_KML) }).slice(0, 200)),
+    ).rejects.toThrow('cut short')
+    await expect(read(zipSync({ 'a.txt': strToU8('AC D') }))).rejects.toThrow(
+        'holds no KML',
+    )
+})
+
+it('refuses a KMZ that declares more than 1 GB', async () => {
+    const archive = zipSync({ 'doc.kml': strToU8(SWISS_KML) })
+    new DataView(archive.buffer).setUint32(22, 1_200_000_000, true)
+    await expect(read(archive)).rejects.toThrow(
+        'it is 1200 MB; the limit is 1 GB',
+    )
+})
+
+it('reads a table the same from a spreadsheet with decimal commas', async () => {
+    const { obstacles } = await read(OBSTACLE_CSV)
+    expect(obstacles).toMatchObject([
+        { id: 'M1', lat: 45.995, lon: 7.003, heightAglM: 45.5, topMslM: 1520 },
+        { heightAglM: 150, heightAssumed: true },
+    ])
+    const saved = `Obstacles 2026\r\n\r\n${OBSTACLE_CSV.replace(/,/g, ';').replace(/\./g, ',').replace('heightAglM', 'HEIGHT_AGL_M').replace('1520', "1'520")};;;;;\r\n`
+    expect(await read(saved)).toMatchObject({ obstacles, problems: [] })
+})
+
+it('names each bad row, and keeps an obstacle whose height is unreadable', async () => {
+    const { obstacles, problems } = await read(
+        `${OBSTACLE_CSV}X,,7,30,pylon,900\nY,46,5,7,1,30,pylon,900\nZ,46,7,tall,pylon,"1,184"`,
+    )
+    expect(obstacles[2]).toMatchObject({
+        id: 'Z',
+        heightAglM: 150,
+        topMslM: null,
+    })
+    expect(problems.map(({ line }) => line)).toEqual([4, 5, 6, 6])
+})

@@ -1,0 +1,138 @@
+import { distanceM } from '@vario/engine/geo/sphere'
+import { readDataFile } from '@vario/formats/data-file/read'
+import { CUP_SAMPLE, GPX_SAMPLE, fileOf } from '../../../fixtures/aero'
+import { strToU8, zipSync } from 'fflate'
+
+const read = (content: string | Uint8Array) => readDataFile(fileOf(content))
+const KML =
+    '<kml><Placemark><name>South top</name><Point><coordinates> -70.25, -33.5, 1524 </coordinates></Point></Placemark></kml>'
+
+it.each([
+    ['CUP', 'name,lat,lon,elev\nSouth top,3330.000S,07015.000W,5000ft'],
+    ['CUP without a header', '"South top",,CL,3330.000S,07015.000W,1524m,1'],
+    [
+        'a spreadsheet in degrees',
+        'My points\n\nName;Latitude;Longitude;Altitude (ft)\n;;;\nSouth top;-33,5;-70,25;5000',
+    ],
+    [
+        'GPX',
+        '<gpx><wpt lat="-33.5" lon="-70.25"><ele>1524</ele><name>South top</name></wpt></gpx>',
+    ],
+    ['KML', KML],
+    ['KMZ', zipSync({ 'doc.kml': strToU8(KML) })],
+    [
+        'OziExplorer',
+        'OziExplorer Waypoint File Version 1.1\nWGS 84\n\n\n1,South top,-33.5,-70.25,,0,1,3,0,65535,,0,0,0,5000',
+    ],
+    [
+        'CompeGPS',
+        Buffer.from(
+            'G  WGS 84\nU  1\nW  South top A 33.5ºS 70.25ºW 27-MAR-62 00:00:00 1524.0\nw box,0',
+            'latin1',
+        ),
+    ],
+    [
+        'CompeGPS in UTM',
+        'G  WGS 84\nU  0\nW  South top 19H 383890 6292582 27-MAR-62 00:00:00 1524.0',
+    ],
+    [
+        'PCX5',
+        'M  G WGS 84  121\nW  South top S3330.000 W07015.000 27-MAR-09 06:29:59 1524',
+    ],
+    [
+        'FormatGEO',
+        '$FormatGEO\nSouth top  S 33 30 00.00    W 070 15 00.00  1524',
+    ],
+    ['FormatUTM', '$FormatUTM\nSouth top 19H   0383890   6292582   1524'],
+    ['WinPilot', '* note\n1,33:30.000S,070:15:00W,5000F,T,South top,'],
+    [
+        'XCTSK',
+        '{"turnpoints":[{"waypoint":{"name":"South top","lat":-33.5,"lon":-70.25,"altSmoothed":1524}}]}',
+    ],
+])('recognises %s by its content', async (_format, content) => {
+    const { kind, waypoints, problems } = await read(content)
+    expect({ kind, waypoints, problems }).toMatchObject({
+        kind: 'waypoints',
+        waypoints: [{ name: 'South top', elevM: 1524 }],
+        problems: [],
+    })
+    expect(distanceM(waypoints[0], { lat: -33.5, lon: -70.25 })).toBeLessThan(2)
+})
+
+it('pitfall waypoints: columns go by their names, and a quoted comma stays in its name', async () => {
+    const { waypoints } = await read(
+        'desc,rwwidth,lon,name,pics,elev,lat\n"a, b",15m,00700.000E,"Col, ""upper""",,12m,4600.000N',
+    )
+    expect(waypoints).toEqual([
+        {
+            id: 'w1',
+            name: 'Col, "upper"',
+            lat: 46,
+            lon: 7,
+            elevM: 12,
+            description: 'a, b',
+        },
+    ])
+})
+
+it('reads the tasks of CUP and GPX files as routes', async () => {
+    const outline = async (text: string) =>
+        (await read(text)).routes.map(({ name, waypoints }) => [
+            name,
+            ...waypoints.map(point => point.name),
+        ])
+    expect(await outline(CUP_SAMPLE)).toEqual([
+        ['Valley run', 'Col, upper', 'Église', 'Summit', 'Far meadow'],
+    ])
+    expect(await outline(GPX_SAMPLE)).toEqual([
+        ['Short hop', 'Église & bar', '<Sur>'],
+    ])
+})
+
+it('names a bad row, and the task that needed it', async () => {
+    const { count, routes, problems } = await read(
+        CUP_SAMPLE.replace('4612.000N', '4672.000N'),
+    )
+    expect([count, routes.length, problems.map(({ line }) => line)]).toEqual([
+        3,
+        0,
+        [4, 7],
+    ])
+})
+
+it('lets a cell run over lines, but not a stray quote over other rows', async () => {
+    expect(
+        await read(CUP_SAMPLE.replace('Take-off', 'Take\noff')),
+    ).toMatchObject({ count: 4, problems: [] })
+    expect(
+        await read(CUP_SAMPLE.replace('Take-off"', 'Take-off')),
+    ).toMatchObject({ count: 4, problems: [] })
+})
+
+it.each([
+    KML.replace('1524', '0'),
+    'name,lat,lon,elev\nA,3330.000S,07015.000W,',
+    'name;lat;lon;elev\nA;3330.000S;07015.000W;1.524',
+    'OziExplorer Waypoint File\nWGS 84\n1,A,-33.5,-70.25,,0,1,3,0,65535,,0,0,0,-777',
+    'W  A A 33.5S 70.25W 27-MAR-62 00:00:00 -9999.000',
+])('gives no elevation, not a wrong one, for %j', async text =>
+    expect((await read(text)).waypoints[0].elevM).toBeNull(),
+)
+
+it('refuses another datum', () =>
+    expect(read('G  European 1950\nW  A A 33.5S 70.25W')).rejects.toThrow(
+        'datum is "European 1950"',
+    ))
+
+it('keeps a bare ampersand as text, and reports XML that is cut short', async () => {
+    expect(
+        (await read(GPX_SAMPLE.replace(/&amp;/g, '&'))).waypoints[0].name,
+    ).toBe('Église & bar')
+    const { count, problems } = await read(
+        GPX_SAMPLE.slice(0, GPX_SAMPLE.indexOf('<rte>')),
+    )
+    expect([count, problems[0].message]).toEqual([
+        1,
+        expect.stringContaining('cut short'),
+    ])
+})
