@@ -10,13 +10,13 @@ test('acceptance check 11: the vario follows a stand-in device, and "Device lost
     await tapAudio(page)
     await page.goto('/')
     await connectStandIn(page)
-    await slide(page, 'Stand-in climb rate', 0.7)
+    await slide(page, 'Stand-in climb rate', 2)
     await expect(page.getByTestId('last-line')).toHaveText(
         /^\$LK8EX1,\d+,99999,200,/,
     )
 
     await openTab(page, 'Fly')
-    await expect.poll(() => numberIn(page, 'vario')).toBe(2)
+    await expect.poll(() => numberIn(page, 'vario-value')).toBe(2)
     const { beeps } = await listen(page, 1.5)
     expect(beeps.some(beep => Math.abs(beep.freqHz - 830) < 15)).toBe(true)
     await button(page, 'Mute').click()
@@ -31,11 +31,11 @@ test('acceptance check 11: the vario follows a stand-in device, and "Device lost
     const banner = page.getByText('Device lost: using')
     await expect(banner).toBeVisible()
     expect(Date.now() - stoppedMs).toBeGreaterThan(4800)
-    await expect.poll(() => numberIn(page, 'vario')).toBeNaN()
+    await expect.poll(() => numberIn(page, 'vario-value')).toBeNaN()
 
     await openTab(page, 'Settings')
     await sending.click()
     await openTab(page, 'Fly')
     await expect(banner).toBeHidden()
-    await expect.poll(() => numberIn(page, 'vario')).toBe(2)
+    await expect.poll(() => numberIn(page, 'vario-value')).toBe(2)
 })

@@ -6,7 +6,7 @@ import { listen, tapAudio } from './support/audio'
 
 /** The slider has 104 steps: 12 from −10 to −4, and then tenths up to +4. */
 const testClimb = async (page: Page, climbMs: number) => {
-    await slide(page, 'Test climb rate', (12 + (climbMs + 4) * 10) / 104)
+    await slide(page, 'Test climb rate', Math.round(12 + (climbMs + 4) * 10))
     await expect(page.getByTestId('test-climb')).toContainText(
         Math.abs(climbMs).toFixed(1),
     )
@@ -96,7 +96,7 @@ test('the curve is edited by dragging and by numbers, and the test plays the edi
 test('volumes are kept, and tone files go out and come back', async ({
     page,
 }) => {
-    await slide(page, 'General volume', 0.5)
+    await slide(page, 'General volume', 50)
     await expect(page.getByTestId('generalVol')).toHaveText('50')
     await page.getByRole('radio', { name: 'Crisp' }).click()
     await page.reload()

@@ -43,6 +43,7 @@ export class RenderedContext {
     currentTime = 0
     state = 'running'
     resume = jest.fn(async () => {})
+    suspend = jest.fn(async () => {})
     close = jest.fn(async () => {})
 
     private readonly offline = new OfflineAudioContext(

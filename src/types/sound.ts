@@ -62,4 +62,7 @@ export interface ToneEngine {
     playNotes(notes: readonly Note[], level: number): number
     /** Call it often: it brings the sound back when it has stopped. Returns whether sound is running. */
     watch(): boolean
+    /** Lets go of the audio output, which costs battery even in silence, until `wake`. */
+    sleep(): void
+    wake(): void
 }

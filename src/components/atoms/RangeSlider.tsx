@@ -3,7 +3,7 @@ import Slider from '@react-native-community/slider'
 import { StyleSheet } from 'react-native'
 import { touch, usePalette } from '@vario/theme'
 
-interface RangeSliderProps {
+export interface RangeSliderProps {
     /** For a screen reader, like `valueText`. */
     label: string
     valueText: string
@@ -41,7 +41,9 @@ const RangeSlider: React.FC<RangeSliderProps> = ({
             maximumTrackTintColor={palette.inkSoft}
             thumbTintColor={palette.accent}
             style={styles.slider}
-            onValueChange={onChange}
+            onValueChange={dragged =>
+                onChange(Math.round(dragged / step) * step)
+            }
         />
     )
 }

@@ -36,10 +36,10 @@ const WORDS: Record<
 }
 
 const DeviceScan: React.FC<DeviceScanProps> = ({ transport, onChoose }) => {
-    const { devices, scan, stop } = useDeviceScan(transport)
+    const { devices, scan, dismiss } = useDeviceScan(transport)
     const { title, icon, action, hint } = WORDS[transport]
     const choose = (device: FoundDevice): void => {
-        stop()
+        dismiss()
         onChoose(device)
     }
     return (

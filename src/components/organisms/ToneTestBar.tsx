@@ -43,7 +43,7 @@ const useStyles = themedStyles(palette => ({
     },
     half: {
         flexGrow: 1,
-        flexBasis: 270,
+        flexBasis: 230,
         flexDirection: 'row',
         alignItems: 'center',
     },
@@ -63,7 +63,7 @@ const ToneTestBar: React.FC<ToneTestBarProps> = ({
     const { climb } = useUnits()
     const stop = STOPS_MS.indexOf(climbMs)
     const moveTo = (index: number): void => {
-        onClimb(STOPS_MS[Math.round(index)])
+        onClimb(STOPS_MS[index])
         onPlaying(true)
     }
     return (

@@ -34,9 +34,7 @@ const VolumeSliders: React.FC = () => {
                         min={0}
                         max={100}
                         step={5}
-                        onChange={volume =>
-                            change({ [key]: Math.round(volume) })
-                        }
+                        onChange={volume => change({ [key]: volume })}
                     />
                 </View>
             ))}

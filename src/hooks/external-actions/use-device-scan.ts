@@ -13,7 +13,8 @@ export const useDeviceScan = (
 ): {
     devices: FoundDevice[]
     scan: UseMutationResult<void, Error, void>
-    stop: () => void
+    /** Ends the scan and empties its list. */
+    dismiss: () => void
 } => {
     const [devices, setDevices] = useState<FoundDevice[]>([])
     const running = useRef<AbortController>(null)
@@ -34,5 +35,10 @@ export const useDeviceScan = (
             )
         },
     })
-    return { devices, scan, stop: () => running.current?.abort() }
+    const dismiss = (): void => {
+        running.current?.abort()
+        scan.reset()
+        setDevices([])
+    }
+    return { devices, scan, dismiss }
 }

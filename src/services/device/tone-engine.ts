@@ -22,6 +22,7 @@ class AudioToneEngine implements ToneEngine {
     private watchedMs = performance.now()
     private watchedS = 0
     private running = true
+    private asleep = false
     private claiming = false
     private resumes = 0
 
@@ -61,13 +62,25 @@ class AudioToneEngine implements ToneEngine {
         return this.running
     }
 
+    sleep(): void {
+        this.asleep = true
+        this.graph.context.suspend().catch(reportError)
+    }
+
+    wake(): void {
+        if (!this.asleep) return
+        this.asleep = false
+        this.watchedMs = performance.now()
+        this.revive()
+    }
+
     private revive(): void {
-        if (this.claiming) return
+        if (this.claiming || this.asleep) return
         this.claiming = true
         claimAudioSession()
             .then(granted => {
                 this.claiming = false
-                if (!granted) return
+                if (!granted || this.asleep) return
                 if (++this.resumes > RESUMES_BEFORE_REBUILD) this.rebuild()
                 // A resume that fails leaves the clock standing, and the next watch tries again.
                 return this.graph.context.resume().catch(() => undefined)

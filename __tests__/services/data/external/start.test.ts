@@ -18,6 +18,7 @@ let mockLinks: {
     open: boolean
 }[] = []
 
+jest.mock('@vario/services/device/sensor-source', () => ({}))
 jest.mock('@vario/services/device/crash-reports', () => ({
     reportError: jest.fn(),
 }))

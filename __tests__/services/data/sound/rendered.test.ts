@@ -12,6 +12,7 @@ const mockSession = {
 const mockAudio: typeof import('../../../support/rendered-audio') = require('../../../support/rendered-audio')
 const { RATE, RenderedContext } = mockAudio
 
+jest.mock('@vario/services/device/sensor-source', () => ({}))
 jest.mock('react-native-audio-api', () => ({
     AudioContext: mockAudio.RenderedContext,
     AudioManager: mockSession,
@@ -27,6 +28,7 @@ const start = async (volumes = { varioVol: 100, generalVol: 100 }) => {
     const app = {
         ...require('@vario/services/data/cockpit/computer'),
         ...require('@vario/services/data/cockpit/notices'),
+        ...require('@vario/services/data/cockpit/source'),
         ...require('@vario/services/data/sound/cues'),
         ...require('@vario/services/data/sound/settings'),
         ...require('@vario/services/data/sound/silence'),
@@ -328,6 +330,17 @@ describe('pitfall audio-call', () => {
         onChange()
         await new Promise(setImmediate)
         expect(event).toBe('routeChange')
+        expect(context.resume).toHaveBeenCalledTimes(1)
+    })
+
+    test('a vario that is switched off lets go of the sound until it is switched on', async () => {
+        const { context, wait, switchedOff } = await startWithClock()
+        switchedOff.set(true)
+        await wait(5)
+        expect(context.suspend).toHaveBeenCalledTimes(1)
+        expect(context.resume).not.toHaveBeenCalled()
+        switchedOff.set(false)
+        await wait(0.1)
         expect(context.resume).toHaveBeenCalledTimes(1)
     })
 

@@ -4,6 +4,7 @@ import dayjs from 'dayjs'
 import { playCue } from '@vario/services/data/sound/cues'
 import { replayStatus } from '@vario/services/data/cockpit/status'
 import { reportError } from '@vario/services/device/crash-reports'
+import { switchedOff } from '@vario/services/data/cockpit/source'
 import { varioLinks } from '@vario/services/device/vario-links'
 import type { ExternalDevice, LinkStatus } from '@vario/types/external'
 import {
@@ -61,7 +62,7 @@ export const startExternalVario = async (): Promise<void> => {
     }
 
     const follow = (): void => {
-        const chosen = externalDeviceSetting.get()
+        const chosen = switchedOff.get() ? null : externalDeviceSetting.get()
         // A real vario on the table would drown out a replay.
         const wanted =
             replayStatus.get() && chosen?.transport !== 'standIn'
@@ -86,5 +87,6 @@ export const startExternalVario = async (): Promise<void> => {
     })
     externalDeviceSetting.watch(follow)
     replayStatus.watch(follow)
+    switchedOff.watch(follow)
     follow()
 }

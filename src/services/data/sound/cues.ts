@@ -14,6 +14,7 @@ const endsS = new Map<Cue, number>()
 export const playCue = (cue: Cue): void => {
     if (muted.get() && NOT_ALERTS.includes(cue)) return
     withSpeaker(({ engine }) => {
+        engine.wake()
         if (engine.nowS < (endsS.get(cue) ?? 0)) return
         endsS.set(
             cue,

@@ -3,6 +3,7 @@ import { computer } from '@vario/services/data/cockpit/computer'
 import { muted } from './silence'
 import { setPreflightItem } from '@vario/services/data/cockpit/notices'
 import { soundClimb } from './vario-tone'
+import { switchedOff } from '@vario/services/data/cockpit/source'
 import { volumesSetting } from './settings'
 import { type Speaker, withSpeaker } from './speaker'
 
@@ -48,6 +49,9 @@ export const startSound = async (): Promise<void> => {
             running ? null : { label: 'No sound', detail: NO_SOUND_ADVICE },
         )
     })
+    switchedOff.watch(off =>
+        withSpeaker(({ engine }) => (off ? engine.sleep() : engine.wake())),
+    )
     muted.watch(reviewVolumes)
     volumesSetting.watch(reviewVolumes)
     reviewVolumes()

@@ -37,6 +37,7 @@ export const soundClimb = (climbMs: number | null): void => {
 /** Plays a climb rate in place of the real one, muted or not, with no hysteresis. */
 export const testTone = (tested: ToneRule, climbMs: number): void => {
     withSpeaker(({ engine, planner }) => {
+        engine.wake()
         const { nowS } = engine
         testEndS = nowS + TEST_LIFETIME_S
         planner.update(
