@@ -75,6 +75,10 @@ export function* cleanTrack(raw: Track): Job<Track> {
                 continue
             // In a true gap a glider gets somewhere; here it has only made its usual step.
             const flewOn =
+                raw.valid[i - 1] === 1 &&
+                !(
+                    Math.abs(raw.gnssAltM[i] - raw.gnssAltM[i - 1]) > lastStepM
+                ) &&
                 lastStepMs <= LONGEST_STEP_MS &&
                 lastStepM > (MOVING_MS * lastStepMs) / 1000 &&
                 movedM < 2 * lastStepM

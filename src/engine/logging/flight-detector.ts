@@ -145,7 +145,8 @@ export class FlightDetector {
         const { restS } = this.judge.looksLikeRide ? AFTER_APPROACH : wait
         return (
             calm.restS >= restS ||
-            calm.durationS >= wait.calmS ||
+            // GNSS height may never come to rest.
+            (calm.durationS >= wait.calmS && !calm.first.isBarometric) ||
             (calm.durationS >= wait.walkingS && calm.walkedM >= WALKED_M)
         )
     }

@@ -13,6 +13,7 @@ const CIRCLING_DEG = 500
 /** Less than this is a jog, or a GNSS height settling. */
 const SHORTEST_FLIGHT_S = 20
 const SHORTEST_FLIGHT_M = 60
+const SHORTEST_CLIMB_M = 25
 /** A glider that climbs this far without circling beats along a ridge; a vehicle only goes up. */
 const RIDE_UP_M = 150
 /** Only a cable is this steep and this straight. A speed wing is as steep, but it turns. */
@@ -52,7 +53,9 @@ export class RideJudge {
         if (this.circled) return false
         if (!first || !start || !stride) return true
         if (this.lastT - first.t < SHORTEST_FLIGHT_S * 1000) return true
-        if (pathM < SHORTEST_FLIGHT_M) return true
+        // A launch into a strong wind goes straight up, which only a barometer can tell from noise.
+        if (pathM < SHORTEST_FLIGHT_M)
+            return !this.level?.isBarometric || upM + downM < SHORTEST_CLIMB_M
         // A log without heights says nothing more.
         if (!this.level) return false
 

@@ -1,0 +1,281 @@
+import { Phone } from '../../../support/logbook-app'
+import {
+    NOON,
+    SHORT_FLIGHT,
+    namedFile,
+    overGround,
+    simulatedIgc,
+    stand,
+} from '../../../../fixtures/logs'
+import { unzipSync, zipSync } from 'fflate'
+
+const flightOn = (day: number) =>
+    simulatedIgc([stand(20), ...SHORT_FLIGHT, stand(20)], {
+        startT: NOON + day * 86_400_000,
+    })
+const FIRST = flightOn(0)
+const SECOND = flightOn(1)
+const TWO_IN_ONE = simulatedIgc(
+    [...SHORT_FLIGHT, stand(300), ...SHORT_FLIGHT],
+    { startT: NOON + 2 * 86_400_000 },
+)
+const RIDE = simulatedIgc([overGround(200, 20)], { startT: NOON - 86_400_000 })
+
+/** Two flights, one with notes, the other corrupt, and a ride made a flight. */
+const filledBook = async () => {
+    const phone = new Phone()
+    const app = await phone.launch()
+    const { added } = await app.importFlights([
+        namedFile('a.igc', FIRST),
+        namedFile('b.igc', SECOND),
+        namedFile('c.igc', RIDE),
+    ])
+    await app.saveNotes(added[0], 'Föhn,\n"rough" 🪂 \'); DROP TABLE flights')
+    await app.markCorrupt(added[1])
+    await app.makeRideAFlight(added[2])
+    await app.idle()
+    return { phone, app, added, flights: await app.listFlights() }
+}
+
+describe('import', () => {
+    it('takes many files with progress, knows duplicates, and names what it refuses', async () => {
+        const phone = new Phone()
+        const app = await phone.launch()
+        const original = Buffer.from(
+            `${FIRST.replace('Test Pilot', 'Zoë')}G0123`,
+            'latin1',
+        )
+        const huge = { name: 'huge.igc', size: 50_000_001, read: jest.fn() }
+        const progress: string[] = []
+        const report = await app.importFlights(
+            [
+                namedFile('a.IGC', original),
+                namedFile('copy.igc', FIRST.replaceAll('\r', '')),
+                namedFile('notes.txt', 'Buy milk'),
+                huge,
+                namedFile('b.igc', SECOND),
+            ],
+            ({ done, total }) => progress.push(`${done}/${total}`),
+        )
+        expect(progress).toEqual(['0/5', '1/5', '2/5', '3/5', '4/5'])
+        expect(report.duplicates).toEqual(['copy.igc'])
+        expect(report.failed).toEqual([
+            {
+                name: 'notes.txt',
+                message: expect.stringContaining('not a flight'),
+            },
+            { name: 'huge.igc', message: expect.stringContaining('50 MB') },
+        ])
+        expect(huge.read).not.toHaveBeenCalled()
+        expect((await app.listFlights()).map(({ id }) => id)).toEqual(
+            [...report.added].reverse(),
+        )
+        const exported = await app.flightFile(report.added[0], 'igc')
+        expect([exported.name, original.equals(exported.bytes)]).toEqual([
+            'a.igc',
+            true,
+        ])
+    })
+
+    it('makes an entry of each flight in a file', async () => {
+        const app = await new Phone().launch()
+        const { added } = await app.importFlights([
+            namedFile('day.igc', TWO_IN_ONE),
+        ])
+        await app.idle()
+        const loaded = await Promise.all(added.map(app.loadFlight))
+        expect(
+            loaded.map(({ track }) => [
+                (track.t[0] - NOON) / 1000 - 2 * 86_400,
+                track.t.length,
+            ]),
+        ).toEqual(
+            [0, 600].map(startS => [
+                expect.closeTo(startS, -1.3),
+                expect.closeTo(300, -1.3),
+            ]),
+        )
+    })
+
+    it.each([0, 1, 2, 3])(
+        'changes nothing when write %d fails',
+        async failing => {
+            const phone = new Phone()
+            const app = await phone.launch()
+            let writes = 0
+            phone.files.fault = () => (writes++ >= failing ? 10 : null)
+            const report = await app.importFlights([
+                namedFile('day.igc', TWO_IN_ONE),
+            ])
+            expect(report.failed).toHaveLength(1)
+            expect([
+                await app.listFlights(),
+                await phone.files.list('flights'),
+            ]).toEqual([[], []])
+        },
+    )
+
+    it('stops when cancelled', async () => {
+        const app = await new Phone().launch()
+        const stop = new AbortController()
+        const { added } = await app.importFlights(
+            [namedFile('a.igc', FIRST), namedFile('b.igc', SECOND)],
+            () => stop.abort(),
+            stop.signal,
+        )
+        expect(added).toHaveLength(1)
+    })
+})
+
+describe('the flight book', () => {
+    it('names flights after the nearest start site, also one that is added later', async () => {
+        const { app } = await filledBook()
+        const site = (
+            name: string,
+            lat: number,
+            kind: 'start' | 'landing',
+        ) => ({ id: name, name, lat, lon: 8.1, elevM: 2000, kind })
+        const revision = app.bookRevision.get()
+        await app.sitesSetting.set([
+            site('Field', 46.5, 'landing'),
+            site('Upper', 46.506, 'start'),
+            site('Lower', 46.502, 'start'),
+        ])
+        expect(app.bookRevision.get()).toBeGreaterThan(revision)
+        expect((await app.listFlights())[0]).toMatchObject({
+            siteId: 'Lower',
+            siteName: 'Lower',
+        })
+        await app.sitesSetting.set([site('Far', 46.52, 'start')])
+        expect((await app.listFlights())[0].siteName).toBeNull()
+    })
+
+    it('keeps the old notes when saving fails, and takes the next', async () => {
+        const { phone, app, added, flights } = await filledBook()
+        phone.files.fault = () => 20
+        await expect(app.saveNotes(added[0], 'lost')).rejects.toThrow(
+            'No space',
+        )
+        phone.files.fault = () => null
+        const again = await phone.launch()
+        expect(await again.listFlights()).toEqual(flights)
+        await again.saveNotes(added[0], 'kept')
+        expect((await again.loadFlight(added[0])).flight.notes).toBe('kept')
+    })
+
+    it('opens from the index, without reading the flights’ files', async () => {
+        const { phone, flights } = await filledBook()
+        const read = jest.spyOn(phone.files, 'read')
+        expect(await (await phone.launch()).listFlights()).toEqual(flights)
+        expect(read).not.toHaveBeenCalled()
+    })
+
+    const sql = (phone: Phone, text: string) =>
+        phone.sqlite
+            .openDatabaseAsync('flight-index.db')
+            .then(db => db.execAsync(text))
+    it.each<[string, (phone: Phone) => unknown]>([
+        ['missing', phone => phone.sqlite.databases.clear()],
+        [
+            'not a database',
+            phone =>
+                phone.sqlite.databases.set(
+                    'flight-index.db',
+                    Buffer.alloc(4096, 7),
+                ),
+        ],
+        ['garbled', phone => sql(phone, "UPDATE flights SET record = '{'")],
+        [
+            'holding something else',
+            phone => sql(phone, "UPDATE flights SET record = '{}'"),
+        ],
+        [
+            'out of date',
+            phone =>
+                sql(
+                    phone,
+                    "UPDATE flights SET record_bytes = 1, record = json_set(record, '$.notes', 'old')",
+                ),
+        ],
+        [
+            'from a newer version',
+            phone => sql(phone, 'PRAGMA user_version = 99'),
+        ],
+        [
+            'locked by another tab',
+            phone =>
+                phone.sqlite.openDatabaseAsync
+                    .mockRejectedValueOnce(new Error('locked'))
+                    .mockRejectedValueOnce(new Error('locked')),
+        ],
+    ])('is whole when the index is %s', async (_name, damage) => {
+        const { phone, flights } = await filledBook()
+        await damage(phone)
+        expect(await (await phone.launch()).listFlights()).toEqual(flights)
+    })
+
+    it('restores the figures from the IGC files alone', async () => {
+        const { phone, flights } = await filledBook()
+        for (const { id } of flights)
+            await phone.files.remove(`flights/${id}.jsonl`)
+        const figures = flights.map(({ id, startedAt, scoredKm }) => ({
+            id,
+            startedAt,
+            scoredKm,
+        }))
+        expect(await (await phone.launch()).listFlights()).toMatchObject(
+            figures,
+        )
+    })
+})
+
+describe('the archive', () => {
+    it('restores the whole book on another phone, and only once', async () => {
+        const { app, flights } = await filledBook()
+        const { name, bytes } = await app.bookArchive()
+        expect(
+            Buffer.from(unzipSync(bytes)[flights[0].igcPath]).toString(),
+        ).toBe(SECOND)
+
+        const other = await new Phone().launch()
+        await other.importFlights([namedFile(name, bytes)])
+        await other.idle()
+        expect(await other.listFlights()).toEqual(flights)
+        expect(
+            await other.importFlights([namedFile(name, bytes)]),
+        ).toMatchObject({ added: [], failed: [] })
+    })
+
+    it('brings the notes to a flight that was imported on its own', async () => {
+        const { app, flights } = await filledBook()
+        const { name, bytes } = await app.bookArchive()
+        const other = await new Phone().launch()
+        await other.importFlights([
+            namedFile('a.igc', FIRST),
+            namedFile(name, bytes),
+        ])
+        expect((await other.listFlights()).map(({ notes }) => notes)).toEqual(
+            flights.map(({ notes }) => notes),
+        )
+    })
+
+    it('takes any zip of IGC files, and refuses a damaged one', async () => {
+        const app = await new Phone().launch()
+        const zip = zipSync({
+            '../2026/a.IGC': Buffer.from(FIRST),
+            '__MACOSX/._a.IGC': Buffer.from('x'),
+            'b.txt': Buffer.from('x'),
+        })
+        const flipped = zip.map((byte, at) => (at === 500 ? ~byte : byte))
+        const report = await app.importFlights([
+            namedFile('cut.zip', zip.subarray(0, 900)),
+            namedFile('bad.zip', flipped),
+            namedFile('good.zip', zip),
+        ])
+        expect(report.added).toHaveLength(1)
+        expect(report.failed.map(({ name }) => name)).toEqual([
+            'cut.zip',
+            'a.IGC',
+        ])
+    })
+})

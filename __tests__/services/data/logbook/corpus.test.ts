@@ -1,0 +1,91 @@
+import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { Phone } from '../../../support/logbook-app'
+import { expectValidIgc } from '../../../support/igc-conformance'
+import { finishJob } from '@vario/engine/job'
+import { readFileSync } from 'node:fs'
+import { readIgc } from '@vario/formats/igc/read'
+import { readLog } from '@vario/engine/book/log-contents'
+import { spawnSync } from 'node:child_process'
+import { trackFeed } from '@vario/engine/replay/track-feed'
+import { describeWithData, sharedData } from '../../../support/shared-data'
+import { flatGeoid, igcText, namedFile } from '../../../../fixtures/logs'
+
+const hasGpsBabel = spawnSync('gpsbabel', ['-V']).status === 0
+
+/** Every other file holds one flight. The first of these never leaves the ground. */
+const FLIGHTS_IN: Record<string, number> = {
+    'xctrack_colombia_2min_zerobaro.igc': 0,
+    'flymaster_lunch_break.igc': 2,
+    'no_a_record_middle_landing.igc': 2,
+}
+
+describeWithData('real flights', () => {
+    const rows = readFileSync(sharedData('igc/EXPECTED.tsv'), 'utf8')
+        .trim()
+        .split('\n')
+        .slice(1)
+        .map(row => row.split('\t'))
+    const bytesOf = (name: string) => readFileSync(sharedData('igc', name))
+    const logs: string[] = []
+
+    it.each(rows.map(row => row.slice(0, 2)))(
+        '%s reads, and replays into valid logs of the same flights',
+        (name, fixes) => {
+            const { track, problems } = finishJob(readIgc(bytesOf(name)))
+            expect([
+                track.valid.reduce((sum, valid) => sum + valid),
+                problems,
+            ]).toEqual([Number(fixes), []])
+            const flights = finishJob(readLog(bytesOf(name))).flights.filter(
+                flight => !flight.looksLikeRide,
+            )
+            expect(flights.length).toBe(FLIGHTS_IN[name] ?? 1)
+
+            const desk = new DeskFlight(flatGeoid)
+            const events: number[] = []
+            desk.logger.on('takeoff', t => events.push(t))
+            desk.logger.on('landing', t => events.push(t))
+            desk.fly(trackFeed(track, flatGeoid))
+            const within30S = (t: number) =>
+                expect.closeTo(t, -Math.log10(60_002))
+            expect(events).toEqual(
+                flights.flatMap(({ track: { t } }) =>
+                    [t[0], t[t.length - 1]].map(within30S),
+                ),
+            )
+            for (const records of desk.logs) {
+                const text = igcText(records)
+                expect(expectValidIgc(text).fixes.length).toBe(records.length)
+                logs.push(text)
+            }
+        },
+    )
+
+    ;(hasGpsBabel ? it : it.skip)(
+        'GPSBabel, if it is installed, reads every fix of those logs',
+        () => {
+            expect(logs.length).toBeGreaterThan(40)
+            for (const input of logs) {
+                const { status, stderr, stdout } = spawnSync(
+                    'gpsbabel',
+                    '-t -i igc -f - -o csv -F -'.split(' '),
+                    { input, encoding: 'utf8', maxBuffer: 1 << 28 },
+                )
+                expect([status, stderr]).toEqual([0, ''])
+                expect(stdout.split('\n').length).toBeGreaterThanOrEqual(
+                    input.split('\nB').length,
+                )
+            }
+        },
+    )
+
+    it('all import', async () => {
+        const app = await new Phone().launch({ refining: false })
+        const report = await app.importFlights(
+            rows.map(([name]) => namedFile(name, bytesOf(name))),
+        )
+        expect([report.added.length, report.duplicates, report.failed]).toEqual(
+            [rows.length + 2, [], []],
+        )
+    })
+})
