@@ -110,6 +110,11 @@ describe('rides', () => {
         ['a cable car up', [overGround(400, 6, 2.5)], true],
         ['a cable car down', [overGround(400, 6, -2.5)], true],
         ['a straight glide', [glide(240)], false],
+        [
+            'a hang glider’s fast, flat glide',
+            [overGround(300, 25, -1.2)],
+            false,
+        ],
         ['a flight with a thermal', SHORT_FLIGHT, false],
         [
             'a flight that ends above its take-off',

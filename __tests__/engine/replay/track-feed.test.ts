@@ -1,3 +1,4 @@
+import { DeskFlight } from '@vario/engine/replay/desk-flight'
 import type { Fix } from '@vario/types/samples'
 import type { IgcFix } from '@vario/formats/igc/write'
 import { altitudeAtPressure } from '@vario/engine/geo/atmosphere'
@@ -20,11 +21,11 @@ const climb = (seconds: number[]): IgcFix[] =>
 const every = (stepS: number) =>
     Array.from({ length: 60 / stepS + 1 }, (_, i) => i * stepS)
 
+const feedOf = (text: string) =>
+    trackFeed(finishJob(readIgc(Buffer.from(text))).track, () => 50)
+
 const play = (text: string) => {
-    const feed = trackFeed(
-        finishJob(readIgc(Buffer.from(text))).track,
-        () => 50,
-    )
+    const feed = feedOf(text)
     const heard = {
         fixes: [] as Fix[],
         heights: [] as number[],
@@ -72,14 +73,17 @@ describe('trackFeed', () => {
         ).toBe(ellM),
     )
 
-    it('makes pressure from GNSS height where the file has none', () => {
-        const { heights } = play(
-            igcText(climb(every(4)).map(fix => ({ ...fix, baroAltM: null }))),
+    it('leaves the vario to GNSS height where the file has no pressure altitude', () => {
+        const text = igcText(
+            climb(every(4)).map(fix => ({ ...fix, baroAltM: null })),
         )
-        expect([heights[0], heights.at(-1)]).toEqual([
-            expect.closeTo(1050),
-            expect.closeTo(1140, 0),
-        ])
+        const { computer } = new DeskFlight(() => 50)
+        feedOf(text).advance(50, computer)
+        expect(computer.state).toMatchObject({
+            varioSource: 'gnss',
+            varioMs: expect.closeTo(1.5, 1),
+            altitudeM: expect.closeTo(1125, 0),
+        })
     })
 
     it('makes up nothing in a gap, and shortens it', () => {

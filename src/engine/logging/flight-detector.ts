@@ -10,6 +10,9 @@ const START_HEIGHT_S = 60
 /** A launch into a strong wind meets the rule late, so the take-off is looked for this far back. */
 export const LOOK_BACK_S = 120
 
+/** In a strong wind, a glider just launched may all but stand still for this long. */
+const LULL_S = 10
+
 /** A brisk walk, plus GNSS noise. Shorter bursts than three seconds are noise too. */
 const FOOT_SPEED_KMH = 9
 const BURST_S = 3
@@ -65,9 +68,9 @@ export class FlightDetector {
                 this.beginLeg(this.livelySinceT)
             }
         } else if (motion.position || motion.heightM !== null) {
-            this.livelySinceT = null
             this.calm ??= new CalmSpell(motion, this.cameDown(motion))
             this.calm.push(motion)
+            if (this.calm.durationS >= LULL_S) this.livelySinceT = null
         }
 
         if (this.takeoffT === null) return this.takeOff(motion)
@@ -88,7 +91,7 @@ export class FlightDetector {
         const landed =
             calm &&
             (calm.cameDown ||
-                calm.restS >= Math.min(STOP_S, calm.durationS / 2))
+                calm.flatS >= Math.min(STOP_S, calm.durationS / 2))
         const last = landed ? calm.first : this.recent.at(-1)
         return this.takeoffT !== null && last ? this.land(last.t) : null
     }

@@ -24,6 +24,8 @@ const LEVEL_SLOPE = 0.015
 /** At road speeds a glider sinks by one in ten; few roads keep up one in twelve. */
 const ROAD_SPEED_KMH = 50
 const ROAD_SLOPE = 0.08
+/** With a tail wind a glide is as flat as a road, but it still loses height this fast. */
+const GLIDING_SINK_MS = 0.6
 
 /** Tells a car, train or cable car from a glider. In doubt it is a glider. */
 export class RideJudge {
@@ -59,13 +61,16 @@ export class RideJudge {
         // A log without heights says nothing more.
         if (!this.level) return false
 
+        const sinkMs = ((downM - upM) * 1000) / (this.lastT - first.t)
         const slope = (upM + downM) / pathM
         const straightness = distanceM(start, stride) / pathM
         return (
             (upM > RIDE_UP_M && downM < upM / 6) ||
             (slope > CABLE_SLOPE && straightness > CABLE_STRAIGHTNESS) ||
             slope < LEVEL_SLOPE ||
-            (slope < ROAD_SLOPE && this.fastM > pathM / 3)
+            (slope < ROAD_SLOPE &&
+                this.fastM > pathM / 3 &&
+                sinkMs < GLIDING_SINK_MS)
         )
     }
 

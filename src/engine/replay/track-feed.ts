@@ -8,6 +8,8 @@ import { bearingDeg, distanceM, wrap180 } from '@vario/engine/geo/sphere'
 import { gnssHeights, orNull } from '@vario/engine/logging/heights'
 
 const SAMPLES_PER_S = 10
+/** No working barometer repeats itself exactly, and the vario takes one that does for stuck. */
+const RIPPLE_M = 0.002
 /** A gap is flown as a loss of every sensor, but nobody has to sit through more of it than this. */
 const LONGEST_GAP_S = 60
 
@@ -33,19 +35,19 @@ function* secondsOf(
     track: Track,
     geoid: Geoid,
 ): Generator<Second | null, null> {
-    const hasBarometer = track.baroAltM.some(Number.isFinite)
     const hasGnssHeight = track.gnssAltM.some(Number.isFinite)
     const fixAt = (index: number): Second => {
-        const { ellM, mslM } = gnssHeights(track, index, geoid)
+        const { ellM } = gnssHeights(track, index, geoid)
         return {
             t: track.t[index],
             lat: track.lat[index],
             lon: track.lon[index],
+            // Fixes without a height would all be logged as invalid.
             ellM: hasGnssHeight
                 ? ellM
                 : track.baroAltM[index] +
                   geoid(track.lat[index], track.lon[index]),
-            pressureAltM: hasBarometer ? track.baroAltM[index] : mslM,
+            pressureAltM: track.baroAltM[index],
         }
     }
     if (track.t.length === 0) return null
@@ -105,7 +107,10 @@ const smoothHeight = (heights: number[], share: number): number => {
     )
 }
 
-/** Flies a logged track again, as pressure samples, fixes and ticks. Where a file has only one of the two heights, it stands in for the other. */
+/**
+ * Flies a logged track again, as pressure samples, fixes and ticks. A file
+ * without pressure altitude flies like a phone without a barometer.
+ */
 export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
     const track = finishJob(cleanTrack(logged))
     let durationS = 0
@@ -144,7 +149,10 @@ export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
                 const fix = part === 0 ? nextSecond() : null
                 const metres = smoothHeight(heights, part / SAMPLES_PER_S)
                 if (!Number.isNaN(metres))
-                    sink.pressure(clockS, pressureAtAltitude(metres))
+                    sink.pressure(
+                        clockS,
+                        pressureAtAltitude(metres + RIPPLE_M * (sample % 2)),
+                    )
                 if (fix) sink.fix(clockS, fix)
                 sink.tick(clockS)
             }

@@ -1,16 +1,8 @@
 import type { FlightProfile } from '@vario/types/analysis'
 import type { Job } from '@vario/engine/job'
 import type { Score } from '@vario/types/score'
+import { routeName } from '@vario/utils/route-names'
 import { writeKml } from './write'
-
-const ROUTE_NAMES = {
-    open: 'Open distance',
-    straight: 'Straight line',
-    threeTp: '3-turnpoint distance',
-    freeTriangle: 'Free triangle',
-    faiTriangle: 'FAI triangle',
-    closedTriangle: 'Closed triangle',
-}
 
 /** A flight with the route that earns its points. */
 export const scoredFlightKml = (
@@ -21,7 +13,7 @@ export const scoredFlightKml = (
     return writeKml({
         ...flight,
         route: best && {
-            name: `${ROUTE_NAMES[best.kind]}, ${best.distanceKm.toFixed(2)} km`,
+            name: `${routeName(best)}, ${best.distanceKm.toFixed(2)} km`,
             points: best.points,
             closed: best.closing !== null,
         },

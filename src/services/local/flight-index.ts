@@ -43,7 +43,13 @@ const readEntries = async (db: SQLiteDatabase): Promise<IndexEntry[]> => {
         recordBytes: number
         record: string
     }>('SELECT id, record_bytes AS recordBytes, record FROM flights')
-    return rows.map(row => ({ ...row, record: JSON.parse(row.record) }))
+    return rows.map(row => {
+        const entry: IndexEntry = { ...row, record: JSON.parse(row.record) }
+        // SQLite has no checksums, and checking every field would take longer than opening the book may.
+        if (!entry.record.summary?.startedAt)
+            throw new Error('The flight index is damaged')
+        return entry
+    })
 }
 
 const open = async (): Promise<FlightIndex> => {
