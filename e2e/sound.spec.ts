@@ -139,3 +139,19 @@ test('volumes are kept, and tone files go out and come back', async ({
     await button(page, 'Delete').click()
     await expect(page.getByRole('radio', { name: 'Classic' })).toBeChecked()
 })
+
+test('a save that fails says so and keeps the edits', async ({ page }) => {
+    await field(page, 'Sink').fill('-3.3')
+    await page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+            throw new Error('The storage is full')
+        }
+    })
+    await button(page, 'Save').click()
+    await expect(page.getByText('The storage is full')).toBeVisible()
+    await expect(
+        page.getByRole('radio', { name: 'Classic', exact: true }),
+    ).toBeChecked()
+    await expect(field(page, 'Sink')).toHaveValue('-3.3')
+    await expect(button(page, 'Save')).toBeEnabled()
+})

@@ -114,6 +114,7 @@ describe('XC Tracer', () => {
         ],
         ['tone=0,400,500,50\n'.repeat(65), /65 tones; the limit is 64/],
         ['{"freq":', /not valid JSON/],
+        [`// mine\n${writeSkyDrop(classic)}`, /not valid JSON/],
         ['{"name":"x"}', /Not a SkyDrop audio profile: "freq" is missing/],
         [
             writeSkyDrop(classic).replace('"2 m/s":830,', ''),

@@ -6,7 +6,7 @@ import { readXcTracer } from './xctracer'
 /** Reads either tone format, told apart by its content. Throws an error that names what is wrong. */
 export const readTones = (bytes: Uint8Array): ImportedTones => {
     const text = decodeText(bytes)
-    return text.trimStart().startsWith('{')
+    return /^\s*\{|"freq"\s*:/.test(text)
         ? readSkyDrop(text)
         : readXcTracer(text)
 }

@@ -18,7 +18,12 @@ let mockLinks: {
     open: boolean
 }[] = []
 
-jest.mock('@vario/services/device/sensor-source', () => ({}))
+jest.mock('@vario/services/data/cockpit/source', () => ({
+    switchedOff: require('@vario/services/data/cockpit/readings').defineReading(
+        'switchedOff',
+        false,
+    ),
+}))
 jest.mock('@vario/services/device/crash-reports', () => ({
     reportError: jest.fn(),
 }))

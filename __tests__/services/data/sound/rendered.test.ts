@@ -12,7 +12,12 @@ const mockSession = {
 const mockAudio: typeof import('../../../support/rendered-audio') = require('../../../support/rendered-audio')
 const { RATE, RenderedContext } = mockAudio
 
-jest.mock('@vario/services/device/sensor-source', () => ({}))
+jest.mock('@vario/services/data/cockpit/source', () => ({
+    switchedOff: require('@vario/services/data/cockpit/readings').defineReading(
+        'switchedOff',
+        false,
+    ),
+}))
 jest.mock('react-native-audio-api', () => ({
     AudioContext: mockAudio.RenderedContext,
     AudioManager: mockSession,
