@@ -16,6 +16,9 @@ interface ProfileGlideProps {
     marginM: number
 }
 
+/** Keeps a near crest's label clear of the pilot's and the scale's. */
+const CREST_LABEL_FROM = 135
+
 /** The glide over a profile: its line and margin, the crest that matters, and how it ends. */
 const ProfileGlide: React.FC<ProfileGlideProps> = ({
     section,
@@ -123,7 +126,7 @@ const ProfileGlide: React.FC<ProfileGlideProps> = ({
                         halo={panel}
                     />
                     <HaloText
-                        x={x(crest.atM)}
+                        x={Math.max(x(crest.atM), CREST_LABEL_FROM)}
                         y={ridge ? y(crest.elevM) - 8 : y(crest.elevM) + 20}
                         within={right}
                         text={`Ridge ${roughUnless(crest.certain, signed(units.altitude.text(crest.clearanceM)))}`}

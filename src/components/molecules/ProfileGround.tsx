@@ -53,7 +53,7 @@ const ProfileGround: React.FC<ProfileGroundProps> = ({ section, scale }) => {
     const levels = multiplesWithin(
         low,
         high,
-        roundStepBelow((high - low) / Math.max(2, (bottom - top) / 90)),
+        roundStepBelow((high - low) / Math.max(2, (bottom - top) / 130)),
     )
         .map(altitude.toStored)
         .filter(

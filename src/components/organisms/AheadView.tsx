@@ -1,6 +1,7 @@
 import AheadCompass from '@vario/components/molecules/AheadCompass'
 import AheadLand from '@vario/components/molecules/AheadLand'
 import AheadMarks from '@vario/components/molecules/AheadMarks'
+import AheadRanges from '@vario/components/molecules/AheadRanges'
 import type { Motion } from '@vario/hooks/terrain-view/use-situation'
 import React from 'react'
 import type { Situation } from '@vario/engine/terrain/outlook'
@@ -37,6 +38,7 @@ const AheadView: React.FC<AheadViewProps> = ({ situation }) => {
                     height={frame.lens.height}
                     style={styles.drawing}>
                     <AheadLand frame={frame} />
+                    <AheadRanges frame={frame} />
                     <AheadCompass frame={frame} />
                     <AheadMarks frame={frame} />
                 </Svg>

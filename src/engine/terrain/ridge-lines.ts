@@ -54,3 +54,15 @@ export class RidgeLinker {
         )
     }
 }
+
+/** Adds a point to the last of `lines` if that ended in the column before, and else begins a new line. */
+export const extend = (
+    lines: number[][],
+    x: number,
+    y: number,
+    columnWidth: number,
+): void => {
+    const line = lines[lines.length - 1]
+    if (line && x - line[line.length - 2] < 1.5 * columnWidth) line.push(x, y)
+    else lines.push([x, y])
+}

@@ -7,10 +7,10 @@ import { CURVATURE, type Lens } from './lens'
 import { type LandColors, lightOn, lit, tintAt } from './tints'
 import { METRES_PER_DEGREE, RAD } from '@vario/engine/geo/sphere'
 import { type Pilot, RANGE_M } from './glide'
-import { type RidgeLine, RidgeLinker } from './ridge-lines'
+import { type RidgeLine, RidgeLinker, extend } from './ridge-lines'
 
 /** The shading is soft and the crests are drawn over it as lines, so few pixels are enough. */
-const PIXELS = 25_000
+const PIXELS = 23_000
 const MOST_COLUMNS = 160
 /** Each step along a ray is this much farther than the last. */
 const STEP_RATIO = 1.035
@@ -36,6 +36,8 @@ export interface ViewAhead {
     /** x and y by turns, from left to right. */
     skyline: number[]
     ridges: RidgeLine[]
+    /** For each of `rangesM`, the seen stretches of the ground at that distance. */
+    ranges: number[][][]
 }
 
 const swatches = new WeakMap<LandColors, Int32Array>()
@@ -74,6 +76,7 @@ export function* renderAhead(
     facingDeg: number,
     lens: Lens,
     colors: LandColors,
+    rangesM: readonly number[] = [],
 ): Job<ViewAhead> {
     const swatch = yield* swatchOf(colors)
     const width = Math.min(
@@ -112,6 +115,7 @@ export function* renderAhead(
     const sunNorth = Math.cos((facingDeg - 105) * RAD)
     const linker = new RidgeLinker(columnPoints)
     const skyline: number[] = []
+    const ranges = rangesM.map((): number[][] => [])
 
     const paintColumn = (pixelColumn: number): number => {
         const screenX = (pixelColumn + 0.5) * columnPoints
@@ -119,6 +123,9 @@ export function* renderAhead(
         const dx = (sin + side * cos) / blockEastM
         const dy = (side * sin - cos) / BLOCK_M
         const fall = CURVATURE * (1 + side * side)
+        const slant = Math.sqrt(1 + side * side)
+        let range = 0
+        let rangeDepthM = rangesM[0] / slant
         let key = -1
         let { cells, samples } = store.blockAt(0)
         let seenY = Infinity
@@ -181,7 +188,7 @@ export function* renderAhead(
             const riseNorth = (-south * cells) / (2 * BLOCK_M)
             const steepness = riseEast * riseEast + riseNorth * riseNorth
             const light = lightOn(
-                1.3 * (riseEast * sunEast + riseNorth * sunNorth),
+                1.6 * (riseEast * sunEast + riseNorth * sunNorth),
                 steepness,
             )
             let tint =
@@ -204,6 +211,22 @@ export function* renderAhead(
             const isBehindCrest = step - seenStep > HIDDEN_STEPS
             if (isBehindCrest && seenY < height)
                 linker.add(screenX, seenY * rowPoints, depths[seenStep])
+            for (
+                ;
+                rangeDepthM <= depthM;
+                rangeDepthM = rangesM[++range] / slant
+            ) {
+                if (seenStep !== step - 1 || rangeDepthM < depths[seenStep])
+                    continue
+                const share =
+                    (depthM - rangeDepthM) / (depthM - depths[seenStep])
+                extend(
+                    ranges[range],
+                    screenX,
+                    (screenY + (seenY - screenY) * share) * rowPoints,
+                    columnPoints,
+                )
+            }
             const fromColor = isBehindCrest || step === 0 ? color : seenColor
             for (
                 ;
@@ -253,5 +276,6 @@ export function* renderAhead(
         top: topRow * rowPoints,
         skyline,
         ridges: linker.finish(),
+        ranges,
     }
 }

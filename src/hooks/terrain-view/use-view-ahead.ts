@@ -8,6 +8,7 @@ import { runJob } from '@vario/services/data/cockpit/jobs'
 import { store } from '@vario/services/data/terrain/elevation'
 import { useLandColors } from './use-land-colors'
 import { useLiveResult } from './use-live-result'
+import { useUnits } from '@vario/hooks/use-units'
 import { type Lens, lensFor } from '@vario/engine/terrain/lens'
 import {
     type Outlook,
@@ -19,6 +20,7 @@ import { type ViewAhead, renderAhead } from '@vario/engine/terrain/view-ahead'
 /** A picture with what is marked on it, all from one moment. */
 export interface AheadFrame extends Omit<ViewAhead, 'picture'>, Outlook {
     uri: string
+    rangesM: number[]
     lens: Lens
     facingDeg: number
     situation: Situation & Motion
@@ -28,11 +30,14 @@ export interface AheadFrame extends Omit<ViewAhead, 'picture'>, Outlook {
 
 /** A picture for each fix. */
 const REFRESH_MS = 900
+/** Lines are laid over the ground at these distances, in the pilot's unit. They give it shape and scale. */
+const RANGES = [0.2, 0.5, 1, 2, 3, 5, 10]
 
 function* frameOf(
     situation: Situation & Motion,
     lens: Lens,
     colors: LandColors,
+    rangesM: number[],
     lastFacingDeg: number,
 ): Job<AheadFrame> {
     const { pilot, trackDeg, target } = situation
@@ -44,12 +49,14 @@ function* frameOf(
         facingDeg,
         lens,
         colors,
+        rangesM,
     )
     return {
         ...view,
         ...(yield* findOutlook(store, situation)),
         uri: yield* pngUri(picture),
         lens,
+        rangesM,
         facingDeg,
         situation,
         targetGroundM:
@@ -62,6 +69,8 @@ export const useViewAhead = (
     size: Size | null,
 ): AheadFrame | null => {
     const colors = useLandColors()
+    const { distance } = useUnits()
+    const rangesM = RANGES.map(range => 1000 * distance.toStored(range))
     return useLiveResult<AheadFrame>(
         size &&
             ((signal, last) =>
@@ -70,6 +79,7 @@ export const useViewAhead = (
                         situation,
                         lensFor(size.width, size.height),
                         colors,
+                        rangesM,
                         last?.facingDeg ?? 0,
                     ),
                     signal,
