@@ -7,7 +7,7 @@ import React from 'react'
 import type { Situation } from '@vario/engine/terrain/outlook'
 import Svg from 'react-native-svg'
 import { bearingText } from '@vario/utils/units'
-import { useLayoutSize } from '@vario/hooks/use-layout-size'
+import { useSize } from '@vario/hooks/use-size'
 import { useViewAhead } from '@vario/hooks/terrain-view/use-view-ahead'
 import { StyleSheet, View } from 'react-native'
 
@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
 
 /** The land along the ground track, in perspective. */
 const AheadView: React.FC<AheadViewProps> = ({ situation }) => {
-    const [size, onLayout] = useLayoutSize()
+    const [size, onLayout] = useSize()
     const frame = useViewAhead(situation, size)
     return (
         <View

@@ -8,8 +8,8 @@ import type { Situation } from '@vario/engine/terrain/outlook'
 import Svg from 'react-native-svg'
 import { bearingText } from '@vario/utils/units'
 import { scaleFor } from '@vario/utils/profile-scale'
-import { useLayoutSize } from '@vario/hooks/use-layout-size'
 import { useSection } from '@vario/hooks/terrain-view/use-section'
+import { useSize } from '@vario/hooks/use-size'
 import React, { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, touch } from '@vario/theme'
@@ -32,11 +32,11 @@ const styles = StyleSheet.create({
 /** The ground to the target or along the track, seen from the side. */
 const ProfileView: React.FC<ProfileViewProps> = ({ situation }) => {
     const { target, trackDeg, wing, wind } = situation
-    const [size, onLayout] = useLayoutSize()
+    const [size, onLayout] = useSize()
     const [prefersTrack, setPrefersTrack] = useState(false)
     const along = target && !prefersTrack ? 'target' : 'track'
     const section = useSection(situation, along)
-    const scale = section && size && scaleFor(section, size)
+    const scale = section && size.height > 0 ? scaleFor(section, size) : null
     const title = along === 'target' ? `To ${target?.name}` : 'Along your track'
 
     return (

@@ -27,9 +27,10 @@ export interface Block {
 
 /** About 700 m a side: a glide meets few patches, and clears most of them whole. */
 const PATCHES = 15
-/** A coarse height counts as much as a real sample this many cells away, so it rules only deep inside a void. */
-const COARSE_AS_CELLS = 40
-const SMOOTHING_PASSES = 2
+/** Farther than this from surveyed ground, a void fades into the coarse layer. */
+const TRUSTED_CELLS = 16
+/** How far each pass of smoothing reaches. */
+const SMOOTHING_CELLS = [7, 5, 3, 2, 1, 1]
 
 export const blockBytes = (cells: number): number => (cells + 1) ** 2 * 2
 
@@ -77,32 +78,44 @@ function* fillVoids(
     for (let row = 0; row < side; row++) {
         for (let at = row * side; at < (row + 1) * side; at++) {
             if (samples[at] !== UNKNOWN) continue
-            const lack = 1 / COARSE_AS_CELLS - weights[at]
+            const trust = Math.min(1, weights[at] * TRUSTED_CELLS) ** 2
+            const nearM = trust > 0 ? sums[at] / weights[at] : null
             const coarseM =
-                lack > 0
+                trust < 1
                     ? fallback((at % side) / (side - 1), row / (side - 1))
                     : null
-            if (coarseM !== null)
-                samples[at] = estimate(
-                    (sums[at] + lack * coarseM) * COARSE_AS_CELLS,
-                )
-            else if (weights[at] > 0)
-                samples[at] = estimate(sums[at] / weights[at])
+            samples[at] = estimate(
+                nearM === null || coarseM === null
+                    ? (nearM ?? coarseM)
+                    : coarseM + (nearM - coarseM) * trust,
+            )
         }
         yield
     }
     if (samples.includes(UNKNOWN)) return
     // Rows and columns were filled each by itself, which leaves stripes.
-    for (let pass = 0; pass < SMOOTHING_PASSES; pass++) {
-        for (let row = 1; row < side - 1; row++) {
-            for (let at = row * side + 1; at < (row + 1) * side - 1; at++) {
-                if (samples[at] & 1) {
-                    const across = samples[at - 1] + samples[at + 1]
-                    const down = samples[at - side] + samples[at + side]
-                    samples[at] = ((across + down) >> 2) | 1
-                }
+    for (const reach of SMOOTHING_CELLS) {
+        for (let row = 0; row < side; row++) {
+            const up = Math.min(reach, row) * side
+            const down = Math.min(reach, side - 1 - row) * side
+            for (
+                let column = 0, at = row * side;
+                column < side;
+                column++, at++
+            ) {
+                if ((samples[at] & 1) === 0) continue
+                // Beside surveyed ground a far neighbour would make a step.
+                if (reach > 1 && weights[at] * reach > 1) continue
+                const left = column < reach ? column : reach
+                const right = column + reach < side ? reach : side - 1 - column
+                const sum =
+                    samples[at - left] +
+                    samples[at + right] +
+                    samples[at - up] +
+                    samples[at + down]
+                samples[at] = (sum >> 2) | 1
             }
-            if (row % 8 === 0) yield
+            if (row % 4 === 0) yield
         }
     }
 }

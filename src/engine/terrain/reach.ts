@@ -9,6 +9,11 @@ import { type Pilot, RANGE_M, marginFor, traceGlide } from './glide'
 
 /** Two degrees apart: 350 m at 10 km, less than the width of a summit. */
 export const RAYS = 180
+/** About the error of a fix. Each ray gives it up, which also covers the rounding of the walk. */
+const SLACK_M = 10
+
+const keptOf = (lengthM: number | null): number =>
+    lengthM === null ? RANGE_M : Math.max(0, lengthM - SLACK_M)
 
 /** How far a straight glide carries on each bearing, clockwise from north, keeping the margin. */
 export interface Reach {
@@ -42,8 +47,8 @@ export function* findReach(
             RANGE_M,
             margin,
         )
-        reach.checkedM.push(doubtM ?? hitM ?? RANGE_M)
-        reach.estimatedM.push(hitM ?? doubtM ?? RANGE_M)
+        reach.checkedM.push(keptOf(doubtM ?? hitM))
+        reach.estimatedM.push(keptOf(hitM ?? doubtM))
         yield
     }
     return reach

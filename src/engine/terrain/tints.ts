@@ -44,6 +44,9 @@ export const lit = (colors: LandColors, color: Rgb, light: number): Rgb =>
 
 /** The light on a slope that rises by `toSun` towards the sun, and whose steepest rise is √`steepness`. */
 export const lightOn = (toSun: number, steepness: number): number => {
-    const light = (LEVEL_LIGHT - 0.73 * toSun) / Math.sqrt(1 + steepness)
-    return light < 0 ? 0 : light > 0.999 ? 0.999 : light
+    const facing = (LEVEL_LIGHT - 0.73 * toSun) / Math.sqrt(1 + steepness)
+    if (facing >= LEVEL_LIGHT) return facing < 0.999 ? facing : 0.999
+    // The shade deepens on past the sun's edge, so that a north face keeps its shape.
+    const share = facing > -1 ? (1 + facing) / (1 + LEVEL_LIGHT) : 0
+    return LEVEL_LIGHT * share * share
 }

@@ -19,8 +19,8 @@ export interface GroundVisitor {
     ): boolean
 }
 
-/** Over this length a straight line on the grid strays under a metre from the great circle, up to 60° of latitude. */
-const LEG_M = 5000
+/** Over this length a straight line on the grid strays under 15 cm from the great circle, up to 60° of latitude. */
+const LEG_M = 2000
 /** Looks just past a border, to tell which cell the ray enters. */
 const NUDGE_M = 1e-4
 

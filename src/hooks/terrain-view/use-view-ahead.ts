@@ -66,24 +66,25 @@ function* frameOf(
 
 export const useViewAhead = (
     situation: Situation & Motion,
-    size: Size | null,
+    size: Size,
 ): AheadFrame | null => {
     const colors = useLandColors()
     const { distance } = useUnits()
     const rangesM = RANGES.map(range => 1000 * distance.toStored(range))
     return useLiveResult<AheadFrame>(
-        size &&
-            ((signal, last) =>
-                runJob(
-                    frameOf(
-                        situation,
-                        lensFor(size.width, size.height),
-                        colors,
-                        rangesM,
-                        last?.facingDeg ?? 0,
-                    ),
-                    signal,
-                )),
+        size.width < 1 || size.height < 1
+            ? null
+            : (signal, last) =>
+                  runJob(
+                      frameOf(
+                          situation,
+                          lensFor(size.width, size.height),
+                          colors,
+                          rangesM,
+                          last?.facingDeg ?? 0,
+                      ),
+                      signal,
+                  ),
         { subject: size, everyMs: REFRESH_MS },
     )
 }

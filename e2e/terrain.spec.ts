@@ -1,0 +1,148 @@
+import { gzipSync } from 'node:zlib'
+import { type Page, expect, test } from '@playwright/test'
+import {
+    button,
+    goBack,
+    numberIn,
+    openSetting,
+    pick,
+    startReplay,
+} from './support/app'
+import { hgtBytes, makeTile } from '../fixtures/terrain'
+
+const upload = (name: string, bytes: Uint8Array) => ({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+})
+
+/** A plain at 500 m with one thin wall of 1,900 m, along 45.55° N. */
+const walledPlain = () =>
+    upload(
+        'N45E006.hgt.gz',
+        gzipSync(
+            hgtBytes(
+                makeTile('N45E006', (column, row) =>
+                    row === 540 ? 1900 : 500 + (column % 2),
+                ),
+            ),
+        ),
+    )
+
+/** Twenty minutes north from 45.5° N at 10 m/s, sinking 1 m/s from 2,000 m. */
+const glideNorth = () => {
+    const pad = (value: number, width: number) =>
+        String(Math.round(value)).padStart(width, '0')
+    const fixes = Array.from({ length: 1200 }, (_, s) => {
+        const height = pad(2000 - s, 5)
+        return `B12${pad(Math.floor(s / 60), 2)}${pad(s % 60, 2)}45${pad(30_000 + s * 5.396, 5)}N00630000EA${height}${height}`
+    })
+    return upload(
+        'north.igc',
+        Buffer.from(
+            ['AXXX001', 'HFDTE010726', 'HFALGALTGPS:GEO', ...fixes].join(
+                '\r\n',
+            ),
+        ),
+    )
+}
+
+const show = (page: Page, view: string) =>
+    page.getByRole('radio', { name: view, exact: true }).click()
+
+const tapMap = async (page: Page, down: number) => {
+    const map = page.getByTestId('map').filter({ visible: true })
+    const { width, height } = (await map.boundingBox())!
+    // The map is 20 km wide.
+    await map.click({
+        position: { x: width / 2, y: height / 2 + (down * width) / 20 },
+    })
+}
+
+test('coarse terrain leads to the import, and the tile turns a guess into a verdict', async ({
+    page,
+}) => {
+    await page.goto('/')
+    await startReplay(page, 1, glideNorth())
+    await button(page, 'Terrain').click()
+    await expect(page.getByTestId('terrain-height')).toContainText('≈')
+    await show(page, 'Map')
+    await tapMap(page, 3)
+    await expect(button(page, /^Target: Unchecked for ridges/)).toBeVisible()
+
+    await button(page, /^Only coarse terrain.*N45E006/).click()
+    await expect(page.getByText('Under your position')).toBeVisible()
+    await pick(
+        page,
+        () => button(page, 'Import tiles').click(),
+        walledPlain(),
+        upload('N46E006.hgt', new Uint8Array(99)),
+    )
+    await expect(page.getByText('Imported N45E006')).toBeVisible()
+    await expect(
+        page.getByText(/Refused N46E006.hgt: it holds 99 bytes/),
+    ).toBeVisible()
+    await goBack(page)
+
+    await expect(button(page, /^Target: Clear/)).toBeVisible()
+    await expect(button(page, /^Only coarse/)).toBeHidden()
+    expect(await numberIn(page, 'terrain-height')).toBeGreaterThan(1350)
+    await tapMap(page, -7)
+    await expect(
+        button(page, /^Target: Ridge in the way at [45]\.\d km/),
+    ).toBeVisible()
+    await show(page, 'Profile')
+    await expect(page.getByTestId('terrain-profile')).toContainText(
+        /Ridge −\d+ m/,
+    )
+    await show(page, 'Ahead')
+    await expect(
+        page.getByTestId('terrain-ahead').locator('image'),
+    ).toHaveAttribute('href', /^data:image\/png/)
+    await expect(page.getByTestId('terrain-touchdown')).toHaveText(
+        /^[45]\.\d$/,
+        { timeout: 40_000 },
+    )
+})
+
+test('a tile outlives a restart, and can be removed', async ({ page }) => {
+    await page.goto('/setup/terrain')
+    await pick(page, () => button(page, 'Import tiles').click(), walledPlain())
+    await expect(page.getByText('Imported N45E006')).toBeVisible()
+    await page.reload()
+    await button(page, 'Remove N45E006').click()
+    await button(page, 'Remove').click()
+    await expect(page.getByText('N45E006 removed')).toBeVisible()
+    await expect(button(page, 'Remove N45E006')).toBeHidden()
+})
+
+test('the demo flight has surveyed ground with nothing imported', async ({
+    page,
+}) => {
+    await page.goto('/')
+    await startReplay(page, 1)
+    await button(page, 'Terrain').click()
+    await expect(page.getByTestId('terrain-height')).toHaveText(/^−?\d\d?$/)
+    await expect(button(page, /^Only coarse/)).toBeHidden()
+})
+
+test('a wing preset fills the form, and a wrong figure is named', async ({
+    page,
+}) => {
+    await page.goto('/')
+    await openSetting(page, 'Wing')
+    await show(page, 'Hang glider')
+    const ratio = page.getByLabel('Glide ratio')
+    await expect(ratio).toHaveValue('11')
+    await ratio.fill('80')
+    await button(page, 'Save').click()
+    await expect(
+        page.getByText('Glide ratio must be between 3 and 25'),
+    ).toBeVisible()
+    await ratio.fill('12,5')
+    await button(page, 'Save').click()
+    await expect(ratio).toBeHidden()
+    await page.goto('/settings/wing')
+    await expect(ratio).toHaveValue('12.5')
+    await expect(page.getByLabel('Trim speed')).toHaveValue('45')
+})
