@@ -88,7 +88,7 @@ const expectAgreement = (tile: Tile) => {
         [],
     )
     expect(rays.filter(({ roof }) => roof > CELL_M)).toEqual([])
-    // The others graze a crest that the bilinear surface rounds off.
+    // A ray may graze a crest that the bilinear surface rounds off.
     expect(
         rays.filter(({ smooth }) => smooth <= CELL_M).length,
     ).toBeGreaterThan(0.99 * rays.length)
