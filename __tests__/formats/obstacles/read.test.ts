@@ -101,7 +101,7 @@ it('reads a table the same from a spreadsheet with decimal commas', async () => 
 
 it('names each bad row, and keeps an obstacle whose height is unreadable', async () => {
     const { obstacles, problems } = await read(
-        `${OBSTACLE_CSV}X,,7,30,pylon,900\nY,46,5,7,1,30,pylon,900\nZ,46,7,tall,pylon,"1,184"`,
+        `${OBSTACLE_CSV}X,,7,30,pylon,900\nY,46,5,7,1,30,pylon,900\nZ,46,7,tall,pylon,high`,
     )
     expect(obstacles[2]).toMatchObject({
         id: 'Z',
@@ -110,3 +110,11 @@ it('names each bad row, and keeps an obstacle whose height is unreadable', async
     })
     expect(problems.map(({ line }) => line)).toEqual([4, 5, 6, 6])
 })
+
+it.each(['M,46.5,7.5,30,pylon,"1,184"', 'M,"46,5","7,5",30,pylon,1.184'])(
+    'tells thousands from decimals by the latitude in %s',
+    async row =>
+        expect((await read(OBSTACLE_CSV + row)).obstacles[2].topMslM).toBe(
+            1184,
+        ),
+)

@@ -136,3 +136,9 @@ it('keeps a bare ampersand as text, and reports XML that is cut short', async ()
         expect.stringContaining('cut short'),
     ])
 })
+
+it('reads a name with a line break in it', async () =>
+    expect(
+        (await read(CUP_SAMPLE.replace('Far meadow', 'Far\nmeadow')))
+            .waypoints[2].name,
+    ).toBe('Far meadow'))

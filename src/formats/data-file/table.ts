@@ -2,7 +2,7 @@ import Papa from 'papaparse'
 import type { Findings, LineReader } from './findings'
 
 const DELIMITERS = [',', ';', '\t', '|']
-/** Two decimal numbers of a coordinate's precision: such a line is a record, never the rest of a quoted cell. */
+/** Two decimal numbers of a coordinate's precision: a record has one such line, so a second is never the rest of a quoted cell. */
 const HAS_POSITION = /\d[.,]\d{2,16}[NS]?"?\s?[,;\t|]\s?"?-?\d{1,5}[.,]\d\d/i
 /** A quote left open for longer than this was a slip. */
 const MAX_CELL_LINES = 50
@@ -83,7 +83,9 @@ export const rowReader = (
         line: (text, lineNumber) => {
             if (
                 open &&
-                (open.lines.length >= MAX_CELL_LINES || HAS_POSITION.test(text))
+                (open.lines.length >= MAX_CELL_LINES ||
+                    (HAS_POSITION.test(text) &&
+                        open.lines.some(earlier => HAS_POSITION.test(earlier))))
             )
                 end()
             if (!open && /^[*#]/.test(text) && !HAS_POSITION.test(text)) return

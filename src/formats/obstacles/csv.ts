@@ -15,6 +15,13 @@ const HEADINGS = {
     top: /^top(elevation)?(a?msl)?m?$/,
 }
 
+/** The latitude shows which mark the row has for decimals, so the other one groups thousands. */
+const ungrouped = (height: string | undefined, lat = ''): string | undefined =>
+    height?.replace(
+        lat.includes(',') ? /^(\d)\.(\d{3})$/ : /^(\d),(\d{3})$/,
+        '$1$2',
+    )
+
 /** A table with the columns id, lat, lon, heightAglM, type and topMslM, in any order. */
 export const OBSTACLE_TABLE: LineFormat = {
     kind: 'obstacles',
@@ -35,8 +42,11 @@ export const OBSTACLE_TABLE: LineFormat = {
                     id: cells[columns.id],
                     at: decimalPosition(cells[columns.lat], cells[columns.lon]),
                     type: cells[columns.type],
-                    height: cells[columns.height],
-                    top: cells[columns.top],
+                    height: ungrouped(
+                        cells[columns.height],
+                        cells[columns.lat],
+                    ),
+                    top: ungrouped(cells[columns.top], cells[columns.lat]),
                     commaDecimals: delimiter === ';',
                 },
                 findings,

@@ -55,7 +55,7 @@ const settleLimit = (
 ): Limit & { text: string } => {
     const isFloor = which === 'floor'
     const lines = isFloor ? block.floors : block.ceilings
-    const texts = [...new Set(lines.map(({ text }) => text))]
+    const texts = [...new Set(lines.map(({ text }) => text))].slice(0, 3)
     const limit = texts.length === 1 ? readLimit(texts[0]) : null
     const text = texts.join(' or ') || '?'
     if (limit && limit !== (isFloor ? UNLIMITED : SURFACE))
