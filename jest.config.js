@@ -1,6 +1,12 @@
 const moduleNameMapper = { '^@vario/(.*)$': '<rootDir>/src/$1' }
 const modulePathIgnorePatterns = ['<rootDir>/dist']
-const esmOnly = ['@exodus', 'flatbush', 'flatqueue', 'lineclip', 'metar-taf-parser']
+const esmOnly = [
+    '@exodus',
+    'flatbush',
+    'flatqueue',
+    'lineclip',
+    'metar-taf-parser',
+]
 const untranspiled = [
     ...esmOnly,
     '(jest-)?react-native',
@@ -33,6 +39,10 @@ module.exports = {
         {
             displayName: 'app',
             preset: 'jest-expo',
+            setupFiles: [
+                'react-native-gesture-handler/jestSetup.js',
+                '<rootDir>/__tests__/support/phone-setup.js',
+            ],
             testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
             resolver: 'react-native-worklets/jest/resolver.js',
             transformIgnorePatterns: [

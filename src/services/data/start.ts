@@ -8,6 +8,7 @@ import { reportError } from '@vario/services/device/crash-reports'
 import { sensorSource } from '@vario/services/device/sensor-source'
 import { startAeroData } from './airspace/start'
 import { startAltimeter } from './altimeter/start'
+import { startCrashReports } from '@vario/services/device/crashlytics'
 import { startExternalVario } from './external/start'
 import { startLiveTracking } from './live/start'
 import { startLogbook } from './logbook/start'
@@ -66,6 +67,7 @@ const startSensors = async (): Promise<void> => {
 
 /** Starts everything that runs outside React. Resolves as soon as the first screen can be drawn. */
 export const startServices = async (): Promise<void> => {
+    startCrashReports().catch(reportError)
     await attempt('Settings', loadSettings)
     publishStatus()
     for (const [name, start] of Object.entries(FEATURES))

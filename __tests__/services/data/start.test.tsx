@@ -1,0 +1,193 @@
+import { demoFeed } from '@vario/engine/simulator/demo-flight'
+import {
+    IphoneFlight,
+    audio,
+    installFakePhone,
+    nativeSensors,
+    phoneState,
+} from '../../support/fake-phone'
+
+const START_T = Date.UTC(2026, 5, 14, 15, 0, 0)
+
+/** The phone app's services, with no screen mounted. Timers are fake and never run, as with Android's screen off. */
+const startApp = async (state: Partial<typeof phoneState> = {}) => {
+    jest.resetModules()
+    jest.clearAllMocks()
+    jest.useFakeTimers({
+        now: START_T,
+        doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+    })
+    Object.assign(
+        phoneState,
+        { location: true, batteryLevel: 0.9, lowPowerMode: false, volume: 0.8 },
+        state,
+    )
+    audio.levels = []
+    installFakePhone()
+    const cues = jest.fn()
+    jest.doMock('@vario/services/data/sound/cues', () => ({ playCue: cues }))
+    const app = {
+        ...require('@vario/services/data/start'),
+        ...require('@vario/services/data/cockpit/backup'),
+        ...require('@vario/services/data/cockpit/computer'),
+        ...require('@vario/services/data/cockpit/notices'),
+        ...require('@vario/services/data/cockpit/replay'),
+        ...require('@vario/services/data/cockpit/source'),
+        ...require('@vario/services/data/cockpit/status'),
+        ...require('@vario/services/data/logbook/status'),
+        disk: require('@dr.pogodin/react-native-fs').disk,
+    }
+    await app.startServices()
+    app.computer.geoid = () => -30
+    await new Promise(setImmediate)
+    stopLastApp = app.switchOff
+    return {
+        ...app,
+        cues,
+        flight: new IphoneFlight(demoFeed(START_T, app.computer.geoid)),
+        bannerTexts: () => app.banners.get().map(banner => banner.text),
+        preflight: () => app.preflightItems.get().map(item => item.label),
+        loggedFixes: async () => {
+            const { flightId } = app.loggingStatus.get()
+            const bytes =
+                await require('@vario/services/device/files').files.read(
+                    `flights/${flightId}.igc`,
+                )
+            return Buffer.from(bytes).toString().match(/^B/gm).length
+        },
+    }
+}
+
+let stopLastApp = async () => {}
+afterEach(() => stopLastApp())
+
+const beepsBetween = (fromS: number, toS: number) =>
+    audio.levels.filter(
+        ({ level, atS }) => level > 0 && atS >= fromS && atS < toS,
+    ).length
+
+it('pitfall audio-background, android-kill: sounds and logs with no screen mounted and no timer firing', async () => {
+    const app = await startApp()
+    await app.flight.flyUntil(200)
+    const fixesAt200 = await app.loggedFixes()
+    await app.flight.flyUntil(260)
+
+    expect(app.computer.state).toMatchObject({
+        varioSource: 'fused',
+        varioMs: expect.any(Number),
+    })
+    expect(beepsBetween(200, 260)).toBeGreaterThan(40)
+    expect((await app.loggedFixes()) - fixesAt200).toBe(60)
+    expect(nativeSensors.setLogging).toHaveBeenLastCalledWith(true)
+    expect(app.bannerTexts()).toEqual([])
+    await expect(
+        app.beginReplay(
+            'x',
+            demoFeed(0, () => 0),
+            1,
+        ),
+    ).rejects.toThrow('A flight is being logged')
+})
+
+it('raises a repeating alarm when the sensors die, restarts them, and calms down when they return', async () => {
+    const app = await startApp()
+    await app.flight.flyUntil(120)
+    app.flight.sensorsDead = true
+    await app.flight.flyUntil(150)
+
+    expect(app.bannerTexts()).toEqual([
+        expect.stringContaining('Barometer lost'),
+    ])
+    expect(
+        app.cues.mock.calls.filter(([cue]) => cue === 'sensorLost').length,
+    ).toBeGreaterThanOrEqual(2)
+    expect(nativeSensors.revive.mock.calls.length).toBeGreaterThanOrEqual(4)
+
+    app.flight.sensorsDead = false
+    await app.flight.flyUntil(160)
+    expect(app.bannerTexts()).toEqual([])
+    expect(app.computer.state.varioSource).toBe('fused')
+})
+
+it('with location denied, runs the vario, logs nothing and says why', async () => {
+    const app = await startApp({ location: false })
+    await app.flight.flyUntil(230)
+
+    expect(beepsBetween(200, 230)).toBeGreaterThan(20)
+    expect(app.loggingStatus.get().flightId).toBeNull()
+    expect(app.locationAllowed.get()).toBe(false)
+    expect(app.preflight()).toEqual(
+        expect.arrayContaining(['No location permission', 'No fix']),
+    )
+    expect(
+        require('expo-location').startLocationUpdatesAsync,
+    ).not.toHaveBeenCalled()
+
+    phoneState.location = true
+    await app.flight.flyUntil(245)
+    expect(
+        require('expo-location').startLocationUpdatesAsync,
+    ).toHaveBeenCalledTimes(1)
+    expect(app.preflight()).not.toContain('No fix')
+})
+
+it('names what is not ready, and warns once at each step of a failing battery', async () => {
+    const app = await startApp({
+        batteryLevel: 0.19,
+        lowPowerMode: true,
+        volume: 0.1,
+    })
+    await app.flight.flyUntil(20)
+    expect(app.preflight()).toEqual(
+        expect.arrayContaining([
+            'Battery 19 %',
+            'Battery saver on',
+            'Volume 10 %',
+        ]),
+    )
+    expect(app.cues.mock.calls).toEqual([['batteryLow']])
+
+    phoneState.batteryLevel = 0.09
+    await app.flight.flyUntil(40)
+    expect(app.cues.mock.calls).toEqual([['batteryLow'], ['batteryLow']])
+    expect(app.bannerTexts()).toEqual(['Battery low: 9 %'])
+})
+
+it('in backup mode, can stay silent until take-off', async () => {
+    const app = await startApp()
+    await app.silentUntilTakeoffSetting.set(true)
+    app.enterBackupMode()
+    await app.flight.flyUntil(55)
+    // Standing still is within the pre-lift band, which would otherwise sound.
+    expect(beepsBetween(1, 55)).toBe(0)
+    await app.flight.flyUntil(230)
+    expect(beepsBetween(200, 230)).toBeGreaterThan(20)
+})
+
+it('keeps logging when another listener fails, and says so once', async () => {
+    const app = await startApp()
+    const later = jest.fn()
+    app.computer.on('second', () => {
+        throw new Error('broken')
+    })
+    app.computer.on('second', later)
+    await app.flight.flyUntil(100)
+
+    expect(later.mock.calls.length).toBeGreaterThan(95)
+    expect(await app.loggedFixes()).toBeGreaterThan(60)
+    expect(app.bannerTexts()).toEqual([expect.stringContaining('broken')])
+})
+
+it('stops sensors and GNSS when it is switched off from outside', async () => {
+    const app = await startApp()
+    await app.flight.flyUntil(5)
+    nativeSensors.onSwitchOff.emit()
+    await new Promise(setImmediate)
+
+    expect(nativeSensors.stop).toHaveBeenCalled()
+    expect(require('expo-location').stopLocationUpdatesAsync).toHaveBeenCalled()
+    expect(app.flightState.get()).toMatchObject({
+        position: null,
+        varioMs: null,
+    })
+})
