@@ -8,6 +8,8 @@ export interface RibbonShape {
     points: readonly LatLon[]
     colors: readonly string[]
     width: number
+    /** The colour of the outline that lifts it off the hills. */
+    casing: string
 }
 
 export type SceneShape = MapShape | RibbonShape

@@ -32,12 +32,20 @@ const NativeShape: React.FC<NativeShapeProps> = ({ shape, zIndex }) => {
     if (coordinates.length < 2) return null
     if (shape.kind === 'ribbon')
         return (
-            <Polyline
-                coordinates={coordinates}
-                strokeColors={shape.colors.slice()}
-                strokeWidth={shape.width}
-                zIndex={zIndex}
-            />
+            <>
+                <Polyline
+                    coordinates={coordinates}
+                    strokeColor={shape.casing}
+                    strokeWidth={shape.width + 2}
+                    zIndex={zIndex - 0.5}
+                />
+                <Polyline
+                    coordinates={coordinates}
+                    strokeColors={shape.colors.slice()}
+                    strokeWidth={shape.width}
+                    zIndex={zIndex}
+                />
+            </>
         )
 
     // A border is always a line of its own: a polygon's dashes never reach Android.

@@ -1,6 +1,6 @@
 import React from 'react'
 import { centreOf } from '@vario/engine/geo/bounds'
-import { Image, Path } from 'react-native-svg'
+import { G, Image, Path } from 'react-native-svg'
 import type { MapFrame, RasterShape, VectorShape } from '@vario/types/scene'
 import {
     fillPath,
@@ -36,20 +36,26 @@ const SvgShape: React.FC<SvgShapeProps> = ({ shape, frame }) => {
         )
     }
     if (!isInFrame(shape, frame)) return null
-    if (shape.kind === 'ribbon')
-        return ribbonPaths(shape.points, shape.colors, frame).map(
-            ({ color, path }) => (
+    if (shape.kind === 'ribbon') {
+        const paths = ribbonPaths(shape.points, shape.colors, frame)
+        return (
+            <G fill="none" strokeLinecap="round" strokeLinejoin="round">
                 <Path
-                    key={color}
-                    d={path}
-                    fill="none"
-                    stroke={color}
-                    strokeWidth={shape.width}
-                    strokeLinecap="round"
-                    strokeLinejoin="round"
+                    d={paths.map(({ path }) => path).join('')}
+                    stroke={shape.casing}
+                    strokeWidth={shape.width + 2}
                 />
-            ),
+                {paths.map(({ color, path }) => (
+                    <Path
+                        key={color}
+                        d={path}
+                        stroke={color}
+                        strokeWidth={shape.width}
+                    />
+                ))}
+            </G>
         )
+    }
 
     const offsets = project(outlineOf(shape), frame)
     const { stroke } = shape

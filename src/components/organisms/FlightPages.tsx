@@ -4,10 +4,10 @@ import PhasesPage from './PhasesPage'
 import type { RouteKind } from '@vario/types/score'
 import ScorePage from './ScorePage'
 import StatisticsPage from './StatisticsPage'
-import type { Stretch } from '@vario/types/analysis'
 import TabPages from '@vario/components/molecules/TabPages'
 import TrackPage from './TrackPage'
 import WindPage from './WindPage'
+import type { Glide, Thermal } from '@vario/types/analysis'
 import React, { useState } from 'react'
 
 interface FlightPagesProps {
@@ -21,12 +21,12 @@ const FlightPages: React.FC<FlightPagesProps> = props => {
     const { flight, review } = props
     const { profile, score } = review
     const [page, setPage] = useState('map')
-    const [focus, setFocus] = useState<Stretch | null>(null)
+    const [focus, setFocus] = useState<Thermal | Glide | null>(null)
     const [chosen, setChosen] = useState<RouteKind | null>(null)
     const selected = chosen ?? score?.best ?? null
     // A log that is read anew may have become shorter.
     const shown = focus && focus.to < profile.t.length ? focus : null
-    const show = (stretch: Stretch): void => {
+    const show = (stretch: Thermal | Glide): void => {
         setFocus(stretch)
         setPage('map')
     }

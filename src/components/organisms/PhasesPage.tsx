@@ -2,7 +2,6 @@ import Choice from '@vario/components/atoms/Choice'
 import FigureGrid from '@vario/components/molecules/FigureGrid'
 import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
 import Placard from '@vario/components/molecules/Placard'
-import type { Stretch } from '@vario/types/analysis'
 import { climbColor } from '@vario/utils/climb-colors'
 import { ratioText } from '@vario/utils/flight-text'
 import { summarisePhases } from '@vario/engine/analysis/phases'
@@ -10,12 +9,13 @@ import { useUnits } from '@vario/hooks/use-units'
 import FigureTable, {
     type TableColumn,
 } from '@vario/components/molecules/FigureTable'
+import type { Glide, Stretch, Thermal } from '@vario/types/analysis'
 import React, { useState } from 'react'
 import { clockText, durationText, minutesText } from '@vario/utils/time-text'
 
 interface PhasesPageProps {
     review: FlightReview
-    onShow: (stretch: Stretch) => void
+    onShow: (stretch: Thermal | Glide) => void
 }
 
 /** The flight's thermals and glides. A tap shows one on the map. */
@@ -54,7 +54,7 @@ const PhasesPage: React.FC<PhasesPageProps> = ({ review, onShow }) => {
     )
 
     return kind === 'thermals' ? (
-        <FigureTable
+        <FigureTable<Thermal>
             key={kind}
             rows={thermals}
             onPress={onShow}
@@ -93,7 +93,7 @@ const PhasesPage: React.FC<PhasesPageProps> = ({ review, onShow }) => {
             }
         />
     ) : (
-        <FigureTable
+        <FigureTable<Glide>
             key={kind}
             rows={glides}
             onPress={onShow}

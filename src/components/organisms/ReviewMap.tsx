@@ -48,9 +48,10 @@ const ReviewMap: React.FC<ReviewMapProps> = props => {
             points,
             colors: fixes.map(fix => climbColor(profile.varioMs[fix])),
             width: 2.5,
+            casing: `${colors.ground}c0`,
         }
         return { ribbon: shape, bounds: boundsOf(points) }
-    }, [profile, range])
+    }, [profile, range, colors])
 
     const overlays = useMemo(() => {
         const end = (symbol: 'start' | 'landing', fix: number): SceneShape => ({
@@ -89,7 +90,7 @@ const ReviewMap: React.FC<ReviewMapProps> = props => {
                     onPress={onPress}
                     onWindowChange={setWindow}
                 />
-                <ClimbLegend />
+                {cursor !== undefined && <ClimbLegend />}
             </View>
         )
     )

@@ -1,6 +1,6 @@
 import React from 'react'
+import { useLayoutSize } from '@vario/hooks/use-layout-size'
 import { useMapColors } from '@vario/theme/map-colors'
-import { useSize } from '@vario/hooks/use-size'
 import MapViewport, {
     type MapViewportProps,
 } from '@vario/components/molecules/MapViewport'
@@ -11,15 +11,13 @@ type SceneMapProps = Omit<MapViewportProps, 'size'>
 /** A map that fills its parent. Every shape needs an id of its own. */
 const SceneMap: React.FC<SceneMapProps> = props => {
     const { ground } = useMapColors()
-    const [size, onLayout] = useSize()
+    const [size, onLayout] = useLayoutSize()
     return (
         <View
             testID="map"
             onLayout={onLayout}
             style={[styles.map, { backgroundColor: ground }]}>
-            {size.width > 0 && size.height > 0 && (
-                <MapViewport {...props} size={size} />
-            )}
+            {size && <MapViewport {...props} size={size} />}
         </View>
     )
 }

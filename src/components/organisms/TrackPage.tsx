@@ -1,33 +1,32 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import CursorReadout from '@vario/components/molecules/CursorReadout'
 import FlightGraphs from '@vario/components/molecules/FlightGraphs'
+import FocusBar from '@vario/components/molecules/FocusBar'
 import MapSplit from '@vario/components/molecules/MapSplit'
 import ReviewMap from './ReviewMap'
 import type { ScoredRoute } from '@vario/types/score'
+import { StyleSheet } from 'react-native'
 import { nearestFix } from '@vario/engine/analysis/series'
-import { space } from '@vario/theme'
 import { useGroundProfile } from '@vario/hooks/book-queries/use-ground-profile'
 import type {
     FlightProfile,
+    Glide,
     GroundSample,
-    Stretch,
+    Thermal,
 } from '@vario/types/analysis'
 import React, { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 interface TrackPageProps {
     profile: FlightProfile
     route: ScoredRoute | null
     /** A thermal or a glide to show in place of the whole flight. */
-    focus: Stretch | null
+    focus: Thermal | Glide | null
     onShowAll: () => void
 }
 
 const NO_GROUND: GroundSample[] = []
 
 const styles = StyleSheet.create({
-    showAll: { position: 'absolute', left: space.s, top: 34 },
     note: { fontSize: 11, textAlign: 'right', paddingRight: 10 },
 })
 
@@ -48,6 +47,7 @@ const TrackPage: React.FC<TrackPageProps> = props => {
 
     const map = (
         <>
+            {focus && <FocusBar focus={focus} onClose={onShowAll} />}
             <ReviewMap
                 profile={profile}
                 range={range}
@@ -55,15 +55,6 @@ const TrackPage: React.FC<TrackPageProps> = props => {
                 cursor={cursor}
                 onPress={at => setCursor(nearestFix(profile, at, from, to))}
             />
-            {focus && (
-                <View style={styles.showAll}>
-                    <ActionButton
-                        icon="close"
-                        label="Whole flight"
-                        onPress={onShowAll}
-                    />
-                </View>
-            )}
         </>
     )
     return (
