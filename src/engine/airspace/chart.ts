@@ -5,7 +5,12 @@ import { centreOf } from '@vario/engine/geo/bounds'
 import { clipPolygon } from 'lineclip'
 import type { Airspace, Vertex } from '@vario/types/aero'
 import type { AirspaceIndex, PlacedAirspace } from './airspace-index'
-import { METRES_PER_DEGREE, RAD, wrap180 } from '@vario/engine/geo/sphere'
+import {
+    METRES_PER_DEGREE,
+    RAD,
+    travel,
+    wrap180,
+} from '@vario/engine/geo/sphere'
 import { lonBeside, nearnessTo } from '@vario/engine/geo/outline'
 
 /** A map that shows a whole country keeps the lowest, which are those that a pilot meets. */
@@ -32,7 +37,8 @@ const labelPlace = (
     if (heightM < insetM) return null
     if (heightM < 5 * insetM) return centreOf(placed)
 
-    const centre = centreOf(bounds)
+    // The pilot's arrow is at the centre, and would cover a label there.
+    const centre = travel(centreOf(bounds), 180, 2 * insetM)
     const reachM = ((bounds.north - bounds.south) * METRES_PER_DEGREE) / 2
     const { distanceM, eastM, northM, inside } = nearnessTo(
         placed,

@@ -99,9 +99,9 @@ const readGeo = (text: string): Fields => {
 
 const UTM =
     /^(.{1,80}?) (\d\d?)([A-Z]) (\d{6,7}(?:\.\d+)?) (\d+(?:\.\d+)?)(?: (\S+)(.*))?$/i
-const readUtm = (text: string): Fields => {
+const readUtm = (text: string, pattern = UTM): Fields => {
     const [name, zone, band, east, north, elevation, description] = fieldsOf(
-        UTM,
+        pattern,
         text,
     )
     return {
@@ -197,16 +197,7 @@ const readW = (text: string): Fields => {
             description,
         }
     }
-    const [name, zone, band, east, north, elevation, description] = fieldsOf(
-        W_UTM,
-        text,
-    )
-    return {
-        name,
-        at: utmPosition(zone, band, east, north),
-        elevation,
-        description,
-    }
+    return readUtm(text, W_UTM)
 }
 
 /** CompeGPS, and the Garmin PCX5 that it grew from: a letter heads each line, and `R` heads a route. */

@@ -1,8 +1,8 @@
 import { boundsOverlap } from '@vario/engine/geo/bounds'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
-import { useRoutes } from '@vario/hooks/use-waypoints'
 import type { MapShape, MapWindow } from '@vario/types/map'
+import { useRoutes, useTarget } from '@vario/hooks/use-waypoints'
 
 /** A route that was traced from a track has thousands of points. */
 const MAX_MARKERS = 40
@@ -12,6 +12,7 @@ export const useRouteLayer = (
 ): readonly MapShape[] => {
     const { enabled, active } = useRoutes()
     const { route: color } = useMapColors()
+    const target = useTarget()
     return useMemo(() => {
         if (!enabled || !active || !window) return []
         const inView = active.waypoints.filter(({ lat, lon }) =>
@@ -40,8 +41,12 @@ export const useRouteLayer = (
                 at,
                 symbol: 'turnpoint',
                 color,
-                label: at.name,
+                // The target has a label of its own.
+                label:
+                    target?.lat === at.lat && target.lon === at.lon
+                        ? undefined
+                        : at.name,
             })),
         ]
-    }, [enabled, active, window, color])
+    }, [enabled, active, window, color, target])
 }
