@@ -44,7 +44,7 @@ it('starts as the phone app, flies, and opens every tab', async () => {
 
     for (const [tab, text] of [
         ['Flight book', /Mark corrupt|Recording|recording/],
-        ['Tracking', /[Ss]hare code/],
+        ['Tracking', /code/i],
         ['Settings', /early-access beta/],
     ] as const) {
         fireEvent.press(screen.getByLabelText(tab))

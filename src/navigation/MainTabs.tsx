@@ -55,6 +55,7 @@ const MainTabs: React.FC = () => {
                 tabBarActiveBackgroundColor: rail ? palette.panel : undefined,
                 tabBarInactiveTintColor: palette.inkSoft,
                 tabBarLabelStyle: {
+                    fontFamily: 'System',
                     fontSize: 12,
                     lineHeight: 16,
                     fontWeight: typeWeight.strong,

@@ -5,7 +5,6 @@ import { type StyleProp, Text, View, type ViewStyle } from 'react-native'
 import {
     type Tone,
     corner,
-    space,
     themedStyles,
     typeWeight,
     usePalette,
@@ -37,7 +36,7 @@ const useStyles = themedStyles(palette => ({
     cell: {
         flex: 1,
         minWidth: 0,
-        paddingHorizontal: 6,
+        paddingHorizontal: 5,
         paddingVertical: 3,
         borderRadius: corner.m,
         backgroundColor: palette.panel,
@@ -45,7 +44,7 @@ const useStyles = themedStyles(palette => ({
     head: {
         flexDirection: 'row',
         justifyContent: 'space-between',
-        gap: space.xs,
+        gap: 2,
     },
     small: { fontSize: 11, lineHeight: 14, color: palette.inkSoft },
     label: { flexShrink: 1, fontWeight: typeWeight.strong },

@@ -23,17 +23,17 @@ const SIDEWAYS = { firstExtras: 250, lastExtras: 320, wideMap: 480 }
 
 const styles = StyleSheet.create({
     column: { flex: 1, gap: space.xs, minWidth: 0 },
-    wider: { flex: 1.25 },
+    wider: { flex: 1.35, paddingTop: space.xs },
     sideways: { flex: 1, flexDirection: 'row', gap: space.xs },
     row: { flexDirection: 'row', gap: space.xs, flex: 1 },
-    gauge: { flex: 3, minHeight: 110 },
-    main: { flex: 1, minHeight: 62 },
+    gauge: { flex: 3, minHeight: 100 },
+    main: { flex: 1.1, minHeight: 62 },
     distances: { flex: 1, minHeight: 66 },
     tappable: { flex: 0.9, minHeight: touch.flight },
     extras: { flex: 0.8, minHeight: 42 },
-    mapRow: { flex: 2.5, minHeight: 80 },
-    altitude: { flex: 1.5, flexDirection: 'row' },
-    wind: { flex: 1.35 },
+    mapRow: { flex: 2.7, minHeight: 80 },
+    altitude: { flex: 1.45, flexDirection: 'row' },
+    wind: { flex: 1.3 },
     map: { flex: 1, borderRadius: corner.m, overflow: 'hidden' },
     buttons: { flexDirection: 'row', gap: space.xs, height: touch.flight + 2 },
 })

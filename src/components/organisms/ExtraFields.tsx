@@ -42,8 +42,8 @@ const ExtraFields: React.FC<ExtraFieldsProps> = ({ pair }) => {
         <>
             <Instrument
                 testID="average"
-                label="Avg 20 s"
-                unit={climb.unit === 'ft/min' ? undefined : climb.unit}
+                label="Avg"
+                unit={climb.unit}
                 value={climb.number(averageMs)}
                 digits={4}
             />
