@@ -1,5 +1,5 @@
+import { BannerRoomContext } from '@vario/context/banner-room-context'
 import Copy from './Copy'
-import React from 'react'
 import {
     KeyboardAvoidingView,
     Modal,
@@ -8,6 +8,7 @@ import {
     StyleSheet,
     View,
 } from 'react-native'
+import React, { useContext } from 'react'
 import { corner, space, themedStyles } from '@vario/theme'
 
 interface PopupProps extends React.PropsWithChildren {
@@ -58,6 +59,7 @@ const Popup: React.FC<PopupProps> = ({
     children,
 }) => {
     const styles = useStyles()
+    const marginTop = useContext(BannerRoomContext)
     if (!visible) return null
     return (
         <Modal
@@ -65,7 +67,9 @@ const Popup: React.FC<PopupProps> = ({
             aria-label={title}
             supportedOrientations={['portrait', 'landscape']}
             onRequestClose={onClose}>
-            <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+            <KeyboardAvoidingView
+                behavior="padding"
+                style={[styles.backdrop, { marginTop }]}>
                 <Pressable
                     aria-hidden
                     tabIndex={-1}

@@ -1,7 +1,9 @@
 import AlertBanner from '@vario/components/molecules/AlertBanner'
+import { BannerRoomContext } from '@vario/context/banner-room-context'
 import React from 'react'
 import { space } from '@vario/theme'
 import { useBanners } from '@vario/hooks/use-notices'
+import { useSize } from '@vario/hooks/use-size'
 import {
     SafeAreaProvider,
     useSafeAreaInsets,
@@ -19,6 +21,7 @@ const styles = StyleSheet.create({
 const BannerStrip: React.FC<React.PropsWithChildren> = ({ children }) => {
     const [banners, act] = useBanners()
     const { top, left, right } = useSafeAreaInsets()
+    const [size, onLayout] = useSize()
     const shown = banners.slice(
         0,
         useWindowDimensions().height < ROOM_FOR_TWO ? 1 : 2,
@@ -27,6 +30,7 @@ const BannerStrip: React.FC<React.PropsWithChildren> = ({ children }) => {
         <>
             {shown.length > 0 ? (
                 <View
+                    onLayout={onLayout}
                     style={[
                         styles.strip,
                         {
@@ -50,7 +54,12 @@ const BannerStrip: React.FC<React.PropsWithChildren> = ({ children }) => {
                 </View>
             ) : null}
             {/* A provider of its own measures the insets that are left below the strip. */}
-            <SafeAreaProvider>{children}</SafeAreaProvider>
+            <SafeAreaProvider>
+                <BannerRoomContext.Provider
+                    value={shown.length > 0 ? size.height + space.xs : 0}>
+                    {children}
+                </BannerRoomContext.Provider>
+            </SafeAreaProvider>
         </>
     )
 }
