@@ -40,7 +40,8 @@ export class HeightTracker {
         const allowedM = this.jumpM + SURPRISE_MS * gapS * (1 + gapS)
 
         if (gapS > RESTART_S) {
-            this.climbMs = 0
+            // Until the next samples, the last sink is a better guess than level flight; lift is never guessed.
+            this.climbMs = Math.min(0, this.climbMs)
             this.heightM = metres
         } else if (Math.abs(jump) > allowedM && timeS > this.ungatedUntilS) {
             this.jumpS ??= timeS

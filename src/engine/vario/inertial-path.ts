@@ -6,6 +6,8 @@ import { SLOTS, STEP_HZ, Trace } from './trace'
 const HOLD_S = 0.12
 /** Past the range of any phone's accelerometer (16 g). */
 const MAX_FORCE = 160
+/** A lone sample this far from the last is a knock or a glitch: summed, it would be a false climb. */
+const KNOCK_ACCEL = 25
 /** Force that lasts this long is a turn or a surge, not a shake. */
 const SWING_S = 0.7
 /** About how long phones' attitude filters take to lean towards a banked vertical. */
@@ -19,7 +21,7 @@ const CLIMB_NOISE_PER_ACCEL = 8e-4
 /** Climb: an iPhone shaken at 3 m/s² drifts by only 0.02 m/s, as the errors of a shake cancel. */
 const CLIMB_NOISE_PER_SHAKE = 1e-5
 /** Climb: unmeasured turbulence, while samples are missing. */
-const CLIMB_NOISE_BLIND = 2
+const CLIMB_NOISE_BLIND = 0.5
 /** Climb: the seconds before the first sample, which are usually calm. */
 const CLIMB_NOISE_UNSEEN = 0.2
 /** Bias: warming and ageing. */
@@ -47,6 +49,7 @@ export class InertialPath {
 
     private timeS = -Infinity
     private accel = 0
+    private knocked = false
     private east = 0
     private north = 0
     private swingEast = 0
@@ -82,6 +85,9 @@ export class InertialPath {
         up[1] = s * (y * z + w * x)
         up[2] = 1 - s * (x * x + y * y)
         const accel = up[0] * ax + up[1] * ay + up[2] * az - GRAVITY
+        this.knocked =
+            !this.knocked && Math.abs(accel - this.accel) > KNOCK_ACCEL
+        if (this.knocked) return
         this.east =
             ax +
             s * ((x * y - w * z) * ay + (x * z + w * y) * az) -

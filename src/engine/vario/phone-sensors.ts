@@ -15,12 +15,15 @@ export const IMU_LOST_S = 0.5
 const BARO_LOST_S = 3.6
 /** Pressure is averaged over about this time for the fusion: faster, its noise only repeats itself. */
 const AVERAGE_S = 0.18
-/** The fused climb is faded in until its variance is down to this, so that starting makes no beep. */
-const SETTLED_VARIANCE = 0.2 ** 2
+/** While the fusion settles, changes within this many standard deviations are held back, so that starting makes no beep. */
+const SETTLING_SD = { up: 4.5, down: 1.5 }
+const SETTLING_S = 15
 /** Corrections of the height, unlike the motion itself, are spread over this time. */
 const HEIGHT_EASE_S = 1
 /** GNSS height has to move this far for an unchanging pressure to count as stuck. */
 const STUCK_M = 30
+/** A receiver that is finding its height jumps by this much between fixes, which is no motion. */
+const GNSS_SETTLING_M = 5
 
 /** Climb and pressure altitude from the phone's own barometer and, while it works, its IMU. */
 export class PhoneSensors {
@@ -35,12 +38,14 @@ export class PhoneSensors {
     /** Samples wait here for the step that they belong to, as they may come before the IMU's. */
     private readonly waiting: { timeS: number; metres: number }[] = []
     private lastM = NaN
-    private gnssAtChangeM: number | null = null
+    private gnssM = NaN
+    /** Since the pressure last changed. */
+    private gnssMovedM = 0
     private stuck = false
     private heardS = -Infinity
     private readonly sum = { count: 0, timeS: 0, metres: 0, closedS: -Infinity }
     private firstClimbMs = 0
-    private trust = 0
+    private fusedSinceS = 0
     private heightMissM = 0
 
     get traits(): PhoneTraits | null {
@@ -60,7 +65,7 @@ export class PhoneSensors {
     pressureAltitude(timeS: number, metres: number): void {
         if (metres !== this.lastM) {
             this.lastM = metres
-            this.gnssAtChangeM = null
+            this.gnssMovedM = 0
             this.stuck = false
         }
         if (!this.jitter.isStale(metres) && !this.stuck)
@@ -69,8 +74,10 @@ export class PhoneSensors {
 
     /** Exposes a barometer that has been stuck since before its noise was known. */
     gnssAltitude(metres: number): void {
-        this.gnssAtChangeM ??= metres
-        if (Math.abs(metres - this.gnssAtChangeM) > STUCK_M) this.stuck = true
+        const movedM = metres - this.gnssM
+        this.gnssM = metres
+        if (Math.abs(movedM) < GNSS_SETTLING_M) this.gnssMovedM += movedM
+        if (Math.abs(this.gnssMovedM) > STUCK_M) this.stuck = true
     }
 
     step(step: number): void {
@@ -90,9 +97,7 @@ export class PhoneSensors {
 
         if (clockS - this.heardS > BARO_LOST_S) this.source = 'none'
         else if (fusing) {
-            const first = this.firstClimbMs
-            this.climbMs =
-                first + (fusion.best.climbAt(clockS) - first) * this.trust
+            this.climbMs = this.settle(fusion.best.climbAt(clockS), clockS)
             const easedM = this.heightMissM / (HEIGHT_EASE_S * STEP_HZ)
             this.heightMissM -= easedM
             this.heightM += this.climbMs / STEP_HZ + easedM
@@ -107,8 +112,20 @@ export class PhoneSensors {
     private startFusion(step: number): void {
         this.fusion.restart(step, this.heightM, this.climbMs)
         this.firstClimbMs = this.climbMs
-        this.trust = this.heightMissM = 0
+        this.fusedSinceS = step / STEP_HZ
+        this.heightMissM = 0
         this.sum.count = this.sum.timeS = this.sum.metres = 0
+    }
+
+    private settle(climbMs: number, clockS: number): number {
+        const left = 1 - ((clockS - this.fusedSinceS) / SETTLING_S) ** 2
+        if (left <= 0) return climbMs
+        const change = climbMs - this.firstClimbMs
+        const sds = change > 0 ? SETTLING_SD.up : SETTLING_SD.down
+        const doubt = sds ** 2 * this.fusion.best.climbVariance * left
+        return change ** 2 > doubt
+            ? climbMs - doubt / change
+            : this.firstClimbMs
     }
 
     private average(timeS: number, metres: number, clockS: number): void {
@@ -124,11 +141,6 @@ export class PhoneSensors {
         sum.count = sum.timeS = sum.metres = 0
         sum.closedS = timeS
 
-        const settled = Math.min(
-            1,
-            SETTLED_VARIANCE / fusion.best.climbVariance,
-        )
-        this.trust = Math.max(this.trust, settled)
         const sinceS = clockS - 1 / STEP_HZ - fusion.best.measuredS
         this.heightMissM =
             fusion.best.heightM + this.climbMs * sinceS - this.heightM

@@ -17,6 +17,8 @@ const MAX_AHEAD_S = 2.5
 /** iOS delivers pressure up to 4 s after its stamp. */
 const MAX_BEHIND_S = 5
 const JUMP_PROOF_S = 0.25
+/** Room for epoch seconds. Far beyond it, steps could no longer be counted. */
+const MAX_CLOCK_S = 1e10
 
 // After a change of source, the difference between the two fades with these time constants.
 const CLIMB_HANDOVER_S = 0.5
@@ -98,7 +100,7 @@ export class Variometer {
 
     tick(clockS: number): void {
         // Ticks are the clock itself, so a leap forward needs no proof.
-        if (clockS - this.nowS > MAX_AHEAD_S && clockS < Infinity)
+        if (clockS - this.nowS > MAX_AHEAD_S && clockS < MAX_CLOCK_S)
             this.leapTo(clockS)
         if (this.admit(clockS)) this.stepWithoutImu(clockS)
     }
@@ -121,7 +123,7 @@ export class Variometer {
             this.jump = null
             return true
         }
-        if (!Number.isFinite(clockS)) return false
+        if (!(Math.abs(clockS) < MAX_CLOCK_S)) return false
         if (!Number.isNaN(aheadS)) {
             const { jump } = this
             if (!jump || Math.abs(clockS - jump.lastS) > MAX_BEHIND_S) {

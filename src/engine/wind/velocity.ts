@@ -7,6 +7,8 @@ export interface Velocity {
     north: number
 }
 
+export const STILL: Velocity = { east: 0, north: 0 }
+
 export const velocityOf = (speedKmh: number, trackDeg: number): Velocity => ({
     east: speedKmh * Math.sin(trackDeg * RAD),
     north: speedKmh * Math.cos(trackDeg * RAD),
@@ -14,7 +16,7 @@ export const velocityOf = (speedKmh: number, trackDeg: number): Velocity => ({
 
 /** Which way the air moves; no wind while it is unknown. */
 export const driftOf = (wind: Wind | null): Velocity =>
-    wind ? velocityOf(-wind.speedKmh, wind.dirDeg) : { east: 0, north: 0 }
+    wind ? velocityOf(-wind.speedKmh, wind.dirDeg) : STILL
 
 export const airspeedKmh = (ground: Velocity, drift: Velocity): number =>
     Math.sqrt(

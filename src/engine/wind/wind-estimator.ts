@@ -2,6 +2,7 @@ import type { Wind } from '@vario/types/flight'
 import { fitCircle } from './circle-fit'
 import { wrap360 } from '@vario/engine/geo/sphere'
 import {
+    STILL,
     type Velocity,
     airspeedKmh,
     headingDeg,
@@ -21,12 +22,17 @@ const TURNING_FIXES = 4
 /** From a paraglider deep in the brakes to a sailplane; walking about is slower. */
 const LEAST_AIRSPEED_KMH = 18
 const MOST_AIRSPEED_KMH = 200
-/** Surges and the rounding of logged positions stay under this. */
-const MOST_MISS = 0.15
 /** Under half a circle, a change of airspeed is easily taken for wind. */
 const LEAST_TURN_DEG = 170
-const LEAST_SECTORS = 6
-const FULL_SECTORS = 8
+const FULL_SECTORS = 9
+/**
+ * The largest miss, by the number of sectors flown. In real logs, full circles
+ * miss by up to 15 % and still agree, while a short arc is right only if it is clean.
+ */
+const MOST_MISS = [0, 0, 0, 0, 0, 0, 0.03, 0.04, 0.07, 0.09, 0.12, 0.15, 0.15]
+/** Weaving at changing speed draws a small ragged loop far from zero, like circling in a gale. */
+const GALE_AIRSPEEDS = 1.4
+const MOST_MISS_IN_GALE = 0.05
 
 /** A full circle's wind is worth more than a newer partial one for this long. */
 const FULL_CIRCLE_HOLDS_MS = 300_000
@@ -67,17 +73,19 @@ export class WindEstimator {
         const { centre, radiusKmh, miss, sectors } = fit
         const flown =
             radiusKmh >= LEAST_AIRSPEED_KMH && radiusKmh <= MOST_AIRSPEED_KMH
-        if (!flown || miss > MOST_MISS || sectors < LEAST_SECTORS) return null
+        const speedKmh = airspeedKmh(STILL, centre)
+        const gale = speedKmh > GALE_AIRSPEEDS * radiusKmh
+        if (!flown || miss >= MOST_MISS[sectors]) return null
+        if (gale && miss > MOST_MISS_IN_GALE) return null
 
         // Counted around the centre: in wind stronger than the wing, the track never goes round.
         const spanDeg = spanOf(unwrappedHeadings(this.recent, centre))
         if (spanDeg < LEAST_TURN_DEG) return null
         // Each fix stands for the turn of half a step either side of it.
         const coveredDeg = spanDeg + spanDeg / (this.recent.length - 1)
-        const still = { east: 0, north: 0 }
         return {
-            dirDeg: wrap360(headingDeg(still, centre)),
-            speedKmh: airspeedKmh(still, centre),
+            dirDeg: wrap360(headingDeg(STILL, centre)),
+            speedKmh,
             quality:
                 Math.round(coveredDeg) >= 360 && sectors >= FULL_SECTORS
                     ? 'fullCircle'

@@ -1,0 +1,93 @@
+import type { Phase } from '@vario/engine/simulator/script'
+import { describeWithData } from '../../support/shared-data'
+import { sharedTrial } from '../../../tools/bench/vario/shared-trial'
+import {
+    BAROMETERS,
+    type Barometer,
+    type Figures,
+    TARGETS,
+    meanFigures,
+    ourFilter,
+    runTrial,
+    simulatedTrial,
+} from '../../../tools/bench/vario/trial'
+import { flightOf, flown, varioRun, worstError } from '../../support/vario-run'
+
+const expectWithin = (figures: Figures, barometer: Barometer): void => {
+    const target = TARGETS[barometer]
+    expect(Math.abs(figures.lagMs)).toBeLessThanOrEqual(target.lagMs)
+    expect(figures.glideMs).toBeLessThanOrEqual(target.glideMs)
+    expect(figures.thermalMs).toBeLessThanOrEqual(target.thermalMs)
+    expect(figures.pressMs).toBeLessThanOrEqual(target.pressMs)
+}
+
+it.each(BAROMETERS)(
+    'pitfall baro-touch: is instant, quiet and deaf to presses with a %s barometer',
+    barometer => {
+        const all = [501, 502].map(seed =>
+            runTrial(simulatedTrial(barometer, seed), ourFilter),
+        )
+        expectWithin(meanFigures(all), barometer)
+    },
+)
+
+describeWithData('the traces of another simulator', () => {
+    it.each(BAROMETERS)('meets every target on %s', barometer =>
+        expectWithin(runTrial(sharedTrial(barometer), ourFilter), barometer),
+    )
+})
+
+describe('learning the phone', () => {
+    const phases: Phase[] = [
+        { kind: 'straight', durationS: 30 },
+        { kind: 'thermal', durationS: 90, gustMs: 0.8 },
+    ]
+    const onehz = { baroHz: 1, baroSdM: 0.03 }
+
+    it.each([0, 0.7, 2.38, 4])(
+        'pitfall baro-rate: finds a delay of %d s',
+        baroDelayS => {
+            const run = flown(
+                flightOf(phases, { phone: { ...onehz, baroDelayS } }),
+            )
+            expect(run.vario.traits?.baroSmoothingS).toBe(0)
+            expect(run.vario.traits?.baroDelayS).toBeCloseTo(baroDelayS, 1)
+            expect(worstError(run.between(60))).toBeLessThan(0.3)
+        },
+    )
+
+    it('finds a barometer that is smoothed over seconds', () => {
+        const phone = { ...onehz, baroDelayS: 1, baroSmoothingS: 2 }
+        const run = flown(flightOf(phases, { phone }))
+        expect(run.vario.traits?.baroSmoothingS).toBe(2)
+        expect(worstError(run.between(60))).toBeLessThan(0.3)
+    })
+
+    it('claims nothing after a calm glide', () => {
+        const run = flown(flightOf([{ kind: 'straight', durationS: 200 }]))
+        expect(run.vario.traits).toBeNull()
+    })
+
+    it('enters the first thermal better with what it remembers', () => {
+        const phone = { ...onehz, baroDelayS: 3.5, attitudeDrift: 0.2 }
+        const cold = flown(flightOf(phases, { phone }))
+        const flight = flightOf(phases, { phone })
+        const warm = varioRun(flight)
+        if (cold.vario.traits) warm.vario.recall(cold.vario.traits)
+        flight.advance(Infinity, warm.sink)
+        expect(worstError(warm.between(30, 42))).toBeLessThan(
+            worstError(cold.between(30, 42)) / 2,
+        )
+    })
+
+    it('overrules a wrong memory', () => {
+        const flight = flightOf(phases, {
+            phone: { ...onehz, baroDelayS: 0.5 },
+        })
+        const run = varioRun(flight)
+        run.vario.recall({ baroDelayS: 3, baroSmoothingS: 2, turnError: -0.1 })
+        flight.advance(Infinity, run.sink)
+        expect(run.vario.traits?.baroDelayS).toBeCloseTo(0.5, 1)
+        expect(worstError(run.between(80))).toBeLessThan(0.3)
+    })
+})

@@ -1,0 +1,57 @@
+import { filterCsv } from '../../tools/cli/commands/filter'
+import { flightOf } from '../support/vario-run'
+
+const HEADER = 't_s,ax,ay,az,qx,qy,qz,qw,pressure_hpa'
+
+/** Each sensor in rows of its own. */
+const rows: string[] = []
+flightOf([{ kind: 'straight', durationS: 15 }]).advance(Infinity, {
+    imu: (...values) => rows.push(`${values.map(v => v.toFixed(5)).join()},`),
+    pressure: (t, hPa) => rows.push(`${t.toFixed(5)},,,,,,,,${hPa.toFixed(4)}`),
+    fix: () => {},
+    tick: () => {},
+})
+const csv = [HEADER, ...rows].join('\n')
+const output = filterCsv(csv)
+
+it('prints 50 rows a second', () => {
+    const lines = output.trim().split('\n')
+    expect(lines[0]).toBe('t_s,vario_ms,altitude_m')
+    expect(lines).toHaveLength(1 + 15 * 50)
+    expect(lines[lines.length - 1].split(',').map(Number)).toEqual([
+        15,
+        expect.closeTo(-1.1, 0.7),
+        expect.closeTo(1983.5, 0),
+    ])
+})
+
+it('uses earlier samples only', () => {
+    const start = filterCsv([HEADER, ...rows.slice(0, 1003)].join('\n'))
+    expect(start.length).toBeGreaterThan(5000)
+    expect(output.startsWith(start)).toBe(true)
+})
+
+it.each<[string, string]>([
+    [
+        'semicolons and decimal commas',
+        csv.replace(/,/g, ';').replace(/\./g, ','),
+    ],
+    ['tabs and CRLF', csv.replace(/,/g, '\t').replace(/\n/g, '\r\n')],
+    ['a title and empty rows', `My flight\n\n${csv.replace(/\n/g, '\n\n')}`],
+    ['capitals and spaces', csv.toUpperCase().replace(/,/g, ', ')],
+    ['another column', csv.replace(/^/gm, 'note,')],
+    ['NaN for no sample', csv.replace(/,$/gm, ',NaN')],
+])('reads %s alike', (_name, text) => expect(filterCsv(text)).toBe(output))
+
+it.each([
+    ['B1101355206343N00006198WA0058700558', /no header/],
+    ['t_s,ax,pressure_hpa\n0,1,900', /lacks ay, az, qx/],
+    ['t_s,pressure_hpa\n0,900\n1,high', /line 3: pressure_hpa is "high"/],
+    ['t_s,pressure_hpa\n0,900,25', /line 2 has more cells/],
+    ['t_s,pressure_hpa\n0,90000\n1,90001', /must be in hPa/],
+    ['t_s,pressure_hpa\n0,900\n40,900\n80,900', /must be in seconds/],
+    ['t_s,pressure_hpa\n2,900\n1,900\n0,900', /runs backwards/],
+    [HEADER, /no row has a pressure/],
+])('names what is wrong with %j', (text, cause) =>
+    expect(() => filterCsv(text)).toThrow(cause),
+)
