@@ -1,9 +1,9 @@
+import HaloText from '@vario/components/atoms/HaloText'
 import type { MapSymbol } from '@vario/types/map'
 import type { MarkerShape } from '@vario/types/scene'
 import React from 'react'
-import { SVG_FONT } from '@vario/theme/svg-font'
 import { useMapColors } from '@vario/theme/map-colors'
-import { G, Path, Text } from 'react-native-svg'
+import { G, Path } from 'react-native-svg'
 import {
     LABEL_GAP,
     LABEL_SIZE,
@@ -36,6 +36,14 @@ const OUTLINES: Record<MapSymbol, string> = {
     none: '',
 }
 
+/** A label beside its symbol hangs from the nearer end, since its width is only estimated. */
+const BESIDE: Partial<
+    Record<LabelSide, { x: number; anchor: 'start' | 'end' }>
+> = {
+    right: { x: LABEL_GAP, anchor: 'start' },
+    left: { x: -LABEL_GAP, anchor: 'end' },
+}
+
 /** A marker's symbol and label, for both renderers. */
 const MapGlyph: React.FC<MapGlyphProps> = ({ shape, x, y, side }) => {
     const colors = useMapColors()
@@ -45,21 +53,6 @@ const MapGlyph: React.FC<MapGlyphProps> = ({ shape, x, y, side }) => {
         symbol === 'pilot' && headingDeg === undefined
             ? disc(8)
             : OUTLINES[symbol]
-    const isBeside = side === 'right' || side === 'left'
-    const text = label &&
-        side && {
-            x: isBeside ? (side === 'right' ? LABEL_GAP : -LABEL_GAP) : 0,
-            y: labelOffset(label, side)[1] + LABEL_SIZE / 3,
-            textAnchor: isBeside
-                ? side === 'right'
-                    ? ('start' as const)
-                    : ('end' as const)
-                : ('middle' as const),
-            fontSize: LABEL_SIZE,
-            fontWeight: 'bold',
-            fontFamily: SVG_FONT,
-            children: shortLabel(label),
-        }
     return (
         <G transform={`translate(${x} ${y})`}>
             {outline !== '' && (
@@ -73,17 +66,15 @@ const MapGlyph: React.FC<MapGlyphProps> = ({ shape, x, y, side }) => {
                     strokeLinejoin="round"
                 />
             )}
-            {text ? (
-                <>
-                    <Text
-                        {...text}
-                        fill={colors.ground}
-                        stroke={colors.ground}
-                        strokeWidth={3}
-                        strokeLinejoin="round"
-                    />
-                    <Text {...text} fill={colors.ink} />
-                </>
+            {label && side ? (
+                <HaloText
+                    {...(BESIDE[side] ?? { x: 0 })}
+                    y={labelOffset(label, side)[1] + LABEL_SIZE / 3}
+                    text={shortLabel(label)}
+                    size={LABEL_SIZE}
+                    color={colors.ink}
+                    halo={colors.ground}
+                />
             ) : null}
         </G>
     )

@@ -116,4 +116,4 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
     )
 }
 
-export default BookTotals
+export default React.memo(BookTotals)

@@ -162,4 +162,4 @@ const FlightList: React.FC<FlightListProps> = ({ flights }) => {
     )
 }
 
-export default FlightList
+export default React.memo(FlightList)

@@ -5,13 +5,17 @@ import { GAP_MS, MAX_SPEED_MS, metresAcross, positionOf } from './series'
 /** Slower than this, the direction between two fixes is noise. */
 const MIN_MOVING_MS = 1
 
-/** The ground speed and track at a fix, from its neighbours. Null beside a gap or a leap. */
-export const motionAt = (
+interface Motion {
+    speedKmh: number
+    trackDeg: number | undefined
+}
+
+/** The ground speed and track from one fix to a later one. Null across a gap or a leap. */
+export const motionBetween = (
     profile: FlightProfile,
-    fix: number,
-): { speedKmh: number; trackDeg: number | undefined } | null => {
-    const from = Math.max(0, fix - 1)
-    const to = Math.min(profile.t.length - 1, fix + 1)
+    from: number,
+    to: number,
+): Motion | null => {
     const spanMs = profile.t[to] - profile.t[from]
     const speedMs = (metresAcross(profile, from, to) * 1000) / spanMs
     if (spanMs > GAP_MS || !(speedMs <= MAX_SPEED_MS)) return null
@@ -26,3 +30,10 @@ export const motionAt = (
                   ),
     }
 }
+
+export const motionAt = (profile: FlightProfile, fix: number): Motion | null =>
+    motionBetween(
+        profile,
+        Math.max(0, fix - 1),
+        Math.min(profile.t.length - 1, fix + 1),
+    )

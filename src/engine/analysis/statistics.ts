@@ -17,7 +17,7 @@ const known = (value: number | undefined): number | null =>
     value !== undefined && Number.isFinite(value) ? value : null
 
 /** Metres a second over the step that leads to each fix. NaN across a gap or a leap. */
-export function* stepSpeeds(profile: FlightProfile): Job<Float64Array> {
+function* stepSpeeds(profile: FlightProfile): Job<Float64Array> {
     const { t } = profile
     const speeds = new Float64Array(t.length).fill(NaN)
     yield* eachIndex(t.length - 1, i => {

@@ -1,33 +1,34 @@
 import type { Job } from '@vario/engine/job'
 import { WindEstimator } from '@vario/engine/wind/wind-estimator'
-import { stepSpeeds } from './statistics'
+import { motionBetween } from './moment'
 import type {
     FlightProfile,
     WindLayer,
     WindSample,
 } from '@vario/types/analysis'
-import { RAD, bearingDeg, wrap360 } from '@vario/engine/geo/sphere'
-import { eachIndex, indexAtTime, positionOf } from './series'
+import { RAD, wrap360 } from '@vario/engine/geo/sphere'
+import { eachIndex, indexAtTime } from './series'
 
 /** The estimator looks back a minute, so samples this far apart rest on different circles. */
 const SAMPLE_MS = 60_000
+/** Ten steps a circle are enough. Longer steps than a log's also halve the noise of its rounded positions. */
+const STEP_MS = 2000
 /** An update fits a circle, which is most of a step's work. */
-const UPDATES_PER_STEP = 4
+const FIXES_PER_STEP = 2
 
 /** The wind as the flight computer would have measured it: the best estimate of each minute that has one. */
 export function* findWinds(profile: FlightProfile): Job<WindSample[]> {
     const { t, altM } = profile
-    const speeds = yield* stepSpeeds(profile)
     const estimator = new WindEstimator()
     const byMinute = new Map<number, WindSample>()
+    let from = 0
     const visit = (i: number): void => {
-        if (Number.isNaN(speeds[i])) return
+        if (t[i] - t[from] < STEP_MS) return
+        const motion = motionBetween(profile, from, i)
+        from = i
+        if (motion?.trackDeg === undefined) return
         const before = estimator.wind
-        estimator.update(
-            t[i],
-            speeds[i] * 3.6,
-            bearingDeg(positionOf(profile, i - 1), positionOf(profile, i)),
-        )
+        estimator.update(t[i], motion.speedKmh, motion.trackDeg)
         const { wind } = estimator
         if (!wind || wind === before) return
         const minute = Math.floor((t[i] - t[0]) / SAMPLE_MS)
@@ -40,7 +41,7 @@ export function* findWinds(profile: FlightProfile): Job<WindSample[]> {
                 altM: altM[indexAtTime(t, t[i] - SAMPLE_MS / 2)],
             })
     }
-    yield* eachIndex(t.length, visit, UPDATES_PER_STEP)
+    yield* eachIndex(t.length, visit, FIXES_PER_STEP)
     return Array.from(byMinute.values())
 }
 

@@ -24,7 +24,12 @@ const ROUTE_COLOR = '#ffd600'
 /** Formatting a fix is the slow part on a phone's engine. */
 const FIXES_PER_STEP = 50
 
-// The elements named here take the fixes as finished markup, which holds numbers and times alone.
+/**
+ * The builder copies its text at each level, which for the megabytes of a long
+ * flight would hold up the vario. So it gets this mark in place of the fixes,
+ * which are numbers and times alone. Escaped text cannot hold the mark.
+ */
+const FIXES = '<fixes/>'
 const builder = new XMLBuilder({
     ignoreAttributes: false,
     format: true,
@@ -63,35 +68,36 @@ const tuple = (lat: number, lon: number, altM: number): string =>
 function* fixMarkup(
     { t, lat, lon, altM, varioMs }: FlightProfile,
     mode: string,
-): Job<{ track: string; bands: string[] }> {
-    const bands = CLIMB_BANDS.map(() => '')
-    let times = ''
-    let coords = ''
+): Job<{ track: string[]; bands: string[][] }> {
+    const bands = CLIMB_BANDS.map((): string[] => [])
+    const times = [`<altitudeMode>${mode}</altitudeMode>\n`]
+    const coords: string[] = []
     let band = -1
     let last = ''
     const endRun = (): void => {
-        if (band >= 0) bands[band] += '</coordinates></LineString>\n'
+        if (band >= 0) bands[band].push('</coordinates></LineString>\n')
     }
     const visit = (i: number): void => {
         const here = tuple(lat[i], lon[i], altM[i])
         const time = new Date(t[i]).toISOString().replace('.000', '')
-        times += `<when>${time}</when>\n`
-        coords += `<gx:coord>${here.replace(/,/g, ' ')}</gx:coord>\n`
+        times.push(`<when>${time}</when>\n`)
+        coords.push(`<gx:coord>${here.replace(/,/g, ' ')}</gx:coord>\n`)
         if (i > 0) {
             if (climbBand(varioMs[i]) !== band) {
                 endRun()
                 band = climbBand(varioMs[i])
-                bands[band] +=
-                    `<LineString><altitudeMode>${mode}</altitudeMode><coordinates>${last}`
+                bands[band].push(
+                    `<LineString><altitudeMode>${mode}</altitudeMode><coordinates>${last}`,
+                )
             }
-            bands[band] += ` ${here}`
+            bands[band].push(` ${here}`)
         }
         last = here
     }
     yield* eachIndex(t.length, visit, FIXES_PER_STEP)
     endRun()
     return {
-        track: `<altitudeMode>${mode}</altitudeMode>\n${times}${coords}`,
+        track: times.concat(coords),
         bands,
     }
 }
@@ -145,7 +151,7 @@ export function* writeKml(flight: KmlFlight): Job<string> {
             '@_id': 'flight',
             name: 'Flight',
             styleUrl: '#flight-line',
-            'gx:Track': track,
+            'gx:Track': FIXES,
         },
         end('takeoff', 'Take-off', 0),
         end('landing', 'Landing', lat.length - 1),
@@ -155,11 +161,11 @@ export function* writeKml(flight: KmlFlight): Job<string> {
             '@_id': 'climb',
             name: 'Track by climb',
             Placemark: bands.flatMap((runs, band) =>
-                runs
+                runs.length > 0
                     ? {
                           name: bandName(band),
                           styleUrl: `#climb-${band}`,
-                          MultiGeometry: runs,
+                          MultiGeometry: FIXES,
                       }
                     : [],
             ),
@@ -168,7 +174,7 @@ export function* writeKml(flight: KmlFlight): Job<string> {
     if (hasFixes && route && route.points.length > 1)
         folders.push(routeFolder(profile, route, altitudeMode))
 
-    return builder.build({
+    const frame: string = builder.build({
         '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
         kml: {
             '@_xmlns': 'http://www.opengis.net/kml/2.2',
@@ -190,4 +196,17 @@ export function* writeKml(flight: KmlFlight): Job<string> {
             },
         },
     })
+    const fillings = [
+        ...(hasFixes ? [track] : []),
+        ...bands.filter(runs => runs.length > 0),
+    ]
+    let kml = ''
+    for (const [slot, part] of frame.split(FIXES).entries()) {
+        kml += part
+        const pieces = fillings[slot] ?? []
+        yield* eachIndex(pieces.length, i => {
+            kml += pieces[i]
+        })
+    }
+    return kml
 }

@@ -1,26 +1,44 @@
 import type { Flight } from '@vario/types/book'
 import { useEffect } from 'react'
-import {
-    type UseQueryResult,
-    useQuery,
-    useQueryClient,
-} from '@tanstack/react-query'
+import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { bookRevision, listFlights } from '@vario/services/data/logbook/book'
 
-const queryKey = ['flights']
+/** An import changes the book many times a second. Redrawing the list for each would take longer than the import. */
+const REST_MS = 400
+
+const readBook = async (): Promise<{
+    revision: number
+    flights: Flight[]
+}> => ({
+    revision: bookRevision.get(),
+    flights: await listFlights(),
+})
 
 /** The whole book, newest first, kept up to date. */
-export const useFlights = (): UseQueryResult<Flight[]> => {
-    const client = useQueryClient()
-    useEffect(
-        () =>
-            bookRevision.watch(() => {
-                // A first load that is under way would otherwise be kept, and miss this change.
-                void client
-                    .cancelQueries({ queryKey })
-                    .then(() => client.invalidateQueries({ queryKey }))
-            }),
-        [client],
-    )
-    return useQuery({ queryKey, queryFn: () => listFlights() })
+export const useFlights = (): Pick<
+    UseQueryResult,
+    'error' | 'isFetching' | 'refetch'
+> & { flights?: Flight[] } => {
+    const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
+        queryKey: ['flights'],
+        queryFn: readBook,
+        structuralSharing: false,
+    })
+    useEffect(() => {
+        if (!data) return
+        let timer: ReturnType<typeof setTimeout> | undefined
+        const refresh = (): void => {
+            timer ??= setTimeout(
+                () => void refetch(),
+                Math.min(REST_MS, dataUpdatedAt + REST_MS - Date.now()),
+            )
+        }
+        if (data.revision !== bookRevision.get()) refresh()
+        const stop = bookRevision.watch(refresh)
+        return () => {
+            stop()
+            clearTimeout(timer)
+        }
+    }, [data, dataUpdatedAt, refetch])
+    return { flights: data?.flights, error, isFetching, refetch }
 }

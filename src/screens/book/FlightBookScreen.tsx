@@ -44,7 +44,7 @@ const progressLine = (
 
 const FlightBookScreen: React.FC = () => {
     const navigation = useAppNavigation()
-    const { data: flights, error, refetch } = useFlights()
+    const { flights, error, refetch } = useFlights()
     const importing = useImportFlights()
     const exporting = useExportBook()
     const [page, setPage] = useState<'flights' | 'totals'>('flights')

@@ -24,7 +24,7 @@ const FlightDetailScreen: React.FC = () => {
         useRoute<RouteProp<BookRoutes, 'FlightDetail'>>().params
     const navigation = useAppNavigation()
     const book = useFlights()
-    const flight = book.data?.find(each => each.id === flightId)
+    const flight = book.flights?.find(each => each.id === flightId)
     const { data: review, error, refetch } = useFlightReview(flightId)
     const remove = useDeleteFlight()
     const [dialog, setDialog] = useState<'export' | 'notes' | 'delete' | null>(
@@ -65,7 +65,7 @@ const FlightDetailScreen: React.FC = () => {
     }, [navigation, title, hasTrack, flightId])
 
     if (!flight)
-        return book.isPending || !remove.isIdle ? (
+        return book.isFetching || !remove.isIdle ? (
             <Placard state="loading" message="Opening the flight…" />
         ) : (
             <Placard
