@@ -10,18 +10,12 @@ import Placard from '@vario/components/molecules/Placard'
 import Section from '@vario/components/atoms/Section'
 import { durationText } from '@vario/utils/time-text'
 import { useUnits } from '@vario/hooks/use-units'
-import { yearTotals } from '@vario/engine/book/totals'
 import React, { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { type Totals, yearTotals } from '@vario/engine/book/totals'
 
 interface BookTotalsProps {
     flights: readonly Flight[]
-}
-
-interface Totals {
-    flights: number
-    durationS: number
-    scoredKm: number
 }
 
 const MEASURES = [

@@ -1,7 +1,7 @@
 import type { LatLon } from '@vario/types/geo'
 import simplify from 'simplify-js'
 import { spreadIndices } from '@vario/engine/analysis/series'
-import { METRES_PER_DEGREE, RAD, wrap180 } from './sphere'
+import { eastOf, northOf } from './local-plane'
 
 /** Finer than a GNSS fix. */
 const FINEST_TOLERANCE_M = 2
@@ -16,12 +16,15 @@ export const simplifyTo = (
     if (points.length <= Math.max(2, maxPoints))
         return points.map(({ lat, lon }) => ({ lat, lon }))
     const first = points[0]
-    const east = METRES_PER_DEGREE * Math.cos(first.lat * RAD)
     const candidates = maxPoints * CANDIDATES_PER_POINT
     let kept = spreadIndices(points.length, candidates).map(i => {
         const { lat, lon } = points[i]
-        const x = wrap180(lon - first.lon) * east
-        return { lat, lon, x, y: lat * METRES_PER_DEGREE }
+        return {
+            lat,
+            lon,
+            x: eastOf(first, points[i]),
+            y: northOf(first, points[i]),
+        }
     })
     let toleranceM = FINEST_TOLERANCE_M
     while (kept.length > Math.max(2, maxPoints)) {
