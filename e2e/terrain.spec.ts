@@ -97,7 +97,7 @@ test('coarse terrain leads to the import, and the tile turns a guess into a verd
     )
     await show(page, 'Ahead')
     await expect(
-        page.getByTestId('terrain-ahead').locator('image'),
+        page.getByTestId('terrain-ahead').locator('image').last(),
     ).toHaveAttribute('href', /^data:image\/png/)
     await expect(page.getByTestId('terrain-touchdown')).toHaveText(
         /^[45]\.\d$/,

@@ -118,4 +118,4 @@ const AheadCompass: React.FC<AheadCompassProps> = ({ frame }) => {
     )
 }
 
-export default AheadCompass
+export default React.memo(AheadCompass)

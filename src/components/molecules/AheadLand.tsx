@@ -20,7 +20,7 @@ const PENS = [
 
 /** The shaded land, its crests and the sky. */
 const AheadLand: React.FC<AheadLandProps> = ({ frame }) => {
-    const { lens, uri, top, skyline, ridges } = frame
+    const { lens, images, skyline, ridges } = frame
     const land = useLandColors()
     const [zenith, horizon] = skyColors(usePalette().dark)
     const shadow = cssColor(land.shadow)
@@ -50,13 +50,16 @@ const AheadLand: React.FC<AheadLandProps> = ({ frame }) => {
                 height={lens.height}
                 fill={cssColor(land.tints[2][1])}
             />
-            <Image
-                href={{ uri }}
-                y={top}
-                width={lens.width}
-                height={lens.height - top}
-                preserveAspectRatio="none"
-            />
+            {images.map(({ serial, uri, top }) => (
+                <Image
+                    key={serial}
+                    href={{ uri }}
+                    y={top}
+                    width={lens.width}
+                    height={lens.height - top}
+                    preserveAspectRatio="none"
+                />
+            ))}
             {PENS.map(({ upToM, width, opacity }, pen) => (
                 <Path
                     key={upToM}

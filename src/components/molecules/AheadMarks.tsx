@@ -132,4 +132,4 @@ const AheadMarks: React.FC<AheadMarksProps> = ({ frame }) => {
     )
 }
 
-export default AheadMarks
+export default React.memo(AheadMarks)

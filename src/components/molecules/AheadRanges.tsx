@@ -56,4 +56,4 @@ const AheadRanges: React.FC<AheadRangesProps> = ({ frame }) => {
     )
 }
 
-export default AheadRanges
+export default React.memo(AheadRanges)

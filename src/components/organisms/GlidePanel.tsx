@@ -18,8 +18,13 @@ interface GlidePanelProps {
 }
 
 const useStyles = themedStyles(palette => ({
-    panel: { gap: space.xs },
-    figures: { flexDirection: 'row', gap: space.xs, height: 72 },
+    panel: { flexGrow: 1, gap: space.xs },
+    figures: {
+        flexDirection: 'row',
+        flexGrow: 1,
+        gap: space.xs,
+        minHeight: 72,
+    },
     verdict: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -52,7 +57,7 @@ const GlidePanel: React.FC<GlidePanelProps> = ({
         ? [glide && units.distance.text(glide.distanceM / 1000), target.name]
               .filter(Boolean)
               .join(' to ')
-        : 'A landing site, or a point on the map'
+        : 'A landing site or a map point'
 
     return (
         <View style={styles.panel}>

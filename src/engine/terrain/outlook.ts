@@ -116,9 +116,14 @@ export function* cutSection(
         flownRatio === null
             ? null
             : yield* findTouchdown(store, pilot, bearing, flownRatio)
+    const endM = end?.atM ?? 10_000
     const wantedM = glide
         ? glide.distanceM * 1.1
-        : Math.max(3000, (end?.atM ?? 10_000) * 1.3)
+        : Math.max(
+              3000,
+              1.3 * endM,
+              Math.min(2.5 * endM, 1.1 * (flownEnd?.atM ?? 0)),
+          )
     const lengthM = LENGTHS_M.find(each => each >= wantedM) ?? RANGE_M
     return {
         ...(yield* profileGround(

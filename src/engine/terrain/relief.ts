@@ -14,6 +14,8 @@ const ABOVE = NEAR + 1
 const WATER = ABOVE + 1
 const NOTHING = 255
 
+const HATCH_PIXELS = 5
+const HATCH_LIGHTS = 2
 const SLOPE_BASE_M = 50
 const BAND_STEP_M = 50
 const BAND_OF = new Uint8Array(9000 / BAND_STEP_M + 1).map(
@@ -104,13 +106,13 @@ const paletteOf = (colors: LandColors): Picture['palette'] => {
     return { colors: entries, opacities }
 }
 
-/** The relief as a picture. With a pilot's height, ground above it or within the margin stands out. */
+/** The relief as a picture. With a pilot's height, ground above it or within the margin stands out, and ground that is not surveyed is hatched. */
 export function* paintRelief(
     { grid, pixels: plain }: Relief,
     colors: LandColors,
     pilot: { altitudeM: number; marginM: number } | null,
 ): Job<Picture> {
-    const { columns, rows, heights } = grid
+    const { columns, rows, heights, certain } = grid
     const pixels = pilot ? plain.slice() : plain
     if (pilot) {
         const { altitudeM } = pilot
@@ -122,6 +124,12 @@ export function* paintRelief(
                     pixels[at] =
                         (heightM > altitudeM ? ABOVE : NEAR) * LIGHTS +
                         (pixels[at] % LIGHTS)
+                if (
+                    !certain[at] &&
+                    (at - row * columns + row) % HATCH_PIXELS === 0 &&
+                    pixels[at] !== NOTHING
+                )
+                    pixels[at] -= Math.min(HATCH_LIGHTS, pixels[at] % LIGHTS)
             }
             if (row % 8 === 0) yield
         }

@@ -1,4 +1,5 @@
 import { pickFiles } from '@vario/services/device/file-picker'
+import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { useState } from 'react'
 import {
     type TileProgress,
@@ -14,10 +15,18 @@ export const useImportTiles = (): UseMutationResult<
     void
 > & { progress: TileProgress | null } => {
     const [progress, setProgress] = useState<TileProgress | null>(null)
+    const notify = useSnackbar()
     const mutation = useMutation({
         mutationFn: async () => {
             const files = await pickFiles({ multiple: true })
             return files.length > 0 ? importTiles(files, setProgress) : null
+        },
+        onSuccess: report => {
+            // The causes are listed at the top of the screen, which may be scrolled away.
+            if (report?.refusals.length)
+                notify(
+                    `${report.imported.length} imported, ${report.refusals.length} refused: see Last import`,
+                )
         },
         onSettled: () => setProgress(null),
     })

@@ -30,9 +30,7 @@ export const useSituation = (): (Situation & Motion) | null => {
     const flownRatio =
         isStraight && glideRatio !== null && glideRatio > 0 ? glideRatio : null
     const climbSlope =
-        isStraight && averageMs !== null && averageMs >= 0
-            ? (3.6 * averageMs) / speedKmh
-            : null
+        isStraight && averageMs !== null ? (3.6 * averageMs) / speedKmh : null
     return {
         pilot: { ...position, altitudeM },
         trackDeg: isMoving ? trackDeg : null,

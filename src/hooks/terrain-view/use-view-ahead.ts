@@ -18,8 +18,10 @@ import {
 import { type ViewAhead, renderAhead } from '@vario/engine/terrain/view-ahead'
 
 /** A picture with what is marked on it, all from one moment. */
-export interface AheadFrame extends Omit<ViewAhead, 'picture'>, Outlook {
-    uri: string
+export interface AheadFrame
+    extends Omit<ViewAhead, 'picture' | 'top'>, Outlook {
+    /** The newest comes last. A phone decodes it after the first paint, so the one before stays behind it. */
+    images: { serial: number; uri: string; top: number }[]
     rangesM: number[]
     lens: Lens
     facingDeg: number
@@ -38,12 +40,14 @@ function* frameOf(
     lens: Lens,
     colors: LandColors,
     rangesM: number[],
-    lastFacingDeg: number,
+    last: AheadFrame | null,
 ): Job<AheadFrame> {
     const { pilot, trackDeg, target } = situation
     const facingDeg =
-        trackDeg ?? (target ? bearingDeg(pilot, target) : lastFacingDeg)
-    const { picture, ...view } = yield* renderAhead(
+        trackDeg ??
+        (target ? bearingDeg(pilot, target) : (last?.facingDeg ?? 0))
+    const before = last?.images.slice(-1) ?? []
+    const { picture, top, ...view } = yield* renderAhead(
         store,
         pilot,
         facingDeg,
@@ -54,7 +58,14 @@ function* frameOf(
     return {
         ...view,
         ...(yield* findOutlook(store, situation)),
-        uri: yield* pngUri(picture),
+        images: [
+            ...before,
+            {
+                serial: (before[0]?.serial ?? 0) + 1,
+                uri: yield* pngUri(picture),
+                top,
+            },
+        ],
         lens,
         rangesM,
         facingDeg,
@@ -81,7 +92,7 @@ export const useViewAhead = (
                           lensFor(size.width, size.height),
                           colors,
                           rangesM,
-                          last?.facingDeg ?? 0,
+                          last,
                       ),
                       signal,
                   ),

@@ -34,7 +34,7 @@ const useStyles = themedStyles(palette => ({
         backgroundColor: palette.panel,
     },
     below: { gap: space.xs },
-    beside: { width: 300, gap: space.xs, justifyContent: 'flex-end' },
+    beside: { width: 300, gap: space.xs },
 }))
 
 const TerrainScreen: React.FC = () => {

@@ -40,7 +40,7 @@ export const terrainRevision = defineReading('terrainRevision', 0)
 /** Half the diagonal of a block, at most. */
 const BLOCK_RADIUS_M = 7900
 /** A grid with wider steps than this, in degrees, gains nothing from surveyed tiles. */
-const COARSE_STEP = 0.05
+const COARSE_STEP = 0.02
 
 interface Shelved {
     key: number
