@@ -15,9 +15,11 @@ export interface ProfileScale {
 
 /** The limits move in steps, so that the ground does not swim as the pilot sinks. */
 const STEP_M = 250
+/** Airspace within one good climb is kept in the picture. */
+const OVERHEAD_M = 1000
 
 export const scaleFor = (
-    section: Section,
+    section: Section & { airspaces: readonly { floorM: number }[] },
     { width, height }: Size,
 ): ProfileScale => {
     const known = [
@@ -26,7 +28,10 @@ export const scaleFor = (
     ]
     const lowest = Math.min(...known, section.glide?.targetElevM ?? Infinity)
     const lowM = Math.floor((lowest - 100) / STEP_M) * STEP_M
-    const highest = Math.max(...known)
+    const floors = section.airspaces
+        .map(({ floorM }) => floorM)
+        .filter(floorM => floorM < section.pilot.altitudeM + OVERHEAD_M)
+    const highest = Math.max(...known, ...floors)
     // The room above is for labels.
     const highM =
         Math.ceil((highest + 0.15 * (highest - lowM) + 50) / STEP_M) * STEP_M

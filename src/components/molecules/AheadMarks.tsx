@@ -84,14 +84,14 @@ const AheadMarks: React.FC<AheadMarksProps> = ({ frame }) => {
             {at && side ? (
                 <>
                     <HaloPath
-                        d={`M${edgeX} ${lens.horizonY + 40}l${-18 * side} -12v24z`}
+                        d={`M${edgeX} ${lens.height - 44}l${-18 * side} -12v24z`}
                         color={targetColor}
                         halo={ground}
                         filled
                     />
                     <HaloText
                         x={edgeX}
-                        y={lens.horizonY + 72}
+                        y={lens.height - 12}
                         within={lens.width}
                         text={`${Math.round(Math.abs(at.rightDeg))}° ${side > 0 ? 'right' : 'left'}`}
                         color={targetColor}

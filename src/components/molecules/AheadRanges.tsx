@@ -11,6 +11,8 @@ interface AheadRangesProps {
 }
 
 const LABEL_HEIGHT = 16
+/** The bottom corners are for the arrow to a target that is out of view. */
+const ARROW_ROOM = 58
 /** A line is labelled at its right end, if that is this near the picture's edge. */
 const LABEL_ROOM = 70
 
@@ -25,7 +27,11 @@ const AheadRanges: React.FC<AheadRangesProps> = ({ frame }) => {
         const isFree = labels.every(
             label => Math.abs(label.y - y) > LABEL_HEIGHT,
         )
-        if (x > lens.width - LABEL_ROOM && y < lens.height && isFree)
+        if (
+            x > lens.width - LABEL_ROOM &&
+            y < lens.height - ARROW_ROOM &&
+            isFree
+        )
             labels.push({ x, y, km: rangesM[range] / 1000 })
     })
     return (

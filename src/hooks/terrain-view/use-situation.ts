@@ -7,7 +7,7 @@ import { useSetting } from '@vario/hooks/use-setting'
 import { wingSetting } from '@vario/services/data/terrain/wing'
 
 /** Below this, GNSS's track is noise. */
-const MIN_TRACK_KMH = 3
+const MIN_TRACK_KMH = 2
 
 export interface Motion {
     speedKmh: number | null
