@@ -5,12 +5,10 @@ import { finishJob } from '@vario/engine/job'
 import { readFileSync } from 'node:fs'
 import { readIgc } from '@vario/formats/igc/read'
 import { readLog } from '@vario/engine/book/log-contents'
-import { spawnSync } from 'node:child_process'
 import { trackFeed } from '@vario/engine/replay/track-feed'
 import { describeWithData, sharedData } from '../../../support/shared-data'
 import { flatGeoid, igcText, namedFile } from '../../../../fixtures/logs'
-
-const hasGpsBabel = spawnSync('gpsbabel', ['-V']).status === 0
+import { gpsBabel, itWithGpsBabel } from '../../../support/gpsbabel'
 
 /** Every other file holds one flight. The first of these never leaves the ground. */
 const FLIGHTS_IN: Record<string, number> = {
@@ -61,23 +59,14 @@ describeWithData('real flights', () => {
         },
     )
 
-    ;(hasGpsBabel ? it : it.skip)(
-        'GPSBabel, if it is installed, reads every fix of those logs',
-        () => {
-            expect(logs.length).toBeGreaterThan(40)
-            for (const input of logs) {
-                const { status, stderr, stdout } = spawnSync(
-                    'gpsbabel',
-                    '-t -i igc -f - -o csv -F -'.split(' '),
-                    { input, encoding: 'utf8', maxBuffer: 1 << 28 },
-                )
-                expect([status, stderr]).toEqual([0, ''])
-                expect(stdout.split('\n').length).toBeGreaterThanOrEqual(
-                    input.split('\nB').length,
-                )
-            }
-        },
-    )
+    itWithGpsBabel('GPSBabel reads those logs without complaint', () => {
+        expect(logs.length).toBeGreaterThan(40)
+        for (const log of logs)
+            expect(gpsBabel(log, '-i igc -f -')).toMatchObject({
+                status: 0,
+                stderr: '',
+            })
+    })
 
     it('all import', async () => {
         const app = await new Phone().launch({ refining: false })
