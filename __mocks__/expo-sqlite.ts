@@ -13,9 +13,12 @@ export const openDatabaseAsync = jest.fn(async (name: string) => {
             ? stored
             : new (await initSqlJs()).Database(stored)
     databases.set(name, db)
-    const getAllAsync = async (sql: string): Promise<Row[]> =>
+    const getAllAsync = async (
+        sql: string,
+        ...params: (string | number)[]
+    ): Promise<Row[]> =>
         db
-            .exec(sql)
+            .exec(sql, params)
             .flatMap(({ columns, values }) =>
                 values.map(row =>
                     Object.fromEntries(

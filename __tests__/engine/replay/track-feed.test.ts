@@ -86,6 +86,9 @@ describe('trackFeed', () => {
         })
     })
 
+    it('flies a log with a fix a minute', () =>
+        expect(play(igcText(climb([0, 60, 120, 180]))).fixes).toHaveLength(181))
+
     it('makes up nothing in a gap, and shortens it', () => {
         const { fixes, durationS } = play(igcText(climb([0, 1, 2, 2000, 2001])))
         expect([fixes.map(fix => (fix.t - NOON) / 1000), durationS]).toEqual([

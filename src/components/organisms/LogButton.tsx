@@ -53,7 +53,8 @@ const LogButton: React.FC = () => {
 
     return (
         <>
-            <CockpitButton {...button} />
+            {/* Without `onLongPress`, letting go after a long Stop would count as a press on Start. */}
+            <CockpitButton onLongPress={button.onPress} {...button} />
             <Confirmation
                 visible={askedIn === 'logging'}
                 title="Stop logging?"

@@ -9,6 +9,9 @@ import {
     mainFlight,
 } from '@vario/engine/logging/find-flights'
 
+/** Each entry keeps a copy of the file. A day of more hops than this, as on a training hill, is one entry. */
+const MOST_ENTRIES = 12
+
 export interface LogContents {
     header: IgcHeader
     fingerprint: string
@@ -28,6 +31,9 @@ export function* readLog(bytes: Uint8Array): Job<LogContents> {
         header,
         fingerprint: fingerprintOf(track),
         main,
-        flights: flights.length > 0 ? flights : [main],
+        flights:
+            flights.length > 0 && flights.length <= MOST_ENTRIES
+                ? flights
+                : [main],
     }
 }

@@ -30,6 +30,8 @@ const WITHOUT_APPROACH = { restS: 600, walkingS: 900, calmS: 1800 }
 const WALKED_M = 150
 /** A stop this long and flat may be a change between vehicle and glider. */
 const STOP_S = 40
+/** Where a glider stopped without coming down, it may have been hovering: real ones hold still for up to a minute. */
+const TOP_STOP_S = 100
 
 export interface DetectorEvent {
     kind: 'takeoff' | 'landing'
@@ -139,7 +141,8 @@ export class FlightDetector {
     }
 
     private wasStop(calm: CalmSpell): boolean {
-        return (calm.cameDown ? calm.flatS : calm.restS) >= STOP_S
+        if (calm.cameDown) return calm.flatS >= STOP_S
+        return calm.restS >= (this.judge.looksLikeRide ? STOP_S : TOP_STOP_S)
     }
 
     private hasLanded(calm: CalmSpell): boolean {

@@ -12,6 +12,7 @@ const SAMPLES_PER_S = 10
 const RIPPLE_M = 0.002
 /** A gap is flown as a loss of every sensor, but nobody has to sit through more of it than this. */
 const LONGEST_GAP_S = 60
+const SPARSEST_STEP_S = 120
 
 interface Second {
     t: number
@@ -21,13 +22,23 @@ interface Second {
     pressureAltM: number
 }
 
-const isGap = (track: Track, index: number): boolean =>
-    track.t[index + 1] - track.t[index] > LONGEST_STEP_S * 1000
+const secondsAfter = ({ t }: Track, index: number): number =>
+    Math.round((t[index + 1] - t[index]) / 1000)
+
+/** A long step is a gap, unless the steps beside it are long too, as in a live tracker's log. */
+const isGap = (track: Track, index: number): boolean => {
+    const seconds = secondsAfter(track, index)
+    if (seconds <= LONGEST_STEP_S) return false
+    const isOrdinary = [index - 1, index + 1].some(
+        other => secondsAfter(track, other) * 2 >= seconds,
+    )
+    return seconds > SPARSEST_STEP_S || !isOrdinary
+}
 
 const stepSeconds = (track: Track, index: number): number =>
     Math.min(
-        LONGEST_GAP_S,
-        Math.round((track.t[index + 1] - track.t[index]) / 1000),
+        isGap(track, index) ? LONGEST_GAP_S : Infinity,
+        secondsAfter(track, index),
     )
 
 /** The track second by second, with null in gaps. Straight lines between fixes add nothing to a score. */

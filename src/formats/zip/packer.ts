@@ -9,7 +9,13 @@ const DEFLATE_METHOD = 8
 /** fflate's own deflater saves its input up and packs it in one long go; pako's works as it is fed. */
 class SteadyDeflate extends ZipPassThrough {
     override compression = DEFLATE_METHOD
-    private readonly deflater = new Deflate({ raw: true, level: 3 })
+    // Small tables keep its pauses short, and a fix repeats only the few before it.
+    private readonly deflater = new Deflate({
+        raw: true,
+        level: 3,
+        windowBits: 11,
+        memLevel: 4,
+    })
 
     protected override process(chunk: Uint8Array, final: boolean): void {
         this.deflater.push(chunk, final)

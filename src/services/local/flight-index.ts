@@ -21,7 +21,11 @@ export interface FlightIndex {
     remove(ids: readonly string[]): void
 }
 
+type Row = Omit<IndexEntry, 'record'> & { record: string }
+
 const NAME = 'flight-index.db'
+/** A few milliseconds of parsing on a phone, which may be in the air when the app restarts. */
+const ROWS_AT_ONCE = 250
 
 const migrate = async (db: SQLiteDatabase): Promise<void> => {
     const row = await db.getFirstAsync<{ user_version: number }>(
@@ -36,20 +40,26 @@ const migrate = async (db: SQLiteDatabase): Promise<void> => {
         )
 }
 
+const entryOf = (row: Row): IndexEntry => {
+    const entry: IndexEntry = { ...row, record: JSON.parse(row.record) }
+    // SQLite has no checksums, and checking every field would take longer than opening the book may.
+    if (!entry.record.summary?.startedAt)
+        throw new Error('The flight index is damaged')
+    return entry
+}
+
 const readEntries = async (db: SQLiteDatabase): Promise<IndexEntry[]> => {
     await migrate(db)
-    const rows = await db.getAllAsync<{
-        id: string
-        recordBytes: number
-        record: string
-    }>('SELECT id, record_bytes AS recordBytes, record FROM flights')
-    return rows.map(row => {
-        const entry: IndexEntry = { ...row, record: JSON.parse(row.record) }
-        // SQLite has no checksums, and checking every field would take longer than opening the book may.
-        if (!entry.record.summary?.startedAt)
-            throw new Error('The flight index is damaged')
-        return entry
-    })
+    const entries: IndexEntry[] = []
+    for (;;) {
+        const rows = await db.getAllAsync<Row>(
+            'SELECT id, record_bytes AS recordBytes, record FROM flights WHERE id > ? ORDER BY id LIMIT ?',
+            entries.at(-1)?.id ?? '',
+            ROWS_AT_ONCE,
+        )
+        entries.push(...rows.map(entryOf))
+        if (rows.length < ROWS_AT_ONCE) return entries
+    }
 }
 
 const open = async (): Promise<FlightIndex> => {

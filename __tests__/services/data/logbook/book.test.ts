@@ -2,6 +2,7 @@ import { Phone } from '../../../support/logbook-app'
 import {
     NOON,
     SHORT_FLIGHT,
+    glide,
     namedFile,
     overGround,
     simulatedIgc,
@@ -95,6 +96,18 @@ describe('import', () => {
                 expect.closeTo(300, -1.3),
             ]),
         )
+    })
+
+    it('keeps a day of many hops as one entry', async () => {
+        const app = await new Phone().launch()
+        const hops = Array.from({ length: 13 }, () => [
+            glide(40),
+            stand(120),
+        ]).flat()
+        const { added } = await app.importFlights([
+            namedFile('hill.igc', simulatedIgc(hops)),
+        ])
+        expect(added).toHaveLength(1)
     })
 
     it.each([0, 1, 2, 3])(

@@ -7,17 +7,18 @@ import { studyFlight } from './study'
 import { allEntries, changeEntry, findEntry, readRecord } from './entries'
 import { knownIds, recorder } from './logging'
 
+const CANDIDATES = 5
+
 let preparing: Promise<void> | undefined
 
 const offerNewestLog = async (): Promise<void> => {
     const ids = (await listFlightFiles(files)).map(({ id }) => id)
     knownIds.push(...ids)
-    const newest = ids
-        .filter(id => originOf(id) === 'logged')
-        .sort()
-        .at(-1)
-    if (newest && (await readRecord(newest)).state === 'recording')
-        await recorder.offerResume(newest, await ensureGeoid())
+    const logged = ids.filter(id => originOf(id) === 'logged').sort()
+    // Ids sort by time, but a log begun on a wrong date may sort after the true last one.
+    for (const id of logged.slice(-CANDIDATES).reverse())
+        if ((await readRecord(id)).state === 'recording')
+            return recorder.offerResume(id, await ensureGeoid())
 }
 
 /** Gets the last log ready to go on, if a crash cut it short. It does not wait for the index, which may need rebuilding. */

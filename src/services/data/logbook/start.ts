@@ -17,35 +17,19 @@ let waiting: FlightState[] | null = []
 const log = (state: FlightState): void => {
     const isReplay = replayStatus.get() !== null
     if (waiting && !isReplay) return void waiting.push(state)
-    try {
-        logger.autoStart =
-            isReplay || (autoStartSetting.get() && locationAllowed.get())
-        logger.canResume = !isReplay
-        logger.update(state)
-        settle()
-    } catch (error) {
-        reportError(error)
-    }
-}
-
-/** The status goes first, so that listeners find it up to date. A fault of theirs must not upset the logger. */
-const tell = (emit: () => unknown): void => {
-    try {
-        publishLogging()
-        emit()
-    } catch (error) {
-        reportError(error)
-    }
+    logger.autoStart =
+        isReplay || (autoStartSetting.get() && locationAllowed.get())
+    logger.canResume = !isReplay
+    logger.update(state)
+    settle()
 }
 
 export const startLogbook = async (): Promise<void> => {
-    logger.on('flightBegan', points =>
-        tell(() => computer.emit('flightBegan', points)),
-    )
-    logger.on('flightPoint', point =>
-        tell(() => computer.emit('flightPoint', point)),
-    )
-    logger.on('flightEnded', () => tell(() => computer.emit('flightEnded')))
+    // The status goes first, so that the computer's listeners find it up to date.
+    logger.on('flightBegan', publishLogging).on('flightEnded', publishLogging)
+    logger.on('flightBegan', points => computer.emit('flightBegan', points))
+    logger.on('flightPoint', point => computer.emit('flightPoint', point))
+    logger.on('flightEnded', () => computer.emit('flightEnded'))
     computer.on('second', log)
     computer.on('reset', () => {
         waiting &&= []
