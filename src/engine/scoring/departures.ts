@@ -1,7 +1,7 @@
 import { Cluster } from './cluster'
 import { EARTH_RADIUS_M } from '@vario/engine/geo/sphere'
 import type { Job } from '@vario/engine/job'
-import type { FixSpace, Vector } from './fix-space'
+import { type FixSpace, type Vector, arcOver } from './fix-space'
 
 /** Up to so many candidates are simply compared one by one, which is all that a real flight needs. */
 const PLAIN_LIMIT = 100
@@ -77,11 +77,12 @@ export class Departures {
 
     longestTo(fix: number): number {
         this.longestM = -Infinity
-        if (!this.root) this.compare(this.all, fix)
-        else if (this.metres.length > 0) {
-            this.compare([this.via], fix)
-            this.descend(this.root, fix)
-        }
+        if (this.metres.length === 0) return this.longestM
+        // The last answer is a good guess.
+        this.longestM =
+            this.metres[this.via] + this.space.metres(this.fixes[this.via], fix)
+        if (this.root) this.descend(this.root, fix)
+        else this.compare(this.all, fix)
         return this.longestM
     }
 
@@ -92,16 +93,28 @@ export class Departures {
     }
 
     private compare(positions: readonly number[], fix: number): void {
-        const { space, fixes } = this
-        for (let at = 0; at < positions.length; at++) {
+        const { fixes, metres } = this
+        const { x, y, z, arcGrowth } = this.space
+        const toX = x[fix]
+        const toY = y[fix]
+        const toZ = z[fix]
+        let { longestM } = this
+        for (let at = positions.length - 1; at >= 0; at--) {
             const position = positions[at]
-            const metres =
-                this.metres[position] + space.metres(fixes[position], fix)
-            if (metres <= this.longestM) continue
-            this.longestM = metres
+            const from = fixes[position]
+            const dx = x[from] - toX
+            const dy = y[from] - toY
+            const dz = z[from] - toZ
+            const square = dx * dx + dy * dy + dz * dz
+            // Most candidates fall short, which shows without a square root.
+            const neededM = (longestM - metres[position]) / arcGrowth
+            if (neededM > 0 && square <= neededM * neededM) continue
+            const totalM = metres[position] + arcOver(Math.sqrt(square))
+            if (totalM <= longestM) continue
+            this.longestM = longestM = totalM
             this.via = position
         }
-        this.units += positions.length
+        this.units += positions.length >> 1
     }
 
     private descend(group: Group, fix: number): void {

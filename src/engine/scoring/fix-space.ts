@@ -9,6 +9,8 @@ export interface Vector {
     z: number
 }
 
+const { cos, sin, sqrt } = Math
+
 const DIAMETER_M = 2 * EARTH_RADIUS_M
 const CUBIC_TERM = 1 / (24 * EARTH_RADIUS_M ** 2)
 const QUINTIC_TERM = 3 / (640 * EARTH_RADIUS_M ** 4)
@@ -30,7 +32,7 @@ export const STEPS_PER_DEGREE = 60_000
  * Some loggers add further decimals in an extension. Leagues score without
  * them, and one metre can decide whether a triangle is FAI, so we do the same.
  */
-const asLogged = (degrees: number): number => {
+export const asLogged = (degrees: number): number => {
     const steps = degrees * STEPS_PER_DEGREE
     return ((steps < 0 ? steps - 1e-6 : steps + 1e-6) | 0) / STEPS_PER_DEGREE
 }
@@ -47,6 +49,8 @@ export class FixSpace {
     count = 0
     /** The fix that is farthest from the first. */
     farthest = 0
+    /** The most that a distance on this track grows for each metre of its chord. */
+    arcGrowth = NaN
 
     private farthestSquare = -Infinity
     /** The row of `columns` that each fix came from. */
@@ -79,7 +83,7 @@ export class FixSpace {
         const dx = this.x[from] - this.x[to]
         const dy = this.y[from] - this.y[to]
         const dz = this.z[from] - this.z[to]
-        return Math.sqrt(dx * dx + dy * dy + dz * dz)
+        return sqrt(dx * dx + dy * dy + dz * dz)
     }
 
     /** From a point on the earth's surface. */
@@ -87,14 +91,7 @@ export class FixSpace {
         const dx = point.x - this.x[to]
         const dy = point.y - this.y[to]
         const dz = point.z - this.z[to]
-        return arcOver(Math.sqrt(dx * dx + dy * dy + dz * dz))
-    }
-
-    /** The most that a distance on this track grows for each metre of its chord. */
-    get stretch(): number {
-        // Capped just short of the antipodes, where it would be infinite.
-        const sineSquare = this.farthestSquare / EARTH_RADIUS_M ** 2
-        return 1 / Math.sqrt(Math.max(1e-4, 1 - sineSquare))
+        return arcOver(sqrt(dx * dx + dy * dy + dz * dz))
     }
 
     pointAt(fix: number): RoutePoint {
@@ -106,7 +103,6 @@ export class FixSpace {
     private read(end: number): void {
         const { x, y, z, rows } = this
         const { lat, lon } = this.columns
-        const { sin, cos } = Math
         const spacingSquare = this.spacingM * this.spacingM
         let count = this.count
         for (let row = this.rowsRead; row < end; row++) {
@@ -135,6 +131,10 @@ export class FixSpace {
         }
         this.count = count
         this.rowsRead = end
+        // Capped just short of the antipodes, where it would be infinite.
+        const sineSquare =
+            Math.max(0, this.farthestSquare) / EARTH_RADIUS_M ** 2
+        this.arcGrowth = 1 / sqrt(Math.max(1e-4, 1 - sineSquare))
     }
 
     private reserve(needed: number): void {

@@ -1,16 +1,19 @@
+import type { Cluster } from './cluster'
 import type { Job } from '@vario/engine/job'
-import { type Cluster, leastChord } from './cluster'
+import { leastChord } from './capsule'
 import { type FixSpace, arcOver } from './fix-space'
 
 /** So many answers, about 10 MB, are remembered at most. */
 const ANSWER_LIMIT = 100_000
+/** More fixes than a file within the size limit can hold. */
+const KEY_BASE = 2 ** 24
 /** Lengths that differ by less than this differ by rounding. */
 const ROUNDING_M = 1e-6
 
 /** Two fixes that close a triangle. */
 export class Gap {
-    /** Closes nothing, and rules nothing out. */
-    static readonly UNKNOWN = new Gap(2 ** 29, -1, Infinity, -ROUNDING_M)
+    /** Where a search starts: it closes no triangle, and takes nothing off one. */
+    static readonly NONE = new Gap(2 ** 29, -1, -0, -0)
 
     constructor(
         readonly start: number,
@@ -31,7 +34,7 @@ export class Gap {
  * question at a time: `ask`, then `advance` and `unblock` in turn, as in `find`.
  */
 export class GapFinder {
-    answer = Gap.UNKNOWN
+    answer = Gap.NONE
 
     private readonly answers = new Map<number, Gap>()
     /** The pairs still to look at, with the least chord between them. */
@@ -79,7 +82,7 @@ export class GapFinder {
             this.answer = new Gap(since, since, 0, 0)
             return
         }
-        const old = this.answers.get(until * space.count + since)
+        const old = this.answers.get(until * KEY_BASE + since)
         this.start = old ? old.start : until
         this.finish = old ? old.finish : since
         this.shortestM = space.chord(this.start, this.finish)
@@ -182,9 +185,6 @@ export class GapFinder {
             Math.max(this.answer.leastM, leastM),
         )
         if (this.answers.size >= ANSWER_LIMIT) this.answers.clear()
-        this.answers.set(
-            this.until * this.space.count + this.since,
-            this.answer,
-        )
+        this.answers.set(this.until * KEY_BASE + this.since, this.answer)
     }
 }

@@ -1,17 +1,17 @@
 import type { Job } from '@vario/engine/job'
 import { Optimiser } from './optimiser'
-import type { Triangle } from './triangle-search'
 import { scoreOf } from './score-of'
 import { triangleMultiplier } from './rules'
 import { FixSpace, STEPS_PER_DEGREE } from './fix-space'
+import { OLD_GAP_TIE_M, type Triangle } from './triangle-search'
 import type { Prospect, RoutePoint, Score } from '@vario/types/score'
 
 const UPDATE_INTERVAL_MS = 10_000
-/** Thinning moves no point by more than this. A route has eight ends of legs, so it loses 48 m at most. */
-const SPACING_M = 6
+/** Thinning moves no point by more than this. A route has eight ends of legs, so it loses 16 m at most. */
+const SPACING_M = 2
 /** With the thinning, this keeps a route within 50 m or 0.3 % of the best. */
 const toleranceFor = (metres: number): number =>
-    Math.max(1, 0.0005 * (metres - 16_000))
+    Math.max(50, 0.003 * metres) - 8 * SPACING_M - OLD_GAP_TIE_M
 /** Anything smaller is a thermal or a beat of the ridge, which nobody sets out to close. */
 const SMALLEST_PROSPECT_M = 2000
 

@@ -74,12 +74,12 @@ function* sweep(
     return all
 }
 
-/** The real length of the path that promises most, or null if the stages cannot be flown in order. */
+/** The path that promises most, with its real length, or null if the stages cannot be flown in order. */
 const mostPromising = (
     space: FixSpace,
     stages: readonly Stage[],
     forward: readonly Arrivals[],
-): Path | null => {
+): (Path & { promiseM: number }) | null => {
     const last = stages.length - 1
     let position = -1
     let promiseM = -Infinity
@@ -90,7 +90,7 @@ const mostPromising = (
     })
     if (position < 0) return null
 
-    const path: Path = { fixes: [stages[last].fixes[position]], metres: 0 }
+    const path = { promiseM, fixes: [stages[last].fixes[position]], metres: 0 }
     for (let at = last; at > 0; at--) {
         position = forward[at].via[position]
         path.fixes.unshift(stages[at - 1].fixes[position])
@@ -115,6 +115,25 @@ const survivors = (
         while (fixes[position] !== from) position++
         return isAlive(position) || isAlive(position + 1)
     })
+}
+
+/** A path with its finish moved to whichever later fix, from `firstNew` on, makes it longest. */
+export function* extended(
+    space: FixSpace,
+    path: Path,
+    firstNew: number,
+): Job<Path> {
+    if (path.fixes.length < 2) return path
+    const kept = path.fixes.slice(0, -1)
+    const turnpoint = kept[kept.length - 1]
+    const keptM = path.metres - space.metres(turnpoint, path.fixes[kept.length])
+    let best = path
+    for (let fix = firstNew; fix < space.count; fix++) {
+        const metres = keptM + space.metres(turnpoint, fix)
+        if (metres > best.metres) best = { fixes: [...kept, fix], metres }
+        if (space.pace.spend(5)) yield
+    }
+    return best
 }
 
 /**
@@ -146,12 +165,14 @@ export function* longestPath(
         const stages = refined.map((stretches, at) =>
             stageOf(
                 stretches,
-                space.stretch * (at === 0 || at === last ? 1 : 2),
+                space.arcGrowth * (at === 0 || at === last ? 1 : 2),
             ),
         )
         const forward = yield* sweep(space, stages, 1)
         const found = mostPromising(space, stages, forward)
         if (found && found.metres > best.metres) best = found
+
+        if (!found || found.promiseM <= best.metres + toleranceM) break
 
         const backward = yield* sweep(space, stages.map(reversed).reverse(), -1)
         const floorM = best.metres + toleranceM

@@ -4,7 +4,7 @@ import type { Job } from '@vario/engine/job'
 import { Stretch } from './stretch'
 import { CLOSING_SHARE, TIGHT_CLOSING_SHARE, triangleMultiplier } from './rules'
 import { Gap, GapFinder } from './gaps'
-import { type Path, longestPath } from './longest-path'
+import { type Path, extended, longestPath } from './longest-path'
 import { type Triangle, longestTriangle } from './triangle-search'
 
 /** The best routes of a track, as fixes of its `FixSpace`. */
@@ -54,6 +54,7 @@ export class Optimiser {
 
     private readonly parts: Part[] = []
     private searched = 0
+    private oldGaps: GapFinder | null = null
     private index: { root: Cluster; gaps: GapFinder } | null = null
 
     /** `toleranceFor` says how far short of the best a route of some length may be. */
@@ -93,15 +94,14 @@ export class Optimiser {
                 floorM,
                 toleranceM: this.toleranceFor(floorM),
                 firstNew: this.firstNew,
+                oldGaps: this.oldGaps,
             },
         )
     }
 
     /** The shortest gap between a fix up to `until` and one from `since` on. */
     *gap(until: number, since: number): Job<Gap> {
-        return this.index
-            ? yield* this.index.gaps.find(until, since)
-            : Gap.UNKNOWN
+        return this.index ? yield* this.index.gaps.find(until, since) : Gap.NONE
     }
 
     private *indexNewFixes(): Job<void> {
@@ -119,6 +119,7 @@ export class Optimiser {
         }
         if (first < searched) yield* this.addPart(first, searched - 1)
         const root = yield* this.addPart(searched, space.count - 1)
+        this.oldGaps = this.index?.gaps ?? null
         this.index = { root, gaps: new GapFinder(space, root) }
         this.firstNew = searched
         this.searched = space.count
@@ -144,14 +145,15 @@ export class Optimiser {
         const anywhere = this.parts.map(part => part.stretch)
         const rest = [anywhere, anywhere, anywhere, anywhere.slice(-1)]
         const toleranceM = this.toleranceFor(optimum.open.metres)
+        const knownOpen = yield* extended(space, optimum.open, this.firstNew)
         const open = yield* longestPath(
             space,
             [takeOff, ...rest],
-            optimum.open,
+            knownOpen,
             toleranceM,
         )
-        const known =
-            open.metres > optimum.threeTp.metres ? open : optimum.threeTp
+        let known = yield* extended(space, optimum.threeTp, this.firstNew)
+        if (open.metres > known.metres) known = open
         const threeTp = yield* longestPath(
             space,
             [anywhere, ...rest],
@@ -186,7 +188,7 @@ export class Optimiser {
         for (const isFai of [true, false]) {
             const floorM = worthOf(richest) / triangleMultiplier(isFai, true)
             const longestM = (isFai ? fai : free)?.metres ?? 0
-            if (longestM <= floorM + this.toleranceFor(floorM)) continue
+            if (longestM <= floorM + 1e-6) continue
             richest =
                 (yield* this.newTriangle(isFai, TIGHT_CLOSING_SHARE, floorM)) ??
                 richest

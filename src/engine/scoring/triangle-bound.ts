@@ -1,13 +1,16 @@
 import { EARTH_RADIUS_M } from '@vario/engine/geo/sphere'
 import { FAI_LEG_SHARE } from './rules'
 import { arcOver } from './fix-space'
-import { type Cluster, leastChord } from './cluster'
+import { type Capsule, leastChord } from './capsule'
+
+// Looked up once, since the phone's engine would do so at every call.
+const { abs, max, min, sqrt } = Math
 
 /** For each leg, its greatest length between each pair of ends of two capsules. */
 const ENDS = new Float64Array(12)
 
 /** Fills four places of `ENDS`, and returns the greatest of them. */
-const measureLeg = (a: Cluster, b: Cluster, at: number): number => {
+const measureLeg = (a: Capsule, b: Capsule, at: number): number => {
     const dx = a.x - b.x
     const dy = a.y - b.y
     const dz = a.z - b.z
@@ -17,19 +20,18 @@ const measureLeg = (a: Cluster, b: Cluster, at: number): number => {
     const moreX = a.halfX + b.halfX
     const moreY = a.halfY + b.halfY
     const moreZ = a.halfZ + b.halfZ
-    const square = dx * dx + dy * dy + dz * dz
+    // A hair more, or rounding could take a square of nothing below zero.
+    const square = (dx * dx + dy * dy + dz * dz) * (1 + 1e-13)
     const alike = square + lessX * lessX + lessY * lessY + lessZ * lessZ
     const unlike = square + moreX * moreX + moreY * moreY + moreZ * moreZ
     const alikeShift = 2 * (dx * lessX + dy * lessY + dz * lessZ)
     const unlikeShift = 2 * (dx * moreX + dy * moreY + dz * moreZ)
     const widthM = a.radiusM + b.radiusM
-    // Rounding can take a square of nothing below zero.
-    const { sqrt, abs } = Math
-    const backBack = sqrt(abs(alike - alikeShift)) + widthM
-    const backFront = sqrt(abs(unlike - unlikeShift)) + widthM
-    const frontBack = sqrt(abs(unlike + unlikeShift)) + widthM
-    const frontFront = sqrt(abs(alike + alikeShift)) + widthM
-    const chordM = Math.max(backBack, backFront, frontBack, frontFront)
+    const backBack = sqrt(alike - alikeShift) + widthM
+    const backFront = sqrt(unlike - unlikeShift) + widthM
+    const frontBack = sqrt(unlike + unlikeShift) + widthM
+    const frontFront = sqrt(alike + alikeShift) + widthM
+    const chordM = max(backBack, backFront, frontBack, frontFront)
     const arcM = arcOver(chordM)
     const scale = arcM > chordM ? arcM / chordM : 1
     ENDS[at] = backBack * scale
@@ -40,25 +42,22 @@ const measureLeg = (a: Cluster, b: Cluster, at: number): number => {
 }
 
 /** The flattest FAI triangle, with legs of 28, 28 and 44 %, is this share of its perimeter wide. */
-const FAI_WIDTH_SHARE = Math.sqrt(
-    FAI_LEG_SHARE ** 2 - (0.5 - FAI_LEG_SHARE) ** 2,
-)
+const FAI_WIDTH_SHARE = sqrt(FAI_LEG_SHARE ** 2 - (0.5 - FAI_LEG_SHARE) ** 2)
 
 /** How wide three clusters are together, measured across the line from `a` to `b`. */
-const widthAcross = (a: Cluster, b: Cluster, c: Cluster): number => {
+const widthAcross = (a: Capsule, b: Capsule, c: Capsule): number => {
     const dx = a === b ? a.halfX : b.x - a.x
     const dy = a === b ? a.halfY : b.y - a.y
     const dz = a === b ? a.halfZ : b.z - a.z
     let nx = dy * a.z - dz * a.y
     let ny = dz * a.x - dx * a.z
     let nz = dx * a.y - dy * a.x
-    const length = Math.sqrt(nx * nx + ny * ny + nz * nz)
+    const length = sqrt(nx * nx + ny * ny + nz * nz)
     // Under a millimetre apart, they point nowhere.
     if (length < 1e-3 * EARTH_RADIUS_M) return Infinity
     nx /= length
     ny /= length
     nz /= length
-    const { abs, max } = Math
     const reachA = abs(nx * a.halfX + ny * a.halfY + nz * a.halfZ) + a.radiusM
     const reachB = abs(nx * b.halfX + ny * b.halfY + nz * b.halfZ) + b.radiusM
     const reachC = abs(nx * c.halfX + ny * c.halfY + nz * c.halfZ) + c.radiusM
@@ -66,31 +65,34 @@ const widthAcross = (a: Cluster, b: Cluster, c: Cluster): number => {
     return max(reachA + reachB, max(reachA, reachB) + offsetC + reachC)
 }
 
-const leastLeg = (a: Cluster, b: Cluster): number => {
+const leastLeg = (a: Capsule, b: Capsule): number => {
     const chordM = leastChord(a, b)
     return chordM > 0 ? arcOver(chordM) : 0
 }
 
 /**
  * No triangle with a corner in each cluster has a longer perimeter than this.
- * It is 0 if `isFai` and none can have that shape. The perimeter is convex in
+ * It is 0 if none can be FAI as asked. Once it is clear that none beats `floorM`, any lesser value is returned.
+ * The perimeter is convex in
  * each corner, so it is greatest at one of the eight choices of capsule ends.
  */
 export const greatestPerimeter = (
-    a: Cluster,
-    b: Cluster,
-    c: Cluster,
+    a: Capsule,
+    b: Capsule,
+    c: Capsule,
     isFai: boolean,
     floorM: number,
 ): number => {
     const ab = measureLeg(a, b, 0)
+    if (isFai && ab <= floorM * FAI_LEG_SHARE) return 0
     const bc = measureLeg(b, c, 4)
+    if (isFai && bc <= floorM * FAI_LEG_SHARE) return 0
     const ca = measureLeg(c, a, 8)
-    const limitM = isFai ? Math.min(ab, bc, ca) / FAI_LEG_SHARE : ab + bc + ca
+    const limitM = isFai ? min(ab, bc, ca) / FAI_LEG_SHARE : ab + bc + ca
     if (limitM <= floorM) return limitM
-    const perimeterM = Math.min(
+    const perimeterM = min(
         limitM,
-        Math.max(
+        max(
             ENDS[0] + ENDS[4] + ENDS[8],
             ENDS[0] + ENDS[5] + ENDS[10],
             ENDS[1] + ENDS[6] + ENDS[8],
@@ -121,5 +123,5 @@ export const greatestPerimeter = (
         others * ab >= leastBc + leastCa &&
         others * bc >= leastCa + leastAb &&
         others * ca >= leastAb + leastBc
-    return canBeFai ? Math.min(perimeterM, widthLimitM) : 0
+    return canBeFai ? min(perimeterM, widthLimitM) : 0
 }

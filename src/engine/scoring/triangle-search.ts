@@ -25,6 +25,8 @@ export interface TriangleQuest {
     toleranceM: number
     /** Triangles that were complete before this fix have been searched already. */
     firstNew: number
+    /** The gaps as they were then. */
+    oldGaps: GapFinder | null
 }
 
 /** All triangles with a corner in each of three clusters, in any order. */
@@ -50,6 +52,16 @@ const GAP_PRECISION = 0.5
 const PATIENCE_STEPS = 5000
 const WIDER_TIES_M = [2, 4, 8]
 
+/** Tracks that cross pass about this near. A triangle so well closed is not searched again for a better closing. */
+export const OLD_GAP_TIE_M = 4
+
+/**
+ * A capsule's width loosens the bound on a perimeter, and its length hardly does.
+ * It counts for more where the legs' shares are in question. Tuned on real flights.
+ */
+const LENGTH_WEIGHT = 0.1
+const FAI_LENGTH_WEIGHT = 0.5
+
 const byPromise = (p: Branch, q: Branch): number => q.boundM - p.boundM
 
 /** Branch and bound, the most promising branch first. */
@@ -74,29 +86,32 @@ class TriangleSearch {
 
     *run(root: Cluster): Job<Triangle | null> {
         const { space, gaps } = this
-        this.open(root, root, root, Gap.UNKNOWN)
+        const { oldGaps } = this.quest
+        this.open(root, root, root, Gap.NONE)
         for (let branch = this.next(); branch; branch = this.next()) {
             if (space.pace.spend(80)) yield
-            const widest = widestOf(branch)
-            if (this.asksForGap(branch, widest)) {
+            if (this.asksForGap(branch)) {
                 while (!gaps.advance()) yield* gaps.unblock()
                 if (!this.narrow(branch, gaps.answer)) continue
             }
-            if (!this.isWorthDividing(branch) || widest.sizeM < 0) continue
-            if (!widest.low) yield* widest.split(space)
+            if (oldGaps && this.asksForOldGap(branch, oldGaps)) {
+                while (!oldGaps.advance()) yield* oldGaps.unblock()
+                if (oldGaps.answer.metres <= this.noWorseGapM(branch)) continue
+            }
+            if (!this.isWorthDividing(branch)) continue
+            const vaguest = this.vaguestOf(branch)
+            if (vaguest.sizeM < 0) continue
+            if (!vaguest.low) yield* vaguest.split(space)
             const { a, b, c, gap } = branch
-            if (widest === a) this.divide(a, b, c, gap)
-            else if (widest === b) this.divide(b, c, a, gap)
+            if (vaguest === a) this.divide(a, b, c, gap)
+            else if (vaguest === b) this.divide(b, c, a, gap)
             else this.divide(c, a, b, gap)
         }
         return this.best
     }
 
     /** Puts the question to the gap finder, unless the gap that the branch inherited still does. */
-    private asksForGap(
-        { a, b, c, gap, perimeterM, boundM }: Branch,
-        widest: Cluster,
-    ): boolean {
+    private asksForGap({ a, b, c, gap, perimeterM, boundM }: Branch): boolean {
         const { closingShare, firstNew } = this.quest
         if (closingShare === null) return false
         const until = Math.min(a.last, b.last, c.last)
@@ -105,7 +120,10 @@ class TriangleSearch {
             GAP_PRECISION *
             Math.max(
                 1e-4,
-                Math.min(widest.sizeM, boundM - this.floorM + this.toleranceM),
+                Math.min(
+                    Math.max(a.sizeM, b.sizeM, c.sizeM),
+                    boundM - this.floorM + this.toleranceM,
+                ),
             )
         if (gap.closes(until, since) && gap.metres - gap.leastM <= toleranceM)
             return false
@@ -117,11 +135,53 @@ class TriangleSearch {
         return true
     }
 
+    /** Triangles of old fixes that were already closed as well as they are now have nothing new to offer. */
+    private asksForOldGap(branch: Branch, oldGaps: GapFinder): boolean {
+        const { a, b, c } = branch
+        const last = Math.max(a.last, b.last, c.last)
+        if (last >= this.quest.firstNew) return false
+        const gapM = this.noWorseGapM(branch)
+        oldGaps.ask(Math.min(a.first, b.first, c.first), last, 0, gapM, gapM)
+        return true
+    }
+
+    /** The longest old gap that is as good as any that the new fixes give a branch, or short enough to be a tie. */
+    private noWorseGapM({ gap }: Branch): number {
+        const tieM = Math.min(
+            OLD_GAP_TIE_M,
+            (this.quest.closingShare ?? 0) * this.floorM,
+        )
+        return Math.max(gap.leastM, tieM)
+    }
+
     /** Tries one triangle of the branch, which may be as good as any. */
     private isWorthDividing({ a, b, c, gap, boundM }: Branch): boolean {
-        this.tryTriangle(a.sample, b.sample, c.sample, gap)
+        this.tryTriangle(fixIn(a, gap), fixIn(b, gap), fixIn(c, gap), gap)
         if (this.space.pace.steps >= this.widenAtStep) this.widenTies()
         return boundM > this.floorM
+    }
+
+    /** The cluster that leaves the bound loosest, which is the one to split. */
+    private vaguestOf({ a, b, c, gap }: Branch): Cluster {
+        const ofA = this.vagueness(a, gap)
+        const ofB = this.vagueness(b, gap)
+        const ofC = this.vagueness(c, gap)
+        if (ofA >= ofB && ofA >= ofC) return a
+        return ofB >= ofC ? b : c
+    }
+
+    private vagueness(
+        { first, last, sizeM, radiusM }: Cluster,
+        gap: Gap,
+    ): number {
+        if (sizeM < 0) return sizeM
+        if (this.quest.closingShare !== null && !gap.closes(first, last))
+            return sizeM
+        return (
+            radiusM +
+            (this.quest.isFai ? FAI_LENGTH_WEIGHT : LENGTH_WEIGHT) *
+                (sizeM - radiusM)
+        )
     }
 
     private widenTies(): void {
@@ -214,14 +274,15 @@ class TriangleSearch {
         const across = space.metres(second, third)
         const back = space.metres(third, first)
         const perimeterM = out + across + back
-        if (perimeterM - near.leastM <= this.floorM) return
+        const bestM = this.floorM - this.toleranceM
+        if (perimeterM - near.leastM <= bestM) return
         const isFai = hasFaiShape(out, across, back)
         if (quest.isFai && !isFai) return
 
         const fits = quest.closingShare === null || near.closes(first, third)
         const gap = fits ? near : new Gap(first, third, back, 0)
         const metres = this.closedLength(perimeterM, gap.metres)
-        if (metres <= this.floorM) return
+        if (metres <= bestM) return
         this.best = {
             fixes: [first, second, third],
             isFai,
@@ -233,9 +294,10 @@ class TriangleSearch {
     }
 }
 
-const widestOf = ({ a, b, c }: Branch): Cluster => {
-    const wider = a.sizeM >= b.sizeM ? a : b
-    return wider.sizeM >= c.sizeM ? wider : c
+/** A fix of a cluster; if possible, one that lies between the ends of `gap`. */
+const fixIn = ({ first, sample, last }: Cluster, gap: Gap): number => {
+    if (sample < gap.start) return last
+    return sample > gap.finish ? first : sample
 }
 
 /** The longest triangle that `quest` asks for, with its shortest gap, or null if none beats the floor. */

@@ -1,0 +1,86 @@
+import { LiveScorer } from '@vario/engine/scoring/live-scorer'
+import { describeWithData } from '../../support/shared-data'
+import fc from 'fast-check'
+import { finishJob } from '@vario/engine/job'
+import { fixesOf } from '../../../tools/bench/scoring/corpus'
+import { fly } from '../../../tools/bench/scoring/fly'
+import { wanderings } from './wanderings'
+import {
+    type LiveError,
+    liveError,
+} from '../../../tools/bench/scoring/live-error'
+import { drawTrack, glides } from '../../../tools/bench/scoring/drawn-tracks'
+
+const expectInBounds = ({ ofAllowance, excessM }: LiveError): void => {
+    expect(ofAllowance).toBeLessThanOrEqual(1)
+    // The exact solver calls a centimetre a tie.
+    expect(excessM).toBeLessThan(0.02)
+}
+
+describe('LiveScorer', () => {
+    it('stays just under the exact score at every update', () => {
+        fc.assert(
+            fc.property(wanderings(150, [100, 1000, 20_000]), fixes =>
+                expectInBounds(liveError(fixes, 1)),
+            ),
+            { seed: 5, numRuns: 80 },
+        )
+    })
+
+    it('is due every 10 s', () => {
+        const counts: number[] = []
+        fly(
+            drawTrack(
+                glides([
+                    [0, 0],
+                    [350, 0],
+                ]),
+            ),
+            (scorer, fixCount) => {
+                counts.push(fixCount)
+                finishJob(scorer.update())
+            },
+        )
+        expect(counts).toEqual([1, 11, 21, 31])
+    })
+
+    it('goes on from the points of a resumed flight', () => {
+        const { t, lat, lon } = drawTrack(
+            glides([
+                [0, 0],
+                [4000, 0],
+                [2000, 3464],
+                [0, 0],
+            ]),
+        )
+        const points = t.map((time, at) => ({
+            t: time,
+            lat: lat[at],
+            lon: lon[at],
+        }))
+        const scorer = new LiveScorer(points.slice(0, 850))
+        const resumed = finishJob(scorer.update())
+        expect(resumed.score.openKm).toBeCloseTo(8.49, 1)
+        expect(resumed.prospect).toMatchObject({
+            isFai: true,
+            perimeterKm: expect.closeTo(12, 1),
+        })
+
+        points.slice(850).forEach(point => scorer.add(point))
+        expect(finishJob(scorer.update()).score).toMatchObject({
+            triangleType: 'fai',
+            triangleKm: expect.closeTo(12, 1),
+        })
+    })
+})
+
+describeWithData('LiveScorer on real flights', () => {
+    it.each([
+        'xctrack_flat_xcontest-8.01.igc',
+        'flytec_element.igc',
+        'unknown_2003_20s.igc',
+        'oudie_n_china_wind.igc',
+    ])('stays just under the exact score on %s', file =>
+        expectInBounds(liveError(fixesOf(file), 12)),
+    )
+})

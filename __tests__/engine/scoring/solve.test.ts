@@ -1,0 +1,160 @@
+import type { FixColumns } from '@vario/types/score'
+import { describeWithData } from '../../support/shared-data'
+import { distanceM } from '@vario/engine/geo/sphere'
+import fc from 'fast-check'
+import { finishJob } from '@vario/engine/job'
+import { wanderings } from './wanderings'
+import {
+    FIGURES,
+    expectedScores,
+    fixesOf,
+} from '../../../tools/bench/scoring/corpus'
+import {
+    TIE_FIGURES,
+    drawFigure,
+    drawTrack,
+    glides,
+} from '../../../tools/bench/scoring/drawn-tracks'
+import { bruteForce, bruteForcePaths } from './brute-force'
+import { estimateScore, scoreFlight } from '@vario/engine/scoring/solve'
+
+const scored = (fixes: FixColumns) => finishJob(scoreFlight(fixes))
+
+/** Each figure to 5 cm. */
+const near = (figures: Record<string, number>) =>
+    Object.fromEntries(
+        Object.entries(figures).map(([name, km]) => [
+            name,
+            expect.closeTo(km, 4),
+        ]),
+    )
+
+describe('scoreFlight', () => {
+    it('agrees with brute force, from a meadow to a continent', () => {
+        fc.assert(
+            fc.property(wanderings(70, [10, 300, 20_000, 900_000]), fixes => {
+                expect(scored(fixes)).toMatchObject(near(bruteForce(fixes)))
+            }),
+            { seed: 5, numRuns: 600 },
+        )
+    })
+
+    it('agrees with brute force on tracks of 0 to 3 fixes', () => {
+        fc.assert(
+            fc.property(wanderings(3, [300]), fixes => {
+                expect(scored(fixes)).toMatchObject(near(bruteForce(fixes)))
+            }),
+            { seed: 5 },
+        )
+        expect(scored(drawTrack([]))).toMatchObject({
+            best: null,
+            triangleType: 'none',
+            xcontestPoints: 0,
+        })
+    })
+
+    it.each(Object.entries(TIE_FIGURES))(
+        'agrees with brute force on %s',
+        (_, figure) => {
+            const short = drawFigure(figure, 330)
+            expect(scored(short)).toMatchObject(near(bruteForce(short)))
+            const long = drawFigure(figure, 1200)
+            expect(scored(long)).toMatchObject(near(bruteForcePaths(long)))
+        },
+    )
+
+    it('gives routes in flight order whose legs and gap add up, as plain data', () => {
+        fc.assert(
+            fc.property(wanderings(70, [300, 20_000]), fixes => {
+                const score = scored(fixes)
+                expect(JSON.parse(JSON.stringify(score))).toEqual(score)
+                for (const route of Object.values(score.routes)) {
+                    if (!route) continue
+                    const { points, closing, legsKm } = route
+                    const times = (
+                        closing
+                            ? [closing.start, ...points, closing.finish]
+                            : points
+                    ).map(({ t }) => t)
+                    expect(times).toEqual([...times].sort((p, q) => p - q))
+                    legsKm.forEach((km, at) =>
+                        expect(km * 1000).toBeCloseTo(
+                            distanceM(
+                                points[at],
+                                points[(at + 1) % points.length],
+                            ),
+                            2,
+                        ),
+                    )
+                    const gapKm = closing
+                        ? distanceM(closing.start, closing.finish) / 1000
+                        : 0
+                    expect(route.distanceKm).toBeCloseTo(
+                        legsKm.reduce((sum, km) => sum + km) - gapKm,
+                        5,
+                    )
+                }
+            }),
+            { seed: 5 },
+        )
+    })
+
+    it('counts the FAI triangle where it is shorter than the free one but worth more', () => {
+        const score = scored(
+            drawTrack(
+                glides([
+                    [0, 0],
+                    [10_000, 0],
+                    [11_500, 2500],
+                    [5000, 4000],
+                    [0, 0],
+                ]),
+            ),
+        )
+        expect(score.freeTriangleKm).toBeGreaterThan(score.faiTriangleKm + 1)
+        expect(score).toMatchObject({
+            best: 'faiTriangle',
+            triangleType: 'fai',
+            triangleKm: score.faiTriangleKm,
+        })
+    })
+
+    it('drops the extra decimals that some loggers add, as leagues do', () => {
+        const plain = drawTrack([
+            [0, 0],
+            [500, 500],
+        ])
+        const fine = {
+            ...plain,
+            lat: [plain.lat[0], plain.lat[1] + 0.9 / 60_000],
+        }
+        expect(scored(fine)).toEqual(scored(plain))
+    })
+})
+
+describeWithData('scoring real flights', () => {
+    it.each(expectedScores())('is within a metre on $file', expected => {
+        const fixes = fixesOf(expected.file)
+        const score = scored(fixes)
+        const estimate = finishJob(estimateScore(fixes))
+        for (const figure of FIGURES) {
+            expect(Math.abs(score[figure] - expected[figure])).toBeLessThan(
+                0.001,
+            )
+            expect(estimate[figure]).toBeLessThan(score[figure] + 1e-4)
+        }
+        expect(estimate.threeTpKm).toBeGreaterThan(0.95 * score.threeTpKm)
+    })
+
+    it("matches XContest's own points on ten flights", () => {
+        const published = expectedScores().flatMap(({ file }) => {
+            const points = /xcontest-(\d+\.\d+)/.exec(file)?.[1]
+            return points ? [{ file, points: Number(points) }] : []
+        })
+        expect(published).toHaveLength(10)
+        for (const { file, points } of published)
+            expect(
+                Math.abs(scored(fixesOf(file)).xcontestPoints - points),
+            ).toBeLessThan(0.02)
+    })
+})

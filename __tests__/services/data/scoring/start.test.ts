@@ -1,0 +1,103 @@
+import type { TrackPoint } from '@vario/types/flight'
+import { computer } from '@vario/services/data/cockpit/computer'
+import { playCue } from '@vario/services/data/sound/cues'
+import { startScoring } from '@vario/services/data/scoring/start'
+import {
+    type EastNorth,
+    drawTrack,
+    glides,
+} from '../../../../tools/bench/scoring/drawn-tracks'
+import {
+    closingAdvice,
+    distanceFlownKm,
+    liveScore,
+    prospect,
+} from '@vario/services/data/scoring/readings'
+
+jest.mock('@vario/services/data/sound/cues', () => ({ playCue: jest.fn() }))
+jest.mock('@vario/services/data/cockpit/jobs', () => ({
+    ...jest.requireActual('@vario/services/data/cockpit/jobs'),
+    runJob: async (job: never) =>
+        jest.requireActual('@vario/engine/job').finishJob(job),
+}))
+
+/** The corners of an equilateral triangle of 12 km, and points on its last leg by their distance from home. */
+const OUT: EastNorth[] = [
+    [0, 0],
+    [4000, 0],
+    [2000, 3464],
+]
+const homeward = (metres: number): EastNorth => [metres / 2, metres * 0.866]
+
+const pointsAlong = (corners: EastNorth[]): TrackPoint[] => {
+    const { t, lat, lon } = drawTrack(glides(corners))
+    return t.map(
+        (time, at) => ({ t: time, lat: lat[at], lon: lon[at] }) as TrackPoint,
+    )
+}
+
+const flyOn = async (points: TrackPoint[]): Promise<void> => {
+    for (const point of points) {
+        computer.emit('flightPoint', point)
+        await Promise.resolve()
+    }
+}
+
+const flyAlong = (...corners: EastNorth[]): Promise<void> => {
+    computer.emit('flightBegan', [])
+    return flyOn(pointsAlong(corners))
+}
+
+beforeAll(startScoring)
+beforeEach(() => {
+    computer.reset()
+    jest.mocked(playCue).mockClear()
+})
+
+it('pitfall scoring: a triangle 20 m short of closing shows its gap, the limit and the way left', async () => {
+    await flyAlong(...OUT, homeward(2420))
+    const advice = closingAdvice.get()
+    expect(advice).toMatchObject({
+        stage: 'open',
+        isFai: true,
+        gapKm: expect.closeTo(2.42, 1),
+        closed: { limitKm: expect.closeTo(2.4, 1) },
+    })
+    expect(advice?.closed.toGoKm).toBeGreaterThan(0)
+    expect(advice?.closed.toGoKm).toBeLessThan(0.05)
+    expect(playCue).not.toHaveBeenCalled()
+})
+
+it('points the way home, and says what closing is worth', async () => {
+    await flyAlong(...OUT, homeward(3500))
+    const advice = closingAdvice.get()
+    expect(advice?.closed.xcontestPoints).toBeCloseTo(12 * 0.8 * 1.4, 0)
+    expect(advice?.tight.xcontestPoints).toBeCloseTo(12 * 0.95 * 1.6, 0)
+    expect(Math.abs((advice?.bearingDeg ?? 0) - 210)).toBeLessThan(2)
+})
+
+it('sounds once at 20 % and once at 5 %, however often a circle is crossed', async () => {
+    await flyAlong(...OUT, ...[2300, 2500, 2300, 2500, 2300].map(homeward))
+    expect(jest.mocked(playCue).mock.calls).toEqual([['triangleClosed']])
+    await flyAlong(...OUT, homeward(0))
+    expect(playCue).toHaveBeenCalledTimes(3)
+    expect(closingAdvice.get()?.stage).toBe('tight')
+})
+
+it('takes up a resumed flight without announcing its old closing', async () => {
+    const points = pointsAlong([...OUT, homeward(1500)])
+    computer.emit('flightBegan', points.slice(0, -20))
+    await flyOn(points.slice(-20))
+    expect(liveScore.get()?.triangleType).toBe('fai')
+    expect(playCue).not.toHaveBeenCalled()
+})
+
+it('keeps the distances after landing, and forgets them with a new source', async () => {
+    await flyAlong(...OUT)
+    computer.emit('flightEnded')
+    await new Promise(setImmediate)
+    expect(distanceFlownKm.get()).toBeCloseTo(8, 1)
+    expect([prospect.get(), closingAdvice.get()]).toEqual([null, null])
+    computer.reset()
+    expect([liveScore.get(), distanceFlownKm.get()]).toEqual([null, null])
+})
