@@ -146,3 +146,44 @@ test('a wing preset fills the form, and a wrong figure is named', async ({
     await expect(ratio).toHaveValue('12.5')
     await expect(page.getByLabel('Trim speed')).toHaveValue('45')
 })
+
+test('a landing site is a target, with airspace in its profile and alerts in view', async ({
+    page,
+}) => {
+    const box = (name: string, floor: string, south: string, north: string) =>
+        `AC D\nAN ${name}\nAL ${floor}\nAH FL195\nDP ${south} N 006:29:00 E\nDP ${north} N 006:29:00 E\nDP ${north} N 006:31:00 E\nDP ${south} N 006:31:00 E\n`
+    const airspace =
+        box('Here', 'GND', '45:29:50', '45:30:40') +
+        box('Overhead', '8000ft AMSL', '45:31:00', '45:33:00')
+    await page.goto('/setup/import')
+    await pick(
+        page,
+        () => button(page, 'Import files').click(),
+        upload('zones.txt', Buffer.from(airspace)),
+    )
+    await expect(page.getByText(/^Imported .*:/)).toBeVisible()
+    await page.goto('/setup/site')
+    for (const [label, text] of Object.entries({
+        Name: 'Meadow',
+        Latitude: '45.554',
+        Longitude: '6.5',
+        Elevation: '600',
+    }))
+        await page.getByLabel(label, { exact: true }).fill(text)
+    await show(page, 'Landing')
+    await button(page, 'Save').click()
+    await expect(page.getByLabel('Latitude')).toBeHidden()
+
+    await startReplay(page, 1, glideNorth())
+    await button(page, 'Terrain').click()
+    await expect(
+        page.getByRole('alert').filter({ hasText: 'Here', visible: true }),
+    ).toBeVisible()
+    await button(page, /^Target: Choose/).click()
+    await button(page, /^Meadow/).click()
+    await show(page, 'Profile')
+    await expect(page.getByTestId('terrain-profile')).toContainText('Overhead')
+    // The terrain is coarse, but the site's elevation is known.
+    await expect(button(page, /^Target: Unchecked for ridges/)).toBeVisible()
+    expect(await numberIn(page, 'terrain-arrival')).toBeCloseTo(650, -2)
+})

@@ -29,7 +29,8 @@ const ProfileAirspace: React.FC<ProfileAirspaceProps> = ({
             const box = {
                 left: x(cut.fromM),
                 right: x(cut.toM),
-                top: y(Math.min(highM, cut.ceilingM)),
+                // Just outside the drawing, so that a higher ceiling shows no line.
+                top: Math.max(-2, y(cut.ceilingM)),
             }
             const height = y(Math.max(lowM, cut.floorM)) - box.top
             const letters = Math.floor(
