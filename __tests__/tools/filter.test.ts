@@ -39,6 +39,8 @@ it.each<[string, string]>([
     ['tabs and CRLF', csv.replace(/,/g, '\t').replace(/\n/g, '\r\n')],
     ['a title and empty rows', `My flight\n\n${csv.replace(/\n/g, '\n\n')}`],
     ['capitals and spaces', csv.toUpperCase().replace(/,/g, ', ')],
+    ['mixed line ends', csv.replace(/0,\n/g, '0,\r\n')],
+    ['words in the header', csv.replace(/_/g, ' ')],
     ['another column', csv.replace(/^/gm, 'note,')],
     ['NaN for no sample', csv.replace(/,$/gm, ',NaN')],
 ])('reads %s alike', (_name, text) => expect(filterCsv(text)).toBe(output))

@@ -7,7 +7,7 @@ const IMU = ['ax', 'ay', 'az', 'qx', 'qy', 'qz', 'qw']
 const COLUMNS = [TIME, PRESSURE, ...IMU]
 
 /** The first line with a `t_s` cell; a title may stand above it. */
-const HEADER = /^(?:.*[,;\t|])?[ "]*t_s[ "]*(?:[,;\t|].*)?$/im
+const HEADER = /^(?:.*[,;\t|])?[ "]*t[_ -]s[ "]*(?:[,;\t|].*)?$/im
 /** What recorders and spreadsheets write for a sample that failed. */
 const NO_VALUE = /^([+-]?(nan|inf(inity)?)|null|none|#?n\/?a|-)?$/i
 /** The accelerometer and the attitude may come in rows of their own, this far apart at most. */
@@ -28,7 +28,9 @@ const numberIn = (cell: string, column: string, line: number): number => {
 }
 
 const findColumns = (names: string[]): number[] => {
-    const known = names.map(name => name.replace(/"/g, '').trim().toLowerCase())
+    const known = names.map(name =>
+        name.replace(/"/g, '').trim().toLowerCase().replace(/[ -]/g, '_'),
+    )
     const twice = COLUMNS.find(
         name => known.indexOf(name) !== known.lastIndexOf(name),
     )
@@ -44,9 +46,10 @@ const findColumns = (names: string[]): number[] => {
 
 /** Gives a CSV of sensor samples to `sink`, in file order. Without the IMU's columns it is pressure alone. */
 export const readSensorCsv = (
-    text: string,
+    saved: string,
     sink: Pick<SampleSink, 'imu' | 'pressure'>,
 ): void => {
+    const text = saved.replace(/\r\n?/g, '\n')
     const header = HEADER.exec(text)
     if (!header)
         throw new Error(
@@ -54,14 +57,14 @@ export const readSensorCsv = (
         )
     const { data, meta } = Papa.parse<string[]>(header[0])
     const columns = findColumns(data[0])
-    let line = text.slice(0, header.index).split(/\r\n?|\n/).length - 1
+    let line = text.slice(0, header.index).split('\n').length - 1
     let attitude = [NaN]
     let attitudeS = NaN
 
     const readRow = (cells: string[]): void => {
         line++
         const time = cells[columns[0]] ?? ''
-        if (cells[0].startsWith('#') || /^[ "]*t_s/i.test(time)) return
+        if (cells[0].startsWith('#') || /^[ "]*t[_ -]s/i.test(time)) return
         if (cells.slice(data[0].length).some(cell => cell.trim() !== ''))
             throw new Error(`line ${line} has more cells than the header`)
         const [t, hPa, ax, ay, az, ...turned] = columns.map((column, index) =>

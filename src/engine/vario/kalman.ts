@@ -31,7 +31,7 @@ const LONGEST_PRESS_S = 2
 // Misses that keep one sign mean that the accelerometer is worse than assumed.
 const DRIFT_MEMORY_S = 2
 /** The mean miss, in its own standard deviations, that chance explains. */
-const DRIFT_SD = 2.6
+const DRIFT_SD = 3
 const DRIFT_CLIMB_NOISE = 0.01
 const DRIFT_BIAS_NOISE = 0.004
 

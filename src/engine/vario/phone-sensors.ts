@@ -17,7 +17,7 @@ const BARO_LOST_S = 3.6
 const AVERAGE_S = 0.18
 /** While the fusion settles, changes within this many standard deviations are held back, so that starting makes no beep. */
 const SETTLING_SD = { up: 4.5, down: 1.5 }
-const SETTLING_S = 15
+const SETTLING_S = 30
 /** Corrections of the height, unlike the motion itself, are spread over this time. */
 const HEIGHT_EASE_S = 1
 /** GNSS height has to move this far for an unchanging pressure to count as stuck. */

@@ -10,10 +10,16 @@ import type { MapShape, MapWindow } from '@vario/types/map'
 /** On a wider view, a whole circle would be a blob of 20 points. */
 const COARSEST_M_PER_POINT = 5
 /** Lift is drawn bolder than sink, so that the trail reads without its colours too. */
-const LIFT_WIDTH = 6
-const SINK_WIDTH = 3
+const LIFT_WIDTH = 5
+const SINK_WIDTH = 2.5
+/** A rim keeps the colours apart from the terrain's. */
+const RIM_WIDTH = 8
 
-const shapesOf = ({ trail, core }: ThermalPicture, ink: string): MapShape[] => {
+const shapesOf = (
+    { trail, core }: ThermalPicture,
+    ink: string,
+    rim: string,
+): MapShape[] => {
     const runs: { points: LatLon[]; color: string; width: number }[] = []
     trail.slice(1).forEach((point, index) => {
         const color = climbColor(point.climbMs)
@@ -28,6 +34,12 @@ const shapesOf = ({ trail, core }: ThermalPicture, ink: string): MapShape[] => {
         points,
         stroke,
     }))
+    shapes.unshift({
+        id: 'thermal-rim',
+        kind: 'line',
+        points: trail,
+        stroke: { color: rim, width: RIM_WIDTH },
+    })
     if (core)
         shapes.push({
             id: 'thermal-core',
@@ -45,9 +57,9 @@ export const useThermalLayer = (
 ): readonly MapShape[] => {
     const close = !!window && window.metresPerPoint <= COARSEST_M_PER_POINT
     const picture = useReading(thermalPicture, each => (close ? each : null))
-    const { ink } = useMapColors()
+    const { ink, ground } = useMapColors()
     return useMemo(
-        () => (picture ? shapesOf(picture, ink) : []),
-        [picture, ink],
+        () => (picture ? shapesOf(picture, ink, ground) : []),
+        [picture, ink, ground],
     )
 }
