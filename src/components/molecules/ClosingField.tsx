@@ -61,7 +61,7 @@ const ClosingField: React.FC<ClosingFieldProps> = ({ advice, ...rest }) => {
         <Instrument
             {...cell}
             label={triangle}
-            unit={stage === 'open' ? 'to close' : 'to 5 %'}
+            unit={`${distance.unit} to ${stage === 'open' ? 'go' : '5%'}`}
             value={distance.number(goal.toGoKm)}
             symbol={arrow}
             note={`${bearingText(bearingDeg)} · ${pointsText(goal.xcontestPoints, goal.xcontestPoints < 100 ? 1 : 0)}`}

@@ -1,9 +1,11 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import Popup from '@vario/components/atoms/Popup'
+import ProspectMap from './ProspectMap'
 import React from 'react'
 import ScoreLine from '@vario/components/molecules/ScoreLine'
 import { bearingText } from '@vario/utils/units'
+import { useProspect } from '@vario/hooks/use-live-score'
 import { useUnits } from '@vario/hooks/use-units'
 import type { ClosingAdvice, ClosingGoal, Score } from '@vario/types/score'
 import {
@@ -23,7 +25,7 @@ interface DistanceDialogProps {
 
 const styles = StyleSheet.create({
     group: { gap: space.xs },
-    close: { flex: 1, minHeight: touch.flight, justifyContent: 'center' },
+    done: { flex: 1, minHeight: touch.flight, justifyContent: 'center' },
 })
 
 /** Why a triangle counts or does not yet: its gap, the limits and the way left to each. */
@@ -33,6 +35,7 @@ const DistanceDialog: React.FC<DistanceDialogProps> = ({
     onClose,
 }) => {
     const { distance } = useUnits()
+    const prospect = useProspect()
     const best = score?.best && score.routes[score.best]
 
     const goalLines = (
@@ -62,8 +65,8 @@ const DistanceDialog: React.FC<DistanceDialogProps> = ({
             onClose={onClose}
             actions={
                 <ActionButton
-                    label="Close"
-                    style={styles.close}
+                    label="Done"
+                    style={styles.done}
                     onPress={onClose}
                 />
             }>
@@ -76,6 +79,7 @@ const DistanceDialog: React.FC<DistanceDialogProps> = ({
             ) : (
                 <Copy>Distances appear after take-off.</Copy>
             )}
+            {prospect ? <ProspectMap prospect={prospect} /> : null}
             {advice ? (
                 <>
                     <Copy variant="heading">

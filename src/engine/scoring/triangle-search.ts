@@ -62,6 +62,11 @@ export const OLD_GAP_TIE_M = 4
 const LENGTH_WEIGHT = 0.1
 const FAI_LENGTH_WEIGHT = 0.5
 
+/** Trying a real triangle of each branch costs more than it saves. */
+const TRIAL_INTERVAL = 4
+
+const { max, min } = Math
+
 const byPromise = (p: Branch, q: Branch): number => q.boundM - p.boundM
 
 /** Branch and bound, the most promising branch first. */
@@ -70,6 +75,7 @@ class TriangleSearch {
     private floorM = NaN
     private toleranceM = NaN
     private readonly widerTiesM = [...WIDER_TIES_M]
+    private branches = 0
     private widenAtStep: number
     private readonly queue = new TinyQueue<Branch>([], byPromise)
     private readonly stack: Branch[] = []
@@ -114,23 +120,20 @@ class TriangleSearch {
     private asksForGap({ a, b, c, gap, perimeterM, boundM }: Branch): boolean {
         const { closingShare, firstNew } = this.quest
         if (closingShare === null) return false
-        const until = Math.min(a.last, b.last, c.last)
-        const since = Math.max(a.first, b.first, c.first, firstNew)
+        const until = min(a.last, b.last, c.last)
+        const since = max(a.first, b.first, c.first, firstNew)
         const toleranceM =
             GAP_PRECISION *
-            Math.max(
+            max(
                 1e-4,
-                Math.min(
-                    Math.max(a.sizeM, b.sizeM, c.sizeM),
+                min(
+                    max(a.sizeM, b.sizeM, c.sizeM),
                     boundM - this.floorM + this.toleranceM,
                 ),
             )
         if (gap.closes(until, since) && gap.metres - gap.leastM <= toleranceM)
             return false
-        const limitM = Math.min(
-            closingShare * perimeterM,
-            perimeterM - this.floorM,
-        )
+        const limitM = min(closingShare * perimeterM, perimeterM - this.floorM)
         this.gaps.ask(until, since, gap.leastM, toleranceM, limitM)
         return true
     }
@@ -138,25 +141,27 @@ class TriangleSearch {
     /** Triangles of old fixes that were already closed as well as they are now have nothing new to offer. */
     private asksForOldGap(branch: Branch, oldGaps: GapFinder): boolean {
         const { a, b, c } = branch
-        const last = Math.max(a.last, b.last, c.last)
+        const last = max(a.last, b.last, c.last)
         if (last >= this.quest.firstNew) return false
         const gapM = this.noWorseGapM(branch)
-        oldGaps.ask(Math.min(a.first, b.first, c.first), last, 0, gapM, gapM)
+        oldGaps.ask(min(a.first, b.first, c.first), last, 0, gapM, gapM)
         return true
     }
 
     /** The longest old gap that is as good as any that the new fixes give a branch, or short enough to be a tie. */
     private noWorseGapM({ gap }: Branch): number {
-        const tieM = Math.min(
+        const tieM = min(
             OLD_GAP_TIE_M,
             (this.quest.closingShare ?? 0) * this.floorM,
         )
-        return Math.max(gap.leastM, tieM)
+        return max(gap.leastM, tieM)
     }
 
-    /** Tries one triangle of the branch, which may be as good as any. */
+    /** Now and then, tries one triangle of the branch, which may be as good as any. */
     private isWorthDividing({ a, b, c, gap, boundM }: Branch): boolean {
-        this.tryTriangle(fixIn(a, gap), fixIn(b, gap), fixIn(c, gap), gap)
+        const isOneTriangle = a.sizeM < 0 && b.sizeM < 0 && c.sizeM < 0
+        if (isOneTriangle || ++this.branches % TRIAL_INTERVAL === 0)
+            this.tryTriangle(fixIn(a, gap), fixIn(b, gap), fixIn(c, gap), gap)
         if (this.space.pace.steps >= this.widenAtStep) this.widenTies()
         return boundM > this.floorM
     }
@@ -185,10 +190,7 @@ class TriangleSearch {
     }
 
     private widenTies(): void {
-        const toleranceM = Math.max(
-            this.toleranceM,
-            this.widerTiesM.shift() ?? 0,
-        )
+        const toleranceM = max(this.toleranceM, this.widerTiesM.shift() ?? 0)
         this.floorM += toleranceM - this.toleranceM
         this.toleranceM = toleranceM
         this.widenAtStep += PATIENCE_STEPS
@@ -244,10 +246,7 @@ class TriangleSearch {
 
     private open(a: Cluster, b: Cluster, c: Cluster, gap: Gap): void {
         const { isFai, closingShare, firstNew } = this.quest
-        if (
-            closingShare === null &&
-            Math.max(a.last, b.last, c.last) < firstNew
-        )
+        if (closingShare === null && max(a.last, b.last, c.last) < firstNew)
             return
         const perimeterM = greatestPerimeter(
             a,
@@ -266,8 +265,8 @@ class TriangleSearch {
     /** Keeps a real triangle if it is the best so far, closed by `near` if that fits it. */
     private tryTriangle(a: number, b: number, c: number, near: Gap): void {
         const { space, quest } = this
-        const first = Math.min(a, b, c)
-        const third = Math.max(a, b, c)
+        const first = min(a, b, c)
+        const third = max(a, b, c)
         const second = a + b + c - first - third
         if (second === first || second === third) return
         const out = space.metres(first, second)
