@@ -31,6 +31,7 @@
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove"/>
 
   <!-- No cloud backup: flights stay on the phone, and the tracking secret cannot be decrypted on another. -->
+  <!-- Plain http is for a server on a private network, which Android cannot single out. The address form refuses any other. -->
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"
@@ -38,9 +39,14 @@
     android:allowBackup="false"
     android:theme="@style/AppTheme"
     android:supportsRtl="false"
+    android:usesCleartextTraffic="true"
     android:enableOnBackInvokedCallback="false"
     tools:replace="android:allowBackup,android:supportsRtl">
     <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsKey}"/>
+    <meta-data
+      android:name="org.unimodules.core.AppLoader#react-native-headless"
+      android:value="org.varioflight.app.sensors.NoHeadlessLoader"
+      tools:replace="android:value"/>
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
