@@ -35,7 +35,7 @@ describe('the altimeter', () => {
     })
 
     const both = { baroAltM: 1000, gnssMslM: 1052, altitudeM: 1050 }
-    const baroOnly = { baroAltM: 1000, gnssMslM: null, altitudeM: 1000 }
+    const baroOnly = { baroAltM: 1000, gnssMslM: null, altitudeM: null }
     const gnssOnly = { baroAltM: null, gnssMslM: 1052, altitudeM: 1052 }
     test.each<
         [
@@ -89,11 +89,12 @@ describe('the altimeter', () => {
         const near = (value: number | null) =>
             value === null ? null : expect.closeTo(value, -0.3)
         expect(
-            shownAltitude(
-                state,
-                { mode: 'QNH', qnhHpa: null, qfeElevM: null, ...dial },
-                state.gnssMslM !== null,
-            ),
+            shownAltitude(state, {
+                mode: 'QNH',
+                qnhHpa: null,
+                qfeElevM: null,
+                ...dial,
+            }),
         ).toEqual({
             altitudeM: near(altitudeM),
             label,
@@ -143,6 +144,13 @@ describe('TrueAltitude', () => {
         run(altitude, 0, 5, () => 1500)
         expect(run(altitude, 5, 100, () => 1200)).toBe(1200)
         expect(run(altitude, 100, 120, () => 0)).toBe(1200)
+    })
+
+    test('it is unknown on pressure alone, but an old correction is better than none', () => {
+        const altitude = new TrueAltitude()
+        expect(run(altitude, 0, 60, () => null)).toBeNull()
+        run(altitude, 60, 120, () => 1200)
+        expect(run(altitude, 120, 4000, () => null)).toBe(1200)
     })
 
     test('without GNSS height it keeps its correction for half an hour, then rests on the QNH', () => {

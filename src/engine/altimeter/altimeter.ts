@@ -40,14 +40,12 @@ export const shownAltitude = (
         altitudeM,
     }: Pick<FlightState, 'baroAltM' | 'gnssMslM' | 'altitudeM'>,
     { mode, qnhHpa, qfeElevM }: AltimeterDial,
-    /** False until GNSS has given a height; `altitudeM` is then only pressure altitude. */
-    hadGnssHeight: boolean,
 ): ShownAltitude => {
     const onQnhM =
         baroAltM !== null && qnhHpa !== null
             ? qnhAltitude(baroAltM, qnhHpa)
             : null
-    const aboveSeaM = onQnhM ?? (hadGnssHeight ? altitudeM : null)
+    const aboveSeaM = onQnhM ?? altitudeM
     if (mode === 'QNE' || (aboveSeaM === null && baroAltM !== null))
         return { altitudeM: baroAltM, label: 'QNE', gapM: null }
 

@@ -47,11 +47,13 @@ export class TrueAltitude {
         this.learnedS = clockS
     }
 
+    /** Null with neither a GNSS height so far nor a QNH: bare pressure altitude can be 300 m off. */
     altitudeM(baroAltM: number | null, gnssMslM: number | null): number | null {
         if (baroAltM === null) return gnssMslM
         if (this.isStale) {
             if (gnssMslM !== null) return gnssMslM
             if (this.qnhHpa !== null) return qnhAltitude(baroAltM, this.qnhHpa)
+            if (this.samples === 0) return null
         }
         return baroAltM + this.offsetM
     }

@@ -22,7 +22,6 @@ const hasLapsed = ({ setAt, fromReplay }: Qnh): boolean =>
         Math.abs(dayjs().diff(setAt, 'hour')) >= QNH_LIFETIME_H)
 
 export const startAltimeter = async (): Promise<void> => {
-    let hadGnssHeight = false
     let lapsed: Qnh | null = null
 
     const show = (state: FlightState): void => {
@@ -30,13 +29,12 @@ export const startAltimeter = async (): Promise<void> => {
         const site = sitesSetting.get().find(({ id }) => id === qfeSiteId)
         const qnhHpa = qnh && qnh !== lapsed ? qnh.qnhHpa : null
         computer.trueAltitude.qnhHpa = qnhHpa
-        hadGnssHeight ||= state.gnssMslM !== null
         shownAltitudeReading.set(
-            shownAltitude(
-                state,
-                { mode, qnhHpa, qfeElevM: site?.elevM ?? null },
-                hadGnssHeight,
-            ),
+            shownAltitude(state, {
+                mode,
+                qnhHpa,
+                qfeElevM: site?.elevM ?? null,
+            }),
         )
     }
 
@@ -62,9 +60,6 @@ export const startAltimeter = async (): Promise<void> => {
 
     flightState.watch(show)
     computer.on('second', review)
-    computer.on('reset', () => {
-        hadGnssHeight = false
-    })
     altimeterSetting.watch(review)
     sitesSetting.watch(review)
     review()
