@@ -1,5 +1,5 @@
 import { demoFeed } from '@vario/engine/simulator/demo-flight'
-import { IphoneFlight, installFakePhone } from './support/fake-phone'
+import { PhoneFlight, installFakePhone } from './support/fake-phone'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 
 const START_T = Date.UTC(2026, 5, 14, 15, 0, 0)
@@ -35,7 +35,10 @@ it('starts as the phone app, flies, and opens every tab', async () => {
     await layOut()
 
     await act(() =>
-        new IphoneFlight(demoFeed(START_T, () => -30)).flyUntil(200),
+        new PhoneFlight(
+            demoFeed(START_T, () => -30),
+            START_T,
+        ).flyUntil(200),
     )
     await settle()
     expect(screen.getByTestId('vario-value')).toHaveTextContent(/^\+\d\.\d$/)

@@ -1,5 +1,5 @@
 import { GRAVITY } from '@vario/engine/geo/atmosphere'
-import type { SampleFeed } from '@vario/types/samples'
+import type { Fix, SampleFeed } from '@vario/types/samples'
 
 const emitter = () => {
     const listeners = new Set<(value?: unknown) => void>()
@@ -11,20 +11,42 @@ const emitter = () => {
         {
             emit: (value?: unknown) =>
                 listeners.forEach(listener => listener(value)),
+            clear: () => listeners.clear(),
         },
     )
 }
 
-/** What the pilot has allowed, and the state of the phone. Tests change it. */
-export const phoneState = {
+export const USUAL_PHONE = {
+    platform: 'ios' as 'android' | 'ios',
+    appState: 'active',
     location: true,
+    /** Android's "Allow all the time". */
+    backgroundLocation: true,
+    /** The iPhone's permission for its barometer. */
+    motion: true,
     batteryLevel: 0.9,
     lowPowerMode: false,
     volume: 0.8,
 }
 
+/** What the pilot has allowed, and the state of the phone. Tests change it. */
+export const phoneState = { ...USUAL_PHONE }
+
+const appStateChanges = emitter()
+
+export const setAppState = (state: string) => {
+    phoneState.appState = state
+    appStateChanges.emit(state)
+}
+
+const isAllowed = (permission: string): boolean => {
+    if (permission.includes('MOTION')) return phoneState.motion
+    if (permission.includes('BACKGROUND')) return phoneState.backgroundLocation
+    return !permission.includes('LOCATION') || phoneState.location
+}
+
 export const nativeSensors = {
-    start: jest.fn(async () => ({ imu: true, barometer: true })),
+    start: jest.fn(async () => ({ imu: true, barometer: phoneState.motion })),
     revive: jest.fn(),
     stop: jest.fn(async () => {}),
     setLogging: jest.fn(),
@@ -70,8 +92,20 @@ class FakeAudioContext {
     })
 }
 
-/** Stands in for an iPhone's native side, so that all the TypeScript above it is the real thing. Call it before requiring the app. */
+/** Stands in for the phone's native side, so that all the TypeScript above it is the real thing. Call it before requiring the app. */
 export const installFakePhone = () => {
+    const { AppState, Platform } = require('react-native')
+    Object.defineProperties(Platform, {
+        OS: { value: phoneState.platform },
+        Version: { value: 36 },
+    })
+    Object.defineProperty(AppState, 'currentState', {
+        get: () => phoneState.appState,
+    })
+    appStateChanges.clear()
+    AppState.addEventListener = (_name: string, listener: () => void) =>
+        appStateChanges(listener)
+    locationTask = () => {}
     jest.doMock('@vario/specs/NativeFlightSensors', () => ({
         __esModule: true,
         default: nativeSensors,
@@ -91,9 +125,7 @@ export const installFakePhone = () => {
     jest.doMock('react-native-permissions', () => ({
         ...require('react-native-permissions/mock'),
         check: async (permission: string) =>
-            permission.includes('LOCATION') && !phoneState.location
-                ? 'blocked'
-                : 'granted',
+            isAllowed(permission) ? 'granted' : 'blocked',
     }))
     jest.doMock('react-native-device-info', () => ({
         ...require('react-native-device-info/jest/react-native-device-info-mock'),
@@ -134,55 +166,78 @@ export const installFakePhone = () => {
 const BATCH_S = 0.02
 const UPTIME_S = 5000
 
-/** Flies a simulated flight as Core Motion and Core Location would report it. */
-export class IphoneFlight {
+/** Flies a simulated flight as the native side of `phoneState.platform` would report it. */
+export class PhoneFlight {
     /** Set it to silence the IMU and the barometer. */
     sensorsDead = false
+    /** How long after its stamp a pressure sample, and a fix, is delivered. */
+    pressureLateS = 0
+    fixLateS = 0
     private batches = 0
+    private readonly pressures: [stampS: number, pressure: number][] = []
+    private readonly fixes: [stampS: number, fix: Fix][] = []
 
-    constructor(private readonly feed: SampleFeed) {}
+    constructor(
+        private readonly feed: SampleFeed,
+        private readonly startT: number,
+    ) {}
 
     async flyUntil(untilS: number) {
+        const ios = phoneState.platform === 'ios'
         while (this.batches * BATCH_S < untilS) {
             const clockS = ++this.batches * BATCH_S
+            const nowS = UPTIME_S + clockS
             const imu: number[] = []
-            const pressure: number[] = []
-            const fixes = []
             this.feed.advance(clockS, {
                 imu: (s, ax, ay, az, ...quaternion) =>
                     imu.push(
                         UPTIME_S + s,
-                        ...[ax, ay, az].map(a => -a / GRAVITY),
+                        ...[ax, ay, az].map(a => (ios ? -a / GRAVITY : a)),
                         ...quaternion,
                     ),
-                pressure: (s, hPa) => pressure.push(UPTIME_S + s, hPa / 10),
-                fix: (_s, fix) => fixes.push(fix),
+                pressure: (s, hPa) =>
+                    this.pressures.push([UPTIME_S + s, ios ? hPa / 10 : hPa]),
+                fix: (s, fix) => this.fixes.push([UPTIME_S + s, fix]),
                 tick: () => {},
             })
+            const pressure = takeDue(this.pressures, nowS - this.pressureLateS)
             audio.nowS = clockS
+            jest.setSystemTime(this.startT + Math.round(clockS * 1000))
             nativeSensors.onBatch.emit({
-                nowS: UPTIME_S + clockS,
-                ...(this.sensorsDead
-                    ? { imu: [], pressure: [] }
-                    : { imu, pressure }),
+                nowS,
+                imu: this.sensorsDead ? [] : imu,
+                pressure:
+                    this.sensorsDead || !phoneState.motion
+                        ? []
+                        : pressure.flat(),
             })
-            for (const fix of phoneState.location ? fixes : []) this.report(fix)
+            for (const fix of takeDue(this.fixes, nowS - this.fixLateS))
+                if (phoneState.location) report(...fix)
             // Lets file writes and scheduled jobs through, as the phone's event loop would.
             if (this.batches % 10 === 0) await new Promise(setImmediate)
         }
     }
+}
 
-    private report({ t, lat, lon, ellM, speedMs, trackDeg }) {
-        jest.setSystemTime(t)
-        const coords = {
-            latitude: lat,
-            longitude: lon,
-            altitude: ellM,
-            accuracy: 5,
-            altitudeAccuracy: 4,
-            speed: speedMs ?? -1,
-            heading: trackDeg ?? -1,
-        }
-        locationTask({ data: { locations: [{ timestamp: t, coords }] } })
+const takeDue = <Sample extends [number, unknown]>(
+    samples: Sample[],
+    dueS: number,
+): Sample[] =>
+    samples.splice(0, samples.filter(([s]) => s <= dueS + 1e-6).length)
+
+/** Android gives each fix twice: from the receiver, and smoothed from the fused provider. */
+const report = (clockS: number, fix: Fix) => {
+    const android = phoneState.platform === 'android'
+    if (android) nativeSensors.onReceiverFix.emit({ clockS, ...fix })
+    const missing = android ? 0 : -1
+    const coords = {
+        latitude: fix.lat,
+        longitude: fix.lon,
+        altitude: android ? 0 : fix.ellM,
+        accuracy: 5,
+        altitudeAccuracy: 4,
+        speed: fix.speedMs ?? missing,
+        heading: fix.trackDeg ?? missing,
     }
+    locationTask({ data: { locations: [{ timestamp: fix.t, coords }] } })
 }

@@ -56,3 +56,15 @@ it.each([-40_000, 1.7e9])(
         expect(calls[2][1]).toBeCloseTo(50_000.04, 4)
     },
 )
+
+it.each([
+    ['IMU', 2, { imu: faceUp(98), pressure: [] }],
+    ['pressure', 5.5, { imu: [], pressure: [94.5, 900] }],
+])(
+    'moves %s stamps that are %d s old, which the vario would not use',
+    (_sensor, _ageS, samples) => {
+        const { calls, read } = record('android')
+        read({ nowS: 100, ...samples })
+        expect(calls[0][1]).toBe(100)
+    },
+)

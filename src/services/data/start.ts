@@ -1,4 +1,5 @@
 import { ensureGeoid } from './cockpit/geoid'
+import { isUnseen } from './cockpit/visibility'
 import { loadSettings } from '@vario/services/local/settings'
 import { loggingStatus } from './logbook/status'
 import { messageOf } from '@vario/utils/errors'
@@ -73,6 +74,8 @@ export const startServices = async (): Promise<void> => {
     for (const [name, start] of Object.entries(FEATURES))
         void attempt(name, start)
     void attempt('The sensors', startSensors)
+    // When Android restarts the app in flight, no screen will ask for it.
+    if (isUnseen()) void warmUp()
 }
 
 /** What is too heavy to load before the first screen, and must be there before take-off. */

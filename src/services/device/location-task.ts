@@ -17,7 +17,10 @@ defineTask<{ locations?: LocationObject[] } | null>(TASK, async ({ data }) => {
     if (data?.locations) listener?.(data.locations)
 })
 
-/** Only the task goes on in the background, and only it gives ellipsoid height on iOS. */
+/**
+ * Only the task goes on in the background, and only it gives ellipsoid height on iOS. On Android it runs under
+ * FlightService: a service of its own would show a second notification, and could not be started after a kill.
+ */
 export const startLocationTask = async (
     onLocations: (locations: LocationObject[]) => void,
 ): Promise<void> => {
@@ -32,11 +35,6 @@ export const startLocationTask = async (
         // The native default is true, and paused updates never resume by themselves.
         pausesUpdatesAutomatically: false,
         showsBackgroundLocationIndicator: true,
-        foregroundService: {
-            notificationTitle: 'GNSS is on',
-            notificationBody: 'For the flight log, wind and alerts',
-            killServiceOnDestroy: false,
-        },
     })
 }
 

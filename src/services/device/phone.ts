@@ -13,15 +13,24 @@ import { isGranted, locationAccess } from './location-access'
 
 const { ANDROID, IOS } = PERMISSIONS
 
+/** Android opens a settings page for this permission, and gives no reason there. */
+const WHY_ALL_THE_TIME = {
+    title: 'Location in the background',
+    message:
+        'If Android closes the app in flight, it restarts and goes on logging your position. For that, choose "Allow all the time". Location is used only while the vario is on.',
+    buttonPositive: 'Continue',
+    buttonNegative: 'No thanks',
+}
+
 const askOnAndroid = async (): Promise<void> => {
     await requestMultiple([
         ANDROID.ACCESS_FINE_LOCATION,
         ANDROID.ACCESS_COARSE_LOCATION,
     ])
     await requestNotifications()
-    // "All the time" lets a log resume by itself after Android has killed the app. It can be asked only after the others.
+    // It can be asked only after the others.
     if (await isGranted(ANDROID.ACCESS_FINE_LOCATION))
-        await request(ANDROID.ACCESS_BACKGROUND_LOCATION)
+        await request(ANDROID.ACCESS_BACKGROUND_LOCATION, WHY_ALL_THE_TIME)
 }
 
 const askOnIos = async (): Promise<void> => {

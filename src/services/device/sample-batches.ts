@@ -4,16 +4,22 @@ import { iosImu, iosPressure } from '@vario/engine/vario/ios-samples'
 
 const IMU_FIELDS = 8
 const PRESSURE_FIELDS = 2
-/** A sample is never from the future, and even the iPhone's barometer is never this old. */
-const PLAUSIBLE_AGE_S = { least: -0.05, most: 6 }
+/** A sample is never from the future. */
+const LEAST_AGE_S = -0.05
+/** Under the age at which the vario takes the IMU for lost. */
+const MOST_IMU_AGE_S = 0.4
+/** The iPhone's pressure can be 4 s old, and the vario drops it at 5 s. */
+const MOST_PRESSURE_AGE_S = 4.8
 
 /** Some Android sensors stamp their samples on a clock of their own. This moves such stamps onto the batch's. */
 class SensorClock {
     private offsetS = 0
 
+    constructor(private readonly mostAgeS: number) {}
+
     align(newestStampS: number, nowS: number): number {
         const ageS = nowS - (newestStampS + this.offsetS)
-        if (ageS < PLAUSIBLE_AGE_S.least || ageS > PLAUSIBLE_AGE_S.most)
+        if (ageS < LEAST_AGE_S || ageS > this.mostAgeS)
             this.offsetS = nowS - newestStampS
         return this.offsetS
     }
@@ -24,8 +30,8 @@ export const batchReader = (
     platform: 'android' | 'ios',
     sink: SampleSink,
 ): ((batch: SensorBatch) => void) => {
-    const imuClock = new SensorClock()
-    const pressureClock = new SensorClock()
+    const imuClock = new SensorClock(MOST_IMU_AGE_S)
+    const pressureClock = new SensorClock(MOST_PRESSURE_AGE_S)
     const converted: Pick<SampleSink, 'imu' | 'pressure'> =
         platform === 'ios'
             ? {

@@ -2,7 +2,7 @@ import { FixMerger } from './fix-merger'
 import FlightSensors from '@vario/specs/NativeFlightSensors'
 import type { SensorSource } from '@vario/types/devices'
 import { batchReader } from './sample-batches'
-import { locationAccess } from './location-access'
+import { mayRunLocationTask } from './location-access'
 import { reportError } from './crash-reports'
 import { AppRegistry, type EventSubscription, Platform } from 'react-native'
 import { startLocationTask, stopLocationTask } from './location-task'
@@ -43,12 +43,15 @@ export const sensorSource: SensorSource = {
         const found = await FlightSensors.start()
 
         // The vario needs no location, so a failure here must not stop it; the pre-flight line shows "No fix".
-        if ((await locationAccess()) === 'granted') {
-            await startLocationTask(locations => {
-                if (nowS !== null)
-                    fixes.fromLocationTask(locations, nowS, Date.now())
-            }).catch(reportError)
-        }
+        await mayRunLocationTask()
+            .then(async allowed => {
+                if (!allowed) return
+                await startLocationTask(locations => {
+                    if (nowS !== null)
+                        fixes.fromLocationTask(locations, nowS, Date.now())
+                })
+            })
+            .catch(reportError)
         return found
     },
     revive: () => FlightSensors.revive(),

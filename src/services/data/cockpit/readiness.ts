@@ -14,7 +14,8 @@ import {
 } from './preflight'
 import { clearBanner, raiseBanner, setPreflightItem } from './notices'
 import { flightState, locationAllowed, replayStatus } from './status'
-import { sensorInventory, switchOn } from './source'
+import { isUnseen, nextOpening } from './visibility'
+import { restartSensors, sensorInventory } from './source'
 
 const POLL_EVERY_S = 5
 /** The pilot is warned once at each of these levels. */
@@ -53,15 +54,14 @@ export const checkPhone = async (): Promise<void> => {
         status.location !== 'denied' && status.location !== 'approximate',
     )
 
-    // Android lets a location service start only while the app is visible.
-    if (AppState.currentState === 'background') {
-        lastPermissions ??= 'started unseen'
-        return
-    }
+    // Neither system lets location start in the background.
     const permissions = `${status.location} ${status.motionDenied}`
-    const changed = lastPermissions !== null && permissions !== lastPermissions
-    lastPermissions = permissions
-    if (changed && sensorInventory.get()) await switchOn()
+    if (isUnseen()) lastPermissions ??= 'started unseen'
+    else {
+        const changed = (lastPermissions ?? permissions) !== permissions
+        lastPermissions = permissions
+        if (changed) await restartSensors()
+    }
 }
 
 /** Keeps the pre-flight line and the battery warning up to date. */
@@ -95,9 +95,10 @@ const permissionsAskedSetting = defineSetting(
  * (such as after "only this time"). The system itself stops asking once it is refused for good.
  */
 export const askPermissionsOnce = async (): Promise<void> => {
-    if (AppState.currentState === 'background') return
+    if (isUnseen()) await nextOpening()
     if (permissionsAskedSetting.get() && locationAllowed.get()) return
     await phone.askPermissions()
     await permissionsAskedSetting.set(true)
+    await restartSensors()
     await checkPhone()
 }

@@ -1,9 +1,9 @@
-import { AppState } from 'react-native'
 import { ReplayPacer } from '@vario/engine/flight/replay-pacer'
 import type { SensorInventory } from '@vario/types/devices'
 import { computer } from './computer'
 import { defineReading } from './readings'
 import { loggingStatus } from '@vario/services/data/logbook/status'
+import { nextOpening } from './visibility'
 import { replayStatus } from './status'
 import { reportError } from '@vario/services/device/crash-reports'
 import { sensorSource } from '@vario/services/device/sensor-source'
@@ -51,27 +51,41 @@ const isLoggingRealFlight = (): boolean =>
 /** Switched off from outside the app, the vario comes back when the app is opened, as at a fresh start. */
 const switchOffUntilOpened = (): void => {
     switchOff().catch(reportError)
-    const subscription = AppState.addEventListener('change', state => {
-        if (state !== 'active') return
-        subscription.remove()
-        switchOn().catch(reportError)
-    })
+    nextOpening().then(switchOn).catch(reportError)
 }
 
-export const switchOn = async (): Promise<void> => {
+let lastSwitch: Promise<unknown> = Promise.resolve()
+
+/** One at a time, so that a slow start cannot undo the switching off that followed it. */
+const inTurn = (step: () => Promise<void>): Promise<void> => {
+    const done = lastSwitch.then(step)
+    lastSwitch = Promise.allSettled([done])
+    return done
+}
+
+const start = async (): Promise<void> => {
     sensorInventory.set(
         await sensorSource.start(phoneSink, switchOffUntilOpened),
     )
     switchedOff.set(false)
 }
 
+export const switchOn = (): Promise<void> => inTurn(start)
+
+/** Takes up changed permissions, unless the vario is switched off. */
+export const restartSensors = (): Promise<void> =>
+    inTurn(async () => {
+        if (!switchedOff.get()) await start()
+    })
+
 /** Stops the sensors, GNSS and tone to spare the battery. An open log is finished. */
-export const switchOff = async (): Promise<void> => {
-    switchedOff.set(true)
-    sensorInventory.set(null)
-    await sensorSource.stop()
-    returnToPhone()
-}
+export const switchOff = (): Promise<void> =>
+    inTurn(async () => {
+        switchedOff.set(true)
+        sensorInventory.set(null)
+        await sensorSource.stop()
+        returnToPhone()
+    })
 
 const returnToPhone = (): void => {
     pacer = null

@@ -61,8 +61,11 @@ export const watchSensors = (): void => {
         if (alarm && !silenced) playCue('sensorLost')
         if (revive) sensorSource.revive()
     })
-    computer.on('reset', () => {
+    const startAfresh = (): void => {
         watchdog.reset()
         show(null)
-    })
+    }
+    computer.on('reset', startAfresh)
+    // A barometer that has just been allowed needs its time to start, too.
+    sensorInventory.watch(startAfresh)
 }
