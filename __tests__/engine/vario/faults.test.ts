@@ -189,6 +189,18 @@ it('pitfall baro-rate: uses pressure that is delivered seconds after its stamp',
     expect(worstError(run.between(20))).toBeLessThan(0.5)
 })
 
+it('pitfall baro-rate: does not take a repeated reading for a new one', () => {
+    const repeating: Spoil = sink => {
+        let hPa = NaN
+        return {
+            pressure: (_clockS, measured) => (hPa = measured),
+            tick: clockS => sink.pressure(clockS, hPa),
+        }
+    }
+    const run = flown(flightOf(GLIDE, { phone: PHONES.onehz }), repeating)
+    expect(worstError(run.between(45, 70))).toBeLessThan(0.08)
+})
+
 it('carries on when the clock starts again', () => {
     const run = varioRun()
     flightOf(GLIDE).advance(Infinity, run.sink)

@@ -1,6 +1,8 @@
 /** Of white noise's second differences, about 70 % change sign; of a smooth or interpolated signal's, few do. */
 const NOISY_SHARE = 0.35
 const MEMORY_SAMPLES = 30
+/** The first verdict needs three flips. */
+const FIRST_SAMPLES = 4
 
 /**
  * Tells a stale reading from a steady one. A sensor that is known to jitter
@@ -12,6 +14,7 @@ export class JitterWatch {
     private change = NaN
     private bend = NaN
     private share = 0
+    private count = FIRST_SAMPLES
 
     /** Wiggles under `floor` are rounding, not noise. */
     constructor(private readonly floor: number) {}
@@ -21,7 +24,9 @@ export class JitterWatch {
         const change = value - this.value
         const bend = change - this.change
         const flipped = bend * this.bend < -this.floor * this.floor
-        this.share += ((flipped ? 1 : 0) - this.share) / MEMORY_SAMPLES
+        if (!Number.isNaN(this.bend))
+            this.count = Math.min(MEMORY_SAMPLES, this.count + 1)
+        this.share += ((flipped ? 1 : 0) - this.share) / this.count
         this.value = value
         this.change = change
         this.bend = bend
