@@ -1,8 +1,6 @@
-import ObjC from 'tree-sitter-objc'
-import Parser from 'tree-sitter'
-import Swift from 'tree-sitter-swift'
 import { XMLValidator } from 'fast-xml-parser'
 import assert from 'node:assert/strict'
+import { createRequire } from 'node:module'
 import { readFileSync } from 'node:fs'
 import { run } from './run'
 
@@ -11,9 +9,24 @@ const tracked = (...patterns: string[]): string[] =>
         .trim()
         .split('\n')
 
-const parseAll = (files: string[], grammar: unknown): string => {
-    const parser = new Parser()
-    parser.setLanguage(grammar as Parser.Language)
+/** The part of tree-sitter that is used. It is installed apart, in grammars/. */
+interface SyntaxParser {
+    setLanguage(grammar: unknown): void
+    parse(text: string): {
+        rootNode: {
+            hasError: boolean
+            descendantsOfType(
+                type: string,
+            ): { startPosition: { row: number } }[]
+        }
+    }
+}
+
+const load = createRequire(`${__dirname}/grammars/`)
+
+const parseAll = (files: string[], grammar: string): string => {
+    const parser: SyntaxParser = new (load('tree-sitter'))()
+    parser.setLanguage(load(grammar))
     for (const file of files) {
         const { rootNode } = parser.parse(readFileSync(file, 'utf8'))
         const line =
@@ -23,11 +36,12 @@ const parseAll = (files: string[], grammar: unknown): string => {
     return `${files.length} files`
 }
 
-export const checkSwift = (): string => parseAll(tracked('ios/*.swift'), Swift)
+export const checkSwift = (): string =>
+    parseAll(tracked('ios/*.swift'), 'tree-sitter-swift')
 
 /** No grammar reads Objective-C++, so the one .mm file holds nothing but the glue. */
 export const checkObjectiveC = (): string =>
-    parseAll(tracked('ios/*.m', 'ios/*.h'), ObjC)
+    parseAll(tracked('ios/*.m', 'ios/*.h'), 'tree-sitter-objc')
 
 /** ktlint parses with the Kotlin compiler's own parser. */
 export const checkKotlin = (): string => {
