@@ -1,6 +1,6 @@
 const moduleNameMapper = { '^@vario/(.*)$': '<rootDir>/src/$1' }
 const modulePathIgnorePatterns = ['<rootDir>/dist']
-const esmOnly = ['@exodus', 'lineclip', 'metar-taf-parser']
+const esmOnly = ['@exodus', 'any-ascii', 'lineclip', 'metar-taf-parser']
 const untranspiled = [
     ...esmOnly,
     '(jest-)?react-native',

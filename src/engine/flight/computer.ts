@@ -77,7 +77,8 @@ export class FlightComputer
             this.variometer.baroAltM,
             this.gnssMslM,
         )
-        this.secondDueS = clockS + FIX_OVERDUE_S
+        // Counted from its arrival: phones deliver a fix up to a second after its stamp.
+        this.secondDueS = this.clockS + FIX_OVERDUE_S
         this.emit('second', this.stateAt(clockS))
     }
 
