@@ -1,4 +1,5 @@
 import { checkBundle } from './bundles'
+import { checkNames } from './names'
 import { join } from 'node:path'
 import { messageOf } from '@vario/utils/errors'
 import { tmpdir } from 'node:os'
@@ -11,6 +12,7 @@ const scratch = mkdtempSync(join(tmpdir(), 'vario-phone-'))
 
 const CHECKS: Record<string, () => string> = {
     codegen: () => checkCodegen(scratch),
+    names: checkNames,
     'autolinking android': () => checkAutolinking('android'),
     'autolinking ios': () => checkAutolinking('ios'),
     'syntax kotlin': checkKotlin,
