@@ -1,6 +1,6 @@
 import type { LatLon } from '@vario/types/geo'
 import { REPLAY_MARK } from './header'
-import { transliterate } from 'transliteration'
+import anyAscii from 'any-ascii'
 
 export interface IgcHeading {
     /** The time of the first record, in epoch milliseconds. */
@@ -37,7 +37,7 @@ const clamp = (value: number, least: number, most: number): number =>
 
 /** The format allows ASCII only, without its reserved characters. */
 const plain = (text: string): string =>
-    transliterate(text)
+    anyAscii(text)
         .replace(/[^ -}]|[$*!\\^]/g, ' ')
         .replace(/ +/g, ' ')
         .trim()
