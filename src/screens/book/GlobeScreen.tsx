@@ -1,6 +1,49 @@
-// PLACEHOLDER
-import type React from 'react'
+import ActionButton from '@vario/components/atoms/ActionButton'
+import GlobeViewer from '@vario/components/organisms/GlobeViewer'
+import Page from '@vario/components/atoms/Page'
+import Placard from '@vario/components/molecules/Placard'
+import type { RootRoutes } from '@vario/types/navigation'
+import { dateText } from '@vario/utils/time-text'
+import { messageOf } from '@vario/utils/errors'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useFlightReview } from '@vario/hooks/book-queries/use-flight-review'
+import { useFlights } from '@vario/hooks/book-queries/use-flights'
+import React, { useLayoutEffect } from 'react'
+import { type RouteProp, useRoute } from '@react-navigation/native'
 
-const GlobeScreen: React.FC = () => null
+const GlobeScreen: React.FC = () => {
+    const { flightId } = useRoute<RouteProp<RootRoutes, 'Globe'>>().params
+    const navigation = useAppNavigation()
+    const flight = useFlights().flights?.find(each => each.id === flightId)
+    const { data: review, error, refetch } = useFlightReview(flightId)
+    const title = flight && (flight.siteName || dateText(flight.startedAt))
+
+    useLayoutEffect(() => {
+        if (title) navigation.setOptions({ title })
+    }, [navigation, title])
+
+    if (!review)
+        return error ? (
+            <Placard
+                state="error"
+                message={`The track could not be read. ${messageOf(error)}`}>
+                <ActionButton label="Try again" onPress={refetch} />
+            </Placard>
+        ) : (
+            <Placard state="loading" message="Reading the track…" />
+        )
+    if (review.profile.t.length < 2)
+        return (
+            <Placard
+                icon="map-marker-off-outline"
+                message="This log has no track to show."
+            />
+        )
+    return (
+        <Page scroll={false}>
+            <GlobeViewer key={flightId} {...{ flightId, review }} />
+        </Page>
+    )
+}
 
 export default GlobeScreen

@@ -1,0 +1,4 @@
+declare module '*.jpg' {
+    const dataUri: string
+    export default dataUri
+}

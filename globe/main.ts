@@ -1,0 +1,81 @@
+import { Relief } from './land/relief'
+import { decodeSheet } from '@vario/formats/globe/sheet'
+import { messageOf } from '@vario/utils/errors'
+import { readKml } from './flight/read-kml'
+import { startViewer } from './viewer'
+import worldUri from '../assets/globe/world.jpg'
+import type {
+    GlobeFault,
+    GlobeView,
+    SheetAddress,
+    Survey,
+} from '@vario/formats/globe/messages'
+import { createScene, hasWebGl } from './view/scene'
+import { listenToApp, tellApp } from './bridge'
+
+/** A log with no heights is drawn this far above the ground, to stay clear of it. */
+const DRAPE_M = 15
+
+const canvas = document.querySelector('canvas')!
+const pieces: string[] = []
+const awaited = new Map<number, (samples: Int16Array) => void>()
+let requests = 0
+let view: GlobeView
+let applyView: ((view: GlobeView) => void) | undefined
+
+const fail = (fault: GlobeFault, cause?: unknown): void =>
+    tellApp({ type: 'fault', fault, message: messageOf(cause ?? '') })
+
+const askForSheet = (sheet: SheetAddress): Promise<Int16Array> =>
+    new Promise(resolve => {
+        awaited.set(++requests, resolve)
+        tellApp({ type: 'heights', id: requests, sheet })
+    })
+
+const loadWorld = async (): Promise<ImageBitmap> => {
+    const image = new Image()
+    await new Promise((onload, onerror) =>
+        Object.assign(image, { onload, onerror, src: worldUri }),
+    )
+    return createImageBitmap(image)
+}
+
+const open = async (surveys: Survey[]): Promise<void> => {
+    const world = loadWorld()
+    const flight = readKml(pieces.splice(0).join(''))
+    const { fixes, route, marks, hasHeights } = flight
+    const relief = new Relief(askForSheet, surveys, hasHeights ? fixes : [])
+    if (!hasHeights) {
+        for (const place of [...fixes, ...route, ...marks])
+            place.altM = (await relief.heightAt(place)) + DRAPE_M
+    }
+    applyView = startViewer(createScene(canvas), flight, relief, await world)
+    applyView(view)
+}
+
+window.addEventListener('error', event =>
+    fail('error', event.error ?? event.message),
+)
+window.addEventListener('unhandledrejection', event =>
+    fail('error', event.reason),
+)
+// Cesium cannot rebuild its buffers, so the app loads the page anew.
+canvas.addEventListener('webglcontextlost', () => fail('lost'))
+
+listenToApp(message => {
+    switch (message.type) {
+        case 'view':
+            view = message.view
+            return applyView?.(view)
+        case 'kml':
+            return pieces.push(message.piece)
+        case 'open':
+            return open(message.surveys)
+        case 'heights':
+            awaited.get(message.id)?.(decodeSheet(message.samples))
+            return awaited.delete(message.id)
+    }
+})
+
+if (hasWebGl()) tellApp({ type: 'ready' })
+else fail('no-webgl')

@@ -1,0 +1,68 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta
+            http-equiv="Content-Security-Policy"
+            content="default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; img-src data:" />
+        <meta
+            name="viewport"
+            content="width=device-width, initial-scale=1, maximum-scale=1" />
+        <title>3D globe</title>
+        <style>
+            body,
+            canvas,
+            #labels {
+                position: fixed;
+                inset: 0;
+                width: 100%;
+                height: 100%;
+                margin: 0;
+                overflow: hidden;
+                touch-action: none;
+                -webkit-user-select: none;
+                user-select: none;
+                -webkit-tap-highlight-color: transparent;
+                outline: none;
+            }
+            #labels {
+                pointer-events: none;
+                font:
+                    700 12px/18px system-ui,
+                    sans-serif;
+            }
+            #labels div {
+                position: absolute;
+                bottom: 100%;
+                margin-bottom: 14px;
+                padding: 0 6px;
+                border-radius: 6px;
+                white-space: nowrap;
+                color: var(--ink);
+                background: var(--ground);
+                box-shadow: 0 1px 3px #0006;
+            }
+            #labels div::after {
+                content: '';
+                position: absolute;
+                top: 100%;
+                left: calc(50% - 1px);
+                width: 2px;
+                height: 14px;
+                background: inherit;
+            }
+            #labels .turnpoint {
+                color: #141414;
+                background: #ffd600;
+            }
+        </style>
+    </head>
+    <body>
+        <canvas
+            tabindex="0"
+            role="img"
+            aria-label="The flight over the terrain, in 3D"></canvas>
+        <div id="labels"></div>
+        <script></script>
+    </body>
+</html>

@@ -1,0 +1,49 @@
+import type { Bounds } from '@vario/types/geo'
+
+/** An area that an elevation tile covers. */
+export interface Survey {
+    bounds: Bounds
+    /** Samples in a degree: 1200 or 3600. */
+    perDegree: number
+}
+
+/** A square of height samples. Columns count east from the date line, and rows south from the pole. */
+export interface SheetAddress {
+    perDegree: number
+    column: number
+    row: number
+}
+
+export type CameraMode = 'overview' | 'follow'
+
+/** All that the app decides about the picture. */
+export interface GlobeView {
+    dark: boolean
+    /** The colours of the labels. */
+    ground: string
+    ink: string
+    camera: CameraMode
+    /** A new number returns the camera to its usual place. */
+    framing: number
+    /** Seconds of flight in a second; 0 when paused. */
+    speed: number
+    /** A new `serial` moves the page's clock to `t`, in epoch milliseconds. */
+    seek: { serial: number; t: number }
+}
+
+/** After `ready` come a `view`, the KML in pieces, and `open`. */
+export type ToGlobe =
+    | { type: 'view'; view: GlobeView }
+    | { type: 'kml'; piece: string }
+    | { type: 'open'; surveys: Survey[] }
+    | { type: 'heights'; id: number; samples: string }
+
+export type GlobeFault = 'no-webgl' | 'lost' | 'error'
+
+export type FromGlobe =
+    | { type: 'ready' }
+    | { type: 'heights'; id: number; sheet: SheetAddress }
+    /** The first frame with the track over ground. */
+    | { type: 'drawn' }
+    | { type: 'time'; t: number; serial: number }
+    | { type: 'fault'; fault: GlobeFault; message: string }

@@ -1,0 +1,61 @@
+import type { FlightProfile } from '@vario/types/analysis'
+import type { Score } from '@vario/types/score'
+import { importedTiles } from '@vario/services/local/terrain-tiles'
+import { locateGlobePage } from '@vario/services/device/globe-page'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
+import {
+    SHEET_SIDE,
+    encodeSheet,
+    sheetBounds,
+} from '@vario/formats/globe/sheet'
+import type { SheetAddress, Survey } from '@vario/formats/globe/messages'
+import { bundledTiles, elevation } from '@vario/services/data/terrain/elevation'
+import { positionOf, spreadIndices } from '@vario/engine/analysis/series'
+import { surveysOf, unsurveyedTiles } from '@vario/engine/terrain/surveys'
+
+/** Enough to find each tile that a flight crosses for more than a minute or two. */
+const PLACES_CHECKED = 400
+
+export interface GlobeContent {
+    pageUri: string
+    kml: string
+    surveys: Survey[]
+    /** The tiles under the flight for which there is only coarse terrain. */
+    missingTiles: string[]
+}
+
+export const loadGlobeContent = async (
+    profile: FlightProfile,
+    score: Score | null,
+    signal: AbortSignal,
+): Promise<GlobeContent> => {
+    const [pageUri, kml, bundled] = await Promise.all([
+        locateGlobePage(),
+        runJob(scoredFlightKml({ name: 'Flight', profile }, score), signal),
+        bundledTiles(),
+    ])
+    const surveys = surveysOf([...importedTiles.get(), ...bundled])
+    const places = spreadIndices(profile.t.length, PLACES_CHECKED).map(fix =>
+        positionOf(profile, fix),
+    )
+    return {
+        pageUri,
+        kml,
+        surveys,
+        missingTiles: unsurveyedTiles(surveys, places),
+    }
+}
+
+export const readSheet = async (
+    sheet: SheetAddress,
+    signal: AbortSignal,
+): Promise<string> => {
+    const grid = await elevation.grid(
+        sheetBounds(sheet),
+        SHEET_SIDE,
+        SHEET_SIDE,
+        signal,
+    )
+    return runJob(encodeSheet(grid), signal)
+}

@@ -1,0 +1,76 @@
+import type { Job } from '@vario/engine/job'
+import { messageOf } from '@vario/utils/errors'
+import { openingMessages } from '@vario/formats/globe/opening'
+import { runJob } from '@vario/services/data/cockpit/jobs'
+import type {
+    FromGlobe,
+    GlobeView,
+    ToGlobe,
+} from '@vario/formats/globe/messages'
+import { type GlobeContent, readSheet } from './content'
+
+export type GlobeEvent = Exclude<FromGlobe, { type: 'ready' | 'heights' }>
+
+/** The app's side of the talk with one loaded page: it hands over the flight, and serves heights. */
+export class GlobeSession {
+    private readonly closing = new AbortController()
+    /** One thing at a time, so that the first sheets arrive early and the store is not churned. */
+    private queue: Promise<void> = Promise.resolve()
+    private isReady = false
+
+    constructor(
+        private readonly content: GlobeContent,
+        private view: GlobeView,
+        private readonly post: (text: string) => void,
+        private readonly onEvent: (event: GlobeEvent) => void,
+    ) {}
+
+    show(view: GlobeView): void {
+        this.view = view
+        if (this.isReady) this.send({ type: 'view', view })
+    }
+
+    receive(text: string): void {
+        const { signal } = this.closing
+        const message: FromGlobe = JSON.parse(text)
+        if (message.type === 'ready')
+            this.enqueue(() => runJob(this.open(), signal))
+        else if (message.type === 'heights')
+            this.enqueue(async () => {
+                const samples = await readSheet(message.sheet, signal)
+                this.send({ type: 'heights', id: message.id, samples })
+            })
+        else this.onEvent(message)
+    }
+
+    close(): void {
+        this.closing.abort()
+    }
+
+    private *open(): Job<void> {
+        const { kml, surveys } = this.content
+        this.isReady = true
+        for (const message of openingMessages(this.view, kml, surveys)) {
+            this.send(message)
+            yield
+        }
+    }
+
+    private send(message: ToGlobe): void {
+        this.post(JSON.stringify(message))
+    }
+
+    private enqueue(work: () => Promise<void>): void {
+        const { signal } = this.closing
+        this.queue = this.queue
+            .then(() => (signal.aborted ? undefined : work()))
+            .catch(error => {
+                if (signal.aborted) return
+                this.onEvent({
+                    type: 'fault',
+                    fault: 'error',
+                    message: messageOf(error),
+                })
+            })
+    }
+}

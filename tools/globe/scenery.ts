@@ -1,0 +1,37 @@
+import { ElevationStore } from '@vario/engine/terrain/elevation-store'
+import type { Staged } from './stage'
+import type { Tile } from '@vario/types/terrain'
+import type { Track } from '@vario/types/flight'
+import { buildProfile } from '@vario/engine/analysis/profile'
+import { estimateScore } from '@vario/engine/scoring/solve'
+import { finishJob } from '@vario/engine/job'
+import { openBundle } from '@vario/formats/hgt/bundle'
+import { openInputFile } from '../cli/input-file'
+import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
+import { surveysOf } from '@vario/engine/terrain/surveys'
+import { SHEET_COLUMNS, SHEET_ROWS } from '@vario/engine/terrain/coarse-layer'
+import { addTile, describeTile } from '@vario/engine/terrain/tile-blocks'
+
+/** A clean track over some tiles and the bundled coarse layer, as the app would hand them to the globe. */
+export const sceneryOf = async (
+    track: Track,
+    tiles: Tile[],
+    name = 'Flight',
+): Promise<Staged> => {
+    const store = new ElevationStore()
+    const base = await openBundle(
+        await openInputFile('assets/terrain/base.bin'),
+    )
+    for (let sheet = 0; sheet < SHEET_COLUMNS * SHEET_ROWS; sheet++)
+        store.addSheet(sheet, await base.readSheet(sheet))
+    for (const tile of tiles) finishJob(addTile(store, tile))
+    const profile = finishJob(buildProfile(track, () => 48))
+    const score = finishJob(estimateScore(track))
+    return {
+        kml: finishJob(
+            scoredFlightKml({ name, description: name, profile }, score),
+        ),
+        store,
+        surveys: surveysOf(tiles.map(tile => finishJob(describeTile(tile)))),
+    }
+}
