@@ -1,5 +1,5 @@
+import type { Page } from '@playwright/test'
 import { readFile } from 'node:fs/promises'
-import { type Page, expect } from '@playwright/test'
 import { button, pick } from './app'
 
 export const EMPTY_BOOK =
@@ -24,7 +24,7 @@ export const importFlights = async (
 ) => {
     await button(page, 'Import and export').click()
     await pick(page, () => button(page, /^Import IGC files/).click(), ...files)
-    await expect(button(page, 'Done')).toBeVisible({ timeout: 600_000 })
+    await page.locator('[aria-label=Done]').waitFor({ timeout: 600_000 })
     const report = await page.getByRole('dialog').innerText()
     await button(page, 'Done').click()
     return report

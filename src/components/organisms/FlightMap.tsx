@@ -33,8 +33,8 @@ interface FlightMapProps {
 
 /** About three minutes of glide each way. */
 const CRUISE_SPAN_M = 4000
-/** A few circles of 80 m, with their drift. */
-const CIRCLING_SPAN_M = 400
+/** A circle of 60 to 80 m around the pilot, whichever side it lies on. */
+const CIRCLING_SPAN_M = 200
 
 /** The map that follows the pilot, with every layer of the flight. */
 const FlightMap: React.FC<FlightMapProps> = ({
@@ -48,15 +48,21 @@ const FlightMap: React.FC<FlightMapProps> = ({
     const centre = useLastPosition()
     const hasFix = useFlightState(state => state.position !== null)
     const { circling } = useClimbReadings()
+    const closeSpanM = circling ? circlingSpanM : null
+    const scoring = useScoringLayer(window)
+    const track = useTrackLayer()
+    const thermal = useThermalLayer(window)
+    // The thermal's trail drifts with the air, and lines fixed to the ground would cross it.
+    const isTrailAlone = closeSpanM !== null && thermal.length > 0
     const shapes = [
         ...useTerrainLayer(window),
         ...useAirspaceLayer(window),
         ...useObstacleLayer(window),
-        ...useScoringLayer(window),
+        ...(isTrailAlone ? [] : scoring),
         ...useSiteLayer(),
         ...useRouteLayer(window),
-        ...useTrackLayer(),
-        ...useThermalLayer(window),
+        ...(isTrailAlone ? [] : track),
+        ...thermal,
         ...extraShapes,
         ...usePilotLayer(),
     ]
@@ -70,7 +76,7 @@ const FlightMap: React.FC<FlightMapProps> = ({
                     shapes={shapes}
                     camera={{
                         centre,
-                        spanM: circling ? (circlingSpanM ?? spanM) : spanM,
+                        spanM: closeSpanM ?? spanM,
                     }}
                     onWindowChange={setWindow}
                 />

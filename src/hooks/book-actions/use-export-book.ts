@@ -1,14 +1,14 @@
 import type { ImportProgress } from '@vario/types/book'
 import { bookArchive } from '@vario/services/data/logbook/archive'
 import { shareFile } from '@vario/services/device/file-share'
+import { useFileProgress } from './use-file-progress'
 import { useMutation } from '@tanstack/react-query'
-import { useState } from 'react'
 
 export const useExportBook = (): {
     start: () => void
     progress: ImportProgress | null
 } => {
-    const [progress, setProgress] = useState<ImportProgress | null>(null)
+    const [progress, setProgress] = useFileProgress()
     const { mutate } = useMutation({
         onMutate: () => setProgress({ done: 0, total: 1, name: '' }),
         mutationFn: async () => shareFile(await bookArchive(setProgress)),

@@ -1,8 +1,9 @@
 import { importFlights } from '@vario/services/data/logbook/import'
 import { pickFiles } from '@vario/services/device/file-picker'
+import { useFileProgress } from './use-file-progress'
 import { useMutation } from '@tanstack/react-query'
+import { useRef } from 'react'
 import type { ImportProgress, ImportReport } from '@vario/types/book'
-import { useRef, useState } from 'react'
 
 export interface FlightImport {
     /** Asks for IGC files or a book's zip, and imports them. */
@@ -15,7 +16,7 @@ export interface FlightImport {
 }
 
 export const useImportFlights = (): FlightImport => {
-    const [progress, setProgress] = useState<ImportProgress | null>(null)
+    const [progress, setProgress] = useFileProgress()
     const running = useRef<AbortController | null>(null)
     const { mutate, data, reset } = useMutation({
         mutationFn: async () => {
