@@ -87,7 +87,11 @@ const NativeMap: React.FC<MapRendererProps> = props => {
             }}>
             {drawn.map((shape, i) =>
                 shape.kind === 'raster' || isInFrame(shape, frame) ? (
-                    <NativeShape key={shape.id} shape={shape} zIndex={i + 1} />
+                    <NativeShape
+                        key={shape.id}
+                        shape={shape}
+                        zIndex={2 * (i + 1)}
+                    />
                 ) : null,
             )}
             {markersInView(markers, view, size).map((marker, i) => (

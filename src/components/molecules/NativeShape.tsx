@@ -37,7 +37,7 @@ const NativeShape: React.FC<NativeShapeProps> = ({ shape, zIndex }) => {
                     coordinates={coordinates}
                     strokeColor={shape.casing}
                     strokeWidth={shape.width + 2}
-                    zIndex={zIndex - 0.5}
+                    zIndex={zIndex - 1}
                 />
                 <Polyline
                     coordinates={coordinates}
