@@ -1,3 +1,4 @@
+import { BATCH_LIMITS } from '@vario/formats/live/batch'
 import { causeOf } from './refusal'
 import envPaths from 'env-paths'
 import { join } from 'node:path'
@@ -13,6 +14,7 @@ export interface ServerConfig {
     /** Whether an address is a proxy whose X-Forwarded-For is to be believed. */
     isProxy: (address: string, hop: number) => boolean
     guessesPerMinute: number
+    fixesPerMinute: number
 }
 
 const wholeNumber = (min: number, max: number) => {
@@ -51,6 +53,10 @@ const envSchema = z.object({
             return z.NEVER
         }),
     GUESSES_PER_MINUTE: wholeNumber(1, 1_000_000).default(60),
+    // 2,000 pilots at the shortest interval behind one carrier's address, or 60 full offline queues.
+    FIXES_PER_MINUTE: wholeNumber(BATCH_LIMITS.fixes, 100_000_000).default(
+        12_000,
+    ),
 })
 
 /** An empty variable counts as unset. */
@@ -74,5 +80,6 @@ export const readConfig = (
         redisUrl: data.REDIS_URL,
         isProxy: data.TRUST_PROXY,
         guessesPerMinute: data.GUESSES_PER_MINUTE,
+        fixesPerMinute: data.FIXES_PER_MINUTE,
     }
 }

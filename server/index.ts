@@ -10,7 +10,7 @@ import { addMetarRoutes } from './metar/routes'
 import { addRooms } from './live/rooms'
 import { answerFor } from './refusal'
 import fastifyCors from '@fastify/cors'
-import { limitGuesses } from './live/guesses'
+import { limitClients } from './live/limits'
 import { messageOf } from '@vario/utils/errors'
 import { openRedisStore } from './stores/redis'
 import { openSqliteStore } from './stores/sqlite'
@@ -54,8 +54,7 @@ export const startServer = async (
     const store = config.redisUrl
         ? await openRedisStore(config.redisUrl, { now, log })
         : openSqliteStore(config.dataDir, { now, log })
-    const guess = limitGuesses(store, config.guessesPerMinute)
-    const tracks = new Tracks(store, guess, now)
+    const tracks = new Tracks(store, limitClients(store, config), now)
 
     // No request log: paths hold share codes and positions.
     const app = Fastify({

@@ -155,6 +155,24 @@ const contract = (
         expect((await other.get(path)).status).toBe(200)
     })
 
+    it('limits the fixes of one client over all of its codes, and stores none past that', async () => {
+        const server = await start({
+            FIXES_PER_MINUTE: '200',
+            TRUST_PROXY: 'loopback',
+        })
+        const fixes = liveFixFactory.buildList(101)
+        const flooder = clientOf(server.url, '192.0.2.1')
+        const first = await flooder.post({ ...keysFactory.build(), fixes })
+        expect(first.body).toEqual({ stored: 101 })
+        expect(await flooder.post({ ...keys, fixes })).toEqual({
+            status: 429,
+            body: { error: 'Too many fixes: wait a minute' },
+        })
+        expect((await flooder.get(path)).status).toBe(404)
+        const other = clientOf(server.url, '192.0.2.2')
+        expect((await other.post({ ...keys, fixes })).body).toEqual(first.body)
+    })
+
     it('limits the rooms of one socket, and survives malformed events', async () => {
         const viewer = (await start()).view()
         viewer.socket.emit('join')

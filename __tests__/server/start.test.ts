@@ -1,6 +1,6 @@
 import { freePort } from '../support/redis-server'
 import { join } from 'node:path'
-import { clientOf as keyOf } from '../../server/live/guesses'
+import { clientOf as keyOf } from '../../server/live/limits'
 import { readConfig } from '../../server/config'
 import { writeFileSync } from 'node:fs'
 import { clientOf, scratchDir, testServer } from '../support/live-server'

@@ -1,5 +1,5 @@
+import type { ClientLimits } from './limits'
 import type { FixMessage } from '@vario/formats/live/messages'
-import type { GuessLimit } from './guesses'
 import { Refusal } from '../refusal'
 import { createHash } from 'node:crypto'
 import type { LiveBatch, LiveFix } from '@vario/types/live'
@@ -12,7 +12,7 @@ const FUTURE_SLACK_MS = 5 * 60_000
 export class Tracks {
     constructor(
         private readonly store: Store,
-        private readonly guess: GuessLimit,
+        private readonly limits: ClientLimits,
         private readonly now: () => number,
     ) {}
 
@@ -24,6 +24,7 @@ export class Tracks {
         if (ahead >= 0)
             throw new Refusal(400, `fixes[${ahead}].t: lies in the future`)
         await this.authorise(batch, address)
+        await this.limits.write(address, batch.fixes.length)
         const added = await this.store.addFixes(
             batch.shareCode,
             batch.fixes.filter(fix => this.isCurrent(fix)),
@@ -36,7 +37,7 @@ export class Tracks {
     /** Like `latest`, for a client that may be guessing. */
     async read(shareCode: string, address: string): Promise<FixMessage | null> {
         const latest = await this.latest(shareCode)
-        await this.guess(address, !latest)
+        await this.limits.guess(address, !latest)
         return latest
     }
 
@@ -55,7 +56,7 @@ export class Tracks {
             .digest('base64url')
         if ((await this.store.claimOf(shareCode)) === hash) return
         // Any other write shows whether the code is taken, so it is a guess.
-        await this.guess(address, true)
+        await this.limits.guess(address, true)
         if ((await this.store.claim(shareCode, hash)) !== hash)
             throw new Refusal(403, 'This share code belongs to another secret')
     }

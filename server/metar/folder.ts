@@ -34,7 +34,9 @@ export const watchMetarFolder = (
         try {
             const bytes = readFileSync(join(dir, name))
             const plain = /\.gz$/i.test(name) ? gunzipSync(bytes) : bytes
-            return readStationFile(decodeText(plain))
+            const { rows, warning } = readStationFile(decodeText(plain))
+            if (warning) log(`METAR file ${name}: ${warning}`)
+            return rows
         } catch (error) {
             log(`Cannot read METAR file ${name}: ${messageOf(error)}`)
             // It may be half written. Its earlier reports go stale by themselves.

@@ -93,7 +93,7 @@ export const openRedisStore = async (
             new RateLimiterRedis({
                 ...options,
                 storeClient: redis,
-                keyPrefix: `${PREFIX}:guesses`,
+                keyPrefix: `${PREFIX}:limit:${options.keyPrefix}`,
             }),
         adapter: createAdapter(publisher, subscriber, { key: PREFIX }),
         close: async () => {

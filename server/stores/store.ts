@@ -14,7 +14,11 @@ export interface Store {
     addFixes(shareCode: string, fixes: readonly LiveFix[]): Promise<LiveFix[]>
     /** By fix time. It may be past its lifetime, and not yet deleted. */
     latestFix(shareCode: string): Promise<LiveFix | null>
-    counter(options: { points: number; duration: number }): RateLimiterAbstract
+    counter(options: {
+        keyPrefix: string
+        points: number
+        duration: number
+    }): RateLimiterAbstract
     /** Carries socket events between instances. */
     adapter?: ServerOptions['adapter']
     close(): Promise<void>

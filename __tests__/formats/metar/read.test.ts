@@ -31,7 +31,7 @@ describe('a CSV file', () => {
         ['mixed line ends', `${header}\n${row}\r\n\r\n\r\n`],
         ['capitals and CRLF', `${header.toUpperCase()}\r\n${row}\r\n`],
     ])('reads the same with %s', (_, text) => {
-        expect(readStationFile(text)).toEqual([
+        expect(readStationFile(text).rows).toEqual([
             {
                 icao: 'LSZB',
                 name: null,
@@ -45,18 +45,25 @@ describe('a CSV file', () => {
     })
 
     it.each(['-99.99', ''])('has no position at latitude "%s"', lat => {
-        const [station] = readStationFile(clean.replace('46.914', lat))
-        expect(station.position).toBeNull()
+        const { rows, warning } = readStationFile(clean.replace('46.914', lat))
+        expect([rows[0].position, warning]).toEqual([null, null])
     })
 
-    it('names a missing column, and times that it will not guess at', () => {
+    it('names a missing column', () => {
         expect(() => readStationFile(clean.replace('latitude', 'y'))).toThrow(
             'no column latitude',
         )
-        expect(() =>
-            readStationFile(clean.replace(/2026\S+Z/, '06/03/2026 11:50')),
-        ).toThrow('observation_time')
     })
+
+    it.each([
+        ['46.914', '46°54′N', 'position'],
+        ['7.499', '(7.499)', 'position'],
+        ['2026-03-06T11:50:00Z', '06/03/2026 11:50', 'time'],
+    ])('says so when %s is written as %s', (good, odd, what) =>
+        expect(readStationFile(clean + row.replace(good, odd)).warning).toMatch(
+            `1 of 2 rows cannot be read in full, first the ${what} of LSZB`,
+        ),
+    )
 })
 
 describeWithData('a day’s reports of the world', () => {
@@ -66,7 +73,7 @@ describeWithData('a day’s reports of the world', () => {
                 sharedData('metar/metars.cache.2025-01-27.csv'),
                 'utf8',
             ),
-        ).map(row => row.report?.rawText ?? '')
+        ).rows.map(row => row.report?.rawText ?? '')
         expect(reports).toHaveLength(4909)
         const wrong = reports.filter(report => {
             const body = report.split('RMK')[0]

@@ -17,6 +17,22 @@ export interface StationRow {
     report: MetarReport | null
 }
 
+/** A row's values as its file has them. */
+interface Fields {
+    icao: unknown
+    name?: unknown
+    lat: unknown
+    lon: unknown
+    t: unknown
+    rawText: unknown
+}
+
+export interface StationFile {
+    rows: StationRow[]
+    /** Says how many rows have a value that cannot be read; null when there are none. */
+    warning: string | null
+}
+
 /** Stations of unknown position are listed at a latitude of -99. */
 const positionSchema = z.object({
     lat: z.number().min(-90).max(90),
@@ -26,26 +42,20 @@ const reportSchema = z.object({ t: z.number(), rawText: z.string() })
 /** A time without a zone could be hours older than it looks. */
 const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse)
 
-const rowsOf = (fields: Record<string, unknown>): StationRow[] => {
-    const { data: icao } = icaoSchema.safeParse(fields.icao)
-    if (!icao) return []
-    const name = typeof fields.name === 'string' ? fields.name : null
-    const position = positionSchema.safeParse(fields).data ?? null
-    const report = reportSchema.safeParse(fields).data ?? null
-    return [{ icao, name, position, report }]
+const degrees = (value: unknown): number | null => {
+    const text = String(value ?? '')
+    return text ? Number(text.replace(',', '.').replace('−', '-')) : null
 }
 
-const readJson = (text: string): StationRow[] =>
-    (JSON.parse(text) as (Record<string, unknown> | null)[]).flatMap(entry =>
-        rowsOf({
-            icao: entry?.icaoId,
-            name: entry?.name ?? entry?.site,
-            lat: entry?.lat,
-            lon: entry?.lon,
-            t: typeof entry?.obsTime === 'number' && entry.obsTime * 1000,
-            rawText: entry?.rawOb,
-        }),
-    )
+const readJson = (text: string): Fields[] =>
+    (JSON.parse(text) as (Record<string, unknown> | null)[]).map(entry => ({
+        icao: entry?.icaoId,
+        name: entry?.name ?? entry?.site,
+        lat: entry?.lat,
+        lon: entry?.lon,
+        t: typeof entry?.obsTime === 'number' && entry.obsTime * 1000,
+        rawText: entry?.rawOb,
+    }))
 
 const CSV_COLUMNS = [
     'raw_text',
@@ -55,7 +65,7 @@ const CSV_COLUMNS = [
     'longitude',
 ]
 
-const readCsv = (text: string): StationRow[] => {
+const readCsv = (text: string): Fields[] => {
     // Some years' files have a preamble above the header.
     const start = text.search(/^.*raw_text/im)
     if (start < 0) throw new Error('it is neither a JSON list nor METAR CSV')
@@ -70,24 +80,42 @@ const readCsv = (text: string): StationRow[] => {
         if (index < 0) throw new Error(`it has no column ${name}`)
         return index
     })
-    const degrees = (cell?: string) =>
-        Number(cell?.replace(',', '.').replace('−', '-') || NaN)
-    const rows = lines.flatMap(cells => {
+    return lines.map(cells => {
         const [rawText, icao, time, lat, lon] = columns.map(at => cells[at])
-        const t = timeSchema.safeParse(time).data
-        return rowsOf({
-            icao,
-            lat: degrees(lat),
-            lon: degrees(lon),
-            t,
-            rawText,
-        })
+        return { icao, lat, lon, t: timeSchema.safeParse(time).data, rawText }
     })
-    if (lines.length > 0 && !rows.some(row => row.report))
-        throw new Error('no observation_time reads like 2026-03-20T15:20:00Z')
-    return rows
 }
 
 /** Reads the Aviation Weather Center's reports (JSON or CSV), or its list of stations. */
-export const readStationFile = (text: string): StationRow[] =>
-    /^\s*\[/.test(text) ? readJson(text) : readCsv(text)
+export const readStationFile = (text: string): StationFile => {
+    const rows: StationRow[] = []
+    const faults: string[] = []
+    for (const fields of /^\s*\[/.test(text) ? readJson(text) : readCsv(text)) {
+        const { data: icao } = icaoSchema.safeParse(fields.icao)
+        if (!icao) continue
+        const at = { lat: degrees(fields.lat), lon: degrees(fields.lon) }
+        const report = reportSchema.safeParse(fields).data ?? null
+        if (fields.rawText && !report)
+            faults.push(
+                `the time of ${icao}, which must be like 2026-03-20T15:20:00Z, or epoch seconds in JSON`,
+            )
+        else if (Object.values(at).some(Number.isNaN))
+            faults.push(
+                `the position of ${icao}, which must be in degrees like -46.914`,
+            )
+        rows.push({
+            icao,
+            name: typeof fields.name === 'string' ? fields.name : null,
+            position: positionSchema.safeParse(at).data ?? null,
+            report,
+        })
+    }
+    if (rows.length === 0) throw new Error('it names no station')
+    return {
+        rows,
+        warning:
+            faults.length > 0
+                ? `${faults.length} of ${rows.length} rows cannot be read in full, first ${faults[0]}`
+                : null,
+    }
+}
