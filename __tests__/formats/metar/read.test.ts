@@ -28,6 +28,10 @@ describe('a CSV file', () => {
             'semicolons and decimal commas',
             clean.replace(/,/g, ';').replace(/\./g, ','),
         ],
+        [
+            'a local time and its offset',
+            clean.replace('T11:50:00Z', ' 12:50:00+0100'),
+        ],
         ['mixed line ends', `${header}\n${row}\r\n\r\n\r\n`],
         ['capitals and CRLF', `${header.toUpperCase()}\r\n${row}\r\n`],
     ])('reads the same with %s', (_, text) => {
@@ -57,11 +61,12 @@ describe('a CSV file', () => {
 
     it.each([
         ['46.914', '46°54′N', 'position'],
+        [',LSZB,', ',Bern-Belp,', 'station'],
         ['7.499', '(7.499)', 'position'],
         ['2026-03-06T11:50:00Z', '06/03/2026 11:50', 'time'],
     ])('says so when %s is written as %s', (good, odd, what) =>
         expect(readStationFile(clean + row.replace(good, odd)).warning).toMatch(
-            `1 of 2 rows cannot be read in full, first the ${what} of LSZB`,
+            `cannot be read in full: 1, first the ${what} of`,
         ),
     )
 })

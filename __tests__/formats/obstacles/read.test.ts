@@ -118,3 +118,18 @@ it.each(['M,46.5,7.5,30,pylon,"1,184"', 'M,"46,5","7,5",30,pylon,1.184'])(
             1184,
         ),
 )
+
+it('takes feet from a heading, and the name where there is no id', async () =>
+    expect(
+        (await read('name,lat,lon,Height AGL (ft),topMslFt\nM,46,7,100,5000'))
+            .obstacles,
+    ).toMatchObject([{ id: 'M', heightAglM: 30.48, topMslM: 1524 }]))
+
+it('gives the higher size limit to a file that opens with a legend', async () => {
+    const legend = `<Placemark><Point><coordinates>7,46</coordinates></Point></Placemark>${' '.repeat(5000)}`
+    const text = SWISS_KML.replace('<Placemark', `${legend}$&`)
+    const archive = Buffer.from(zipSync({ 'doc.kml': strToU8(text) }))
+    const UNPACKED_SIZE_AT = 22
+    archive.writeUInt32LE(400_000_000, UNPACKED_SIZE_AT)
+    expect(await read(archive)).toMatchObject({ kind: 'obstacles', count: 2 })
+})

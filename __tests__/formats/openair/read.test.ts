@@ -29,6 +29,14 @@ describe('limits', () => {
         ['1000ft GND', 304.8, 'AGL'],
         ['1000 FT ASFC', 304.8, 'AGL'],
         ['300M AGL', 300, 'AGL'],
+        ['1000ft (AGL)', 304.8, 'AGL'],
+        ['300 (m) [GND]', 300, 'AGL'],
+        ['1000 ft. a.g.l.', 304.8, 'AGL'],
+        ['1000ft-AGL', 304.8, 'AGL'],
+        ['1000 ft, AGL', 304.8, 'AGL'],
+        ['300m/sol', 300, 'AGL'],
+        ['300 m ü. Grund', 300, 'AGL'],
+        ["2500' MSL", 762, 'MSL'],
         ['GND + 300 m', 300, 'AGL'],
         ['2500ft MSL (1000ft AGL on Sundays)', 762, 'MSL'],
         ['2500ft (GND if active)', 762, 'MSL'],
@@ -99,6 +107,9 @@ describe('shapes', () => {
         '46:30:00 S 007:15:00 W',
         '46:30.0S 7:15.000w  c29',
         '463000.00S 0071500.00W',
+        `46°30'00"S 7°15'00"W`,
+        '46° 30.0′ S 007° 15.0′ W',
+        '46 30 00 S 007 15 00 W',
         '46.5 S, 7.25 W * note',
     ])('reads the point %s', async text =>
         expect(
@@ -117,6 +128,21 @@ describe('shapes', () => {
         expect([count, problems[0].message]).toEqual([
             1,
             expect.stringContaining('as a line'),
+        ])
+    })
+
+    it('makes no airspace of the token circle in a block that only sets colours', async () => {
+        const { count, problems } = await read(
+            `${HEAD}${CENTRE}DC 1\nAC W\nSP 0,2,0,255,0\nSB -1,-1,-1\nDC 0.05`,
+        )
+        expect([count, problems]).toEqual([
+            1,
+            [
+                {
+                    line: 7,
+                    message: expect.stringContaining('only sets colours'),
+                },
+            ],
         ])
     })
 

@@ -1,4 +1,5 @@
 import { distanceM } from '@vario/engine/geo/sphere'
+import polyline from '@mapbox/polyline'
 import { readDataFile } from '@vario/formats/data-file/read'
 import { CUP_SAMPLE, GPX_SAMPLE, fileOf } from '../../../fixtures/aero'
 import { strToU8, zipSync } from 'fflate'
@@ -7,7 +8,31 @@ const read = (content: string | Uint8Array) => readDataFile(fileOf(content))
 const KML =
     '<kml><Placemark><name>South top</name><Point><coordinates> -70.25, -33.5, 1524 </coordinates></Point></Placemark></kml>'
 
+/** Longitude, latitude, elevation and a radius of 400 m. */
+const SHORT_POINT =
+    polyline.encode([[-7025000, -3350000]], 0) +
+    polyline.encode([[1524, 400]], 0)
+
 it.each([
+    [
+        'a short XCTSK',
+        `XCTSK:${JSON.stringify({ t: [{ n: 'South top', z: SHORT_POINT }] })}`,
+    ],
+    [
+        'an XCTSK route, which has no radius',
+        JSON.stringify({
+            T: 'W',
+            t: [{ n: 'South top', z: SHORT_POINT.slice(0, -2) }],
+        }),
+    ],
+    [
+        'a table of summits',
+        'name,lat,lon,Height (ft)\nSouth top,-33.5,-70.25,5000',
+    ],
+    [
+        'a typed CUP',
+        'code, name, desc, lat, lon, elev\n"S", "South top", "a, b", 3330.000S, 07015.000W, 1524m',
+    ],
     ['CUP', 'name,lat,lon,elev\nSouth top,3330.000S,07015.000W,5000ft'],
     ['CUP without a header', '"South top",,CL,3330.000S,07015.000W,1524m,1'],
     [
@@ -142,3 +167,16 @@ it('reads a name with a line break in it', async () =>
         (await read(CUP_SAMPLE.replace('Far meadow', 'Far\nmeadow')))
             .waypoints[2].name,
     ).toBe('Far meadow'))
+
+it('takes no unquoted decimal comma for a separator', () =>
+    expect(read('name,lat,lon,elev\nA,46,5,7,5,1200')).rejects.toThrow(
+        'a decimal comma needs quotes',
+    ))
+
+it.each([
+    ['<wpt lat="1" lon="1">\n<wpt lat="2" lon="2"/><wpt lat="3" lon="3"/>', 3],
+    ['<rte><rtept lat="x" lon="1"/>\n<rtept lat="2" lon="2"/></rte>', 1],
+])('loses no other point to the fault in %j', async (records, points) => {
+    const { count, problems } = await read(`<gpx>${records}</gpx>`)
+    expect([count, problems[0].line]).toEqual([points, 1])
+})

@@ -12,6 +12,8 @@ import { isZip, kmzUnpacker } from './unzip'
 const MB = 1_000_000
 const TEXT_LIMIT_MB = 50
 const OBSTACLE_LIMIT_MB = 1000
+/** An obstacle KMZ may open with a few plain placemarks, which pass for waypoints. */
+const LEGEND_BYTES = 50_000
 
 const READ_BYTES = 262_144
 /** Each is about a millisecond's work on the phone's engine. */
@@ -108,7 +110,9 @@ class Intake {
             )
         // Only a steady flow of obstacles earns the higher limit.
         const ordinaryMb =
-            kind === null || kind === 'obstacles'
+            kind === null ||
+            kind === 'obstacles' ||
+            (this.unpack && this.textBytes < LEGEND_BYTES)
                 ? (this.textBytes - this.lastObstacleAt) / MB
                 : sizeMb
         if (ordinaryMb > TEXT_LIMIT_MB)

@@ -1,16 +1,19 @@
 import Papa from 'papaparse'
-import type { Findings, LineReader } from './findings'
+import { BadRecord, type Findings, type LineReader } from './findings'
 
 const DELIMITERS = [',', ';', '\t', '|']
 /** Two decimal numbers of a coordinate's precision: a record has one such line, so a second is never the rest of a quoted cell. */
 const HAS_POSITION = /\d[.,]\d{2,16}[NS]?"?\s?[,;\t|]\s?"?-?\d{1,5}[.,]\d\d/i
+/** Typed rows have a space after the separator, which would make the cell's quotes a part of its text. */
+const PADDED_QUOTE = /([,;]) +(?="(?!"[^,;]))/g
 /** A quote left open for longer than this was a slip. */
 const MAX_CELL_LINES = 50
 
 /** Where each known column is; -1 for one that the table lacks. */
 export interface Table<Column extends string> {
     delimiter: string
-    width: number
+    /** In lower case, without punctuation. */
+    headings: string[]
     columns: Record<Column, number>
 }
 
@@ -21,7 +24,7 @@ const parseRow = (
     const { data, errors }: Papa.ParseResult<string[]> = new Papa.Parser({
         delimiter,
         newline: '\r',
-    }).parse(text, 0, false)
+    }).parse(text.replace(PADDED_QUOTE, '$1'), 0, false)
     return {
         cells: (data[0] ?? []).map(cell => cell.trim()),
         quoteOpen: errors.some(error => error.code === 'MissingQuotes'),
@@ -48,7 +51,7 @@ export const tableHeadedBy = <Column extends string>(
             ]),
         ) as Record<Column | 'lat' | 'lon', number>
         if (columns.lat >= 0 && columns.lon >= 0)
-            return { delimiter, columns, width: headings.length }
+            return { delimiter, columns, headings }
     }
     return null
 }
@@ -56,6 +59,27 @@ export const tableHeadedBy = <Column extends string>(
 export const POSITION_HEADINGS = {
     lat: /^lat(itude)?$/,
     lon: /^(lon|lng|long|longitude)$/,
+}
+
+/** A height's cell, with the unit that its heading may give. */
+export const heightCell = (
+    { headings }: Table<never>,
+    cells: string[],
+    column: number,
+): string | undefined =>
+    /(ft|feet)$/.test(headings[column] ?? '')
+        ? cells[column]?.replace(/\d$/, '$&ft')
+        : cells[column]
+
+/** Unquoted decimal commas split a row into more cells, of which the first ones still look like a position. */
+export const requireWidth = (
+    { headings }: Table<never>,
+    cells: string[],
+): void => {
+    if (cells.slice(headings.length).some(cell => cell !== ''))
+        throw new BadRecord(
+            `the row has ${cells.length} cells, and the header ${headings.length}; a decimal comma needs quotes`,
+        )
 }
 
 /** Hands on a table's rows. Lines are parsed one by one, so that a stray quote costs only its own row. */

@@ -28,6 +28,8 @@ export const xmlReader = (findings: Findings): TextReader => {
     let heldBack = ''
     let lastErrorLine = 0
 
+    const readRecord = (record: XmlElement): void =>
+        findings.attempt(record.line, () => records?.read(record))
     const addText = (text: string): void => {
         if (open.length > 0) open[open.length - 1].text += text
     }
@@ -46,7 +48,16 @@ export const xmlReader = (findings: Findings): TextReader => {
                 )
             records = FORMATS[name](findings)
         }
-        if (open.length === 0 && !records.names.includes(name)) return
+        const isRecord = records.names.includes(name)
+        if (open.length === 0 && !isRecord) return
+        // Records never nest, so the one before has lost its end tag, and must not swallow the rest.
+        if (isRecord && open.length > 0) {
+            findings.note(
+                open[0].line,
+                `The XML is damaged: ${quoted(open[0].name)} is not closed`,
+            )
+            readRecord(open.splice(0)[0])
+        }
         const element: XmlElement = {
             name,
             line: parser.line,
@@ -60,8 +71,7 @@ export const xmlReader = (findings: Findings): TextReader => {
     parser.on('closetag', () => {
         depth--
         const element = open.pop()
-        if (element && open.length === 0)
-            findings.attempt(element.line, () => records?.read(element))
+        if (element && open.length === 0) readRecord(element)
     })
     parser.on('error', error => {
         const cause = error.message.replace(/^\d+:\d+: /, '')

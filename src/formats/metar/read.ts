@@ -1,6 +1,7 @@
 import type { LatLon } from '@vario/types/geo'
 import Papa from 'papaparse'
 import { icaoSchema } from './messages'
+import { quoted } from '@vario/formats/data-file/findings'
 import { z } from 'zod'
 
 export interface MetarReport {
@@ -40,7 +41,13 @@ const positionSchema = z.object({
 })
 const reportSchema = z.object({ t: z.number(), rawText: z.string() })
 /** A time without a zone could be hours older than it looks. */
-const timeSchema = z.iso.datetime({ offset: true }).transform(Date.parse)
+const timeSchema = z
+    .string()
+    .transform(text =>
+        text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+    )
+    .pipe(z.iso.datetime({ offset: true }))
+    .transform(Date.parse)
 
 const degrees = (value: unknown): number | null => {
     const text = String(value ?? '')
@@ -92,7 +99,11 @@ export const readStationFile = (text: string): StationFile => {
     const faults: string[] = []
     for (const fields of /^\s*\[/.test(text) ? readJson(text) : readCsv(text)) {
         const { data: icao } = icaoSchema.safeParse(fields.icao)
-        if (!icao) continue
+        if (!icao) {
+            if (fields.rawText)
+                faults.push(`the station of ${quoted(String(fields.rawText))}`)
+            continue
+        }
         const at = { lat: degrees(fields.lat), lon: degrees(fields.lon) }
         const report = reportSchema.safeParse(fields).data ?? null
         if (fields.rawText && !report)
@@ -115,7 +126,7 @@ export const readStationFile = (text: string): StationFile => {
         rows,
         warning:
             faults.length > 0
-                ? `${faults.length} of ${rows.length} rows cannot be read in full, first ${faults[0]}`
+                ? `rows that cannot be read in full: ${faults.length}, first ${faults[0]}`
                 : null,
     }
 }

@@ -1,8 +1,11 @@
+import type { LineFormat } from '@vario/formats/data-file/findings'
 import { addObstacle } from './collect'
 import { decimalPosition } from '@vario/formats/data-file/values'
-import { BadRecord, type LineFormat } from '@vario/formats/data-file/findings'
 import {
     POSITION_HEADINGS,
+    type Table,
+    heightCell,
+    requireWidth,
     rowReader,
     tableHeadedBy,
 } from '@vario/formats/data-file/table'
@@ -10,9 +13,10 @@ import {
 const HEADINGS = {
     ...POSITION_HEADINGS,
     id: /^(id|uuid)$/,
+    name: /^name$/,
     type: /^(obstacle)?type$/,
-    height: /^(max)?height(agl)?m?$/,
-    top: /^top(elevation)?(a?msl)?m?$/,
+    height: /^(max)?height(agl)?(m|ft|feet)?$/,
+    top: /^top(elevation)?(a?msl)?(m|ft|feet)?$/,
 }
 
 /** The latitude shows which mark the row has for decimals, so the other one groups thousands. */
@@ -22,31 +26,37 @@ const ungrouped = (height: string | undefined, lat = ''): string | undefined =>
         '$1$2',
     )
 
+/** Named points with a plain height, and no type, are summits or launches with their elevation. */
+const listsObstacles = ({
+    columns,
+    headings,
+}: Table<keyof typeof HEADINGS>): boolean =>
+    columns.top >= 0 ||
+    (columns.height >= 0 &&
+        (columns.name < 0 ||
+            columns.type >= 0 ||
+            headings[columns.height].includes('agl')))
+
 /** A table with the columns id, lat, lon, heightAglM, type and topMslM, in any order. */
 export const OBSTACLE_TABLE: LineFormat = {
     kind: 'obstacles',
     hasHeader: true,
     open: (text, findings) => {
         const table = tableHeadedBy(text, HEADINGS)
-        if (!table || (table.columns.height < 0 && table.columns.top < 0))
-            return null
+        if (!table || !listsObstacles(table)) return null
         const { delimiter, columns } = table
         return rowReader(delimiter, findings, (cells, line) => {
-            if (cells.slice(table.width).some(cell => cell !== ''))
-                throw new BadRecord(
-                    `the row has ${cells.length} cells, and the header ${table.width}; a decimal comma needs quotes`,
-                )
+            requireWidth(table, cells)
+            const height = (column: number) =>
+                ungrouped(heightCell(table, cells, column), cells[columns.lat])
             addObstacle(
                 {
                     line,
-                    id: cells[columns.id],
+                    id: cells[columns.id] || cells[columns.name],
                     at: decimalPosition(cells[columns.lat], cells[columns.lon]),
                     type: cells[columns.type],
-                    height: ungrouped(
-                        cells[columns.height],
-                        cells[columns.lat],
-                    ),
-                    top: ungrouped(cells[columns.top], cells[columns.lat]),
+                    height: height(columns.height),
+                    top: height(columns.top),
                     commaDecimals: delimiter === ';',
                 },
                 findings,

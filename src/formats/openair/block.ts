@@ -25,6 +25,7 @@ export class Block {
     clockwise = true
     hasOwnCentre = false
     hasGeometry = false
+    hasColours = false
     /** A line of its shape could not be read, so the shape would be wrong. */
     broken = false
     readonly notes: [line: number, message: string][] = []
@@ -108,6 +109,16 @@ const shapesOf = (block: Block): Vertex[][] => {
 
 /** Adds a finished block's airspace and problems to the findings. */
 export const commitBlock = (block: Block, findings: Findings): void => {
+    if (
+        block.hasColours &&
+        !block.name &&
+        block.floors.length + block.ceilings.length === 0 &&
+        block.outline.length === 0
+    )
+        return findings.note(
+            block.line,
+            'Left out: this block only sets colours',
+        )
     const name = block.name || `Unnamed airspace (line ${block.line})`
     const shapes = shapesOf(block)
     if (shapes.length > 0) {

@@ -25,8 +25,9 @@ const MAX_STEP_DEG = 15
 /** Some files close a circle with an end one second of arc farther out than its start. */
 const SAME_BEARING_DEG = 0.005
 
-const ANGLE =
-    '(\\d{1,7}(?:\\.\\d*)?)(?: ?: ?(\\d{1,3}(?:[.,]\\d*)?)(?: ?: ?(\\d{1,3}(?:[.,]\\d*)?))?)?\\s*'
+/** OpenAir has colons; a line copied from an AIP has signs or spaces. */
+const PART = `(?:(?: ?[:°º'’′] ?| )(\\d{1,3}(?:[.,]\\d*)?))?`
+const ANGLE = `(\\d{1,7}(?:\\.\\d*)?)${PART}${PART}[°º'’′"”″]{0,2}\\s*`
 const COORDINATE = new RegExp(
     `^[\\s,;]*${ANGLE}([NS])[\\s,;]*${ANGLE}([EW])`,
     'i',

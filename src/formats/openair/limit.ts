@@ -12,10 +12,17 @@ export const UNLIMITED: Limit = { metres: UNLIMITED_M, ref: 'MSL' }
 
 const UNIT = 'FEET|FT|F|METRES?|METERS?|MTR|M'
 const GROUND = 'GND|GROUND|SFC|SURFACE'
-const ABOVE_GROUND = `AGL|AGND|ASFC|AAL|QFE|(?:ABOVE |ABV )?(?:${GROUND})`
+const ABOVE_GROUND = `AGL|AGND|ASFC|AAL|QFE|HGT|(?:ABOVE |ABV |ÜBER |Ü ?)?(?:${GROUND}|GRUND|SOL)`
+const STANDARD = 'STD|QNE'
+const ABOVE_SEA = 'AMSL|MSL|ASL|ALT|QNH'
+/** A unit or datum alone in brackets is no remark. */
+const BRACKETED = new RegExp(
+    `[([] ?(${UNIT}|${ABOVE_GROUND}|${STANDARD}|${ABOVE_SEA}) ?[)\\]]`,
+    'g',
+)
 /** Number, unit, datum and again unit ("2500 AMSL FT"), then any remark. */
 const HEIGHT = new RegExp(
-    `^(-?\\d{1,6}(?:\\.\\d+)?) ?(${UNIT})?\\.?[ /]?(?:(${ABOVE_GROUND})|(STD|QNE)|(AMSL|MSL|ASL|ALT|QNH))?(?: ?(${UNIT}))?(?![A-Z\\d])(.*)$`,
+    `^(-?\\d{1,6}(?:\\.\\d+)?) ?(${UNIT})?(?:[ /,_-]{0,3}(?:(${ABOVE_GROUND})|(${STANDARD})|(${ABOVE_SEA})))?(?: ?(${UNIT}))?(?![A-Z\\d])(.*)$`,
 )
 const GROUND_PLUS = new RegExp(`^(?:${GROUND}) ?\\+ ?`)
 const AT_GROUND = new RegExp(`^(?:${GROUND})\\b`)
@@ -27,9 +34,12 @@ const metresOf = (value: number, unit = 'FT'): number =>
 export const readLimit = (written: string): Limit | null => {
     const text = written
         .toUpperCase()
+        .replace(/([A-ZÜ])\./g, '$1')
+        .replace(BRACKETED, ' $1')
         .replace(/\s+/g, ' ')
         .replace(/^(\d\d?)[ ,'’](\d{3})(?!\d)/, '$1$2')
         .replace(/^(\d+),(\d\d?)(?!\d)/, '$1.$2')
+        .replace(/^(\d+)['’](?!\d)/, '$1FT')
     if (GROUND_PLUS.test(text)) {
         const height = readLimit(
             text.replace(GROUND_PLUS, '').replace(/\+.*/, ''),

@@ -22,8 +22,8 @@ import {
 const MAX_CURVE_VERTICES = 5_000_000
 
 const RECORD = /^(?:(V)\s*(?=[A-Z]\s*=)|([A-Z]{2})(?![A-Z])[!:]?\s*)/i
-/** Frequencies, schedules, label positions and pens. */
-const IGNORED = /^(A[A-Z]|S[PB]|T[A-Z])$/
+/** Frequencies, schedules and label positions. */
+const IGNORED = /^[AT][A-Z]$/
 const MAX_BLOCK_NOTES = 100
 
 class OpenAirReader implements LineReader {
@@ -81,6 +81,10 @@ class OpenAirReader implements LineReader {
                     block => block.hasGeometry && block.ceilings.length > 0,
                 ).ceilings.push({ text: value, line })
                 return
+            case 'SP':
+            case 'SB':
+                if (this.block) this.block.hasColours = true
+                return
             case 'TO':
             case 'TC':
                 // The points that follow draw a lake or a road.
@@ -91,7 +95,7 @@ class OpenAirReader implements LineReader {
                 if (
                     this.block &&
                     !IGNORED.test(tag) &&
-                    !/^(#|\/\/|[,;]+$)/.test(text)
+                    !/^([#;]|\/\/|,+$)/.test(text)
                 )
                     this.note(
                         line,

@@ -11,6 +11,8 @@ import {
 import {
     POSITION_HEADINGS,
     type Table,
+    heightCell,
+    requireWidth,
     rowReader,
     tableHeadedBy,
 } from '@vario/formats/data-file/table'
@@ -24,11 +26,10 @@ const HEADINGS = {
     ...POSITION_HEADINGS,
     name: /^(name|title|waypoint)$/,
     code: /^code$/,
-    elev: /^(ele|elev|elevation|alt|altitude)m?$/,
-    elevFt: /^(ele|elev|elevation|alt|altitude)(ft|feet)$/,
+    elev: /^(ele|elev|elevation|alt|altitude|height)(a?msl)?(m|ft|feet)?$/,
     desc: /^desc(ription)?$/,
 }
-type CupTable = Omit<Table<keyof typeof HEADINGS>, 'width'>
+type CupTable = Table<keyof typeof HEADINGS>
 
 const USUAL_COLUMNS: CupTable['columns'] = {
     name: 0,
@@ -36,7 +37,6 @@ const USUAL_COLUMNS: CupTable['columns'] = {
     lat: 3,
     lon: 4,
     elev: 5,
-    elevFt: -1,
     desc: -1,
 }
 const TASK_SETTING = /^(options$|obszone\s*=|starts\s*=|point\s*=)/i
@@ -62,10 +62,8 @@ const readAngle = (
     return packedDegrees(match[2], match[1])
 }
 
-const cupReader = (
-    { delimiter, columns }: CupTable,
-    findings: Findings,
-): LineReader => {
+const cupReader = (table: CupTable, findings: Findings): LineReader => {
+    const { delimiter, columns } = table
     const collector = new WaypointCollector(findings)
     const byName = new Map<string, Waypoint[]>()
     let inTasks = false
@@ -79,7 +77,9 @@ const cupReader = (
     const readWaypoint = (cells: string[], line: number): void => {
         const name = cells[columns.name] || cells[columns.code]
         const code = cells[columns.code] === name ? '' : cells[columns.code]
-        const feet = cells[columns.elevFt]?.replace(/\d$/, '$&ft')
+        // A CUP position has a letter, and its rows may well outgrow an old header.
+        if (/^[+-]?\d+$/.test(cells[columns.lat] ?? ''))
+            requireWidth(table, cells)
         const waypoint = collector.add({
             line,
             name,
@@ -87,7 +87,7 @@ const cupReader = (
                 readAngle(cells[columns.lat], 'NS', 'latitude'),
                 readAngle(cells[columns.lon], 'EW', 'longitude'),
             ),
-            elevation: cells[columns.elev] ?? feet,
+            elevation: heightCell(table, cells, columns.elev),
             commaDecimals: delimiter === ';',
             description: `${code ?? ''} ${cells[columns.desc] ?? ''}`,
         })
@@ -153,7 +153,10 @@ export const CUP_FORMATS: LineFormat[] = [
                     text,
                 )?.[1]
             return delimiter
-                ? cupReader({ delimiter, columns: USUAL_COLUMNS }, findings)
+                ? cupReader(
+                      { delimiter, headings: [], columns: USUAL_COLUMNS },
+                      findings,
+                  )
                 : null
         },
     },

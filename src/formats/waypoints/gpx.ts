@@ -1,4 +1,5 @@
 import type { Findings } from '@vario/formats/data-file/findings'
+import type { Waypoint } from '@vario/types/aero'
 import { decimalPosition } from '@vario/formats/data-file/values'
 import { WaypointCollector, type WaypointRecord } from './collect'
 import {
@@ -25,11 +26,12 @@ export const gpxRecords = (findings: Findings): XmlRecords => {
         read: element => {
             if (element.name === 'wpt')
                 return void collector.add(recordOf(element))
-            const points = descendants(element, 'rtept').map(recordOf)
-            collector.addRoute(
-                childText(element, 'name'),
-                points.map(point => collector.addOnce(point)),
-            )
+            const points: Waypoint[] = []
+            for (const point of descendants(element, 'rtept'))
+                findings.attempt(point.line, () =>
+                    points.push(collector.addOnce(recordOf(point))),
+                )
+            collector.addRoute(childText(element, 'name'), points)
         },
     }
 }

@@ -2,6 +2,7 @@ import type { Job } from '@vario/engine/job'
 import type { Waypoint } from '@vario/types/aero'
 import { WaypointCollector } from './collect'
 import { messageOf } from '@vario/utils/errors'
+import polyline from '@mapbox/polyline'
 import { position } from '@vario/formats/data-file/values'
 import { z } from 'zod'
 import {
@@ -20,8 +21,30 @@ const point = z.object({
     lon: z.number(),
     altSmoothed: z.number().nullish(),
 })
+/** The short form, of routes and QR codes. `z` is longitude, latitude, elevation and any radius, coded as a polyline's numbers are. */
+const shortPoint = z
+    .object({
+        n: z.string().nullish(),
+        d: z.string().nullish(),
+        z: z.string().regex(/^([_-~]{0,6}[?-^]){3,4}$/),
+    })
+    .transform(({ n, d, z: numbers }) => {
+        // The decoder wants pairs, and adds each to the one before. "?" is a 0.
+        const [[lon, lat], [lonPlusElevation]] = polyline.decode(
+            `${numbers}?`,
+            0,
+        )
+        return {
+            name: n,
+            description: d,
+            lat: lat / 1e5,
+            lon: lon / 1e5,
+            altSmoothed: lonPlusElevation - lon,
+        }
+    })
 const turnpoint = z.union([
     point,
+    shortPoint,
     z.object({ waypoint: point }).transform(({ waypoint }) => waypoint),
 ])
 const task = z.union([
@@ -31,6 +54,7 @@ const task = z.union([
     z
         .object({ points: z.array(z.unknown()) })
         .transform(({ points }) => points),
+    z.object({ t: z.array(z.unknown()) }).transform(({ t }) => t),
 ])
 
 const entriesOf = (text: string): unknown[] => {
@@ -42,11 +66,7 @@ const entriesOf = (text: string): unknown[] => {
     }
     const { data } = task.safeParse(json)
     if (data) return data
-    throw new Error(
-        text.includes('XCTSK:')
-            ? 'it is the text of a QR code; save the task as an .xctsk file'
-            : 'it is JSON, but not an XCTrack task',
-    )
+    throw new Error('it is JSON, but not an XCTrack task')
 }
 
 /** An XCTrack task, or burnair's list of points: its waypoints, and the route through them. */
