@@ -5,6 +5,8 @@ const { sqrt } = Math
 
 /** So many fixes tell which way a capsule points. A poor guess costs time, never accuracy. */
 const AXIS_SAMPLES = 8
+/** A capsule that is this much wider than long was aimed wrong. */
+const WIDEST_RATIO = 1.2
 
 /** All that is within `radiusM` of a piece of a line. */
 export interface Capsule {
@@ -47,6 +49,7 @@ export class CapsuleFitter {
     private readonly sideM: Float64Array
     /** A fix of the range, at which the axis and the side are level. */
     private origin = 0
+    private outermost = 0
     private axisX = NaN
     private axisY = NaN
     private axisZ = NaN
@@ -93,9 +96,17 @@ export class CapsuleFitter {
         // Samples on one spot point nowhere. The two fallbacks cannot both be upright.
         if (!this.level(sumX, sumY, sumZ) && !this.level(1, 0, 0))
             this.level(0, 1, 0)
-        this.backM = this.frontM = this.leftM = this.rightM = this.farthest = 0
-        this.tailM = Infinity
-        this.headM = -Infinity
+        this.forget()
+    }
+
+    /** Samples can mislead, as when they fall on one spot of every lap. Then this aims at the farthest fix, to measure again. */
+    aimsAgain(): boolean {
+        if (this.rightM - this.leftM <= WIDEST_RATIO * (this.frontM - this.backM)) return false
+        const { x, y, z } = this.space
+        const { origin, outermost } = this
+        this.level(x[outermost] - x[origin], y[outermost] - y[origin], z[outermost] - z[origin])
+        this.forget()
+        return true
     }
 
     measure(from: number, to: number): void {
@@ -127,7 +138,10 @@ export class CapsuleFitter {
             if (along > frontM) frontM = along
             if (side < leftM) leftM = side
             if (side > rightM) rightM = side
-            if (square > farthest) farthest = square
+            if (square > farthest) {
+ farthest = square
+ this.outermost = fix
+}
         }
         this.backM = backM
         this.frontM = frontM
@@ -172,6 +186,12 @@ export class CapsuleFitter {
         capsule.halfZ = halfM * this.axisZ
         capsule.radiusM = sqrt(halfWidthM * halfWidthM + halfDropM * halfDropM)
         return halfM + capsule.radiusM
+    }
+
+    private forget(): void {
+        this.backM = this.frontM = this.leftM = this.rightM = this.farthest = 0
+        this.tailM = Infinity
+        this.headM = -Infinity
     }
 
     /** Lays the axis level, towards a direction. False if that is upright or nothing. */

@@ -146,10 +146,12 @@ export class Cluster implements Capsule {
         const { start, end } = this
         const { fitter } = this.roll
         fitter.aim(start, end)
-        for (let from = start; from < end; from += RUN_LENGTH) {
-            const to = Math.min(end, from + RUN_LENGTH)
-            fitter.measure(from, to)
-            if (pace.spend(to - from + 30)) yield
+        for (let pass = 0; pass === 0 || (pass === 1 && fitter.aimsAgain()); pass++) {
+            for (let from = start; from < end; from += RUN_LENGTH) {
+                const to = Math.min(end, from + RUN_LENGTH)
+                fitter.measure(from, to)
+                if (pace.spend(to - from + 30)) yield
+            }
         }
         for (let from = start; from < end; from += RUN_LENGTH) {
             const to = Math.min(end, from + RUN_LENGTH)
