@@ -64,8 +64,14 @@ describe('scoreFlight', () => {
     )
 
     it('takes no more than twenty times the steps for ten identical laps', () => {
-        const lap = glides([[0, 0], [9000, 2000], [3000, 7000], [0, 0]])
-        const stepsFor = (laps: number): number => [...scoreFlight(drawTrack(Array(laps).fill(lap).flat()))].length
+        const lap = glides([
+            [0, 0],
+            [9000, 2000],
+            [3000, 7000],
+            [0, 0],
+        ])
+        const stepsFor = (laps: number): number =>
+            [...scoreFlight(drawTrack(Array(laps).fill(lap).flat()))].length
         expect(stepsFor(10)).toBeLessThan(20 * stepsFor(1))
     })
 

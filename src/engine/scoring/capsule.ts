@@ -101,10 +101,18 @@ export class CapsuleFitter {
 
     /** Samples can mislead, as when they fall on one spot of every lap. Then this aims at the farthest fix, to measure again. */
     aimsAgain(): boolean {
-        if (this.rightM - this.leftM <= WIDEST_RATIO * (this.frontM - this.backM)) return false
+        if (
+            this.rightM - this.leftM <=
+            WIDEST_RATIO * (this.frontM - this.backM)
+        )
+            return false
         const { x, y, z } = this.space
         const { origin, outermost } = this
-        this.level(x[outermost] - x[origin], y[outermost] - y[origin], z[outermost] - z[origin])
+        this.level(
+            x[outermost] - x[origin],
+            y[outermost] - y[origin],
+            z[outermost] - z[origin],
+        )
         this.forget()
         return true
     }
@@ -139,9 +147,9 @@ export class CapsuleFitter {
             if (side < leftM) leftM = side
             if (side > rightM) rightM = side
             if (square > farthest) {
- farthest = square
- this.outermost = fix
-}
+                farthest = square
+                this.outermost = fix
+            }
         }
         this.backM = backM
         this.frontM = frontM

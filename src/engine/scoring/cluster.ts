@@ -146,7 +146,11 @@ export class Cluster implements Capsule {
         const { start, end } = this
         const { fitter } = this.roll
         fitter.aim(start, end)
-        for (let pass = 0; pass === 0 || (pass === 1 && fitter.aimsAgain()); pass++) {
+        for (
+            let pass = 0;
+            pass === 0 || (pass === 1 && fitter.aimsAgain());
+            pass++
+        ) {
             for (let from = start; from < end; from += RUN_LENGTH) {
                 const to = Math.min(end, from + RUN_LENGTH)
                 fitter.measure(from, to)

@@ -27,6 +27,11 @@ interface Part {
 
 /** A part is merged into the one before once it has this share of its size, which keeps the parts few. */
 const MERGE_SHARE = 1 / 8
+/**
+ * The first minutes stay a part of their own. On a ridge they close all later
+ * triangles, which then need no second look as the pilot passes by again.
+ */
+const OPENING_FIXES = 300
 
 /** Half a turn in a flight of 400 km is more than this. Without it, a ruler-straight track is searched fix by fix. */
 const SMALLEST_TRIANGLE_SHARE = 1e-4
@@ -114,6 +119,7 @@ export class Optimiser {
                 searched - first < MERGE_SHARE * (first - before)
             )
                 break
+            if (before === 0 && first >= OPENING_FIXES) break
             first = before
             parts.pop()
         }

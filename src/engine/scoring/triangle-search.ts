@@ -1,9 +1,9 @@
 import type { Cluster } from './cluster'
 import type { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
-import TinyQueue from 'tinyqueue'
 import { greatestPerimeter } from './triangle-bound'
 import { hasFaiShape } from './rules'
+import { type Branch, BranchQueue } from './branch-queue'
 import { Gap, type GapFinder } from './gaps'
 
 export interface Triangle {
@@ -29,20 +29,6 @@ export interface TriangleQuest {
     oldGaps: GapFinder | null
 }
 
-/** All triangles with a corner in each of three clusters, in any order. */
-interface Branch {
-    a: Cluster
-    b: Cluster
-    c: Cluster
-    perimeterM: number
-    /** None of them has a shorter gap. */
-    gap: Gap
-    /** None of them is longer. */
-    boundM: number
-}
-
-/** Past this many waiting branches, about 20 MB, the search goes depth first, which needs no more room. */
-const QUEUE_LIMIT = 200_000
 /** A branch's gap is worth knowing only to this share of its size, since its perimeter is no better known. */
 const GAP_PRECISION = 0.5
 /**
@@ -52,8 +38,8 @@ const GAP_PRECISION = 0.5
 const PATIENCE_STEPS = 5000
 const WIDER_TIES_M = [2, 4, 8]
 
-/** Tracks that cross pass about this near. A triangle so well closed is not searched again for a better closing. */
-export const OLD_GAP_TIE_M = 4
+/** Beats of a ridge pass about this near. A triangle so well closed is not searched again for a better closing. */
+export const OLD_GAP_TIE_M = 15
 
 /**
  * A capsule's width loosens the bound on a perimeter, and its length hardly does.
@@ -67,8 +53,6 @@ const TRIAL_INTERVAL = 4
 
 const { max, min } = Math
 
-const byPromise = (p: Branch, q: Branch): number => q.boundM - p.boundM
-
 /** Branch and bound, the most promising branch first. */
 class TriangleSearch {
     private best: Triangle | null = null
@@ -77,8 +61,7 @@ class TriangleSearch {
     private readonly widerTiesM = [...WIDER_TIES_M]
     private branches = 0
     private widenAtStep: number
-    private readonly queue = new TinyQueue<Branch>([], byPromise)
-    private readonly stack: Branch[] = []
+    private readonly queue = new BranchQueue()
 
     constructor(
         private readonly space: FixSpace,
@@ -94,7 +77,11 @@ class TriangleSearch {
         const { space, gaps } = this
         const { oldGaps } = this.quest
         this.open(root, root, root, Gap.NONE)
-        for (let branch = this.next(); branch; branch = this.next()) {
+        for (
+            let branch = this.queue.next(this.floorM);
+            branch;
+            branch = this.queue.next(this.floorM)
+        ) {
             if (space.pace.spend(80)) yield
             if (this.asksForGap(branch)) {
                 while (!gaps.advance()) yield* gaps.unblock()
@@ -196,27 +183,11 @@ class TriangleSearch {
         this.widenAtStep += PATIENCE_STEPS
     }
 
-    private next(): Branch | undefined {
-        for (let branch = this.stack.pop(); branch; branch = this.stack.pop())
-            if (branch.boundM > this.floorM) return branch
-        const branch = this.queue.pop()
-        return branch && branch.boundM > this.floorM ? branch : undefined
-    }
-
     /** Gives a branch its own gap, and says whether it is still the one to work on. */
     private narrow(branch: Branch, gap: Gap): boolean {
         branch.gap = gap
         branch.boundM = this.closedLength(branch.perimeterM, gap.leastM)
-        if (branch.boundM <= this.floorM) return false
-        const rival = this.queue.peek()
-        if (
-            !rival ||
-            rival.boundM <= branch.boundM ||
-            this.queue.length >= QUEUE_LIMIT
-        )
-            return true
-        this.queue.push(branch)
-        return false
+        return branch.boundM > this.floorM && !this.queue.defers(branch)
     }
 
     private closedLength(perimeterM: number, gapM: number): number {
@@ -257,9 +228,7 @@ class TriangleSearch {
         )
         const boundM = this.closedLength(perimeterM, gap.leastM)
         if (boundM <= this.floorM) return
-        const branch = { a, b, c, perimeterM, gap, boundM }
-        if (this.queue.length < QUEUE_LIMIT) this.queue.push(branch)
-        else this.stack.push(branch)
+        this.queue.add({ a, b, c, perimeterM, gap, boundM })
     }
 
     /** Keeps a real triangle if it is the best so far, closed by `near` if that fits it. */
