@@ -33,3 +33,6 @@ export const summaryText = (flight: Flight, units: Units): string =>
         durationText(flight.durationS),
         `highest ${units.altitude.text(flight.maxAltM)}`,
     ].join(' · ')
+
+/** A log that stood still has a route of a few metres, which would read "0.0 km, FAI triangle". */
+export const hasDistance = (flight: Flight): boolean => flight.scoredKm >= 0.1

@@ -5,7 +5,11 @@ import React from 'react'
 import { durationText } from '@vario/utils/time-text'
 import { space } from '@vario/theme'
 import { useUnits } from '@vario/hooks/use-units'
-import { SCORED_AS_NAMES, placeText } from '@vario/utils/flight-text'
+import {
+    SCORED_AS_NAMES,
+    hasDistance,
+    placeText,
+} from '@vario/utils/flight-text'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 
 interface FlightHeadlineProps {
@@ -28,7 +32,7 @@ const FlightHeadline: React.FC<FlightHeadlineProps> = ({ flight }) => {
     const { altitude, distance } = useUnits()
     const { width, height } = useWindowDimensions()
     const figures = [
-        flight.scoredKm > 0 &&
+        hasDistance(flight) &&
             `${SCORED_AS_NAMES[flight.scoredAs]} ${distance.text(flight.scoredKm)}`,
         durationText(flight.durationS),
         `max ${altitude.text(flight.maxAltM)}`,

@@ -9,7 +9,11 @@ import { durationText } from '@vario/utils/time-text'
 import { space } from '@vario/theme'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useUnits } from '@vario/hooks/use-units'
-import { SCORED_AS_NAMES, placeText } from '@vario/utils/flight-text'
+import {
+    SCORED_AS_NAMES,
+    hasDistance,
+    placeText,
+} from '@vario/utils/flight-text'
 import { StyleSheet, View } from 'react-native'
 
 interface FlightRowProps {
@@ -35,7 +39,7 @@ const styles = StyleSheet.create({
 const FlightRow: React.FC<FlightRowProps> = ({ flight }) => {
     const navigation = useAppNavigation()
     const { altitude, distance } = useUnits()
-    const isScored = flight.scoredKm > 0
+    const isScored = hasDistance(flight)
     return (
         <Tappable
             testID="flight-row"
