@@ -213,3 +213,12 @@ it('charts only what is in the window, with a label inside the border', () => {
     expect(charted.labelAt!.lat).toBeGreaterThan(ORIGIN.lat)
     expect(finishJob(chartAirspaces(index, window, ['D']))).toEqual([])
 })
+
+it('gives no alert high over the airspace while the only height is missing for up to 10 s', () => {
+    const watch = watchOf()
+    const alertsAt = (clockS: number, altitudeM: number | null) =>
+        watch.update({ ...stateAt(MIDDLE, altitudeM), clockS }).length
+    expect([alertsAt(0, 3000), alertsAt(10, null), alertsAt(11, null)]).toEqual(
+        [0, 0, 1],
+    )
+})

@@ -73,3 +73,12 @@ it('counts an unknown height as 150 m on surveyed ground, even above the listed 
         ),
     ).toEqual([0, 1])
 })
+
+it('gives no alert high over the mast while the only height is missing for up to 10 s', () => {
+    const watch = watchOf()
+    const alertsAt = (clockS: number, altitudeM: number | null) =>
+        watch.update({ ...stateAt(offset(100), altitudeM), clockS }).length
+    expect([alertsAt(0, 3000), alertsAt(10, null), alertsAt(11, null)]).toEqual(
+        [0, 0, 1],
+    )
+})

@@ -42,6 +42,26 @@ const firstKnown = (wanted: number | null, other: number | null): Estimate => {
 export const altitudeEstimate = ({ altitudeM, baroAltM }: Heights): Estimate =>
     firstKnown(altitudeM, baroAltM)
 
+/** At 5 m/s, a height of this age is off by the smallest margin that an alert has. */
+const HEIGHT_LIFETIME_S = 10
+
+/** Bridges a dropped GNSS height on a phone without a barometer, which would alert all that is above and below. */
+export class RecentHeights {
+    private last: FlightState | null = null
+
+    at(state: FlightState): Heights {
+        if (state.altitudeM !== null || state.baroAltM !== null)
+            this.last = state
+        return this.last && state.clockS - this.last.clockS <= HEIGHT_LIFETIME_S
+            ? this.last
+            : state
+    }
+
+    reset(): void {
+        this.last = null
+    }
+}
+
 /** The pilot's height, measured in each of the ways that limits are. */
 export const heightsByRef = (
     heights: Heights,

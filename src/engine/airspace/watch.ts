@@ -3,7 +3,12 @@ import { BoxIndex } from '@vario/engine/geo/box-index'
 import type { FlightState } from '@vario/types/flight'
 import { nearnessTo } from '@vario/engine/geo/outline'
 import type { AirspaceIndex, PlacedAirspace } from './airspace-index'
-import { type Clearance, clearanceFrom, heightsByRef } from './limits'
+import {
+    type Clearance,
+    RecentHeights,
+    clearanceFrom,
+    heightsByRef,
+} from './limits'
 import type { GroundSource, LatLon } from '@vario/types/geo'
 import { boundsAround, distanceM } from '@vario/engine/geo/sphere'
 
@@ -55,6 +60,7 @@ export class AirspaceWatch {
     /** Classes that are switched off. */
     hiddenClasses: readonly string[] = []
 
+    private readonly heights = new RecentHeights()
     private candidates: Candidate[] = []
     private lookupDueM = -Infinity
     private odometerM = 0
@@ -86,6 +92,7 @@ export class AirspaceWatch {
     reset(): void {
         this.lookupDueM = -Infinity
         this.lastPosition = null
+        this.heights.reset()
         this.approaches.clear()
         this.acknowledged.clear()
     }
@@ -94,13 +101,14 @@ export class AirspaceWatch {
     update(state: FlightState): AirspaceAlert[] {
         const { position, clockS } = state
         if (!position) return []
+        const recent = this.heights.at(state)
         this.moveTo(position)
         if (this.candidates.length === 0) {
             this.approaches.clear()
             return []
         }
         const heights = heightsByRef(
-            state,
+            recent,
             this.ground.groundAt(position.lat, position.lon),
         )
         const going = new Map<Airspace, Approach>()

@@ -5,6 +5,7 @@ import type { Obstacle } from '@vario/types/aero'
 import { nearnessTo } from '@vario/engine/geo/outline'
 import {
     type Estimate,
+    RecentHeights,
     altitudeEstimate,
     groundEstimate,
 } from '@vario/engine/airspace/limits'
@@ -32,6 +33,7 @@ export interface ObstacleAlert {
 export class ObstacleWatch {
     /** Whether each obstacle being approached is acknowledged. */
     private approaches = new Map<Obstacle, boolean>()
+    private readonly heights = new RecentHeights()
 
     constructor(
         private readonly ground: GroundSource,
@@ -50,13 +52,14 @@ export class ObstacleWatch {
 
     reset(): void {
         this.approaches.clear()
+        this.heights.reset()
     }
 
     /** The alerts that hold now, the nearest first. Without a position there are none, and no approach ends. */
     update(state: FlightState): ObstacleAlert[] {
         const { position } = state
         if (!position) return []
-        const altitude = altitudeEstimate(state)
+        const altitude = altitudeEstimate(this.heights.at(state))
         const going = new Map<Obstacle, boolean>()
         const alerts: ObstacleAlert[] = []
         for (const { obstacle } of this.index.search(
