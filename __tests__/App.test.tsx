@@ -25,9 +25,6 @@ it('starts as the phone app, flies, and opens every tab', async () => {
         doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
     })
     installFakePhone()
-    jest.doMock('@vario/engine/geo/geoid', () => ({
-        loadGeoid: async () => () => -30,
-    }))
     const App = require('../App').default
     render(<App />)
     await settle()

@@ -110,6 +110,13 @@ export const installFakePhone = () => {
         __esModule: true,
         default: nativeSensors,
     }))
+    // The geoid's own file, as it ships.
+    jest.doMock('@vario/services/device/bundled-geoid', () => ({
+        readGeoidGrid: async () =>
+            require('node:fs').readFileSync(
+                `${__dirname}/../../assets/geoid/egm96.bin`,
+            ),
+    }))
     jest.doMock('expo-task-manager', () => ({
         defineTask: (_name: string, task: typeof locationTask) =>
             (locationTask = task),

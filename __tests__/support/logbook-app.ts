@@ -21,6 +21,7 @@ export class Phone {
         jest.doMock('@vario/services/device/files', () => ({
             files: this.files,
         }))
+        jest.doMock('@vario/services/device/bundled-geoid', () => ({}))
         jest.doMock('@vario/services/device/phone', () => ({
             phone: {
                 describe: () => ({ appVersion: '1.0.0', model: 'Test phone' }),

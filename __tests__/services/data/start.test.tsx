@@ -28,9 +28,6 @@ const startApp = async (
     audio.levels = []
     installFakePhone()
     const cues = jest.fn()
-    jest.doMock('@vario/engine/geo/geoid', () => ({
-        loadGeoid: async () => geoid,
-    }))
     jest.doMock('@vario/services/data/sound/cues', () => ({ playCue: cues }))
     const app = {
         ...require('@vario/services/data/start'),

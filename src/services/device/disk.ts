@@ -2,7 +2,7 @@ import * as fs from '@dr.pogodin/react-native-fs'
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js'
 
 /** Bytes cross to native code as base64, converted in JS. A piece this size takes a few milliseconds on the phone. */
-const PIECE_BYTES = 48 * 1024
+const PIECE_BYTES = 24 * 1024
 
 /** The range must lie within the file: Android fails on a read at its end, and iOS takes length 0 for "all". */
 export const readRange = async (
