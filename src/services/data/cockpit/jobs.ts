@@ -7,7 +7,7 @@ import {
 } from 'scheduler'
 
 /** With a last step of a millisecond or two, a slice stays well under the 10 ms that a sample may wait. */
-const SLICE_MS = 4
+export const SLICE_MS = 4
 
 /** What an aborted job rejects with. */
 export class JobAborted extends Error {}
