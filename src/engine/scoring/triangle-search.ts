@@ -30,7 +30,7 @@ export interface TriangleQuest {
 }
 
 /** A branch's gap is worth knowing only to this share of its size, since its perimeter is no better known. */
-const GAP_PRECISION = 0.5
+const GAP_PRECISION = 0.2
 /**
  * Real flights need under half as many steps. A drawn figure, such as a perfect
  * spiral, has countless near ties: there a tie widens each time that these pass.
