@@ -45,6 +45,7 @@ export const startViewer = (
     let lastFrameMs: number | null = null
     let reportedMs = 0
     let framesDue = 0
+    let isFrameAsked = false
     let isDrawn = false
 
     /** Moves the clock on, and gives the real seconds that have passed. */
@@ -62,8 +63,9 @@ export const startViewer = (
     }
 
     const drawFrame = (nowMs: number): void => {
+        isFrameAsked = false
         if (!view) return
-        const isPlaying = view.speed > 0 && t < path.endT
+        const isPlaying = isDrawn && view.speed > 0 && t < path.endT
         const elapsedS = isPlaying ? play(view, nowMs) : 0
         lastFrameMs = isPlaying ? nowMs : null
         fitCanvas(scene)
@@ -74,21 +76,30 @@ export const startViewer = (
             view.camera === 'overview' && t === path.startT,
         )
 
-        renderScene(scene)
+        renderScene(scene, isDrawn || framesDue === 1, !isPlaying)
         placeLabels()
 
         const isLoading = !scene.globe.tilesLoaded
-        if (!isDrawn && !isLoading && framesDue === 1) {
+        framesDue = isPlaying || isLoading ? SETTLING_FRAMES : framesDue - 1
+        if (!isDrawn && framesDue === 0) {
             isDrawn = true
             tellApp({ type: 'drawn' })
+            if (view.speed > 0) redraw()
         }
-        framesDue = isPlaying || isLoading ? SETTLING_FRAMES : framesDue - 1
-        if (framesDue > 0) requestAnimationFrame(drawFrame)
-        else scene.canvas.ariaBusy = 'false'
+        if (framesDue <= 0) scene.canvas.ariaBusy = 'false'
+        // Until the heights arrive, another frame would be the same picture.
+        else if (isLoading && !isPlaying)
+            void relief.answered().then(askForFrame)
+        else askForFrame()
+    }
+
+    const askForFrame = (): void => {
+        if (!isFrameAsked) requestAnimationFrame(drawFrame)
+        isFrameAsked = true
     }
 
     const redraw = (): void => {
-        if (framesDue === 0) requestAnimationFrame(drawFrame)
+        askForFrame()
         framesDue = SETTLING_FRAMES
         scene.canvas.ariaBusy = 'true'
     }

@@ -5,16 +5,16 @@ import { METRES_PER_DEGREE, RAD } from '@vario/engine/geo/sphere'
 
 const VALLEY: Rgb = [154, 172, 118]
 const FOREST: Rgb = [92, 128, 84]
-const PASTURE: Rgb = [158, 166, 120]
-const ROCK: Rgb = [172, 169, 165]
+const PASTURE: Rgb = [146, 162, 104]
+const ROCK: Rgb = [158, 153, 148]
 const SNOW: Rgb = [240, 242, 246]
 const WATER: Rgb = [70, 136, 168]
 /** Shade is lit by the sky alone, so it is blue. */
-const SKYLIGHT: Rgb = [0.42, 0.47, 0.56]
-const SUNLIGHT: Rgb = [0.92, 0.84, 0.68]
+const SKYLIGHT: Rgb = [0.36, 0.42, 0.52]
+const SUNLIGHT: Rgb = [1.02, 0.93, 0.76]
 /** Towards the sun: an afternoon's, in the west-south-west and 37° high, whose side light shows the most shape. */
 const SUN = { east: -0.72, north: -0.35, up: 0.6 }
-const SNOW_ABOVE_TREES_M = 1000
+const SNOW_ABOVE_TREES_M = 1100
 /** Over the coarse layer's 9 km, a mountain range slopes by a few per cent. */
 const COARSE_BOOST = 7
 
@@ -70,14 +70,14 @@ export const paintLand = (
             const pasture = ramp(overTreesM, -260, -60)
             const rock = Math.max(
                 ramp(slope + 0.2 * noise, 0.85 - 0.25 * pasture, 1.1),
-                ramp(overTreesM, 200, 600),
+                ramp(overTreesM, 450, 850),
             )
             const snow =
                 ramp(overTreesM - SNOW_ABOVE_TREES_M, -120, 120) *
                 ramp(slope + 0.2 * noise, 1.25, 0.85)
             const wet = ramp(water[at], 0.3, 0.5)
             // Where the world picture is brown, so are the plants.
-            const dry = 0.85 * ramp(pixels[to] - pixels[to + 1], -4, 18)
+            const dry = 0.85 * ramp(pixels[to] - pixels[to + 1], 2, 22)
 
             const rough = 0.06 + 0.22 * forest + 0.7 * rock * (1 - snow)
             east += rough * (grain[at + 1] - grain[at - 1])

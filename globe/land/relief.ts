@@ -107,6 +107,11 @@ export class Relief {
         return (await this.patch(point, 2)).heights[0]
     }
 
+    /** Resolves when the app has answered all that was asked so far. */
+    async answered(): Promise<void> {
+        await Promise.all(this.asked.values())
+    }
+
     /** At once, from the finest sheet that has arrived. */
     roughHeightAt({ lat, lon }: LatLon): number {
         for (const perDegree of [...DETAILS, COARSE_PER_DEGREE]) {

@@ -26,6 +26,7 @@ export const createScene = (canvas: HTMLCanvasElement): Scene => {
     const scene = new Scene({
         canvas,
         creditContainer: document.createElement('div'),
+        creditViewport: document.createElement('div'),
         scene3DOnly: true,
         orderIndependentTranslucency: false,
         // Two device pixels a point already smooth the edges.
@@ -43,6 +44,9 @@ export const createScene = (canvas: HTMLCanvasElement): Scene => {
         showWaterEffect: false,
         maximumScreenSpaceError: 2.2,
         tileCacheSize: 150,
+        // A tile takes as long to make as its parent, so the steps between are left out.
+        preloadAncestors: false,
+        loadingDescendantLimit: 1000,
     })
     return scene
 }
@@ -69,9 +73,36 @@ export const viewSpread = ({ canvas }: Scene): { x: number; y: number } => {
     return { x: canvas.width * perPixel, y: canvas.height * perPixel }
 }
 
-/** What Cesium's widget does for each frame. Its types leave the first step out. */
-export const renderScene = (scene: Scene): void => {
-    const steps = scene as Scene & { initializeFrame(): void }
-    steps.initializeFrame()
-    steps.render()
+/** The parts of Cesium's scene that its types leave out. The browser tests would fail if they changed. */
+interface Internals {
+    initializeFrame(): void
+    frameState: { commandList: unknown[] }
+    globe: {
+        render(frameState: unknown): void
+        _surface: { _loadQueueTimeSlice: number }
+    }
+}
+
+/** The time that a frame may spend on new tiles: little during playback, more when nothing else moves. */
+const LOADING_MS = { moving: 5, still: 40 }
+
+/** With `isSeen` false, the frame only chooses and loads its tiles, and leaves the graphics chip idle. */
+export const renderScene = (
+    scene: Scene,
+    isSeen: boolean,
+    isStill: boolean,
+): void => {
+    const inner = scene as unknown as Internals
+    const { globe, frameState } = inner
+    const { render } = globe
+    globe._surface._loadQueueTimeSlice =
+        LOADING_MS[isStill ? 'still' : 'moving']
+    // The globe is the last to list what it wants drawn.
+    globe.render = state => {
+        render.call(globe, state)
+        if (!isSeen) frameState.commandList.length = 0
+    }
+    inner.initializeFrame()
+    scene.render()
+    globe.render = render
 }

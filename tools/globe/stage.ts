@@ -90,3 +90,18 @@ export const stageGlobe = async (
         },
     }
 }
+
+/**
+ * Gives a function that reads the processor time of the page's thread so far. That is
+ * more than script alone, but Chromium's script figure leaves out promise callbacks.
+ */
+export const scriptSeconds = async (
+    page: Page,
+): Promise<() => Promise<number>> => {
+    const tools = await page.context().newCDPSession(page)
+    await tools.send('Performance.enable', { timeDomain: 'threadTicks' })
+    return async () => {
+        const { metrics } = await tools.send('Performance.getMetrics')
+        return metrics.find(({ name }) => name === 'TaskDuration')!.value
+    }
+}

@@ -15,7 +15,7 @@ import {
     useState,
 } from 'react'
 
-/** A page that dies this often without ever drawing will not do better next time. */
+/** A page that dies this often in a row will not do better next time. */
 const MAX_LOSSES = 3
 /** One that has drawn for this long was healthy, and is forgiven its earlier losses. */
 const HEALTHY_MS = 30_000
