@@ -94,6 +94,22 @@ describe('vario replay', () => {
         },
     )
 
+    it('measures AGL limits from the coarse terrain when given none', async () => {
+        const events = await run(FLIGHT, {
+            airspace: written(
+                'air.txt',
+                AIRSPACE.replace('AL GND\nAH FL100', 'AL 1500m AGL\nAH UNL') +
+                    AIRSPACE.replace('Ahead', 'Low').replace(
+                        'FL100',
+                        '1500m AGL',
+                    ),
+            ),
+        })
+        expect(
+            events.filter(({ event }) => event === 'airspace'),
+        ).toMatchObject([{ name: 'Low', approximate: true }])
+    })
+
     it('overwrites nothing', async () => {
         await run(FLIGHT)
         await run(FLIGHT)

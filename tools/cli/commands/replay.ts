@@ -1,10 +1,12 @@
 import { APP_VERSION } from '@vario/utils/version'
 import { AirspaceWatch } from '@vario/engine/airspace/watch'
 import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import type { GroundSource } from '@vario/types/geo'
 import type { IgcHeader } from '@vario/formats/igc/header'
 import type { LogRecord } from '@vario/engine/logging/flight-logger'
 import { ObstacleWatch } from '@vario/engine/obstacles/watch'
+import { addCoarseLayer } from '../../terrain/coarse'
 import { boundsOf } from '@vario/engine/geo/bounds'
 import { buildProfile } from '@vario/engine/analysis/profile'
 import { finishJob } from '@vario/engine/job'
@@ -61,13 +63,18 @@ const groundUnder = async (
             (_, i) => valid[i],
         ),
     )
-    if (!folder || !box) return { groundAt: () => null }
-    return loadTerrainFolder(folder, {
+    if (!box) return { groundAt: () => null }
+    const bounds = {
         south: box.south - TERRAIN_MARGIN_DEG,
         north: box.north + TERRAIN_MARGIN_DEG,
         west: box.west - TERRAIN_MARGIN_DEG,
         east: box.east + TERRAIN_MARGIN_DEG,
-    })
+    }
+    const store = folder
+        ? await loadTerrainFolder(folder, bounds)
+        : new ElevationStore()
+    await addCoarseLayer(store, bounds)
+    return store
 }
 
 const readData = async (path: string): ReturnType<typeof readDataFile> => {
