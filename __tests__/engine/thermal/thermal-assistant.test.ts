@@ -91,3 +91,8 @@ it.each([
         expect(misses[17]).toBeLessThan(20)
     },
 )
+
+it.each([5008, 5150, 5199])(
+    'does not take a narrow thermal for a wide one far off (seed %d)',
+    seed => expect(twoTurns(seed).coreOffM).toBeLessThan(20),
+)

@@ -160,6 +160,38 @@ describe.each(Object.entries(PHONES))('with a %s barometer', (_name, phone) => {
     })
 })
 
+describe.each(Object.entries(PHONES))('a %s barometer', (_name, phone) => {
+    const calm: Phase[] = [{ kind: 'straight', durationS: 100 }]
+    /** Four presses, 9 s apart, which begin at all phases of the filter's averaging. */
+    const pressed = (lastsS: number, shape: (share: number) => number) =>
+        onPressure((t, hPa) => {
+            const inS = (t - 60) % 9.05
+            const on = t >= 60 && inS < lastsS
+            return [[t, on ? hPa + shape(inS / lastsS) : hPa]]
+        })
+
+    it.each([
+        ['held for 3 s', pressed(3, () => 0.3)],
+        ['held for 5 s', pressed(5, () => 0.3)],
+        ['hard', pressed(1, () => 2)],
+        ['gradual', pressed(3, share => 0.5 * Math.sin(Math.PI * share) ** 2)],
+    ])('pitfall baro-touch: is deaf to presses that are %s', (_how, spoil) => {
+        const run = flown(flightOf(calm, { phone }), spoil)
+        expect(worstError(run.between(60))).toBeLessThan(0.2)
+    })
+
+    it('loses no step to a row stamped two seconds early', () => {
+        const early = (t: number): number => (t === 69 ? 71 : t)
+        const spoil = both(
+            onPressure((t, hPa) => [[early(t), hPa]]),
+            onImu(s => [edited(s, { 0: early(s[0]) })]),
+        )
+        const run = flown(flightOf(GLIDE, { phone }), spoil)
+        expect(sourcesOf(run.between(60))).toEqual(['fused'])
+        expect(worstError(run.between(71.2))).toBeLessThan(0.2)
+    })
+})
+
 it.each([
     ['dies', baroGap, imuGap],
     ['freezes', frozenBaro, frozenImu],

@@ -50,6 +50,26 @@ describe('without an IMU', () => {
         expect(worstError(run.between(5, 40))).toBeLessThan(0.5)
     })
 
+    it('pitfall baro-touch: letting go is no climb, even at one sample a second', () => {
+        const phone = { imuHz: 0, baroHz: 1, baroSdM: 0.03, baroDelayS: 0 }
+        const run = flown(flightOf(STEP_UP, { phone, pressesS: [9.9, 19.9] }))
+        const shown = run.between(5, 40).map(step => step.climbMs ?? 0)
+        expect(Math.min(...shown)).toBeLessThan(-2)
+        expect(largest(shown)).toBeLessThan(-0.9)
+    })
+
+    it('is silent at rest, and still finds weak lift', () => {
+        const phases: Phase[] = [
+            { kind: 'straight', durationS: 120, climbMs: 0 },
+            { kind: 'straight', durationS: 30, climbMs: 0.3 },
+        ]
+        const run = flown(flightOf(phases, { phone: { imuHz: 0 } }))
+        const shown = (fromS: number, toS: number): number[] =>
+            run.between(fromS, toS).map(step => step.climbMs ?? 0)
+        expect(largest(shown(10, 120))).toBeLessThan(0.1)
+        expect(Math.min(...shown(125, 150))).toBeGreaterThan(0.1)
+    })
+
     it('follows a spiral dive', () => {
         const dive: Phase = { kind: 'circle', durationS: 20, climbMs: -20 }
         const phone = { imuHz: 0, baroHz: 5 }

@@ -25,6 +25,9 @@ const LEAST_RADIUS_M = 30
 const MOST_RADIUS_M = 160
 /** The standard deviation of the bell's curvature, as a share of the usual one. */
 const CURVATURE_SPREAD = 0.7
+/** Pilots circle near the lift: the standard deviation of the core about the middle of the last turn. */
+const OFF_CENTRE_M = 45
+const TURN_S = 20
 /** Further from the pilot than this, the mark would be a guess. */
 const FARTHEST_M = 180
 
@@ -35,6 +38,25 @@ const termsOf = ({ eastM, northM }: LiftSample): number[] => {
     const x = eastM / USUAL_RADIUS_M
     const y = northM / USUAL_RADIUS_M
     return [1, x, y, -(x * x + y * y)]
+}
+
+/** Where one circle fits a narrow bell nearby as well as a wide one far off, prefers the near one. */
+const drawToCircle = (
+    fit: LeastSquares,
+    samples: readonly LiftSample[],
+    last: readonly number[],
+): void => {
+    const turn = samples.filter(({ ageS }) => ageS <= TURN_S).map(termsOf)
+    if (turn.length === 0) return
+    for (const axis of [1, 2]) {
+        const middle =
+            turn.reduce((sum, terms) => sum + terms[axis], 0) / turn.length
+        // The core is slope / (2 curvature); these terms are its change about the last bell.
+        const core = last[axis] / (2 * last[3])
+        const terms = [0, 0, 0, -core / last[3]]
+        terms[axis] = 1 / (2 * last[3])
+        fit.add(terms, middle - core, (USUAL_RADIUS_M / OFF_CENTRE_M) ** 2)
+    }
 }
 
 /** One Gauss-Newton step from the last bell, or without one a fit to the logarithms of the clear lift. */
@@ -59,6 +81,7 @@ const fitBell = (
         if (weight > 0) fit.add(terms, log + liftMs / bellMs - 1, weight)
     }
     fit.add([0, 0, 0, 1], 1, 1 / CURVATURE_SPREAD ** 2)
+    if (last) drawToCircle(fit, samples, last)
     const free = fit.solve()
     if (!free) return null
     const curvature = Math.max(

@@ -20,6 +20,9 @@ export class HeightTracker {
     private jumpS: number | null = null
     private levelledS = -Infinity
     private ungatedUntilS = -Infinity
+    /** The track before a sample that may have been a press. */
+    private before: { timeS: number; metres: number; climbMs: number } | null =
+        null
 
     /** `jumpM` is more than noise can explain between two samples. */
     constructor(
@@ -35,6 +38,7 @@ export class HeightTracker {
         const gapS = timeS - this.sampleS
         if (gapS <= 0) return
         this.sampleS = timeS
+        this.takeBackPress(timeS, metres)
         const dt = timeS - this.takenS
         const jump = metres - this.takenM - this.climbMs * dt
         const allowedM = this.jumpM + SURPRISE_MS * gapS * (1 + gapS)
@@ -52,6 +56,12 @@ export class HeightTracker {
             this.levelledS = timeS
             this.heightM = metres
         } else {
+            if (Math.abs(jump) > this.jumpM)
+                this.before = {
+                    timeS: this.takenS,
+                    metres: this.heightM,
+                    climbMs: this.climbMs,
+                }
             // A double pole at 2.15 / T reaches 63 % at T.
             const kept = Math.exp((-2.15 * dt) / this.smoothingS)
             const miss = metres - this.heightAt(timeS)
@@ -61,5 +71,18 @@ export class HeightTracker {
         this.jumpS = null
         this.takenS = timeS
         this.takenM = metres
+    }
+
+    /** One sample of a slow sensor cannot tell a press from a gust. The next can, and the way back is no climb. */
+    private takeBackPress(timeS: number, metres: number): void {
+        const { before } = this
+        this.before = null
+        if (!before) return
+        const expectedM =
+            before.metres + before.climbMs * (timeS - before.timeS)
+        if (Math.abs(metres - expectedM) > this.jumpM / 2) return
+        this.takenS = before.timeS
+        this.heightM = this.takenM = before.metres
+        this.climbMs = before.climbMs
     }
 }

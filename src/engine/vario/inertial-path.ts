@@ -25,11 +25,11 @@ const CLIMB_NOISE_BLIND = 0.5
 /** Climb: the seconds before the first sample, which are usually calm. */
 const CLIMB_NOISE_UNSEEN = 0.2
 /** Bias: warming and ageing. */
-const BIAS_NOISE = 2e-6
+const BIAS_NOISE = 1e-6
 /** Bias: the part of the attitude error that the turn term does not explain. */
-const BIAS_NOISE_PER_SIDEWAYS = 1e-5
+const BIAS_NOISE_PER_SIDEWAYS = 3e-6
 /** Bias: each axis has its own, so it changes as the phone tilts; per unit of tilt. */
-const BIAS_NOISE_PER_TILT = 0.003
+const BIAS_NOISE_PER_TILT = 0.012
 
 /**
  * Integrates the phone's vertical acceleration, errors and all, and keeps the

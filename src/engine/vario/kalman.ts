@@ -1,6 +1,7 @@
 import { BaroNoise } from './baro-noise'
 import type { InertialPath } from './inertial-path'
 import type { PhoneTraits } from './phone-traits'
+import { Refusals } from './refusals'
 import { BIAS, CLIMB, Covariance, HEIGHT, TURN } from './covariance'
 import { DELAY_COUNT, DELAY_STEP_S, DelayScores } from './delay-scores'
 import { SLOTS, STEP_HZ, Trace } from './trace'
@@ -18,15 +19,13 @@ const UNKNOWN_BIAS = 0.15 ** 2
 const UNKNOWN_TURN_ERROR = 0.15 ** 2
 const REMEMBERED_TURN_ERROR = 0.05 ** 2
 /** The turn error wanders by this variance per m/s of the turn integral. */
-const TURN_ERROR_NOISE = 1e-5
+const TURN_ERROR_NOISE = 5e-6
 
 /** A miss beyond both of these is not the pilot's motion: a finger press gives 2.5 m. */
 const GATE_SD = 4
 const GATE_M = 0.9
 /** Between here and the gate, a sample counts less and less. */
 const FULL_WEIGHT_SD = 2.5
-/** Pressure that stays away this long is no press, but the new level. */
-const LONGEST_PRESS_S = 2
 
 // Misses that keep one sign mean that the accelerometer is worse than assumed.
 const DRIFT_MEMORY_S = 2
@@ -55,6 +54,7 @@ export class Kalman {
 
     private readonly covariance = new Covariance()
     private readonly noise = new BaroNoise()
+    private readonly refusals = new Refusals()
     private readonly delays: DelayScores
     private readonly heights = perDelay()
     private readonly climbs = perDelay()
@@ -72,7 +72,6 @@ export class Kalman {
     private turnError: number
     private climbOffset = 0
     private drift = 0
-    private firstRefused: { timeS: number; miss: number } | null = null
 
     constructor(
         private readonly path: InertialPath,
@@ -135,7 +134,7 @@ export class Kalman {
         this.heightM = heightM
         this.climbOffset = climbMs
         this.drift = 0
-        this.firstRefused = null
+        this.refusals.clear()
     }
 
     /** Follows the path to `step`. */
@@ -167,7 +166,7 @@ export class Kalman {
         const lastMiss = delays.pick(index => misses[index])
         if (leastMiss > gateM) this.refuse(timeS, gateM)
         else {
-            this.firstRefused = null
+            this.refusals.clear()
             const discount = Math.max(1, (leastMiss / sd / FULL_WEIGHT_SD) ** 2)
             const variance = noise.whiteVariance * discount
             // Before that, the longer delays reach back to before the first sample.
@@ -233,18 +232,16 @@ export class Kalman {
     private refuse(timeS: number, gateM: number): void {
         const { covariance } = this
         const miss = this.delays.pick(index => this.misses[index])
-        const first = (this.firstRefused ??= { timeS, miss })
-        if (timeS - first.timeS < LONGEST_PRESS_S) return
-        if (Math.abs(miss - first.miss) > gateM) {
-            // Not a jump but a slope: the climb itself is wrong.
-            const slope = (miss - first.miss) / (timeS - first.timeS)
+        const slope = this.refusals.add(timeS, miss, gateM)
+        if (slope === null) return
+        if (slope !== 0) {
             covariance.restart(CLIMB, UNKNOWN_CLIMB + slope ** 2)
             covariance.restart(BIAS, UNKNOWN_BIAS + (slope / 4) ** 2)
             this.delays.doubt()
         }
         covariance.restart(HEIGHT, UNKNOWN_HEIGHT + miss ** 2 * 100)
         this.correct(this.noise.whiteVariance)
-        this.firstRefused = null
+        this.refusals.clear()
     }
 
     private watchDrift(dt: number, missSd: number): void {

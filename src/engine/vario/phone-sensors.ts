@@ -18,6 +18,13 @@ const AVERAGE_S = 0.18
 /** While the fusion settles, changes within this many standard deviations are held back, so that starting makes no beep. */
 const SETTLING_SD = { up: 4.5, down: 1.5 }
 const SETTLING_S = 30
+/** A restart in this much lift has no silence to keep. */
+const CLEAR_LIFT_MS = 0.5
+// On pressure alone, noise would chirp at rest. Near zero, changes within this
+// play of the average wait for the average; in a glide or a climb there is no play.
+const REST_PLAY_MS = 0.45
+const REST_RANGE_MS = 0.6
+const REST_AVERAGE_S = 4
 /** Corrections of the height, unlike the motion itself, are spread over this time. */
 const HEIGHT_EASE_S = 1
 /** GNSS height has to move this far for an unchanging pressure to count as stuck. */
@@ -44,6 +51,7 @@ export class PhoneSensors {
     private stuck = false
     private heardS = -Infinity
     private readonly sum = { count: 0, timeS: 0, metres: 0, closedS: -Infinity }
+    private averageMs = 0
     private firstClimbMs = 0
     private fusedSinceS = 0
     private heightMissM = 0
@@ -68,8 +76,12 @@ export class PhoneSensors {
             this.gnssMovedM = 0
             this.stuck = false
         }
-        if (!this.jitter.isStale(metres) && !this.stuck)
-            this.waiting.push({ timeS, metres })
+        if (this.jitter.isStale(metres) || this.stuck) return
+        const { waiting } = this
+        // A stamp that was too early would hold up all that follow it.
+        const last = waiting[waiting.length - 1]
+        if (last?.timeS > timeS && timeS > this.tracker.sampleS) waiting.pop()
+        waiting.push({ timeS, metres })
     }
 
     /** Exposes a barometer that has been stuck since before its noise was known. */
@@ -102,11 +114,20 @@ export class PhoneSensors {
             this.heightMissM -= easedM
             this.heightM += this.climbMs / STEP_HZ + easedM
         } else {
+            if (this.source !== 'baro') this.averageMs = tracker.climbMs
             this.source = hasImu ? 'fused' : 'baro'
-            this.climbMs = tracker.climbMs
+            this.climbMs = this.quieten(tracker.climbMs)
             this.heightM = tracker.heightAt(clockS)
             if (hasImu) this.startFusion(step)
         }
+    }
+
+    private quieten(climbMs: number): number {
+        const gapMs = climbMs - this.averageMs
+        this.averageMs += gapMs / (REST_AVERAGE_S * STEP_HZ)
+        const rest = Math.max(0, 1 - Math.abs(this.averageMs) / REST_RANGE_MS)
+        const playMs = Math.min(Math.abs(gapMs), REST_PLAY_MS * rest)
+        return climbMs - Math.sign(gapMs) * playMs
     }
 
     private startFusion(step: number): void {
@@ -119,7 +140,7 @@ export class PhoneSensors {
 
     private settle(climbMs: number, clockS: number): number {
         const left = 1 - ((clockS - this.fusedSinceS) / SETTLING_S) ** 2
-        if (left <= 0) return climbMs
+        if (left <= 0 || this.firstClimbMs > CLEAR_LIFT_MS) return climbMs
         const change = climbMs - this.firstClimbMs
         const sds = change > 0 ? SETTLING_SD.up : SETTLING_SD.down
         const doubt = sds ** 2 * this.fusion.best.climbVariance * left

@@ -17,6 +17,8 @@ const MAX_AHEAD_S = 2.5
 /** iOS delivers pressure up to 4 s after its stamp. */
 const MAX_BEHIND_S = 5
 const JUMP_PROOF_S = 0.25
+/** An IMU stamp further than this from the one before waits for the next to bear it out. */
+const IMU_LEAP_S = 0.25
 /** Room for epoch seconds. Far beyond it, steps could no longer be counted. */
 const MAX_CLOCK_S = 1e10
 
@@ -46,6 +48,8 @@ export class Variometer {
     /** The latest stamp. */
     private nowS = NaN
     private nextStep = NaN
+    private lastImuS = NaN
+    private lastPressureS = Infinity
     private jump: { fromS: number; lastS: number } | null = null
     private heightSource: VarioSource = 'none'
     private climbOffset = 0
@@ -75,6 +79,11 @@ export class Variometer {
         qw: number,
     ): void {
         if (!this.admit(clockS)) return
+        const leaps =
+            Math.abs(clockS - this.lastImuS) > IMU_LEAP_S &&
+            clockS - this.phone.path.sampleS > IMU_LEAP_S
+        this.lastImuS = clockS
+        if (leaps) return
         this.stepUntil(clockS * STEP_HZ - ROUNDING_STEPS)
         this.phone.path.sample(clockS, ax, ay, az, qx, qy, qz, qw)
         this.stepUntil(clockS * STEP_HZ + ROUNDING_STEPS)
@@ -84,7 +93,10 @@ export class Variometer {
         const metres = pressureAltitude(hPa)
         if (metres === null || !this.admit(clockS)) return
         this.phone.pressureAltitude(clockS, metres)
-        this.stepWithoutImu(clockS)
+        // One stamp that is too early must not pass for a silent IMU.
+        if (this.lastPressureS - this.phone.path.sampleS > IMU_LOST_S)
+            this.stepWithoutImu(clockS)
+        this.lastPressureS = clockS
     }
 
     gnssAltitude(clockS: number, metres: number): void {
@@ -110,7 +122,7 @@ export class Variometer {
         this.phone = new PhoneSensors()
         this.device = new ExternalVario()
         this.gnss = new HeightTracker(GNSS_SMOOTHING_S, GNSS_JUMP_M)
-        this.nowS = NaN
+        this.nowS = this.lastImuS = NaN
         this.climbMs = this.baroAltM = this.jump = null
         this.source = this.heightSource = 'none'
     }
