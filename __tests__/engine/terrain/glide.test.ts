@@ -116,6 +116,31 @@ describe('a glide to a target', () => {
         ).toBe('unchecked')
     })
 
+    it('tells of a surveyed ridge behind a void whose guess is in the way', () => {
+        const hidden = storeOf(
+            makeTile('N45E006', column =>
+                column < 590 || column > 610 ? 500 : column < 600 ? VOID : 1500,
+            ),
+        )
+        expect(check(hidden, 1400, goal)).toMatchObject({
+            verdict: 'ridge',
+            certain: false,
+        })
+    })
+
+    it.each([
+        ['along the east edge', at(1200, 560), at(1200, 640)],
+        ['along the west edge', at(0, 640), at(0, 560)],
+        ['to the south-east corner', at(1160, 1160), at(1200, 1200)],
+        ['from the north edge', at(600, 0), at(620, 60)],
+        ['from the south edge to it', at(500, 1200), at(560, 1200)],
+    ])('is checked %s of a lone tile', (_way, from, to) => {
+        const glide = (altitudeM: number) =>
+            finishJob(checkGlide(plain, { ...from, altitudeM }, to, 8, 0))
+        expect(glide(3000)).toMatchObject({ verdict: 'clear', certain: true })
+        expect(glide(600).blockedAtM).toBeCloseTo(800, 1)
+    })
+
     it('crosses the date line and the equator', () => {
         const store = storeOf(
             ...['N00E179', 'S01E179', 'N00W180'].map(name =>

@@ -174,6 +174,17 @@ export function* checkGlide(
     }
     const bare = yield* traceGlide(store, pilot, bearing, ratio, lengthM)
     const blockedAtM = bare.hitM
+    let meetsSurveyed = bare.hitSurveyed
+    if (blockedAtM !== null && !meetsSurveyed) {
+        // A guess in the way must not hide a ridge behind it that is known.
+        const tracer = new GlideTracer(pilot.altitudeM, ratio, NO_MARGIN)
+        yield* walkGround(store, pilot, bearing, lengthM, {
+            skips: tracer.skips.bind(tracer),
+            slope: (fromM, toM, fromElevM, toElevM, surveyed) =>
+                surveyed && tracer.slope(fromM, toM, fromElevM, toElevM, true),
+        })
+        meetsSurveyed = tracer.hitSurveyed
+    }
     const kept = yield* traceGlide(
         store,
         pilot,
@@ -185,7 +196,7 @@ export function* checkGlide(
 
     const judge = (): Verdict => {
         if (!(ratio > 0) || (arrivalM !== null && arrivalM < 0)) return 'short'
-        if (bare.hitSurveyed) return arrivalM === null ? 'short' : 'ridge'
+        if (meetsSurveyed) return arrivalM === null ? 'short' : 'ridge'
         if (!certain || arrivalM === null) return 'unchecked'
         return kept.hitM !== null || arrivalM < marginM ? 'tight' : 'clear'
     }

@@ -24,6 +24,26 @@ const LEG_M = 2000
 /** Looks just past a border, to tell which cell the ray enters. */
 const NUDGE_M = 1e-4
 
+/** About a centimetre: far more than rounding moves a point. */
+const EDGE_DEG = 1e-7
+
+const sidesOf = (deg: number): number[] =>
+    Math.abs(deg - Math.round(deg)) < EDGE_DEG
+        ? [Math.round(deg) + EDGE_DEG, Math.round(deg) - EDGE_DEG]
+        : [deg]
+
+/** A point on the edge of a tile belongs to the side that is surveyed. */
+const offEdge = (store: ElevationStore, point: LatLon): LatLon => {
+    const lats = sidesOf(point.lat)
+    const lons = sidesOf(point.lon)
+    if (lats.length + lons.length === 2) return point
+    return (
+        lats
+            .flatMap(lat => lons.map(lon => ({ lat, lon })))
+            .find(({ lat, lon }) => store.groundAt(lat, lon)?.certain) ?? point
+    )
+}
+
 const walkLeg = (
     store: ElevationStore,
     from: LatLon,
@@ -133,10 +153,10 @@ export function* walkGround(
     lengthM: number,
     visitor: GroundVisitor,
 ): Job<void> {
-    let legStart = from
+    let legStart = offEdge(store, from)
     for (let startM = 0; startM < lengthM; startM += LEG_M) {
         const endM = Math.min(lengthM, startM + LEG_M)
-        const legEnd = travel(from, bearing, endM)
+        const legEnd = offEdge(store, travel(from, bearing, endM))
         if (walkLeg(store, legStart, legEnd, startM, endM, visitor)) return
         legStart = legEnd
         yield
