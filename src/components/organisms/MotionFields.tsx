@@ -1,19 +1,15 @@
 import Instrument from '@vario/components/atoms/Instrument'
 import React from 'react'
 import { bearingText } from '@vario/utils/units'
+import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { useFlightState } from '@vario/hooks/use-flight-state'
 import { useUnits } from '@vario/hooks/use-units'
-
-/** Below a walking pace, GNSS track is noise. */
-const MIN_TRACK_KMH = 2
 
 /** Ground speed and heading: two cells of a row. */
 const MotionFields: React.FC = () => {
     const { speed } = useUnits()
     const speedText = useFlightState(state => speed.number(state.speedKmh))
-    const heading = useFlightState(({ speedKmh, trackDeg }) =>
-        bearingText((speedKmh ?? 0) < MIN_TRACK_KMH ? null : trackDeg),
-    )
+    const heading = useFlightState(state => bearingText(steadyTrack(state)))
     return (
         <>
             <Instrument

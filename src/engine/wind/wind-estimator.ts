@@ -1,3 +1,4 @@
+import { MIN_TRACK_KMH } from '@vario/engine/flight/steady-track'
 import type { Wind } from '@vario/types/flight'
 import { fitCircle } from './circle-fit'
 import { wrap360 } from '@vario/engine/geo/sphere'
@@ -12,8 +13,6 @@ import {
 } from './velocity'
 
 const WINDOW_MS = 60_000
-/** Slower than this, a receiver's track is noise, and the pilot is usually standing on launch. */
-const LEAST_GROUND_KMH = 2
 /** The wind is measured only while the ground velocity changes by this much within a few fixes. */
 const TURNING_KMH = 8
 const TURNING_FIXES = 4
@@ -45,7 +44,7 @@ export class WindEstimator {
 
     update(t: number, speedKmh: number, trackDeg: number): void {
         if (!Number.isFinite(t + speedKmh + trackDeg)) return
-        if (speedKmh < LEAST_GROUND_KMH) return
+        if (speedKmh < MIN_TRACK_KMH) return
         const recent = (this.recent = this.recent.filter(
             each => each.t < t && t - each.t <= WINDOW_MS,
         ))

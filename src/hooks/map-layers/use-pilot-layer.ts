@@ -2,13 +2,11 @@ import type { LatLon } from '@vario/types/geo'
 import type { MapShape } from '@vario/types/map'
 import { glideTarget } from '@vario/services/data/cockpit/status'
 import { lastPosition } from '@vario/services/data/map/readings'
+import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { useFlightState } from '@vario/hooks/use-flight-state'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
-
-/** Below this, GNSS's track is noise. */
-const MIN_TRACK_KMH = 2
 
 export const useLastPosition = (): LatLon | null => useReading(lastPosition)
 
@@ -18,9 +16,7 @@ export const usePilotLayer = (): readonly MapShape[] => {
     const target = useReading(glideTarget)
     const last = useLastPosition()
     const at = useFlightState(state => state.position !== null) ? last : null
-    const headingDeg = useFlightState(({ speedKmh, trackDeg }) =>
-        (speedKmh ?? 0) >= MIN_TRACK_KMH ? (trackDeg ?? undefined) : undefined,
-    )
+    const headingDeg = useFlightState(state => steadyTrack(state) ?? undefined)
     return useMemo(() => {
         const shapes: MapShape[] = []
         if (target && at)

@@ -1,13 +1,11 @@
 import type { Situation } from '@vario/engine/terrain/outlook'
 import { glideTarget } from '@vario/services/data/cockpit/status'
+import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { useClimbReadings } from '@vario/hooks/use-climb-readings'
 import { useFlightState } from '@vario/hooks/use-flight-state'
 import { useReading } from '@vario/hooks/use-reading'
 import { useSetting } from '@vario/hooks/use-setting'
 import { wingSetting } from '@vario/services/data/terrain/wing'
-
-/** Below this, GNSS's track is noise. */
-const MIN_TRACK_KMH = 2
 
 export interface Motion {
     speedKmh: number | null
@@ -17,23 +15,22 @@ export interface Motion {
 
 /** Null without a fresh position and height. */
 export const useSituation = (): (Situation & Motion) | null => {
-    const { position, altitudeM, trackDeg, speedKmh, wind } = useFlightState(
-        state => state,
-    )
+    const state = useFlightState(all => all)
+    const { position, altitudeM, speedKmh, wind } = state
     const { glideRatio, averageMs, circling } = useClimbReadings()
     const wing = useSetting(wingSetting)
     const target = useReading(glideTarget)
     if (!position || altitudeM === null) return null
 
-    const isMoving = speedKmh !== null && speedKmh >= MIN_TRACK_KMH
-    const isStraight = isMoving && !circling
+    const trackDeg = steadyTrack(state)
+    const isStraight = speedKmh !== null && trackDeg !== null && !circling
     const flownRatio =
         isStraight && glideRatio !== null && glideRatio > 0 ? glideRatio : null
     const climbSlope =
         isStraight && averageMs !== null ? (3.6 * averageMs) / speedKmh : null
     return {
         pilot: { ...position, altitudeM },
-        trackDeg: isMoving ? trackDeg : null,
+        trackDeg,
         wind,
         wing,
         flownRatio,
