@@ -1,8 +1,16 @@
 import type { Mark } from './read-kml'
 import { pointOf } from '../cesium/mesh'
-import { type Scene, SceneTransforms } from 'cesium'
+import {
+    BoundingSphere,
+    Cartesian3,
+    Occluder,
+    type Scene,
+    SceneTransforms,
+} from 'cesium'
 
 const HEIGHT_PX = 20
+/** Just inside the Earth, even at the poles. */
+const EARTH = new BoundingSphere(Cartesian3.ZERO, 6_350_000)
 
 /** Adds the marks' names, and gives a function that moves them with the camera. Of two that collide, the first shows. */
 export const addLabels = (
@@ -17,11 +25,13 @@ export const addLabels = (
         return { element, point: pointOf(mark), width: element.offsetWidth }
     })
     return () => {
+        const horizon = new Occluder(EARTH, scene.camera.positionWC)
         const placed: { x: number; y: number; width: number }[] = []
         for (const { element, point, width } of labels) {
             const at = SceneTransforms.worldToWindowCoordinates(scene, point)
             const isShown =
                 at &&
+                horizon.isPointVisible(point) &&
                 placed.every(
                     other =>
                         Math.abs(other.x - at.x) > (other.width + width) / 2 ||

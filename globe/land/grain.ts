@@ -1,8 +1,8 @@
 import { resample } from './resample'
 
 const SIDE = 256
-/** The tile levels at which a texel of the pattern is one of the picture: about 300, 40 and 5 m. */
-const LEVELS = [8, 11, 14]
+/** The tile levels at which a texel of the pattern is one of the picture: about 150, 20 and 2.5 m. */
+const LEVELS = [9, 12, 15]
 
 /** A fixed number from −1 to 1 for each lattice point. */
 const hash = (x: number, y: number, salt: number): number => {

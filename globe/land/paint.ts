@@ -5,7 +5,7 @@ import { METRES_PER_DEGREE, RAD } from '@vario/engine/geo/sphere'
 
 const VALLEY: Rgb = [154, 172, 118]
 const FOREST: Rgb = [92, 128, 84]
-const PASTURE: Rgb = [146, 162, 104]
+const PASTURE: Rgb = [140, 156, 104]
 const ROCK: Rgb = [158, 153, 148]
 const SNOW: Rgb = [240, 242, 246]
 const WATER: Rgb = [70, 136, 168]
@@ -79,7 +79,7 @@ export const paintLand = (
             // Where the world picture is brown, so are the plants.
             const dry = 0.85 * ramp(pixels[to] - pixels[to + 1], 2, 22)
 
-            const rough = 0.06 + 0.22 * forest + 0.7 * rock * (1 - snow)
+            const rough = 0.06 + 0.22 * forest + 0.5 * rock * (1 - snow)
             east += rough * (grain[at + 1] - grain[at - 1])
             north += rough * (grain[at - stride] - grain[at + stride])
             const up = 1 / Math.sqrt(1 + east * east + north * north)

@@ -74,7 +74,7 @@ const drawShadow = (
         isDrawing = touches
         last = { x, y }
     }
-    context.strokeStyle = 'rgba(10, 20, 30, 0.22)'
+    context.strokeStyle = 'rgba(10, 20, 30, 0.17)'
     context.lineWidth = 1.8
     context.lineJoin = 'round'
     context.stroke()

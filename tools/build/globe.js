@@ -1,7 +1,7 @@
 const fs = require('node:fs')
 const path = require('node:path')
 const { isStale } = require('./stale')
-const { install, root } = require('./install')
+const { root } = require('./install')
 
 const PAGE = 'dist/globe/page.html'
 const INPUTS = [
@@ -48,7 +48,6 @@ const cesiumInOnePage = {
 
 /** Builds the globe's page, with its script and its imagery inside. */
 const buildGlobe = async () => {
-    install()
     if (!isStale(PAGE, INPUTS)) return
     const { outputFiles } = await require('esbuild').build({
         absWorkingDir: root,

@@ -81,3 +81,11 @@ it('hands the flight over in pieces, and again at the same moment after the WebV
     fireEvent.press(screen.getByLabelText('Try again'))
     expect(await loadPage()).toEqual(second)
 }, 180_000)
+
+it('does not wait for ever on a page that never loads', () => {
+    jest.useFakeTimers()
+    jest.spyOn(console, 'error').mockImplementation(() => {})
+    render(stage(START))
+    act(() => jest.advanceTimersByTime(60_000))
+    expect(screen.getByText(/Its page did not load/)).toBeTruthy()
+})

@@ -54,7 +54,12 @@ export const usePlayback = (
                     t: t < endT ? t : startT,
                     serial: serial + 1,
                 })),
-            seek: t => change(({ serial }) => ({ t, serial: serial + 1 })),
+            seek: t =>
+                change(({ serial, isPlaying }) => ({
+                    t,
+                    serial: serial + 1,
+                    isPlaying: isPlaying && t < endT,
+                })),
             nextSpeed: () =>
                 change(({ speed }) => ({
                     speed: SPEEDS.find(each => each > speed) ?? SPEEDS[0],

@@ -9,6 +9,9 @@ import type {
 } from '@vario/formats/globe/messages'
 import { type GlobeContent, readSheet } from './content'
 
+/** An iframe does not say when its page fails to load. Even a slow phone needs only seconds. */
+const READY_WITHIN_MS = 60_000
+
 export type GlobeEvent = Exclude<FromGlobe, { type: 'ready' | 'heights' }>
 
 /** The app's side of the talk with one loaded page: it hands over the flight, and serves heights. */
@@ -17,6 +20,10 @@ export class GlobeSession {
     /** One thing at a time, so that the first sheets arrive early and the store is not churned. */
     private queue: Promise<void> = Promise.resolve()
     private isReady = false
+    private readonly patience = setTimeout(
+        () => this.fail('Its page did not load.'),
+        READY_WITHIN_MS,
+    )
 
     constructor(
         private readonly content: GlobeContent,
@@ -31,6 +38,7 @@ export class GlobeSession {
     }
 
     receive(text: string): void {
+        clearTimeout(this.patience)
         const { signal } = this.closing
         const message: FromGlobe = JSON.parse(text)
         if (message.type === 'ready')
@@ -44,7 +52,12 @@ export class GlobeSession {
     }
 
     close(): void {
+        clearTimeout(this.patience)
         this.closing.abort()
+    }
+
+    private fail(message: string): void {
+        this.onEvent({ type: 'fault', fault: 'error', message })
     }
 
     private *open(): Job<void> {
@@ -65,12 +78,7 @@ export class GlobeSession {
         this.queue = this.queue
             .then(() => (signal.aborted ? undefined : work()))
             .catch(error => {
-                if (signal.aborted) return
-                this.onEvent({
-                    type: 'fault',
-                    fault: 'error',
-                    message: messageOf(error),
-                })
+                if (!signal.aborted) this.fail(messageOf(error))
             })
     }
 }
