@@ -35,6 +35,7 @@ export class Phone {
         }))
         jest.doMock('@vario/services/data/terrain/elevation', () => ({
             elevation: { groundAt: () => null },
+            forgetTile: () => {},
         }))
         jest.doMock('@vario/services/data/cockpit/source', () => ({
             switchedOff: { get: () => false },
@@ -44,6 +45,7 @@ export class Phone {
                 refineFlights: async () => {},
             }))
 
+        await (await import('@vario/services/local/settings')).loadSettings()
         const app = {
             ...(await import('@vario/services/data/cockpit/computer')),
             ...(await import('@vario/services/data/cockpit/notices')),

@@ -7,6 +7,10 @@ export class MemoryFiles implements LogStore {
 
     private stored = new Map<string, { buffer: Uint8Array; size: number }>()
 
+    get paths() {
+        return [...this.stored.keys()]
+    }
+
     /** A view of the file as it is now. */
     peek(path: string) {
         const file = this.stored.get(path)

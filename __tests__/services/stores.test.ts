@@ -1,0 +1,342 @@
+import { APP_VERSION } from '@vario/utils/version'
+import { Phone } from '../support/logbook-app'
+import type { Setting } from '@vario/services/local/settings'
+import { VOID } from '@vario/engine/terrain/block'
+import { expectValidIgc } from '../support/igc-conformance'
+import { z } from 'zod'
+import { CUP_SAMPLE, OBSTACLE_CSV, OPENAIR_SAMPLE } from '../../fixtures/aero'
+import {
+    NOON,
+    SHORT_FLIGHT,
+    namedFile,
+    overGround,
+    simulate,
+    simulatedIgc,
+    stand,
+} from '../../fixtures/logs'
+import { hgtBytes, makeTile } from '../../fixtures/terrain'
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs'
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
+
+const FOLDER = 'fixtures/stores'
+const INDEX = 'flight-index.db'
+const DAY_MS = 86_400_000
+const NOTES = 'Föhn,\n"rough" 🪂'
+const KEYS = { shareCode: 'ABCD2345', writeSecret: 'not-a-secret-not-a-secret' }
+const FIX = { t: NOON, lat: 46.5, lon: 8.1, altM: 2000, distKm: 1.5 }
+const SETTINGS = {
+    altimeter: {
+        mode: 'QFE',
+        qfeSiteId: 'upper',
+        qnh: {
+            qnhHpa: 1021,
+            source: 'metar',
+            metarStation: 'LSGS',
+            setAt: '2026-06-20T11:50:00.000Z',
+            fromReplay: false,
+        },
+    },
+    autoStart: false,
+    externalDevice: {
+        id: 'AA:BB',
+        transport: 'ble',
+        name: 'Vario',
+        protocol: 'LK8EX1',
+        lastSeenAt: null,
+    },
+    followedPilots: [{ shareCode: 'WXYZ6789', fix: { ...FIX, localT: NOON } }],
+    hiddenAirspaceClasses: ['E'],
+    liveQueue: { shareCode: KEYS.shareCode, pending: [FIX], lastSentAt: null },
+    liveSwitch: true,
+    liveTracking: { intervalS: 60, serverUrl: 'https://example.org' },
+    permissionsAsked: true,
+    phoneTraits: { baroDelayS: 0.3, baroSmoothingS: 0.1, turnError: 0.1 },
+    pilot: { name: 'Test Pilot', glider: 'Test Wing' },
+    routes: [
+        {
+            id: 'own',
+            name: 'Home',
+            waypoints: [
+                {
+                    id: 'w',
+                    name: 'Église',
+                    lat: 46,
+                    lon: 7,
+                    elevM: null,
+                    description: '',
+                },
+            ],
+        },
+    ],
+    silentUntilTakeoff: true,
+    sites: [
+        {
+            id: 'upper',
+            name: 'Upper',
+            lat: 46.5,
+            lon: 8.1,
+            elevM: 2000,
+            kind: 'start',
+        },
+    ],
+    sound: {
+        activeId: 'mine',
+        own: [
+            {
+                id: 'mine',
+                name: 'Mine',
+                preset: false,
+                liftMs: 0.3,
+                preLiftMs: -0.1,
+                sinkMs: -3,
+                points: [
+                    { climbMs: 0, freqHz: 500, cycleMs: 600, dutyPct: 50 },
+                    { climbMs: 5, freqHz: 1200, cycleMs: 200, dutyPct: 60 },
+                ],
+            },
+        ],
+    },
+    theme: 'dark',
+    units: { altitude: 'ft', distance: 'mi', speed: 'kt', climb: 'ft/min' },
+    volumes: { varioVol: 35, generalVol: 55 },
+    waypointNavigation: { enabled: true, activeRouteId: 'own' },
+    wing: { kind: 'hangGlider', glideRatio: 12, trimKmh: 45, marginM: 120 },
+}
+/** These are written by the imports. */
+const LISTS = ['importedFiles', 'terrainTiles']
+
+/** A phone that also keeps its settings and its keychain from one run to the next. */
+class WholePhone extends Phone {
+    readonly values = new Map<string, string>()
+
+    async start() {
+        const { values } = this
+        const storage = {
+            getAllKeys: async () => [...values.keys()],
+            multiGet: async (keys: string[]) =>
+                keys.map(key => [key, values.get(key)]),
+            getItem: async (key: string) => values.get(key),
+            setItem: async (key: string, text: string) =>
+                void values.set(key, text),
+        }
+        jest.doMock('@react-native-async-storage/async-storage', () => storage)
+        jest.doMock('@vario/services/device/secrets', () => ({
+            readSecret: storage.getItem,
+            writeSecret: storage.setItem,
+        }))
+        const app = {
+            ...(await this.launch()),
+            ...(await import('@vario/services/data/airspace/classes')),
+            ...(await import('@vario/services/data/airspace/imports')),
+            ...(await import('@vario/services/data/airspace/library')),
+            ...(await import('@vario/services/data/altimeter/setting')),
+            ...(await import('@vario/services/data/cockpit/backup')),
+            ...(await import('@vario/services/data/external/device')),
+            ...(await import('@vario/services/data/sound/settings')),
+            ...(await import('@vario/services/data/terrain/tiles')),
+            ...(await import('@vario/services/data/terrain/wing')),
+            ...(await import('@vario/services/data/vario/phone-memory')),
+            ...(await import('@vario/services/data/waypoints/routes')),
+            ...(await import('@vario/services/local/live')),
+            ...(await import('@vario/services/local/settings')),
+            ...(await import('@vario/services/local/terrain-tiles')),
+        }
+        const settings: Record<keyof typeof SETTINGS, Setting<unknown>> = {
+            altimeter: app.altimeterSetting,
+            autoStart: app.autoStartSetting,
+            externalDevice: app.externalDeviceSetting,
+            followedPilots: app.followedPilots,
+            hiddenAirspaceClasses: app.hiddenClasses,
+            liveQueue: app.liveQueue,
+            liveSwitch: app.liveSwitch,
+            liveTracking: app.liveSettings,
+            permissionsAsked: app.defineSetting(
+                'permissionsAsked',
+                z.boolean(),
+                false,
+            ),
+            phoneTraits: app.phoneTraits,
+            pilot: app.pilotSetting,
+            routes: app.ownRoutes,
+            silentUntilTakeoff: app.silentUntilTakeoffSetting,
+            sites: app.sitesSetting,
+            sound: app.soundSetting,
+            theme: app.themeSetting,
+            units: app.unitsSetting,
+            volumes: app.volumesSetting,
+            waypointNavigation: app.navigationSetting,
+            wing: app.wingSetting,
+        }
+        return { ...app, settings: Object.entries(settings) }
+    }
+
+    pack(): Uint8Array {
+        const index = this.sqlite.databases.get(INDEX)!
+        return zipSync({
+            ...Object.fromEntries(
+                this.files.paths.map(path => [
+                    `files/${path}`,
+                    this.files.peek(path)!,
+                ]),
+            ),
+            [INDEX]: 'export' in index ? index.export() : index,
+            'values.json': strToU8(JSON.stringify([...this.values])),
+        })
+    }
+
+    async unpack(store: Uint8Array): Promise<void> {
+        const {
+            [INDEX]: index,
+            'values.json': values,
+            ...files
+        } = unzipSync(store)
+        this.sqlite.databases.set(INDEX, index)
+        for (const [key, text] of JSON.parse(strFromU8(values)))
+            this.values.set(key, text)
+        for (const [path, bytes] of Object.entries(files))
+            await this.files.write(path.slice('files/'.length), bytes)
+    }
+}
+
+/** Uses the app as a pilot would, and ends with a kill in the air. */
+const writeStore = async (): Promise<Uint8Array> => {
+    const phone = new WholePhone()
+    const app = await phone.start()
+    for (const [name, setting] of app.settings)
+        await setting.set(SETTINGS[name as keyof typeof SETTINGS])
+    await app.saveKeys(KEYS)
+    await app.importDataFile(
+        namedFile('valley.txt', `${OPENAIR_SAMPLE}\nAC D\nAN Broken\n`),
+    )
+    await app.importDataFile(namedFile('valley.cup', CUP_SAMPLE))
+    await app.importDataFile(namedFile('masts.csv', OBSTACLE_CSV))
+    const corner = makeTile('N45E006', (column, row) =>
+        column < 120 && row < 120 ? 900 + column : VOID,
+    )
+    await app.importTiles(
+        [namedFile('N45E006.hgt', hgtBytes(corner))],
+        () => {},
+    )
+
+    const daysAgo = (days: number) => ({ startT: NOON - days * DAY_MS })
+    const { added } = await app.importFlights([
+        namedFile('flight.igc', simulatedIgc(SHORT_FLIGHT, daysAgo(2))),
+        namedFile('drive.igc', simulatedIgc([overGround(100, 20)], daysAgo(3))),
+        namedFile('odd.igc', simulatedIgc([overGround(100, 20)], daysAgo(4))),
+    ])
+    await app.saveNotes(added[0], NOTES)
+    await app.makeRideAFlight(added[2])
+    await app.markCorrupt(added[2])
+    await app.startLogging()
+    await app.fly(
+        simulate([stand(10), ...SHORT_FLIGHT, stand(120)], daysAgo(1)),
+    )
+    app.computer.reset()
+    await app.startLogging()
+    await app.fly(simulate(SHORT_FLIGHT), 100)
+    return phone.pack()
+}
+
+const expectToOpenWhole = async (store: Uint8Array) => {
+    const phone = new WholePhone()
+    await phone.unpack(store)
+    const app = await phone.start()
+    expect(
+        Object.fromEntries(
+            app.settings.map(([name, each]) => [name, each.get()]),
+        ),
+    ).toMatchObject(SETTINGS)
+    expect(await app.readKeys()).toEqual(KEYS)
+
+    const flights = await app.listFlights()
+    const flown = {
+        state: 'finished',
+        siteName: 'Upper',
+        pilot: 'Test Pilot',
+        durationS: expect.closeTo(300, -1.3),
+        maxAltM: expect.closeTo(2060, -1.6),
+        openKm: expect.closeTo(2.2, 0),
+    }
+    expect(flights).toMatchObject([
+        { origin: 'logged', state: 'recording', endedAt: null },
+        { ...flown, origin: 'logged' },
+        { ...flown, origin: 'imported', notes: NOTES },
+        { state: 'finished', isRide: true },
+        { state: 'corrupt', isRide: false },
+    ])
+    const { score, track } = await app.loadFlight(flights[1].id)
+    expect([score?.exact, score?.openKm, track.t.length]).toEqual([
+        true,
+        flights[1].openKm,
+        flights[1].durationS + 1,
+    ])
+    expect(strFromU8(phone.files.peek(flights[1].kmlPath!)!)).toContain(
+        '<gx:Track>',
+    )
+    await app.finishFlight(flights[0].id)
+    expect(
+        expectValidIgc((await app.flightFile(flights[0].id, 'igc')).bytes).fixes
+            .length,
+    ).toBeGreaterThan(98)
+
+    await app.loadImports()
+    const library = app.aeroLibrary()
+    expect(library).toMatchObject({
+        obstacleCount: 2,
+        routes: [{ name: 'Valley run' }],
+    })
+    expect([library.faults, Object.fromEntries(library.classCounts)]).toEqual([
+        {},
+        { D: 1, R: 1 },
+    ])
+    expect(library.waypoints[0]).toMatchObject({
+        name: 'Col, upper',
+        elevM: 1450,
+    })
+    expect(await app.problemsOf(app.importedFiles.get()[2])).toEqual([
+        {
+            line: expect.any(Number),
+            message: expect.stringContaining('Broken'),
+        },
+    ])
+
+    const [tile] = app.openImportedTiles()
+    const block = await tile.readBlock(0, 0, app.PIECE_BYTES)
+    expect([tile.name, tile.blocks, new Int16Array(block.buffer)[50]]).toEqual([
+        'N45E006',
+        [0],
+        950,
+    ])
+    await app.idle()
+    expect(app.errors).toEqual([])
+}
+
+describe('a whole store', () => {
+    it.each(readdirSync(FOLDER))('opens as release %s left it', name =>
+        expectToOpenWhole(readFileSync(`${FOLDER}/${name}`)),
+    )
+
+    it('opens as today’s code writes it', async () => {
+        const store = await writeStore()
+        await expectToOpenWhole(store)
+        if (process.env.KEEP_STORE)
+            writeFileSync(`${FOLDER}/${APP_VERSION}.zip`, store, { flag: 'wx' })
+    })
+
+    it('holds every setting that the app has', () => {
+        const names = readdirSync('src/services', {
+            recursive: true,
+            encoding: 'utf8',
+        })
+            .filter(path => path.endsWith('.ts'))
+            .flatMap(path => [
+                ...readFileSync(`src/services/${path}`, 'utf8').matchAll(
+                    /= defineSetting\b[^(]*\(\s*'(\w+)'/g,
+                ),
+            ])
+            .map(([, name]) => name)
+        expect(names.sort()).toEqual(
+            [...Object.keys(SETTINGS), ...LISTS].sort(),
+        )
+    })
+})
