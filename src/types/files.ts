@@ -23,6 +23,11 @@ export interface OutputFile {
     bytes: Uint8Array
 }
 
+/** A file that may not fit in memory, and is made piece by piece as it is written. */
+export interface StreamedFile extends Omit<OutputFile, 'bytes'> {
+    writeTo(write: (piece: Uint8Array) => Promise<void>): Promise<void>
+}
+
 export interface ParseProblem {
     line: number
     message: string

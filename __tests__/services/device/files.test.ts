@@ -71,4 +71,17 @@ describe('files on a phone', () => {
         )
         expect(same(disk.peek('/caches/shared/.._my_1.igc'), LARGE)).toBe(true)
     })
+
+    it('shares a file that is made in pieces, in place of the last of that name', async () => {
+        for (let count = 0; count < 2; count++)
+            await shareFile({
+                name: 'book.zip',
+                mimeType: 'application/zip',
+                writeTo: async write => {
+                    await write(LARGE.subarray(0, 70_000))
+                    await write(LARGE.subarray(70_000))
+                },
+            })
+        expect(same(disk.peek('/caches/shared/book.zip'), LARGE)).toBe(true)
+    })
 })

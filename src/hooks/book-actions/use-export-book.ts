@@ -11,7 +11,7 @@ export const useExportBook = (): {
     const [progress, setProgress] = useFileProgress()
     const { mutate } = useMutation({
         onMutate: () => setProgress({ done: 0, total: 1, name: '' }),
-        mutationFn: async () => shareFile(await bookArchive(setProgress)),
+        mutationFn: () => shareFile(bookArchive(setProgress)),
         onSettled: () => setProgress(null),
     })
     return { start: () => mutate(), progress }

@@ -33,6 +33,10 @@ export const writePieces = async (
     while ((at += PIECE_BYTES) < bytes.length)
 }
 
+/** Makes the file if there is none. */
+export const appendBytes = (path: string, bytes: Uint8Array): Promise<void> =>
+    writePieces(bytes, base64 => fs.appendFile(path, base64, 'base64'))
+
 export const writeWhole = (path: string, bytes: Uint8Array): Promise<void> =>
     writePieces(bytes, (base64, at) =>
         (at === 0 ? fs.writeFile : fs.appendFile)(path, base64, 'base64'),

@@ -1,6 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs'
 import type { LogStore } from '@vario/types/log-store'
-import { readRange, writePieces, writeWhole } from './disk'
+import { appendBytes, readRange, writePieces, writeWhole } from './disk'
 
 const madeFolders = new Set<string>()
 
@@ -24,12 +24,7 @@ export const files: LogStore = {
         return readRange(full, 0, (await fs.stat(full)).size)
     },
     write: async (path, bytes) => writeWhole(await writablePath(path), bytes),
-    append: async (path, bytes) => {
-        const full = await writablePath(path)
-        await writePieces(bytes, base64 =>
-            fs.appendFile(full, base64, 'base64'),
-        )
-    },
+    append: async (path, bytes) => appendBytes(await writablePath(path), bytes),
     // For repairs only: on Android the library leaves the file open until it is collected.
     writeAt: async (path, offset, bytes) => {
         const full = await writablePath(path)

@@ -34,6 +34,8 @@ const migrate = async (db: SQLiteDatabase): Promise<void> => {
     const version = row?.user_version ?? 0
     if (version > INDEX_MIGRATIONS.length)
         throw new Error('The flight index is from a newer version')
+    // The whole index is read at each start, and a browser pays for every read of its file.
+    if (version === 0) await db.execAsync('PRAGMA page_size = 65536')
     for (let step = version; step < INDEX_MIGRATIONS.length; step++)
         await db.execAsync(
             `BEGIN; ${INDEX_MIGRATIONS[step]}; PRAGMA user_version = ${step + 1}; COMMIT`,

@@ -1,4 +1,5 @@
 import { Phone } from '../../../support/logbook-app'
+import type { StreamedFile } from '@vario/types/files'
 import {
     NOON,
     SHORT_FLIGHT,
@@ -36,6 +37,12 @@ const filledBook = async () => {
     await app.makeRideAFlight(added[2])
     await app.idle()
     return { phone, app, added, flights: await app.listFlights() }
+}
+
+const collected = async ({ name, writeTo }: StreamedFile) => {
+    const pieces: Uint8Array[] = []
+    await writeTo(async piece => void pieces.push(piece))
+    return { name, bytes: Buffer.concat(pieces) }
 }
 
 describe('import', () => {
@@ -96,6 +103,17 @@ describe('import', () => {
                 expect.closeTo(300, -1.3),
             ]),
         )
+    })
+
+    it('brings back the one flight of a file that the book lacks', async () => {
+        const app = await new Phone().launch()
+        const file = namedFile('day.igc', TWO_IN_ONE)
+        await app.deleteFlight((await app.importFlights([file])).added[1])
+        expect((await app.importFlights([file])).added).toHaveLength(1)
+        expect((await app.importFlights([file])).duplicates).toEqual([
+            'day.igc',
+        ])
+        expect(await app.listFlights()).toHaveLength(2)
     })
 
     it('keeps a day of many hops as one entry', async () => {
@@ -245,7 +263,7 @@ describe('the flight book', () => {
 describe('the archive', () => {
     it('restores the whole book on another phone, and only once', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await app.bookArchive()
+        const { name, bytes } = await collected(app.bookArchive())
         expect(
             Buffer.from(unzipSync(bytes)[flights[0].igcPath]).toString(),
         ).toBe(SECOND)
@@ -259,9 +277,34 @@ describe('the archive', () => {
         ).toMatchObject({ added: [], failed: [] })
     })
 
+    it('is written flight by flight, and not held in memory', async () => {
+        const { app } = await filledBook()
+        let bytes = 0
+        const written: number[] = []
+        await app
+            .bookArchive(() => written.push(bytes))
+            .writeTo(async piece => void (bytes += piece.length))
+        expect(written[0]).toBe(0)
+        expect(written[2]).toBeGreaterThan(bytes / 2)
+    })
+
+    it('mends a flight that a killed restore left cut short', async () => {
+        const { app, flights } = await filledBook()
+        const { name, bytes } = await collected(app.bookArchive())
+        const phone = new Phone()
+        await phone.files.write(
+            flights[0].igcPath,
+            Buffer.from(SECOND.slice(0, 5000)),
+        )
+        const other = await phone.launch()
+        await other.importFlights([namedFile(name, bytes)])
+        await other.idle()
+        expect(await other.listFlights()).toEqual(flights)
+    })
+
     it('brings the notes to a flight that was imported on its own', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await app.bookArchive()
+        const { name, bytes } = await collected(app.bookArchive())
         const other = await new Phone().launch()
         await other.importFlights([
             namedFile('a.igc', FIRST),

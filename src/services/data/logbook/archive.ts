@@ -7,7 +7,7 @@ import { isFlightId } from '@vario/models/flight-id'
 import { readWithinLimit } from '@vario/formats/limits'
 import { readZipEntry } from '@vario/formats/zip/entry'
 import { runJob } from '@vario/services/data/cockpit/jobs'
-import type { InputFile, OutputFile } from '@vario/types/files'
+import type { InputFile, StreamedFile } from '@vario/types/files'
 import {
     type RecordChange,
     decodeRecord,
@@ -36,23 +36,31 @@ const marksOf = ({
 })
 
 /** The whole book as one zip: each flight's IGC file, and its notes and marks. */
-export const bookArchive = async (
+export const bookArchive = (
     onProgress: (progress: ImportProgress) => void = () => {},
-): Promise<OutputFile> => {
-    const entries = await allEntries()
-    const zip = new ZipPacker()
-    for (const [done, entry] of entries.entries()) {
-        const { id, record } = entry
-        onProgress({ done, total: entries.length, name: record.fileName ?? id })
-        await runJob(zip.add(igcPathOf(id), await igcForExport(entry)))
-        await runJob(zip.add(recordPathOf(id), encodeChange(marksOf(record))))
-    }
-    return {
-        name: `flight-book-${dayjs().format('YYYY-MM-DD')}.zip`,
-        mimeType: 'application/zip',
-        bytes: await runJob(zip.finish()),
-    }
-}
+): StreamedFile => ({
+    name: `flight-book-${dayjs().format('YYYY-MM-DD')}.zip`,
+    mimeType: 'application/zip',
+    writeTo: async write => {
+        const entries = await allEntries()
+        const zip = new ZipPacker()
+        const add = async (path: string, bytes: Uint8Array): Promise<void> => {
+            for (const piece of await runJob(zip.add(path, bytes)))
+                await write(piece)
+        }
+        for (const [done, entry] of entries.entries()) {
+            const { id, record } = entry
+            onProgress({
+                done,
+                total: entries.length,
+                name: record.fileName ?? id,
+            })
+            await add(igcPathOf(id), await igcForExport(entry))
+            await add(recordPathOf(id), encodeChange(marksOf(record)))
+        }
+        for (const piece of zip.finish()) await write(piece)
+    },
+})
 
 const baseName = (path: string): string => path.replace(/^.*[/\\]/, '')
 

@@ -1,3 +1,5 @@
+import type { FoundFlight } from '@vario/engine/logging/find-flights'
+import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { InputFile } from '@vario/types/files'
 import type { RecordChange } from '@vario/models/flight-record'
 import { files } from '@vario/services/device/files'
@@ -19,7 +21,7 @@ import {
     removeEntry,
 } from './entries'
 import { newFlightId, originOf } from '@vario/models/flight-id'
-import { partFor, studyPart } from './study'
+import { partFor, readIgcOf, studyPart } from './study'
 
 interface NewEntry {
     id: string
@@ -44,30 +46,34 @@ const store = async (
     return entries.map(({ id }) => id)
 }
 
-const copiesOf = async (log: LogContents) =>
-    (await allEntries()).filter(
-        ({ record }) => record.summary.fingerprint === log.fingerprint,
+/** The entry that holds this flight of this log already. A replay is not the flight that it replays. */
+const twinOf = async (
+    log: LogContents,
+    { track: { t } }: FoundFlight,
+    isReplay: boolean,
+): Promise<IndexEntry | undefined> =>
+    (await allEntries()).find(
+        ({ id, record: { summary } }) =>
+            summary.fingerprint === log.fingerprint &&
+            (originOf(id) === 'replay') === isReplay &&
+            Date.parse(summary.startedAt) <= t[t.length - 1] &&
+            Date.parse(summary.endedAt ?? summary.startedAt) >= t[0],
     )
 
 const importLog = async (file: InputFile): Promise<string[]> => {
     const bytes = await readWithinLimit(file, 'an IGC file')
     const log = await runJob(readLog(bytes))
     const { isReplay } = log.header
-    if (
-        (await copiesOf(log)).some(
-            ({ id }) => (originOf(id) === 'replay') === isReplay,
-        )
-    )
-        return []
     const entries: NewEntry[] = []
     for (const flight of isReplay ? [log.main] : log.flights)
-        entries.push({
-            id: newFlightId(
-                isReplay ? 'replay' : 'imported',
-                flight.track.t[0],
-            ),
-            figures: await studyPart(log, flight),
-        })
+        if (!(await twinOf(log, flight, isReplay)))
+            entries.push({
+                id: newFlightId(
+                    isReplay ? 'replay' : 'imported',
+                    flight.track.t[0],
+                ),
+                figures: await studyPart(log, flight),
+            })
     return store(bytes, entries, { state: 'finished', fileName: file.name })
 }
 
@@ -77,31 +83,20 @@ const restoreLog = async (
     id: string,
     marks: RecordChange,
 ): Promise<string[]> => {
+    // A restore that was killed may have left the file cut short.
     let twin = await findEntry(id)
+    if (twin && (await readIgcOf(id)).length < file.size) twin = undefined
     if (!twin) {
         const bytes = await readWithinLimit(file, 'an IGC file')
         const log = await runJob(readLog(bytes)).catch(nullIfNoFlight)
         const flight = log && partFor(id, log)
         // The same flight may have come in under another id, as a plain IGC file.
-        if (log && flight && originOf(id) !== 'replay')
-            twin = (await copiesOf(log)).find(
-                other =>
-                    originOf(other.id) !== 'replay' &&
-                    Date.parse(other.record.summary.startedAt) ===
-                        flight.track.t[0],
-            )
-        if (!twin)
-            return store(
-                bytes,
-                [
-                    {
-                        id,
-                        figures:
-                            log && flight ? await studyPart(log, flight) : {},
-                    },
-                ],
-                marks,
-            )
+        if (flight && originOf(id) !== 'replay')
+            twin = await twinOf(log, flight, false)
+        if (!twin) {
+            const figures = flight ? await studyPart(log, flight) : {}
+            return store(bytes, [{ id, figures }], marks)
+        }
     }
     if (marks.notes && !twin.record.notes)
         await changeEntry(twin.id, { notes: marks.notes })
