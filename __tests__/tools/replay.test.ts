@@ -3,7 +3,13 @@ import { expectValidIgc } from '../support/igc-conformance'
 import { join } from 'node:path'
 import { replay } from '../../tools/cli/commands/replay'
 import { tmpdir } from 'node:os'
-import { NOON, SHORT_FLIGHT, simulatedIgc, stand } from '../../fixtures/logs'
+import {
+    NOON,
+    SHORT_FLIGHT,
+    overGround,
+    simulatedIgc,
+    stand,
+} from '../../fixtures/logs'
 import {
     existsSync,
     mkdtempSync,
@@ -46,6 +52,36 @@ const run = async (text: string, options: object = {}) => {
 }
 
 describe('vario replay', () => {
+    it.each([
+        [60, []],
+        [300, ['rides']],
+    ])(
+        'keeps the cable car and the drive home apart, %d s from the flight',
+        async (pauseS, rides) => {
+            const events = await run(
+                simulatedIgc([
+                    overGround(200, 6, 2.5),
+                    stand(pauseS),
+                    ...SHORT_FLIGHT,
+                    stand(pauseS),
+                    overGround(200, 20),
+                ]),
+            )
+            expect(
+                events
+                    .filter(({ event }) => event !== 'wind')
+                    .map(({ event, t }) => [
+                        event,
+                        (Date.parse(t) - NOON) / 1000 - pauseS,
+                    ]),
+            ).toEqual([
+                ['takeoff', expect.closeTo(200, -1.3)],
+                ['landing', expect.closeTo(500, -1.3)],
+            ])
+            expect(readdirSync(at('out')).slice(2)).toEqual(rides)
+        },
+    )
+
     it('prints the events in order, and writes the flight’s IGC and KML', async () => {
         const events = await run(FLIGHT, {
             airspace: written('air.txt', AIRSPACE),

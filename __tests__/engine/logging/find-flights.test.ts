@@ -79,6 +79,10 @@ describe('the airborne part of a log', () => {
             'no heights at all',
             fixes.map(fix => ({ ...fix, baroAltM: null, gnssEllM: null })),
         ],
+        [
+            'a barometer that is stuck',
+            fixes.map(fix => ({ ...fix, baroAltM: 512 })),
+        ],
         ['a gap', fixes.filter((_, i) => i < 100 || i > 250)],
         ['a clock that jumps on', shifted(200, Infinity, 3_600_000)],
         ['a clock that jumps back', shifted(200, Infinity, -3_600_000)],
@@ -87,6 +91,24 @@ describe('the airborne part of a log', () => {
     ])('is found in a file with %s', (_name, logged) =>
         expect(spans(igcText(logged))).toEqual([near(60, 360)]),
     )
+
+    it('is two flights where the instrument was switched off between them', () => {
+        const later = shifted(0, Infinity, 7_200_000).slice(50)
+        expect(spans(igcText([...fixes.slice(0, 375), ...later]))).toEqual([
+            near(60, 360),
+            near(7260, 7560),
+        ])
+    })
+
+    it('takes its heights from GNSS where the barometer is stuck', () => {
+        const sled = everySecond(simulate([stand(30), glide(200), stand(30)]))
+        const text = igcText(sled.map(fix => ({ ...fix, baroAltM: 512 })))
+        const { main } = finishJob(readLog(Buffer.from(text)))
+        expect([main.looksLikeRide, main.track.baroAltM[9]]).toEqual([
+            false,
+            NaN,
+        ])
+    })
 })
 
 describe('rides', () => {

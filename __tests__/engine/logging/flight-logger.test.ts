@@ -72,6 +72,8 @@ const hover = (minutes: number, swingM: number): Phase[] =>
         headingDeg: 180,
         climbMs: (half % 2 ? -swingM : swingM) / 30,
     }))
+const climb = (durationS: number, climbMs: number) =>
+    ({ kind: 'straight', durationS, climbMs }) as const
 const GALE = { airspeedMs: 10, wind: { dirDeg: 180, speedKmh: 36 } }
 
 describe('starting and ending by itself', () => {
@@ -150,7 +152,23 @@ describe('starting and ending by itself', () => {
     it.each([
         ['swinging by 10 m', hover(45, 10)],
         ['swinging by 4 m', hover(25, 4)],
-        ['dead still for 8 minutes', hover(8, 0)],
+        ['dead still for 28 minutes', hover(28, 0)],
+        [
+            'dead still high up, after a descent',
+            [climb(120, 1.5), glide(40), ...hover(14, 0)],
+        ],
+        [
+            'dead still after a straight climb',
+            [{ ...climb(200, 1), headingDeg: 230 }, ...hover(10, 0)],
+        ],
+        [
+            'with a level beat between two stops',
+            [
+                ...hover(4, 0),
+                { ...climb(100, 0), headingDeg: 230 },
+                ...hover(4, 0),
+            ],
+        ],
         ['straight after a descent', [glide(60), ...hover(30, 5)]],
     ])(
         'pitfall landing-detection: soaring at zero ground speed, %s, is no landing',
@@ -200,6 +218,23 @@ describe('starting and ending by itself', () => {
             takeoffs: [expect.any(Number)],
             landings: [],
         })
+    })
+
+    it.each<[string, Phase[]]>([
+        ['jogs off', [overGround(30, 3), stand(15), overGround(400, 2.9)]],
+        [
+            'jolts the barometer',
+            [1, 2, 3].flatMap(() => [
+                stand(50),
+                overGround(2, 0, 4),
+                overGround(2, 0, -4),
+            ]),
+        ],
+    ])('dates the landing rightly when the pilot then %s', (_name, after) => {
+        const { seen } = flown(
+            simulate([...SHORT_FLIGHT, stand(20), ...after, stand(700)]),
+        )
+        expect(seen.landings).toEqual([expect.closeTo(300, -1.3)])
     })
 
     it('gives a ride and each flight a log of its own', () => {
@@ -254,6 +289,17 @@ describe('Start and Stop', () => {
             desk.logger.logSinceT,
         ]).toEqual([1, 30, null])
         expectValidIgc(igcText(desk.logs[0]))
+    })
+
+    it('with auto-start off, lasts through a ride before the flight', () => {
+        const desk = watched()
+        desk.logger.autoStart = false
+        desk.logger.start()
+        desk.fly(simulate([overGround(300, 6, 2.5), ...DAY_OUT, ...DAY_OUT]))
+        expect(desk.logs.map(log => secondsOf(log.at(-1)!.t))).toEqual([
+            expect.closeTo(395, -1.5),
+            expect.closeTo(895, -1.5),
+        ])
     })
 
     it('after Stop in the air, starts again only with the next flight', () => {

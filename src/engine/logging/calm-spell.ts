@@ -17,10 +17,10 @@ export class CalmSpell {
     flatS = 0
     /** The same, while mostly standing. A hovering glider can hold its height, but it keeps shifting about. */
     restS = 0
+    last: Motion
 
     private inBandS = 0
     private standingS = 0
-    private last: Motion
     private lowM = Infinity
     private highM = -Infinity
 

@@ -45,6 +45,17 @@ const heightCleaner = (): ((timeS: number, metres: number) => number) => {
             : NaN
 }
 
+/** Some loggers write one constant value for a height that they cannot measure. */
+function* isConstant(heights: Float64Array): Job<boolean> {
+    let first = NaN
+    for (let i = 0; i < heights.length; i++) {
+        if (Number.isNaN(first)) first = heights[i]
+        else if (Math.abs(heights[i] - first) > 0) return false
+        if (i % (10 * FIXES_PER_STEP) === 0) yield
+    }
+    return true
+}
+
 /** The valid fixes of a log, with times that only rise, clock jumps mended, and no spikes. */
 export function* cleanTrack(raw: Track): Job<Track> {
     const { length } = raw.t
@@ -99,5 +110,11 @@ export function* cleanTrack(raw: Track): Job<Track> {
             lastStepM = movedM
         }
     }
-    return sliceTrack(clean, 0, count)
+    const track = sliceTrack(clean, 0, count)
+    const isBaroStuck = yield* isConstant(track.baroAltM)
+    if (isBaroStuck !== (yield* isConstant(track.gnssAltM))) {
+        const stuck = isBaroStuck ? track.baroAltM : track.gnssAltM
+        stuck.fill(NaN)
+    }
+    return track
 }

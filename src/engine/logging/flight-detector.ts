@@ -27,7 +27,15 @@ const APPROACH_S = 40
 /** How long to wait before calling it a landing. A false one splits a flight, while a late one costs nothing. */
 const AFTER_APPROACH = { restS: 90, walkingS: 240, calmS: 900 }
 const WITHOUT_APPROACH = { restS: 600, walkingS: 900, calmS: 1800 }
+/** Above the take-off, a pilot who stands still is more likely soaring than top landed. */
+const ABOVE_LAUNCH = { heightM: 30, afterApproachS: 900, withoutS: 1800 }
 const WALKED_M = 150
+/** An instrument that is silent for longer was switched off. A crashed app resumes within this time. */
+const SWITCHED_OFF_S = 600
+/** Running after touchdown, or handling the phone, which jolts its barometer, does not last this long. */
+const SPRINT_S = 6
+/** Shorter than this, a pause at the end of a descent is a turn into the wind. */
+const TOUCHDOWN_S = 10
 /** A stop this long and flat may be a change between vehicle and glider. */
 const STOP_S = 40
 /** Where a glider stopped without coming down, it may have been hovering: real ones hold still for up to a minute. */
@@ -47,39 +55,46 @@ export class FlightDetector {
 
     private recent: Motion[] = []
     private calm: CalmSpell | null = null
+    /** The first calm that looked like the ground, since the pilot was last under way. */
+    private touchdown: CalmSpell | null = null
+    private hasStopped = false
     private judge = new RideJudge()
+    private launchM: number | null = null
     private legFromT = 0
     private livelySinceT: number | null = null
     private briskSinceT: number | null = null
     private fastSinceT: number | null = null
+    private offGroundSinceT: number | null = null
 
     push(motion: Motion): DetectorEvent | null {
+        if (this.takeoffT !== null && this.wasSwitchedOff(motion))
+            return this.land()
         this.remember(motion)
         const speedKmh = motion.speedKmh ?? 0
         if (speedKmh > START_SPEED_KMH) this.fastSinceT ??= motion.t
         else this.fastSinceT = null
         if (speedKmh > FOOT_SPEED_KMH) this.briskSinceT ??= motion.t
         else this.briskSinceT = null
+        if (this.isOffTheGround(motion)) this.offGroundSinceT ??= motion.t
+        else this.offGroundSinceT = null
 
-        const calm = this.calm
         if (this.isLively(motion)) {
             this.livelySinceT ??= this.briskSinceT ?? motion.t
             this.calm = null
-            if (this.takeoffT !== null && calm && this.wasStop(calm)) {
-                this.endLeg(calm.first.t)
-                this.beginLeg(this.livelySinceT)
-            }
+            if (this.isUnderWay(motion)) this.goOn(this.livelySinceT)
         } else if (motion.position || motion.heightM !== null) {
             this.calm ??= new CalmSpell(motion, this.cameDown(motion))
             this.calm.push(motion)
             if (this.calm.durationS >= LULL_S) this.livelySinceT = null
+            this.hasStopped ||= this.wasStop(this.calm)
+            const { cameDown, flatS } = this.calm
+            if (this.hasStopped || (cameDown && flatS >= TOUCHDOWN_S))
+                this.touchdown ??= this.calm
         }
 
         if (this.takeoffT === null) return this.takeOff(motion)
         if (!this.calm) this.judge.push(motion)
-        return this.calm && this.hasLanded(this.calm)
-            ? this.land(this.calm.first.t)
-            : null
+        return this.calm && this.hasLanded(this.calm) ? this.land() : null
     }
 
     /** No faster than on foot just now, which may be on the ground. */
@@ -94,14 +109,14 @@ export class FlightDetector {
             calm &&
             (calm.cameDown ||
                 calm.flatS >= Math.min(STOP_S, calm.durationS / 2))
-        const last = landed ? calm.first : this.recent.at(-1)
-        return this.takeoffT !== null && last ? this.land(last.t) : null
+        if (this.takeoffT === null) return null
+        return landed ? this.land() : this.land(this.recent.at(-1)?.t)
     }
 
-    private land(atT: number): DetectorEvent {
-        const t = Math.max(atT, this.legFromT)
+    private land(atT = (this.touchdown ?? this.calm)?.first.t): DetectorEvent {
+        const t = Math.max(atT ?? 0, this.legFromT)
         this.endLeg(t)
-        this.takeoffT = this.fastSinceT = null
+        this.takeoffT = this.fastSinceT = this.livelySinceT = null
         this.recent = []
         return { kind: 'landing', t }
     }
@@ -128,8 +143,32 @@ export class FlightDetector {
         const isBrisk =
             this.briskSinceT !== null &&
             (!this.calm || now.t - this.briskSinceT >= BURST_S * 1000)
+        return isBrisk || this.offGroundSinceT !== null
+    }
+
+    private isUnderWay(now: Motion): boolean {
+        const sinceT = Math.min(
+            this.fastSinceT ?? now.t,
+            this.offGroundSinceT ?? now.t,
+        )
+        return now.t - sinceT >= SPRINT_S * 1000
+    }
+
+    /** What looked like a touchdown was none, or a new leg begins after it. */
+    private goOn(sinceT: number): void {
+        const { touchdown } = this
+        if (this.takeoffT !== null && touchdown && this.hasStopped) {
+            const mayHaveHovered =
+                !touchdown.cameDown && !this.judge.looksLikeRide
+            this.endLeg(touchdown.first.t)
+            this.beginLeg(sinceT, mayHaveHovered)
+        }
+        this.touchdown = null
+        this.hasStopped = false
+    }
+
+    private isOffTheGround(now: Motion): boolean {
         return (
-            isBrisk ||
             (this.takeoffT !== null && now.isAloft === true) ||
             Math.abs(this.climbedM(now, CLIMB_SPAN_S)) >
                 (now.isBarometric ? FOOT_BARO_M : FOOT_GNSS_M)
@@ -145,8 +184,31 @@ export class FlightDetector {
         return calm.restS >= (this.judge.looksLikeRide ? STOP_S : TOP_STOP_S)
     }
 
+    private wasSwitchedOff(now: Motion): boolean {
+        const { calm } = this
+        return (
+            calm !== null &&
+            (calm.cameDown || calm.flatS >= TOUCHDOWN_S) &&
+            now.t - calm.last.t > SWITCHED_OFF_S * 1000
+        )
+    }
+
+    private mayBeSoaring(calm: CalmSpell): boolean {
+        const { first, cameDown } = this.touchdown ?? calm
+        const { heightM, afterApproachS, withoutS } = ABOVE_LAUNCH
+        return (
+            (first.heightM ?? NaN) - (this.launchM ?? NaN) > heightM &&
+            calm.last.t - first.t <
+                (cameDown ? afterApproachS : withoutS) * 1000 &&
+            !this.judge.looksLikeRide
+        )
+    }
+
     private hasLanded(calm: CalmSpell): boolean {
-        const wait = calm.cameDown ? AFTER_APPROACH : WITHOUT_APPROACH
+        if (this.mayBeSoaring(calm)) return false
+        const cameDown =
+            calm.cameDown || (this.hasStopped && this.touchdown?.cameDown)
+        const wait = cameDown ? AFTER_APPROACH : WITHOUT_APPROACH
         // A ride must end soon, or it would run on into the flight that follows it.
         const { restS } = this.judge.looksLikeRide ? AFTER_APPROACH : wait
         return (
@@ -181,16 +243,18 @@ export class FlightDetector {
             Math.min(ruleT, this.livelySinceT ?? ruleT),
         )
         this.takeoffT = t
-        this.calm = null
+        this.calm = this.touchdown = null
+        this.hasStopped = false
         this.beginLeg(t)
-        for (const motion of this.recent)
-            if (motion.t >= t) this.judge.push(motion)
+        const since = this.recent.filter(motion => motion.t >= t)
+        this.launchM = since[0].heightM
+        for (const motion of since) this.judge.push(motion)
         return { kind: 'takeoff', t }
     }
 
-    private beginLeg(t: number): void {
+    private beginLeg(t: number, mayHaveHovered = false): void {
         this.legFromT = t
-        this.judge = new RideJudge()
+        this.judge = new RideJudge(mayHaveHovered)
     }
 
     private endLeg(toT: number): void {

@@ -94,6 +94,11 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
             this.beginFlight(event.t)
         } else if (event) {
             this.emit('landing', event.t)
+            // Start was pressed for the flight, not for the cable car or the ground handling before it.
+            this.isWaiting ||=
+                !this.autoStart &&
+                this.logSinceT !== null &&
+                this.detector.legs.at(-1)?.looksLikeRide === true
             this.finish()
         } else if (this.isWaiting && record.valid) {
             this.open(t)

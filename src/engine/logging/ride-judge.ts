@@ -14,8 +14,9 @@ const CIRCLING_DEG = 500
 const SHORTEST_FLIGHT_S = 20
 const SHORTEST_FLIGHT_M = 60
 const SHORTEST_CLIMB_M = 25
-/** A glider that climbs this far without circling beats along a ridge; a vehicle only goes up. */
-const RIDE_UP_M = 150
+/** A vehicle only goes up. So does a glider just launched into ridge lift, but neither this high nor for this far. */
+const RIDE_UP_M = 400
+const LONG_RIDE = { upM: 150, pathM: 2500 }
 /** Only a cable is this steep and this straight. A speed wing is as steep, but it turns. */
 const CABLE_SLOPE = 0.25
 const CABLE_STRAIGHTNESS = 0.97
@@ -42,6 +43,9 @@ export class RideJudge {
     private upM = 0
     private downM = 0
 
+    /** After a glider has stood still, perhaps in the air, only a long way makes a ride. */
+    constructor(private readonly followsHover = false) {}
+
     push(motion: Motion): void {
         if (this.circled) return
         this.first ??= motion
@@ -53,6 +57,7 @@ export class RideJudge {
     get looksLikeRide(): boolean {
         const { first, start, stride, pathM, upM, downM } = this
         if (this.circled) return false
+        if (this.followsHover && pathM < LONG_RIDE.pathM) return false
         if (!first || !start || !stride) return true
         if (this.lastT - first.t < SHORTEST_FLIGHT_S * 1000) return true
         // A launch into a strong wind goes straight up, which only a barometer can tell from noise.
@@ -64,8 +69,10 @@ export class RideJudge {
         const sinkMs = ((downM - upM) * 1000) / (this.lastT - first.t)
         const slope = (upM + downM) / pathM
         const straightness = distanceM(start, stride) / pathM
+        const isFarUp =
+            upM > RIDE_UP_M || (upM > LONG_RIDE.upM && pathM > LONG_RIDE.pathM)
         return (
-            (upM > RIDE_UP_M && downM < upM / 6) ||
+            (isFarUp && downM < upM / 6) ||
             (slope > CABLE_SLOPE && straightness > CABLE_STRAIGHTNESS) ||
             slope < LEVEL_SLOPE ||
             (slope < ROAD_SLOPE &&

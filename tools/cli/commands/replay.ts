@@ -1,32 +1,26 @@
-import { APP_VERSION } from '@vario/utils/version'
 import { AirspaceWatch } from '@vario/engine/airspace/watch'
 import { DeskFlight } from '@vario/engine/replay/desk-flight'
 import { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import type { GroundSource } from '@vario/types/geo'
-import type { IgcHeader } from '@vario/formats/igc/header'
 import type { LogRecord } from '@vario/engine/logging/flight-logger'
 import { ObstacleWatch } from '@vario/engine/obstacles/watch'
 import { addCoarseLayer } from '../../terrain/coarse'
 import { boundsOf } from '@vario/engine/geo/bounds'
-import { buildProfile } from '@vario/engine/analysis/profile'
 import { finishJob } from '@vario/engine/job'
 import { indexAirspaces } from '@vario/engine/airspace/airspace-index'
 import { indexObstacles } from '@vario/engine/obstacles/obstacle-index'
 import { join } from 'node:path'
+import { loadGeoid } from '@vario/engine/geo/geoid'
 import { loadTerrainFolder } from '../../terrain/folder'
 import { messageOf } from '@vario/utils/errors'
+import { mkdirSync } from 'node:fs'
 import { openInputFile } from '../input-file'
 import { readDataFile } from '@vario/formats/data-file/read'
-import { readLog } from '@vario/engine/book/log-contents'
 import { readWithinLimit } from '@vario/formats/limits'
-import { scoreFlight } from '@vario/engine/scoring/solve'
-import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
 import { trackFeed } from '@vario/engine/replay/track-feed'
 import type { FlightState, Track } from '@vario/types/flight'
-import { type Geoid, loadGeoid } from '@vario/engine/geo/geoid'
 import { type IgcFile, readIgc } from '@vario/formats/igc/read'
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs'
-import { igcBaseName, igcFixLine, igcHeading } from '@vario/formats/igc/write'
+import { flightIn, writeLog } from '../replay-logs'
 
 interface Options {
     out: string
@@ -148,44 +142,6 @@ const windWatcher = (): Watcher => {
     }
 }
 
-/** A log takes the day's first free number, so that nothing in the folder is overwritten. */
-const writeLog = (
-    folder: string,
-    records: LogRecord[],
-    source: IgcHeader,
-    geoid: Geoid,
-): void => {
-    const firstT = records[0].t
-    let flightOfDay = 1
-    const path = (extension: string): string =>
-        join(folder, igcBaseName(firstT, flightOfDay) + extension)
-    while (existsSync(path('.igc')) || existsSync(path('.kml'))) flightOfDay++
-
-    const { pilot, glider } = source
-    const igc = Buffer.from(
-        igcHeading({
-            firstT,
-            flightOfDay,
-            pilot,
-            glider,
-            appVersion: APP_VERSION,
-            device: 'command line',
-            isReplay: true,
-        }) + records.map(igcFixLine).join(''),
-    )
-    writeFileSync(path('.igc'), igc)
-    if (!records.some(record => record.valid)) return
-    const { track } = finishJob(readLog(igc)).main
-    const flight = {
-        name: `${igcBaseName(firstT, flightOfDay)} (replay)`,
-        profile: finishJob(buildProfile(track, geoid)),
-    }
-    writeFileSync(
-        path('.kml'),
-        finishJob(scoredFlightKml(flight, finishJob(scoreFlight(track)))),
-    )
-}
-
 export const replay = async (path: string, options: Options): Promise<void> => {
     const { track, header } = await readFlight(path)
     const geoid = await loadGeoid()
@@ -199,8 +155,8 @@ export const replay = async (path: string, options: Options): Promise<void> => {
 
     const events: (Event & { t: number })[] = []
     const desk = new DeskFlight(geoid, ground)
-    desk.logger.on('takeoff', t => events.push({ t, event: 'takeoff' }))
-    desk.logger.on('landing', t => events.push({ t, event: 'landing' }))
+    const landed = new Set<LogRecord[] | undefined>()
+    desk.logger.on('landing', () => landed.add(desk.logs.at(-1)))
     desk.computer.on('second', state => {
         const { t } = state
         if (t !== null)
@@ -209,11 +165,28 @@ export const replay = async (path: string, options: Options): Promise<void> => {
     })
     desk.fly(trackFeed(track, geoid))
 
-    for (const records of desk.logs)
-        writeLog(options.out, records, header, geoid)
+    const logs = desk.logs.map(records => ({
+        records,
+        flight: flightIn(records),
+    }))
+    const hasFlight = logs.some(({ flight }) => flight?.looksLikeRide === false)
+    for (const { records, flight } of logs) {
+        const isApart = hasFlight && flight?.looksLikeRide !== false
+        const folder = isApart ? join(options.out, 'rides') : options.out
+        writeLog(folder, records, flight, header, geoid)
+        if (isApart || !flight) continue
+        const { t } = flight.track
+        events.push({ t: t[0], event: 'takeoff' })
+        const endT = t[t.length - 1]
+        // A ride home may last to the end of the file.
+        const goesOn = records.some(
+            each => each.valid && each.t > endT + 10_000,
+        )
+        if (landed.has(records) || goesOn)
+            events.push({ t: endT, event: 'landing' })
+    }
     if (desk.logs.length === 0)
         console.error(`warning: ${path} never takes off, so no log was written`)
-    // A take-off or landing is certain only some time after it happened.
     events.sort((a, b) => a.t - b.t)
     process.stdout.write(
         events
