@@ -56,6 +56,18 @@ describe('learning the phone', () => {
         },
     )
 
+    it('does not overshoot the first climb while it finds a long delay', () => {
+        const step: Phase[] = [
+            { kind: 'straight', durationS: 120 },
+            { kind: 'straight', durationS: 15, climbMs: 1.9 },
+        ]
+        for (const seed of [0, 1, 2, 3]) {
+            const phone = { baroDelayS: 3.9, accelScale: 0.98 }
+            const run = flown(flightOf(step, { phone, seed }))
+            expect(worstError(run.between(121.2))).toBeLessThan(0.35)
+        }
+    })
+
     it('finds a barometer that is smoothed over seconds', () => {
         const phone = { ...onehz, baroDelayS: 1, baroSmoothingS: 2 }
         const run = flown(flightOf(phases, { phone }))

@@ -11,6 +11,8 @@ const GUESS_COST = 12
 const REMEMBERED_COST = 40
 /** A delay this far behind the best is no explanation for a surprising sample. */
 const RULED_OUT_COST = 80
+/** Until the delay is learned, one this close behind the best may well be the true one. */
+export const RIVAL_COST = 20
 /** Old evidence fades once the delay is known this well, so that new evidence always counts. */
 const FINEST_SD_S = 0.004
 const LEARNED_SD_S = 0.03
@@ -50,12 +52,13 @@ export class DelayScores {
         return middle + (offset * (after - before + offset * bend)) / 2
     }
 
-    /** The smallest miss that a delay still in the running has. */
-    leastMiss(misses: Float64Array): number {
-        let least = Math.abs(this.pick(index => misses[index]))
+    /** The miss nearest to zero among the delays that are less than `cost` behind the best. */
+    leastMiss(misses: Float64Array, cost = RULED_OUT_COST): number {
+        let least = this.pick(index => misses[index])
         for (let index = 0; index < DELAY_COUNT; index++) {
-            if (this.costs[index] < RULED_OUT_COST)
-                least = Math.min(least, Math.abs(misses[index]))
+            const miss = misses[index]
+            if (this.costs[index] < cost && miss * miss < least * least)
+                least = miss
         }
         return least
     }

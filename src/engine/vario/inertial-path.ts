@@ -10,6 +10,8 @@ const MAX_FORCE = 160
 const KNOCK_ACCEL = 25
 /** Force that lasts this long is a turn or a surge, not a shake. */
 const SWING_S = 0.7
+/** A surge of more than this is no error of the accelerometer. */
+const REAL_SURGE = 1.2
 /** About how long phones' attitude filters take to lean towards a banked vertical. */
 const LEAN_S = 8
 
@@ -44,6 +46,8 @@ export class InertialPath {
     readonly biasVariance = new Trace()
     /** The time of the last usable sample. */
     sampleS = -Infinity
+    /** When the climb last changed beyond doubt. */
+    surgedS = -Infinity
     /** What the accelerometer is believed to read at rest; it fills gaps. */
     restingAccel = 0
 
@@ -129,6 +133,7 @@ export class InertialPath {
             ((north - this.swingNorth) * dt) / SWING_S)
         const held = Math.sqrt(swingEast * swingEast + swingNorth * swingNorth)
         const surge = (this.surge += ((accel - this.surge) * dt) / SWING_S)
+        if (Math.abs(surge) > REAL_SURGE) this.surgedS = step / STEP_HZ
         this.lean += ((held / GRAVITY - this.lean) * dt) / LEAN_S
 
         turn.now += Math.sqrt(sideways2) * this.lean * dt

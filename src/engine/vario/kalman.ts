@@ -3,7 +3,12 @@ import type { InertialPath } from './inertial-path'
 import type { PhoneTraits } from './phone-traits'
 import { Refusals } from './refusals'
 import { BIAS, CLIMB, Covariance, HEIGHT, TURN } from './covariance'
-import { DELAY_COUNT, DELAY_STEP_S, DelayScores } from './delay-scores'
+import {
+    DELAY_COUNT,
+    DELAY_STEP_S,
+    DelayScores,
+    RIVAL_COST,
+} from './delay-scores'
 import { SLOTS, STEP_HZ, Trace } from './trace'
 
 const DELAY_STEPS = DELAY_STEP_S * STEP_HZ
@@ -161,7 +166,7 @@ export class Kalman {
         const spread = covariance.variance(HEIGHT)
         const sd = Math.sqrt(spread + noise.variance)
         const gateM = Math.max(GATE_M, GATE_SD * sd)
-        const leastMiss = delays.leastMiss(misses)
+        const leastMiss = Math.abs(delays.leastMiss(misses))
         const expected = spread + noise.whiteVariance
         const lastMiss = delays.pick(index => misses[index])
         if (leastMiss > gateM) this.refuse(timeS, gateM)
@@ -176,7 +181,13 @@ export class Kalman {
             if (spread < UNKNOWN_CLIMB)
                 noise.add(timeS, miss, noise.variance / sd ** 2)
             this.correct(variance)
-            this.watchDrift(dt, miss / Math.sqrt(expected))
+            // After a surge, a wrong guess at the delay must not pass for drift.
+            const guessing =
+                !delays.learned && timeS - this.path.surgedS < LONGEST_DELAY_S
+            const driftM = guessing
+                ? delays.leastMiss(misses, RIVAL_COST)
+                : miss
+            this.watchDrift(dt, driftM / Math.sqrt(expected))
         }
         this.carryToPresent()
         if (timeS - this.startS < SETTLING_S) return 0
