@@ -76,6 +76,7 @@ describe('an .hgt tile', () => {
             /holds 1000 bytes, but an .hgt tile has 2884802/,
             () => bytes.subarray(0, 1000),
         ],
+        ['N45E006.hgt.zip', /not the archive/, () => Buffer.from('<html>')],
         ['alps.hgt', /name does not say where/, () => bytes],
         ['N95E006.hgt', /name does not say where/, () => bytes],
         [

@@ -18,6 +18,8 @@ interface ProfileGlideProps {
 
 /** Keeps a near crest's label clear of the pilot's and the scale's. */
 const CREST_LABEL_FROM = 135
+/** About half of that label's width. */
+const CREST_LABEL_HALF = 48
 
 /** The glide over a profile: its line and margin, the crest that matters, and how it ends. */
 const ProfileGlide: React.FC<ProfileGlideProps> = ({
@@ -50,6 +52,8 @@ const ProfileGlide: React.FC<ProfileGlideProps> = ({
         : crest && (!crest.certain || crest.clearanceM < marginM)
           ? caution
           : ink
+    const labelY = crest ? y(crest.elevM) + (ridge ? -8 : 20) : 0
+    const labelEdge = CREST_LABEL_FROM - CREST_LABEL_HALF
     const arrives =
         glide &&
         glide.blockedAtM === null &&
@@ -121,13 +125,17 @@ const ProfileGlide: React.FC<ProfileGlideProps> = ({
                             ...pointAt(crest.atM),
                             x(crest.atM),
                             y(crest.elevM),
+                            // A label that was moved aside may stand over another crest.
+                            ...(x(crest.atM) < labelEdge
+                                ? [labelEdge, labelY - 4]
+                                : []),
                         ])}
                         color={crestColor}
                         halo={panel}
                     />
                     <HaloText
                         x={Math.max(x(crest.atM), CREST_LABEL_FROM)}
-                        y={ridge ? y(crest.elevM) - 8 : y(crest.elevM) + 20}
+                        y={labelY}
                         within={right}
                         text={`Ridge ${roughUnless(crest.certain, signed(units.altitude.text(crest.clearanceM)))}`}
                         color={crestColor}

@@ -8,6 +8,7 @@ import { View } from 'react-native'
 import { useGlideTarget } from '@vario/hooks/terrain-actions/use-glide-target'
 import { useHeightAboveGround } from '@vario/hooks/use-height-above-ground'
 import { useOutlook } from '@vario/hooks/terrain-view/use-outlook'
+import { useSize } from '@vario/hooks/use-size'
 import { useUnits } from '@vario/hooks/use-units'
 import { corner, space, themedStyles, touch, usePalette } from '@vario/theme'
 import { roughUnless, signed, verdictWords } from '@vario/utils/glide-words'
@@ -17,14 +18,19 @@ interface GlidePanelProps {
     onChooseTarget: () => void
 }
 
+const ROW_HEIGHT = 72
+
 const useStyles = themedStyles(palette => ({
     panel: { flexGrow: 1, gap: space.xs },
     figures: {
         flexDirection: 'row',
         flexGrow: 1,
         gap: space.xs,
-        minHeight: 72,
+        minHeight: ROW_HEIGHT,
     },
+    stacked: { flexDirection: 'column' },
+    pair: { flex: 2, flexDirection: 'row', gap: space.xs },
+    pairAbove: { flex: 1 },
     verdict: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -48,6 +54,9 @@ const GlidePanel: React.FC<GlidePanelProps> = ({
     const [target] = useGlideTarget()
     const above = useHeightAboveGround()
     const { glide, touchdown } = useOutlook(situation) ?? {}
+    const [room, onLayout] = useSize()
+    // Sideways there is height to spare, and the arrival gets a row of its own.
+    const isStacked = room.height >= 1.8 * ROW_HEIGHT
     const words = glide && verdictWords(glide, units)
     const tone = words ? 'onFill' : 'ink'
     const headline =
@@ -61,35 +70,43 @@ const GlidePanel: React.FC<GlidePanelProps> = ({
 
     return (
         <View style={styles.panel}>
-            <View style={styles.figures}>
-                <Instrument
-                    label="Above ground"
-                    testID="terrain-height"
-                    digits={4}
-                    unit={units.altitude.unit}
-                    value={roughUnless(
-                        above?.certain ?? true,
-                        units.altitude.number(above?.heightM),
-                    )}
-                    tone={above?.certain === false ? 'caution' : 'ink'}
-                    note={above?.certain === false ? 'rough guess' : undefined}
-                />
-                <Instrument
-                    label="Touchdown"
-                    testID="terrain-touchdown"
-                    digits={4}
-                    unit={units.distance.unit}
-                    value={roughUnless(
-                        touchdown?.certain ?? true,
-                        units.distance.number(
-                            touchdown && touchdown.atM / 1000,
-                        ),
-                    )}
-                    tone={touchdown?.certain === false ? 'caution' : 'ink'}
-                    note={
-                        touchdown?.certain === false ? 'unchecked' : undefined
-                    }
-                />
+            <View
+                style={[styles.figures, isStacked && styles.stacked]}
+                onLayout={onLayout}>
+                <View style={[styles.pair, isStacked && styles.pairAbove]}>
+                    <Instrument
+                        label="Above ground"
+                        testID="terrain-height"
+                        digits={4}
+                        unit={units.altitude.unit}
+                        value={roughUnless(
+                            above?.certain ?? true,
+                            units.altitude.number(above?.heightM),
+                        )}
+                        tone={above?.certain === false ? 'caution' : 'ink'}
+                        note={
+                            above?.certain === false ? 'rough guess' : undefined
+                        }
+                    />
+                    <Instrument
+                        label="Touchdown"
+                        testID="terrain-touchdown"
+                        digits={4}
+                        unit={units.distance.unit}
+                        value={roughUnless(
+                            touchdown?.certain ?? true,
+                            units.distance.number(
+                                touchdown && touchdown.atM / 1000,
+                            ),
+                        )}
+                        tone={touchdown?.certain === false ? 'caution' : 'ink'}
+                        note={
+                            touchdown?.certain === false
+                                ? 'unchecked'
+                                : undefined
+                        }
+                    />
+                </View>
                 <Instrument
                     label="Arrival"
                     testID="terrain-arrival"

@@ -19,7 +19,8 @@ const useStyles = themedStyles(palette => ({
     fill: { flex: 1 },
     legend: {
         position: 'absolute',
-        top: space.xs,
+        // Under the map's scale bar; the bottom corners are the base map's credits'.
+        top: 36,
         left: space.xs,
         paddingHorizontal: 6,
         paddingVertical: 2,

@@ -67,6 +67,10 @@ const tilesIn = async (file: InputFile): Promise<PackedTile[]> => {
     }
     // A bare tile whose first height is 8,075 m begins like gzip.
     const gzip = first === 0x1f && second === 0x8b && !sideOfTile(file.size)
+    if (!gzip && !sideOfTile(file.size) && /\.(zip|gz)$/i.test(file.name))
+        throw new Error(
+            'it is not the archive that its name promises; a download that needs a login saves a web page instead',
+        )
     if (!gzip) checkTileBytes(file.size)
     const name = nameOrRefuse(file.name)
     const packing: Packing = {
