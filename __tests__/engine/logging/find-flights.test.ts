@@ -86,6 +86,7 @@ describe('the airborne part of a log', () => {
         ['a gap', fixes.filter((_, i) => i < 100 || i > 250)],
         ['a clock that jumps on', shifted(200, Infinity, 3_600_000)],
         ['a clock that jumps back', shifted(200, Infinity, -3_600_000)],
+        ['a clock that steps back by 25 s', shifted(200, Infinity, -25_000)],
         ['a clock that is wrong for a while', shifted(200, 230, 3_600_000)],
         ['one wrong time on the ground', shifted(20, 21, 3_600_000)],
     ])('is found in a file with %s', (_name, logged) =>

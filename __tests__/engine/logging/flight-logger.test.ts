@@ -154,6 +154,13 @@ describe('starting and ending by itself', () => {
         ['swinging by 4 m', hover(25, 4)],
         ['dead still for 28 minutes', hover(28, 0)],
         [
+            'creeping along below the take-off',
+            [
+                glide(150),
+                ...hover(15, 8).map(phase => ({ ...phase, headingDeg: 185 })),
+            ],
+        ],
+        [
             'dead still high up, after a descent',
             [climb(120, 1.5), glide(40), ...hover(14, 0)],
         ],

@@ -11,13 +11,15 @@ import {
 
 /** Each entry keeps a copy of the file. A day of more hops than this, as on a training hill, is one entry. */
 const MOST_ENTRIES = 12
+/** A ride this long may be a flight that was misjudged, so the pilot gets to see it. */
+const LONG_RIDE_MS = 5 * 60_000
 
 export interface LogContents {
     header: IgcHeader
     fingerprint: string
     /** The log as one entry. */
     main: FoundFlight
-    /** Each flight as an entry of its own; a log without a flight is still one entry. */
+    /** Each flight and long ride as an entry of its own; a log without a flight is still one entry. */
     flights: FoundFlight[]
 }
 
@@ -26,14 +28,17 @@ export function* readLog(bytes: Uint8Array): Job<LogContents> {
     const track = yield* cleanTrack(logged)
     const found = yield* findFlights(track)
     const main = mainFlight(track, found)
-    const flights = found.filter(each => !each.looksLikeRide)
+    const entries = found.filter(
+        ({ track: { t }, looksLikeRide }) =>
+            !looksLikeRide || t[t.length - 1] - t[0] >= LONG_RIDE_MS,
+    )
+    const flights = [entries, found.filter(each => !each.looksLikeRide)].find(
+        ({ length }) => length > 0 && length <= MOST_ENTRIES,
+    )
     return {
         header,
         fingerprint: fingerprintOf(track),
         main,
-        flights:
-            flights.length > 0 && flights.length <= MOST_ENTRIES
-                ? flights
-                : [main],
+        flights: flights ?? [main],
     }
 }

@@ -21,6 +21,8 @@ export class CalmSpell {
 
     private inBandS = 0
     private standingS = 0
+    private hasRisen = false
+    private hasSunk = false
     private lowM = Infinity
     private highM = -Infinity
 
@@ -32,7 +34,9 @@ export class CalmSpell {
         this.last = first
     }
 
+    /** Going up and down while drifting along is what soaring does; a walk is level, or follows one slope. */
     get walkedM(): number {
+        if (this.hasRisen && this.hasSunk) return 0
         const from = this.first.position
         const to = this.last.position
         return from && to ? distanceM(from, to) : 0
@@ -50,6 +54,8 @@ export class CalmSpell {
             this.highM = Math.max(this.highM, heightM)
             const bandM = motion.isBarometric ? BARO_BAND_M : GNSS_BAND_M
             if (this.highM - this.lowM > bandM) {
+                if (heightM === this.highM) this.hasRisen = true
+                else this.hasSunk = true
                 this.lowM = this.highM = heightM
                 this.inBandS = this.standingS = 0
             }

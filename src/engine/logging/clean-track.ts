@@ -9,7 +9,12 @@ export const LONGEST_STEP_S = 30
 const LONGEST_STEP_MS = LONGEST_STEP_S * 1000
 /** Faster than a walk, so that standing through a gap is not taken for a clock jump. */
 const MOVING_MS = 4
+/** A smaller step back is a fix that was written late or twice. */
+const STEP_BACK_MS = 3000
 const FIXES_PER_STEP = 200
+
+const isOutOfStep = (stepMs: number): boolean =>
+    stepMs > LONGEST_STEP_MS || stepMs < -STEP_BACK_MS
 
 export const blankTrack = (
     length: number,
@@ -80,20 +85,24 @@ export function* cleanTrack(raw: Track): Job<Track> {
             raw.lon[i],
         )
         let stepMs = raw.t[i] + shiftMs - t[last]
-        if (Math.abs(stepMs) > LONGEST_STEP_MS) {
+        if (isOutOfStep(stepMs)) {
             // A time stamp that is wrong on its own is left out.
-            if (Math.abs(raw.t[i + 1] + shiftMs - t[last]) <= LONGEST_STEP_MS)
+            if (
+                i + 1 < length &&
+                !isOutOfStep(raw.t[i + 1] + shiftMs - t[last])
+            )
                 continue
             // In a true gap a glider gets somewhere; here it has only made its usual step.
             const flewOn =
                 raw.valid[i - 1] === 1 &&
+                raw.t[i - 1] + shiftMs === t[last] &&
                 !(
                     Math.abs(raw.gnssAltM[i] - raw.gnssAltM[i - 1]) > lastStepM
                 ) &&
                 lastStepMs <= LONGEST_STEP_MS &&
                 lastStepM > (MOVING_MS * lastStepMs) / 1000 &&
                 movedM < 2 * lastStepM
-            if (stepMs < 0 || flewOn) {
+            if (stepMs < -LONGEST_STEP_MS || flewOn) {
                 shiftMs += Math.min(lastStepMs, LONGEST_STEP_MS) - stepMs
                 stepMs = raw.t[i] + shiftMs - t[last]
             }

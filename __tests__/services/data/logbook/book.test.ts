@@ -105,6 +105,17 @@ describe('import', () => {
         )
     })
 
+    it('keeps a long ride beside a flight, since it may be misjudged', async () => {
+        const app = await new Phone().launch()
+        const day = [overGround(400, 20), stand(200), ...SHORT_FLIGHT]
+        await app.importFlights([namedFile('day.igc', simulatedIgc(day))])
+        await app.idle()
+        expect(await app.listFlights()).toMatchObject([
+            { isRide: false, durationS: expect.closeTo(300, -1.3) },
+            { isRide: true, durationS: expect.closeTo(400, -1.3) },
+        ])
+    })
+
     it('brings back the one flight of a file that the book lacks', async () => {
         const app = await new Phone().launch()
         const file = namedFile('day.igc', TWO_IN_ONE)
