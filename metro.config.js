@@ -7,7 +7,7 @@ execFileSync(process.execPath, [require.resolve('./tools/build/globe')], {
 })
 
 const config = getDefaultConfig(__dirname)
-// `wasm` is the browser's SQLite; `bin` is bundled data such as terrain.
-config.resolver.assetExts.push('wasm', 'bin')
+// `wasm` is the browser's SQLite; `bin` is bundled data such as terrain, and `md` its licences.
+config.resolver.assetExts.push('wasm', 'bin', 'md')
 
 module.exports = config

@@ -1,3 +1,6 @@
+import { CUP_SAMPLE } from '../fixtures/aero'
+import { upload } from './support/book'
+import { type Locator, type Page, expect, test } from '@playwright/test'
 import {
     button,
     goBack,
@@ -5,9 +8,9 @@ import {
     openSetting,
     openTab,
     pick,
+    setReplaySpeed,
     startReplay,
 } from './support/app'
-import { expect, test } from '@playwright/test'
 
 const SIZES = [
     [360, 640],
@@ -17,38 +20,156 @@ const SIZES = [
     [820, 1180],
     [1180, 820],
 ]
-const FIELDS = ['vario-value', 'altitude', 'speed', 'heading', 'wind']
+const FIELDS = [
+    'vario-value',
+    'altitude',
+    'speed',
+    'heading',
+    'wind',
+    'open-distance',
+    'three-tp-distance',
+    'triangle-distance',
+    'required-glide',
+]
+const OVER_THE_DEMO =
+    'AC D\nAN Cumberland terminal area, sector 4 north\nAL GND\nAH FL195\nV X=36:30:00 N 084:15:00 W\nDC 10\n'
 
-test('the flight screen shows every field and button, with no scrolling, from a small phone to a tablet', async ({
-    page,
-}) => {
-    await page.goto('/')
-    for (const field of FIELDS)
-        await expect(page.getByTestId(field)).toHaveText('–')
-    await startReplay(page, 30)
-    await expect(button(page, 'Stop logging')).toBeVisible()
+/** What a pilot could not read or press: cut texts, and buttons that are small or off the screen. */
+const faults = (page: Page) =>
+    page.evaluate(() => {
+        const cut = [...document.querySelectorAll<HTMLElement>('[dir=auto]')]
+            .filter(
+                text =>
+                    text.clientWidth > 0 && text.scrollWidth > text.clientWidth,
+            )
+            .map(text => text.innerText)
+        const awkward = [
+            ...document.querySelectorAll<HTMLElement>('[role=button]'),
+        ].filter(each => {
+            const box = each.getBoundingClientRect()
+            return (
+                each.checkVisibility() &&
+                !each.closest('[aria-hidden=true]') &&
+                (Math.min(box.width, box.height) < 55.5 ||
+                    box.bottom > innerHeight ||
+                    box.right > innerWidth)
+            )
+        })
+        return [...cut, ...awkward.map(each => each.ariaLabel)]
+    })
 
+const fontSize = (page: Page, field: string) =>
+    page
+        .getByTestId(field)
+        .evaluate(value => parseFloat(getComputedStyle(value).fontSize))
+
+const expectReadable = async (page: Page) => {
     for (const [width, height] of SIZES) {
         await page.setViewportSize({ width, height })
         for (const field of FIELDS)
             await expect(page.getByTestId(field)).toBeInViewport({ ratio: 1 })
         await expect(async () => {
-            const boxes = await page.getByRole('button').evaluateAll(buttons =>
-                buttons.map(each => ({
-                    name: each.ariaLabel,
-                    ...each.getBoundingClientRect().toJSON(),
-                })),
+            expect(await faults(page)).toEqual([])
+            const [vario, altitude, ...others] = await Promise.all(
+                FIELDS.map(field => fontSize(page, field)),
             )
-            expect(boxes.length).toBeGreaterThanOrEqual(9)
-            expect(
-                boxes.filter(
-                    box =>
-                        Math.min(box.width, box.height) < 55.5 ||
-                        box.bottom > height ||
-                        box.right > width,
-                ),
-            ).toEqual([])
-        }).toPass({ timeout: 10_000 })
+            expect(vario).toBeGreaterThan(altitude)
+            expect(altitude).toBeGreaterThan(Math.max(...others))
+            expect(Math.min(...others)).toBeGreaterThanOrEqual(18)
+        }, `at ${width} x ${height}`).toPass({ timeout: 10_000 })
+    }
+}
+
+test('a new user sees dashes and the demo, and then every field and button, from a small phone to a tablet', async ({
+    page,
+}) => {
+    await page.goto('/')
+    for (const field of FIELDS)
+        await expect(page.getByTestId(field)).toHaveText('–')
+    await button(page, 'Try the demo').click()
+    await expect(button(page, 'Stop logging')).toBeVisible({ timeout: 60_000 })
+    await expectReadable(page)
+})
+
+test('every field stays readable under a banner, with a target, in feet and knots', async ({
+    page,
+}) => {
+    await page.goto('/setup/import')
+    await pick(
+        page,
+        () => button(page, 'Import files').click(),
+        upload('area.txt', Buffer.from(OVER_THE_DEMO)),
+        upload('task.cup', Buffer.from(CUP_SAMPLE)),
+    )
+    await expect(page.getByText(/^Imported .*:/)).toHaveCount(2)
+    await goBack(page)
+    await openSetting(page, 'Waypoints and routes')
+    await page.getByRole('radio', { name: 'Valley run' }).click()
+    await openSetting(page, 'Units')
+    for (const [kind, unit] of [
+        ['Climb', 'kt'],
+        ['Altitude', 'ft'],
+        ['Speed', 'kt'],
+        ['Distance', 'nm'],
+    ])
+        await page
+            .getByRole('radiogroup', { name: kind })
+            .getByRole('radio', { name: unit, exact: true })
+            .click()
+    await startReplay(page, 30)
+    await expect(page.getByTestId('wind-fullCircle')).toBeVisible({
+        timeout: 60_000,
+    })
+    await setReplaySpeed(page, 1)
+    await page.getByTestId('required-glide').click()
+    await button(page, /Far meadow/).click()
+
+    await expect(page.getByText(/^Inside airspace/)).toBeVisible()
+    await expectReadable(page)
+})
+
+test('a dialog stays open when the phone is turned', async ({ page }) => {
+    await page.goto('/')
+    await button(page, /^Open/).click()
+    await page.setViewportSize({ width: 844, height: 390 })
+    await expect
+        .poll(async () => (await page.getByTestId('altitude').boundingBox())?.x)
+        .toBeGreaterThan(400)
+    await expect(page.getByRole('dialog')).toContainText('XContest score')
+})
+
+test('a message covers neither an instrument nor the test slider', async ({
+    page,
+}) => {
+    const boxOf = async (part: Locator) => (await part.boundingBox())!
+    const message = page.getByText(/^Live track on\./)
+    await page.goto('/')
+    await button(page, 'Live track off').click()
+    expect((await boxOf(message)).y).toBeLessThan(56)
+
+    await page.goto('/settings/sound')
+    await page.getByRole('textbox', { name: 'Lift', exact: true }).fill('0.3')
+    await button(page, 'Save').click()
+    const saved = await boxOf(page.getByText(/^Saved as/))
+    const slider = await boxOf(
+        page.getByRole('slider', { name: 'Test climb rate' }),
+    )
+    expect(saved.y + saved.height).toBeLessThan(slider.y)
+})
+
+test('About holds the credits and licences of the bundled data in full', async ({
+    page,
+}) => {
+    await page.goto('/settings/about')
+    for (const [row, words] of [
+        [/^Terrain/, 'Norway terrain data © Kartverket'],
+        [/^Geoid/, 'Nicolas Vanhoren'],
+        [/^World imagery/, 'Jeffrey Whitaker'],
+        [/^Globe/, 'CesiumJS Contributors'],
+    ] as const) {
+        await button(page, row).click()
+        await expect(page.getByRole('dialog')).toContainText(words)
+        await button(page, 'Close').click()
     }
 })
 

@@ -24,7 +24,7 @@ test('pitfall scoring: the demo flight is guided to close its FAI triangle, unde
     await expect(dialog).toContainText(/5 % limit[\d.]+ kmReached/, {
         timeout: 120_000,
     })
-    await button(page, 'Done').click()
+    await button(page, 'Close').click()
 
     await expect(button(page, /^FAI [\d.]+ km/).first()).toBeVisible()
     await expect

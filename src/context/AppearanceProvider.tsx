@@ -1,5 +1,6 @@
 import { PaletteContext } from './palette-context'
 import { PaperProvider } from 'react-native-paper'
+import { paperSettings } from '@vario/theme/paper-settings'
 import { paperThemeOf } from '@vario/theme/library-themes'
 import { useThemeChoice } from '@vario/hooks/use-preferences'
 import React, { useMemo } from 'react'
@@ -22,7 +23,9 @@ const AppearanceProvider: React.FC<React.PropsWithChildren> = ({
             <StatusBar
                 barStyle={palette.dark ? 'light-content' : 'dark-content'}
             />
-            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+            <PaperProvider theme={paperTheme} settings={paperSettings}>
+                {children}
+            </PaperProvider>
         </PaletteContext.Provider>
     )
 }

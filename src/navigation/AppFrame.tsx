@@ -1,7 +1,6 @@
 import BannerStrip from '@vario/components/organisms/BannerStrip'
 import { NavigationContainer } from '@react-navigation/native'
 import RootNavigator from './RootNavigator'
-import SnackbarHost from '@vario/components/organisms/SnackbarHost'
 import { View } from 'react-native'
 import { linking } from './linking'
 import { navigationThemeOf } from '@vario/theme/library-themes'
@@ -12,7 +11,7 @@ const useStyles = themedStyles(palette => ({
     frame: { flex: 1, backgroundColor: palette.ground },
 }))
 
-/** The navigators, with the alerts and messages that show on every screen. */
+/** The navigators, with the alerts that show on every screen. */
 const AppFrame: React.FC = () => {
     const styles = useStyles()
     const palette = usePalette()
@@ -24,7 +23,6 @@ const AppFrame: React.FC = () => {
                     <RootNavigator />
                 </NavigationContainer>
             </BannerStrip>
-            <SnackbarHost />
         </View>
     )
 }

@@ -45,7 +45,7 @@ const StackHeader: React.FC<StackHeaderProps> = ({ options, onBack }) => {
                 <Copy
                     variant="title"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.4}
+                    maxFontSizeMultiplier={1.2}
                     style={[styles.title, !onBack && styles.indented]}>
                     {options.title}
                 </Copy>

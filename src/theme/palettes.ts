@@ -10,6 +10,8 @@ export interface Palette {
     inkSoft: string
     accent: string
     second: string
+    /** The icons of rows and empty states. */
+    emblem: string
     lift: string
     sink: string
     danger: string
@@ -30,6 +32,7 @@ export const darkPalette: Palette = {
     inkSoft: '#cec9bd',
     accent: '#ffd600',
     second: '#7ac6ff',
+    emblem: '#7ac6ff',
     lift: '#5fe56c',
     sink: '#7ac6ff',
     danger: '#ffb4ab',
@@ -46,6 +49,7 @@ export const lightPalette: Palette = {
     inkSoft: '#3f4850',
     accent: '#004f7c',
     second: '#5c4d00',
+    emblem: '#004f7c',
     lift: '#0b5c1e',
     sink: '#004f7c',
     danger: '#9c0010',

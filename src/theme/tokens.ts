@@ -12,5 +12,9 @@ export const typeWeight = { plain: '400', strong: '700', heavy: '900' } as const
 /** The smallest target on the ground, and in flight. */
 export const touch = { ground: 44, flight: 56 } as const
 
+/** An instrument's label, by the window's shorter side. */
+export const labelSizeFor = (side: number): number =>
+    side < 380 ? 11 : side < 600 ? 12 : 18
+
 /** Forms and lists stop growing here on a tablet. */
 export const READABLE_WIDTH = 720

@@ -14,6 +14,7 @@ jest.mock('@vario/services/network/live', () => ({
     postBatch: jest.fn(async () => {}),
 }))
 jest.mock('@vario/components/molecules/UnsavedGuard', () => () => null)
+jest.mock('@vario/components/atoms/SnackbarHost', () => () => null)
 jest.useFakeTimers()
 
 // The long limit is for a first run, which compiles React Native as it renders.

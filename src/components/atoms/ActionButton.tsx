@@ -8,6 +8,8 @@ interface ActionButtonProps {
     onPress: () => void
     /** One `solid` button a screen: its main action. */
     kind?: 'solid' | 'outline' | 'plain'
+    /** `flight` is large enough for gloves. */
+    size?: keyof typeof touch
     destructive?: boolean
     icon?: string
     busy?: boolean
@@ -22,7 +24,8 @@ const MODES = {
 } as const
 
 const styles = StyleSheet.create({
-    content: { minHeight: touch.ground },
+    ground: { minHeight: touch.ground },
+    flight: { minHeight: touch.flight },
     label: {
         fontWeight: typeWeight.strong,
         fontSize: 15,
@@ -35,6 +38,7 @@ const ActionButton: React.FC<ActionButtonProps> = ({
     label,
     onPress,
     kind = 'solid',
+    size = 'ground',
     destructive,
     icon,
     busy,
@@ -52,7 +56,8 @@ const ActionButton: React.FC<ActionButtonProps> = ({
             accessibilityLabel={label}
             buttonColor={kind === 'solid' ? color : undefined}
             textColor={kind === 'solid' ? palette.onFill : color}
-            contentStyle={styles.content}
+            contentStyle={styles[size]}
+            maxFontSizeMultiplier={1.4}
             labelStyle={[styles.label, (icon || busy) && styles.labelAfterIcon]}
             style={style}
             onPress={() => onPress()}>

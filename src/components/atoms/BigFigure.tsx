@@ -1,4 +1,6 @@
+import { DASH } from '@vario/utils/units'
 import React from 'react'
+import { fontSizeToFit } from '@vario/utils/figure-width'
 import { StyleSheet, Text, View } from 'react-native'
 import { type Tone, typeWeight, usePalette } from '@vario/theme'
 
@@ -15,11 +17,9 @@ interface BigFigureProps {
     testID?: string
 }
 
-/** A bold tabular digit's width, in font sizes. A decimal point takes half of it. */
-const DIGIT_WIDTH = 0.62
-
 const styles = StyleSheet.create({
     block: { alignItems: 'center' },
+    line: { justifyContent: 'center' },
     text: {
         fontWeight: typeWeight.strong,
         fontVariant: ['tabular-nums'],
@@ -38,26 +38,34 @@ const BigFigure: React.FC<BigFigureProps> = ({
     testID,
 }) => {
     const palette = usePalette()
-    const fontSize =
-        width /
-        (DIGIT_WIDTH *
-            Math.max(digits, value.length - (value.includes('.') ? 0.5 : 0)))
+    const usualSize = fontSizeToFit('', width, digits)
+    const known = value !== DASH
+    const look = known
+        ? {
+              color: palette[tone],
+              fontSize: fontSizeToFit(value, width, digits),
+          }
+        : {
+              color: palette.inkSoft,
+              fontSize: usualSize * 0.6,
+              fontWeight: typeWeight.plain,
+          }
     return (
         <View
             accessible
             role="group"
-            aria-label={`${name} ${value} ${caption}`}
+            aria-label={`${name} ${known ? value : 'unknown'} ${caption}`}
             style={styles.block}>
-            <Text
-                testID={testID}
-                allowFontScaling={false}
-                numberOfLines={1}
-                style={[
-                    styles.text,
-                    { color: palette[tone], fontSize, lineHeight: fontSize },
-                ]}>
-                {value}
-            </Text>
+            {/* A line of fixed height keeps the caption still as the value grows longer. */}
+            <View style={[styles.line, { height: usualSize }]}>
+                <Text
+                    testID={testID}
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                    style={[styles.text, look, { lineHeight: look.fontSize }]}>
+                    {value}
+                </Text>
+            </View>
             <Text
                 allowFontScaling={false}
                 style={[
@@ -65,6 +73,7 @@ const BigFigure: React.FC<BigFigureProps> = ({
                     {
                         color: palette.inkSoft,
                         fontSize: Math.max(12, width / 13),
+                        marginTop: -usualSize / 16,
                     },
                 ]}>
                 {caption}

@@ -59,7 +59,7 @@ const Choice = <Value extends string | number>({
                         variant="strong"
                         tone={option.value === value ? 'onFill' : 'ink'}
                         style={styles.label}
-                        maxFontSizeMultiplier={1.4}>
+                        maxFontSizeMultiplier={1.2}>
                         {option.label}
                     </Copy>
                 </Tappable>

@@ -1,6 +1,5 @@
 import { Icon } from 'react-native-paper'
 import React from 'react'
-import { View } from 'react-native'
 import { type Tone, usePalette } from '@vario/theme'
 
 interface GlyphProps {
@@ -12,9 +11,7 @@ interface GlyphProps {
 
 /** A decorative icon: what it stands beside carries the label. */
 const Glyph: React.FC<GlyphProps> = ({ name, size = 24, tone = 'inkSoft' }) => (
-    <View aria-hidden>
-        <Icon source={name} size={size} color={usePalette()[tone]} />
-    </View>
+    <Icon source={name} size={size} color={usePalette()[tone]} />
 )
 
 export default Glyph

@@ -1,10 +1,19 @@
+import { DASH } from '@vario/utils/units'
 import React from 'react'
 import Tappable from './Tappable'
+import { fontSizeToFit } from '@vario/utils/figure-width'
 import { useSize } from '@vario/hooks/use-size'
-import { type StyleProp, Text, View, type ViewStyle } from 'react-native'
+import {
+    type StyleProp,
+    Text,
+    View,
+    type ViewStyle,
+    useWindowDimensions,
+} from 'react-native'
 import {
     type Tone,
     corner,
+    labelSizeFor,
     themedStyles,
     typeWeight,
     usePalette,
@@ -23,14 +32,20 @@ interface InstrumentProps {
     symbol?: (size: number) => React.ReactNode
     /** The value's usual length, so that its size holds as it changes. */
     digits?: number
+    /** Lets the value outgrow those of the other cells. */
+    leading?: boolean
     onPress?: () => void
     style?: StyleProp<ViewStyle>
     /** Put on the value. */
     testID?: string
 }
 
-/** A bold tabular digit's width, in font sizes, in the widest of the system typefaces. */
-const DIGIT_WIDTH = 0.66
+/** The largest value of a cell, as a share of the window's shorter side. The vario's number stays above both. */
+const VALUE_SHARE = { usual: 0.088, leading: 0.13 }
+/** Digits stand about 0.72 font sizes tall, so the font may be larger than the room. */
+const FONT_PER_HEIGHT = 1.08
+/** In digits. */
+const SYMBOL_WIDTH = 1.4
 
 const useStyles = themedStyles(palette => ({
     cell: {
@@ -46,7 +61,7 @@ const useStyles = themedStyles(palette => ({
         justifyContent: 'space-between',
         gap: 2,
     },
-    small: { fontSize: 11, lineHeight: 14, color: palette.inkSoft },
+    small: { flexShrink: 0, color: palette.inkSoft },
     label: { flexShrink: 1, fontWeight: typeWeight.strong },
     note: { textAlign: 'center', fontWeight: typeWeight.strong },
     room: { flex: 1 },
@@ -62,6 +77,7 @@ const useStyles = themedStyles(palette => ({
         fontVariant: ['tabular-nums'],
         includeFontPadding: false,
     },
+    unknown: { fontWeight: typeWeight.plain, color: palette.inkSoft },
 }))
 
 /** A cell of the flight screen. It takes the room that it is given (flex: 1), and its value fills it. */
@@ -74,6 +90,7 @@ const Instrument: React.FC<InstrumentProps> = ({
     noteTone = 'inkSoft',
     symbol,
     digits = 3,
+    leading,
     onPress,
     style,
     testID,
@@ -81,11 +98,29 @@ const Instrument: React.FC<InstrumentProps> = ({
     const styles = useStyles()
     const palette = usePalette()
     const [room, onLayout] = useSize()
-    const length = Math.max(digits, value.length) + (symbol ? 1.4 : 0)
+    const window = useWindowDimensions()
+    const side = Math.min(window.width, window.height)
+    const labelSize = labelSizeFor(side)
+    const small = [
+        styles.small,
+        { fontSize: labelSize, lineHeight: labelSize + 3 },
+    ]
+    const known = value !== DASH
     const fontSize = Math.max(
         10,
         Math.floor(
-            Math.min(room.height * 0.92, room.width / (length * DIGIT_WIDTH)),
+            Math.min(
+                room.height * FONT_PER_HEIGHT,
+                known
+                    ? fontSizeToFit(
+                          value,
+                          room.width,
+                          digits,
+                          symbol ? SYMBOL_WIDTH : 0,
+                      )
+                    : 2 * labelSize,
+                side * VALUE_SHARE[leading ? 'leading' : 'usual'],
+            ),
         ),
     )
     const Cell = onPress ? Tappable : View
@@ -94,17 +129,19 @@ const Instrument: React.FC<InstrumentProps> = ({
         <Cell
             accessible
             role={onPress ? 'button' : 'group'}
-            aria-label={[label, value, unit, note].filter(Boolean).join(' ')}
+            aria-label={[label, known ? value : 'unknown', unit, note]
+                .filter(Boolean)
+                .join(' ')}
             style={[styles.cell, style]}
             onPress={onPress}>
             <View style={styles.head}>
                 <Text
-                    style={[styles.small, styles.label]}
+                    style={[small, styles.label]}
                     numberOfLines={1}
                     allowFontScaling={false}>
                     {label}
                 </Text>
-                <Text style={styles.small} allowFontScaling={false}>
+                <Text style={small} allowFontScaling={false}>
                     {unit}
                 </Text>
             </View>
@@ -122,6 +159,7 @@ const Instrument: React.FC<InstrumentProps> = ({
                                 lineHeight: fontSize * 1.1,
                                 color: palette[tone],
                             },
+                            !known && styles.unknown,
                         ]}>
                         {value}
                     </Text>
@@ -129,11 +167,7 @@ const Instrument: React.FC<InstrumentProps> = ({
             </View>
             {note ? (
                 <Text
-                    style={[
-                        styles.small,
-                        styles.note,
-                        { color: palette[noteTone] },
-                    ]}
+                    style={[small, styles.note, { color: palette[noteTone] }]}
                     numberOfLines={1}
                     allowFontScaling={false}>
                     {note}

@@ -39,9 +39,9 @@ const ListRow: React.FC<ListRowProps> = ({
     return (
         <View style={styles.row}>
             <Main style={styles.main} onPress={onPress && (() => onPress())}>
-                {icon ? <Glyph name={icon} tone="second" /> : null}
+                {icon ? <Glyph name={icon} tone="emblem" /> : null}
                 <View style={styles.texts}>
-                    <Copy variant="strong" numberOfLines={2}>
+                    <Copy variant="strong" numberOfLines={3}>
                         {title}
                     </Copy>
                     {detail ? <Copy variant="caption">{detail}</Copy> : null}

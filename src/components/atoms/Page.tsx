@@ -1,4 +1,5 @@
 import React from 'react'
+import SnackbarHost from './SnackbarHost'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSize } from '@vario/hooks/use-size'
 import {
@@ -52,15 +53,22 @@ const Page: React.FC<PageProps> = ({ scroll = true, footer, children }) => {
                 enabled={Platform.OS !== 'web'}
                 behavior="padding"
                 keyboardVerticalOffset={window.height - size.height}>
-                {scroll ? (
-                    <ScrollView
-                        contentContainerStyle={[styles.column, styles.content]}
-                        keyboardShouldPersistTaps="handled">
-                        {children}
-                    </ScrollView>
-                ) : (
-                    children
-                )}
+                <View style={styles.fill}>
+                    {scroll ? (
+                        <ScrollView
+                            tabIndex={Platform.OS === 'web' ? 0 : undefined}
+                            contentContainerStyle={[
+                                styles.column,
+                                styles.content,
+                            ]}
+                            keyboardShouldPersistTaps="handled">
+                            {children}
+                        </ScrollView>
+                    ) : (
+                        children
+                    )}
+                    <SnackbarHost />
+                </View>
                 {footer ? (
                     <View style={[styles.column, styles.footer]}>{footer}</View>
                 ) : null}

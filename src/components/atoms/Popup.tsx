@@ -1,5 +1,6 @@
 import { BannerRoomContext } from '@vario/context/banner-room-context'
 import Copy from './Copy'
+import GlyphButton from './GlyphButton'
 import {
     KeyboardAvoidingView,
     Modal,
@@ -15,7 +16,7 @@ interface PopupProps extends React.PropsWithChildren {
     visible: boolean
     title: string
     onClose: () => void
-    /** The buttons along the bottom. */
+    /** The buttons along the bottom. Without any, the title has a close button, which leaves more room for a list. */
     actions?: React.ReactNode
     /** False when the children hold their own list. */
     scroll?: boolean
@@ -39,6 +40,9 @@ const useStyles = themedStyles(palette => ({
         borderColor: palette.rule,
         backgroundColor: palette.panel,
     },
+    head: { flexDirection: 'row', alignItems: 'center' },
+    title: { flex: 1 },
+    close: { margin: -space.m, marginLeft: 0 },
     scroller: { flexGrow: 0 },
     body: { gap: space.m },
     actions: {
@@ -77,11 +81,28 @@ const Popup: React.FC<PopupProps> = ({
                     onPress={onClose}
                 />
                 <View style={styles.card}>
-                    <Copy variant="title" numberOfLines={2}>
-                        {title}
-                    </Copy>
+                    <View style={styles.head}>
+                        <Copy
+                            variant="title"
+                            numberOfLines={2}
+                            maxFontSizeMultiplier={1.3}
+                            style={styles.title}>
+                            {title}
+                        </Copy>
+                        {actions ? null : (
+                            <View style={styles.close}>
+                                <GlyphButton
+                                    icon="close"
+                                    label="Close"
+                                    size="flight"
+                                    onPress={onClose}
+                                />
+                            </View>
+                        )}
+                    </View>
                     {scroll ? (
                         <ScrollView
+                            tabIndex={0}
                             style={styles.scroller}
                             contentContainerStyle={styles.body}
                             keyboardShouldPersistTaps="handled">

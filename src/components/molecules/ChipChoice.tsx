@@ -16,6 +16,7 @@ const useStyles = themedStyles(palette => ({
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
     chip: {
         flexGrow: 1,
+        minWidth: '30%',
         maxWidth: '100%',
         minHeight: touch.ground,
         alignItems: 'center',

@@ -22,7 +22,7 @@ const ClimbNumber: React.FC<ClimbNumberProps> = ({ width }) => {
             value={text}
             caption={climb.unit}
             width={width}
-            digits={3.5}
+            digits={climb.unit === 'ft/min' ? 4 : 3.5}
             tone={tone}
         />
     )

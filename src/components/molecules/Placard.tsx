@@ -31,12 +31,12 @@ const Placard: React.FC<PlacardProps> = ({
 }) => (
     <View style={styles.placard}>
         {state === 'loading' ? (
-            <ActivityIndicator size="large" />
+            <ActivityIndicator aria-label={message} size="large" />
         ) : (
             <Glyph
                 name={icon}
                 size={56}
-                tone={state === 'error' ? 'danger' : 'second'}
+                tone={state === 'error' ? 'danger' : 'emblem'}
             />
         )}
         <Copy

@@ -17,7 +17,7 @@ interface VarioDialProps {
 /** Zero is at the top; the scale ends this far to either side. */
 const SWEEP_DEG = 100
 /** The dial's height in radii: the upper half, and the ends of the scale below it. */
-export const DIAL_HEIGHT = 1.24
+export const DIAL_HEIGHT = 1.28
 
 /** The scale's end and its numbered step, in the unit shown. Each ends near 5 m/s. */
 const SCALES: Record<
@@ -85,7 +85,7 @@ const VarioDial: React.FC<VarioDialProps> = ({ radius, climb, known }) => {
                     const [outer, inner, label] = [
                         at(deg, 90),
                         at(deg, numbered ? 83 : 87),
-                        at(deg, 74),
+                        at(deg, 75),
                     ]
                     return (
                         <React.Fragment key={value}>
@@ -122,7 +122,7 @@ const VarioDial: React.FC<VarioDialProps> = ({ radius, climb, known }) => {
                         height={2 * radius}
                         viewBox="-100 -100 200 200">
                         <Polygon
-                            points="0,-99 9,-63 -9,-63"
+                            points="0,-99.5 9.5,-70 -9.5,-70"
                             fill={palette.dark ? palette.accent : palette.ink}
                             stroke={palette.ground}
                             strokeWidth={1.5}

@@ -41,20 +41,26 @@ const WaypointRow: React.FC<WaypointRowProps> = ({
     const styles = useStyles()
     const leg = useLeg(waypoint)
     return (
-        <Tappable aria-selected={isTarget} style={styles.row} onPress={onPress}>
+        <Tappable
+            accessibilityHint={isTarget ? 'The present target' : undefined}
+            style={styles.row}
+            onPress={onPress}>
             {isTarget ? <Glyph name="target" tone="accent" /> : null}
             <View style={styles.texts}>
                 <Copy
                     variant="strong"
                     tone={isTarget ? 'accent' : 'ink'}
-                    numberOfLines={1}>
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.4}>
                     {number ? `${number}. ` : ''}
                     {waypoint.name}
                     {waypoint.description ? (
                         <Copy variant="caption"> {waypoint.description}</Copy>
                     ) : null}
                 </Copy>
-                <Copy>{courseText(leg, useUnits())}</Copy>
+                <Copy maxFontSizeMultiplier={1.4}>
+                    {courseText(leg, useUnits())}
+                </Copy>
             </View>
             <View style={styles.glide}>
                 <Copy

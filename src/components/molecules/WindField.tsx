@@ -47,7 +47,7 @@ const WindField: React.FC<WindFieldProps> = ({ style }) => {
             label="Wind"
             value={speed.number(wind?.speedKmh)}
             unit={speed.unit}
-            digits={wind ? 2.4 : 4}
+            digits={2}
             note={wind ? `${bearingText(wind.dirDeg)} ${quality}` : undefined}
             symbol={wind ? arrow : undefined}
             style={style}

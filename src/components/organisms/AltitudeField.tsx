@@ -11,13 +11,13 @@ const AltitudeField: React.FC = () => {
     return (
         <Instrument
             testID="altitude"
-            label={`Alt ${label}`}
+            label={gapM === null ? `Alt ${label}` : `Alt ${label} · Check QNH`}
             value={altitude.number(altitudeM)}
             unit={altitude.unit}
             digits={4}
+            leading
             tone={gapM === null ? 'ink' : 'caution'}
-            note={gapM === null ? undefined : 'Check QNH'}
-            noteTone="caution"
+
             onPress={() => navigation.navigate('Altimeter')}
         />
     )

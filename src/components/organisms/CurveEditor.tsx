@@ -77,6 +77,7 @@ const CurveEditor: React.FC<CurveEditorProps> = ({
                 />
                 <Copy
                     variant="strong"
+                    maxFontSizeMultiplier={1.4}
                     style={
                         styles.place
                     }>{`Point ${selected + 1} of ${points.length}`}</Copy>

@@ -1,10 +1,10 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import Popup from '@vario/components/atoms/Popup'
 import ProspectMap from './ProspectMap'
 import React from 'react'
 import ScoreLine from '@vario/components/molecules/ScoreLine'
 import { bearingText } from '@vario/utils/units'
+import { space } from '@vario/theme'
 import { useProspect } from '@vario/hooks/use-live-score'
 import { useUnits } from '@vario/hooks/use-units'
 import type { ClosingAdvice, ClosingGoal, Score } from '@vario/types/score'
@@ -15,7 +15,6 @@ import {
     shareText,
 } from '@vario/utils/route-names'
 import { StyleSheet, View } from 'react-native'
-import { space, touch } from '@vario/theme'
 
 interface DistanceDialogProps {
     score: Score | null
@@ -25,7 +24,6 @@ interface DistanceDialogProps {
 
 const styles = StyleSheet.create({
     group: { gap: space.xs },
-    done: { flex: 1, minHeight: touch.flight, justifyContent: 'center' },
 })
 
 /** Why a triangle counts or does not yet: its gap, the limits and the way left to each. */
@@ -59,17 +57,7 @@ const DistanceDialog: React.FC<DistanceDialogProps> = ({
     )
 
     return (
-        <Popup
-            visible
-            title="XContest score"
-            onClose={onClose}
-            actions={
-                <ActionButton
-                    label="Done"
-                    style={styles.done}
-                    onPress={onClose}
-                />
-            }>
+        <Popup visible title="XContest score" onClose={onClose}>
             {best ? (
                 <ScoreLine
                     label={routeName(best)}

@@ -22,7 +22,7 @@ const DistanceField: React.FC = () => {
     const advice = useClosingAdvice()
     const [isExplained, setExplained] = useState(false)
     const explain = (): void => setExplained(true)
-    const cell = { unit: distance.unit, digits: 4, onPress: explain }
+    const cell = { unit: distance.unit, digits: 3.5, onPress: explain }
 
     const type = score?.triangleType ?? 'none'
     const triangle =

@@ -2,7 +2,6 @@ import { Icon } from 'react-native-paper'
 import type { LatLon } from '@vario/types/geo'
 import SceneMap from './SceneMap'
 import { useAirspaceLayer } from '@vario/hooks/map-layers/use-airspace-layer'
-import { useClimbReadings } from '@vario/hooks/use-climb-readings'
 import { useFlightState } from '@vario/hooks/use-flight-state'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useObstacleLayer } from '@vario/hooks/map-layers/use-obstacle-layer'
@@ -10,6 +9,7 @@ import { useRouteLayer } from '@vario/hooks/map-layers/use-route-layer'
 import { useScoringLayer } from '@vario/hooks/map-layers/use-scoring-layer'
 import { useSiteLayer } from '@vario/hooks/map-layers/use-site-layer'
 import { useTerrainLayer } from '@vario/hooks/map-layers/use-terrain-layer'
+import { useThermalCamera } from '@vario/hooks/map-layers/use-thermal-camera'
 import { useThermalLayer } from '@vario/hooks/map-layers/use-thermal-layer'
 import { useTrackLayer } from '@vario/hooks/map-layers/use-track-layer'
 import type { MapShape, MapWindow } from '@vario/types/map'
@@ -27,33 +27,30 @@ interface FlightMapProps {
     extraShapes?: readonly MapShape[]
     /** Metres across the shorter side. */
     spanM?: number
-    /** The span while circling; null keeps `spanM`. */
-    circlingSpanM?: number | null
+    /** False keeps the view as it is while circling. */
+    closesInOnThermals?: boolean
 }
 
 /** About three minutes of glide each way. */
 const CRUISE_SPAN_M = 4000
-/** A circle of 60 to 80 m around the pilot, whichever side it lies on. */
-const CIRCLING_SPAN_M = 200
 
 /** The map that follows the pilot, with every layer of the flight. */
 const FlightMap: React.FC<FlightMapProps> = ({
     extraShapes = [],
     spanM = CRUISE_SPAN_M,
-    circlingSpanM = CIRCLING_SPAN_M,
+    closesInOnThermals = true,
     ...mapProps
 }) => {
     const { ground, ink } = useMapColors()
     const [window, setWindow] = useState<MapWindow | null>(null)
     const centre = useLastPosition()
     const hasFix = useFlightState(state => state.position !== null)
-    const { circling } = useClimbReadings()
-    const closeSpanM = circling ? circlingSpanM : null
+    const closeUp = useThermalCamera(closesInOnThermals)
     const scoring = useScoringLayer(window)
     const track = useTrackLayer()
     const thermal = useThermalLayer(window)
     // The thermal's trail drifts with the air, and lines fixed to the ground would cross it.
-    const isTrailAlone = closeSpanM !== null && thermal.length > 0
+    const isTrailAlone = closeUp !== null && thermal.length > 0
     const shapes = [
         ...useTerrainLayer(window),
         ...useAirspaceLayer(window),
@@ -74,10 +71,7 @@ const FlightMap: React.FC<FlightMapProps> = ({
                     {...mapProps}
                     inFlight
                     shapes={shapes}
-                    camera={{
-                        centre,
-                        spanM: closeSpanM ?? spanM,
-                    }}
+                    camera={closeUp ?? { centre, spanM }}
                     onWindowChange={setWindow}
                 />
             )}

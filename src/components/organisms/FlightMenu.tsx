@@ -1,4 +1,3 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import ListRow from '@vario/components/atoms/ListRow'
 import Popup from '@vario/components/atoms/Popup'
@@ -25,13 +24,7 @@ const FlightMenu: React.FC = () => {
                 size="flight"
                 onPress={() => setOpen(true)}
             />
-            <Popup
-                visible={open}
-                title="Vario"
-                onClose={close}
-                actions={
-                    <ActionButton kind="plain" label="Close" onPress={close} />
-                }>
+            <Popup visible={open} title="Vario" onClose={close}>
                 <ListRow
                     icon="lock"
                     title="Backup mode"

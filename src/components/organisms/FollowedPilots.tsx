@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
 const summary = (fix: SeenFix, now: number, units: Units): string =>
     [
         units.altitude.text(fix.altM),
-        units.distance.text(fix.distKm),
+        `${units.distance.number(fix.distKm)} ${units.distance.unit}`,
         ageText(now - fix.localT),
     ].join(' · ')
 

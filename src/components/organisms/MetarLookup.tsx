@@ -1,29 +1,21 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
-import FormField from '@vario/components/atoms/FormField'
+import EntryLine from '@vario/components/molecules/EntryLine'
 import ListRow from '@vario/components/atoms/ListRow'
 import React from 'react'
 import dayjs from 'dayjs'
 import { space } from '@vario/theme'
-import { useForm } from 'react-hook-form'
 import { useNearbyStations } from '@vario/hooks/live-actions/use-nearby-stations'
 import { useStationQnh } from '@vario/hooks/live-actions/use-station-qnh'
 import { useUnits } from '@vario/hooks/use-units'
-import { z } from 'zod'
-import { zodResolver } from '@hookform/resolvers/zod'
 import {
     STATION_DATA_UNAVAILABLE,
     icaoSchema,
 } from '@vario/formats/metar/messages'
 import { StyleSheet, View } from 'react-native'
 
-const resolver = zodResolver(z.object({ icao: icaoSchema }))
-
 const styles = StyleSheet.create({
     lookup: { gap: space.m },
-    row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.s },
-    field: { flex: 1 },
-    button: { marginTop: space.s },
 })
 
 /** Takes the QNH from a station: one of the nearest, or one given by its code. */
@@ -31,10 +23,6 @@ const MetarLookup: React.FC = () => {
     const { distance } = useUnits()
     const nearby = useNearbyStations()
     const report = useStationQnh()
-    const { control, handleSubmit } = useForm({
-        resolver,
-        defaultValues: { icao: '' },
-    })
     const error = report.error ?? nearby.error
 
     const findNearest = () => {
@@ -45,7 +33,6 @@ const MetarLookup: React.FC = () => {
         nearby.reset()
         report.mutate(icao)
     }
-    const takeTyped = handleSubmit(({ icao }) => take(icao))
 
     return (
         <View style={styles.lookup}>
@@ -84,23 +71,14 @@ const MetarLookup: React.FC = () => {
                     {dayjs(report.data.observedAt).format('HH:mm')}.
                 </Copy>
             )}
-            <View style={styles.row}>
-                <FormField
-                    control={control}
-                    name="icao"
-                    label="Station (ICAO)"
-                    autoCapitalize="characters"
-                    style={styles.field}
-                    onSubmitEditing={() => takeTyped()}
-                />
-                <ActionButton
-                    kind="outline"
-                    label="Look up"
-                    busy={report.isPending}
-                    style={styles.button}
-                    onPress={takeTyped}
-                />
-            </View>
+            <EntryLine
+                label="Station (ICAO)"
+                autoCapitalize="characters"
+                rule={icaoSchema}
+                actionLabel="Look up"
+                busy={report.isPending}
+                onSubmit={take}
+            />
         </View>
     )
 }

@@ -22,7 +22,7 @@ const MotionFields: React.FC = () => {
                 testID="heading"
                 label="Heading"
                 value={heading}
-                digits={4}
+                digits={3.7}
             />
         </>
     )

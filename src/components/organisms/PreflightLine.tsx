@@ -1,4 +1,3 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import Glyph from '@vario/components/atoms/Glyph'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
@@ -95,13 +94,7 @@ const PreflightLine: React.FC<PreflightLineProps> = ({ compact }) => {
             <Popup
                 visible={open}
                 title="Pre-flight"
-                onClose={() => setOpen(false)}
-                actions={
-                    <ActionButton
-                        label="Close"
-                        onPress={() => setOpen(false)}
-                    />
-                }>
+                onClose={() => setOpen(false)}>
                 {ready ? (
                     <Copy>
                         Fix, barometer, volume, battery, permissions and terrain

@@ -66,7 +66,7 @@ const ReachMap: React.FC = () => {
             <FlightMap
                 interactive
                 spanM={SPAN_M}
-                circlingSpanM={null}
+                closesInOnThermals={false}
                 onPress={aimAt}
             />
             <View style={styles.legend}>

@@ -37,6 +37,7 @@ const ShareCodeCard: React.FC = () => {
             <Copy
                 variant="figure"
                 selectable
+                maxFontSizeMultiplier={1.5}
                 testID="share-code"
                 style={styles.code}>
                 {shareCode ?? DASH}
@@ -59,7 +60,7 @@ const ShareCodeCard: React.FC = () => {
                     />
                 )}
                 <ActionButton
-                    kind="plain"
+                    kind="outline"
                     icon="refresh"
                     label="New code"
                     onPress={() => setAsking(true)}

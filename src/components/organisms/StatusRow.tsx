@@ -1,10 +1,10 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import FlightMenu from './FlightMenu'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import PreflightLine from './PreflightLine'
 import ProgressLine from '@vario/components/atoms/ProgressLine'
 import React from 'react'
+import SnackbarHost from '@vario/components/atoms/SnackbarHost'
 import Tag from '@vario/components/atoms/Tag'
 import Tappable from '@vario/components/atoms/Tappable'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
@@ -13,7 +13,12 @@ import { Platform, StyleSheet, View } from 'react-native'
 import { space, touch } from '@vario/theme'
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', height: touch.flight },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        height: touch.flight,
+        zIndex: 1,
+    },
     replay: {
         flex: 1,
         justifyContent: 'center',
@@ -21,8 +26,13 @@ const styles = StyleSheet.create({
         height: touch.flight,
         paddingLeft: space.xs,
     },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-    name: { flex: 1 },
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: space.s,
+    },
+    name: { maxWidth: '100%' },
 })
 
 /** The top of the flight screen: the pre-flight line, or the mark of a replay. */
@@ -62,9 +72,15 @@ const StatusRow: React.FC = () => {
             ) : null}
             {/* A browser has no sensors, so there a replay is the way to fly. */}
             {!status && Platform.OS === 'web' ? (
-                <ActionButton label="Replay" icon="play" onPress={openReplay} />
+                <GlyphButton
+                    label="Replay"
+                    icon="play-circle-outline"
+                    size="flight"
+                    onPress={openReplay}
+                />
             ) : null}
             <FlightMenu />
+            <SnackbarHost place="top" />
         </View>
     )
 }

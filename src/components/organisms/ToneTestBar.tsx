@@ -101,8 +101,12 @@ const ToneTestBar: React.FC<ToneTestBarProps> = ({
                     <Copy
                         variant="strong"
                         testID="test-climb"
+                        maxFontSizeMultiplier={1.3}
                         numberOfLines={1}>{`Test ${climb.text(climbMs)}`}</Copy>
-                    <Copy variant="caption" numberOfLines={1}>
+                    <Copy
+                        variant="caption"
+                        maxFontSizeMultiplier={1.3}
+                        numberOfLines={1}>
                         {ZONE_NAMES[toneZone(thresholds, climbMs)]}
                     </Copy>
                 </View>

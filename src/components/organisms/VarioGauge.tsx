@@ -43,8 +43,8 @@ const VarioGauge: React.FC<VarioGaugeProps> = ({ style }) => {
                                 known={known}
                             />
                         </View>
-                        <View style={[styles.number, { top: radius * 0.55 }]}>
-                            <ClimbNumber width={radius * 1.2} />
+                        <View style={[styles.number, { top: radius * 0.61 }]}>
+                            <ClimbNumber width={radius * 1.25} />
                         </View>
                     </View>
                 </View>

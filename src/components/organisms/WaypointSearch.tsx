@@ -2,6 +2,7 @@ import Copy from '@vario/components/atoms/Copy'
 import type { LatLon } from '@vario/types/geo'
 import SearchField from '@vario/components/atoms/SearchField'
 import type { Waypoint } from '@vario/types/aero'
+import { space } from '@vario/theme'
 import { useWaypointSearch } from '@vario/hooks/use-waypoints'
 import { FlatList, StyleSheet } from 'react-native'
 import React, { useState } from 'react'
@@ -10,15 +11,21 @@ interface WaypointSearchProps {
     waypoints: readonly Waypoint[]
     /** The nearest to this come first; without it, the list keeps its order. */
     near: LatLon | null
+    /** Stands above the rows, and scrolls with them. */
+    header?: React.ReactElement | null
     renderRow: (waypoint: Waypoint, index: number) => React.ReactElement
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 0 } })
+const styles = StyleSheet.create({
+    list: { flexGrow: 0 },
+    header: { marginBottom: space.s },
+})
 
 /** A search field over a list of waypoints, for a dialog. */
 const WaypointSearch: React.FC<WaypointSearchProps> = ({
     waypoints,
     near,
+    header,
     renderRow,
 }) => {
     const [query, setQuery] = useState('')
@@ -48,6 +55,8 @@ const WaypointSearch: React.FC<WaypointSearchProps> = ({
                 renderItem={({ item }) => renderRow(item.waypoint, item.index)}
                 keyboardShouldPersistTaps="handled"
                 windowSize={3}
+                ListHeaderComponent={header}
+                ListHeaderComponentStyle={styles.header}
                 ListEmptyComponent={
                     total === 0 ? (
                         <Copy>No waypoint matches. Try fewer letters.</Copy>

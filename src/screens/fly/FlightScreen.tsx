@@ -2,6 +2,7 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Cockpit from '@vario/components/organisms/Cockpit'
 import Placard from '@vario/components/molecules/Placard'
 import React from 'react'
+import SnackbarHost from '@vario/components/atoms/SnackbarHost'
 import { space } from '@vario/theme'
 import { useOnScreen } from '@vario/hooks/use-on-screen'
 import { usePower } from '@vario/hooks/cockpit-actions/use-power'
@@ -43,6 +44,7 @@ const FlightScreen: React.FC = () => {
                             label="Switch on"
                             onPress={() => setOn(true)}
                         />
+                        <SnackbarHost />
                     </Placard>
                 ) : (
                     seen && size.width > 0 && <Cockpit {...size} />

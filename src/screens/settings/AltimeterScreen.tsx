@@ -2,8 +2,8 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import AltitudeReadings from '@vario/components/organisms/AltitudeReadings'
 import Choice from '@vario/components/atoms/Choice'
 import Copy from '@vario/components/atoms/Copy'
+import EntryLine from '@vario/components/molecules/EntryLine'
 import MetarLookup from '@vario/components/organisms/MetarLookup'
-import NumberEntry from '@vario/components/molecules/NumberEntry'
 import Page from '@vario/components/atoms/Page'
 import Section from '@vario/components/atoms/Section'
 import SitePicker from '@vario/components/organisms/SitePicker'
@@ -81,7 +81,7 @@ const AltimeterScreen: React.FC = () => {
                         ? originOf(qnh)
                         : 'No QNH is set, so the altitude follows GNSS.'}
                 </Copy>
-                <NumberEntry
+                <EntryLine
                     label="QNH"
                     unit="hPa"
                     keypad="decimal"
@@ -92,7 +92,7 @@ const AltimeterScreen: React.FC = () => {
                         setQnh.mutate({ source: 'manual', qnhHpa })
                     }
                 />
-                <NumberEntry
+                <EntryLine
                     label="Altitude here"
                     unit={altitude.unit}
                     keypad="signed"

@@ -61,7 +61,14 @@ const LiveTrackingScreen: React.FC = () => {
     )
 
     return (
-        <Page>
+        <Page
+            footer={
+                <ActionButton
+                    label="Save"
+                    disabled={!formState.isDirty}
+                    onPress={submit}
+                />
+            }>
             <UnsavedGuard dirty={formState.isDirty} />
             <Section flush>
                 <ToggleRow
@@ -97,11 +104,6 @@ const LiveTrackingScreen: React.FC = () => {
                         : 'Live tracking and METAR lookup need a server.'}{' '}
                     You and your viewers must use the same one.
                 </Copy>
-                <ActionButton
-                    label="Save"
-                    disabled={!formState.isDirty}
-                    onPress={submit}
-                />
             </Section>
         </Page>
     )

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
         gap: space.s,
     },
     head: { gap: space.s },
+    heading: { marginTop: space.s },
 })
 
 const RoutesScreen: React.FC = () => {
@@ -62,7 +63,9 @@ const RoutesScreen: React.FC = () => {
                     onPress={() => navigate('DataImport')}
                 />
             </Section>
-            <Copy variant="heading">Active route</Copy>
+            <Copy variant="heading" style={styles.heading}>
+                Active route
+            </Copy>
             {all.length >= SEARCH_FROM ? (
                 <SearchField
                     label="Search routes"

@@ -1,21 +1,25 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import FormField from '@vario/components/atoms/FormField'
 import React from 'react'
+import type { TextBoxProps } from '@vario/components/atoms/TextBox'
 import { space } from '@vario/theme'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { StyleSheet, View } from 'react-native'
 
-interface NumberEntryProps {
-    label: string
-    unit: string
-    keypad: 'decimal' | 'signed'
-    rule: z.ZodType<number, string>
+interface EntryLineProps<Value> extends Pick<
+    TextBoxProps,
+    'label' | 'unit' | 'keypad' | 'autoCapitalize'
+> {
+    rule: z.ZodType<Value, string>
     /** The field shows it, and again whenever it changes. */
     text?: string
     actionLabel: string
-    onSubmit: (value: number) => void
+    /** True for the screen's main action. */
+    main?: boolean
+    busy?: boolean
+    onSubmit: (value: Value, clear: () => void) => void
 }
 
 const styles = StyleSheet.create({
@@ -25,23 +29,29 @@ const styles = StyleSheet.create({
         alignItems: 'flex-start',
         gap: space.s,
     },
-    field: { flexGrow: 100, flexBasis: 160 },
-    button: { flexGrow: 1, marginTop: space.s, minWidth: 120 },
+    field: { flexGrow: 100, flexBasis: 150 },
+    button: { flexGrow: 1, marginTop: space.s, minWidth: 116 },
 })
 
-/** A form of one number, with its button. */
-const NumberEntry: React.FC<NumberEntryProps> = ({
+/** A form of one field, with its button. */
+const EntryLine = <Value,>({
     rule,
     text = '',
     actionLabel,
+    main,
+    busy,
     onSubmit,
     ...field
-}) => {
-    const { control, handleSubmit } = useForm({
+}: EntryLineProps<Value>): React.ReactElement => {
+    const { control, handleSubmit, reset } = useForm({
         values: { value: text },
-        resolver: zodResolver(z.object({ value: rule })),
+        resolver: zodResolver(
+            z.object({ value: rule as z.ZodType<unknown, string> }),
+        ),
     })
-    const submit = handleSubmit(({ value }) => onSubmit(value))
+    const submit = handleSubmit(({ value }) =>
+        onSubmit(value as Value, () => reset()),
+    )
     return (
         <View style={styles.row}>
             <FormField
@@ -52,7 +62,8 @@ const NumberEntry: React.FC<NumberEntryProps> = ({
                 onSubmitEditing={() => submit()}
             />
             <ActionButton
-                kind="outline"
+                kind={main ? 'solid' : 'outline'}
+                busy={busy}
                 label={actionLabel}
                 style={styles.button}
                 onPress={submit}
@@ -61,4 +72,4 @@ const NumberEntry: React.FC<NumberEntryProps> = ({
     )
 }
 
-export default NumberEntry
+export default EntryLine
