@@ -1,9 +1,10 @@
 import type { BookRoutes } from '@vario/types/navigation'
 import FlightBookScreen from '@vario/screens/book/FlightBookScreen'
-import FlightDetailScreen from '@vario/screens/book/FlightDetailScreen'
 import React from 'react'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { stackOptions } from './stack-options'
+
+/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is run when it is first opened, not at start-up. */
 
 const Stack = createNativeStackNavigator<BookRoutes>()
 
@@ -16,7 +17,9 @@ const BookNavigator: React.FC = () => (
         />
         <Stack.Screen
             name="FlightDetail"
-            component={FlightDetailScreen}
+            getComponent={() =>
+                require('@vario/screens/book/FlightDetailScreen').default
+            }
             options={{ title: 'Flight' }}
         />
     </Stack.Navigator>

@@ -1,11 +1,8 @@
-import BookNavigator from './BookNavigator'
 import FlightScreen from '@vario/screens/fly/FlightScreen'
 import Glyph from '@vario/components/atoms/Glyph'
 import React from 'react'
-import SettingsNavigator from './SettingsNavigator'
 import StackHeader from './StackHeader'
 import type { TabRoutes } from '@vario/types/navigation'
-import TrackingScreen from '@vario/screens/tracking/TrackingScreen'
 import { useWindowDimensions } from 'react-native'
 import {
     type BottomTabNavigationOptions,
@@ -16,6 +13,8 @@ import {
     useSafeAreaInsets,
 } from 'react-native-safe-area-context'
 import { touch, typeWeight, usePalette } from '@vario/theme'
+
+/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is run when it is first opened, not at start-up. */
 
 const Tabs = createBottomTabNavigator<TabRoutes>()
 
@@ -76,12 +75,14 @@ const MainTabs: React.FC = () => {
             />
             <Tabs.Screen
                 name="BookTab"
-                component={BookNavigator}
+                getComponent={() => require('./BookNavigator').default}
                 options={tab('Flight book', 'book-open-variant')}
             />
             <Tabs.Screen
                 name="Tracking"
-                component={TrackingScreen}
+                getComponent={() =>
+                    require('@vario/screens/tracking/TrackingScreen').default
+                }
                 options={{
                     ...tab('Tracking', 'map-marker-radius'),
                     headerShown: true,
@@ -92,7 +93,7 @@ const MainTabs: React.FC = () => {
             />
             <Tabs.Screen
                 name="SettingsTab"
-                component={SettingsNavigator}
+                getComponent={() => require('./SettingsNavigator').default}
                 options={tab('Settings', 'cog')}
             />
         </Tabs.Navigator>

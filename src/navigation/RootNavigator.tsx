@@ -1,17 +1,10 @@
-import AltimeterScreen from '@vario/screens/settings/AltimeterScreen'
-import BackupScreen from '@vario/screens/fly/BackupScreen'
-import DataImportScreen from '@vario/screens/settings/DataImportScreen'
-import GlobeScreen from '@vario/screens/book/GlobeScreen'
 import MainTabs from './MainTabs'
 import React from 'react'
-import ReplayScreen from '@vario/screens/fly/ReplayScreen'
 import type { RootRoutes } from '@vario/types/navigation'
-import SiteFormScreen from '@vario/screens/settings/SiteFormScreen'
-import SitesScreen from '@vario/screens/settings/SitesScreen'
-import TerrainDataScreen from '@vario/screens/settings/TerrainDataScreen'
-import TerrainScreen from '@vario/screens/fly/TerrainScreen'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { stackOptions } from './stack-options'
+
+/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is run when it is first opened, not at start-up. */
 
 const Stack = createNativeStackNavigator<RootRoutes>()
 
@@ -24,12 +17,16 @@ const RootNavigator: React.FC = () => (
         />
         <Stack.Screen
             name="Terrain"
-            component={TerrainScreen}
+            getComponent={() =>
+                require('@vario/screens/fly/TerrainScreen').default
+            }
             options={{ title: 'Terrain', animation: 'none' }}
         />
         <Stack.Screen
             name="Backup"
-            component={BackupScreen}
+            getComponent={() =>
+                require('@vario/screens/fly/BackupScreen').default
+            }
             options={{
                 title: 'Backup mode',
                 headerShown: false,
@@ -39,37 +36,51 @@ const RootNavigator: React.FC = () => (
         />
         <Stack.Screen
             name="Replay"
-            component={ReplayScreen}
+            getComponent={() =>
+                require('@vario/screens/fly/ReplayScreen').default
+            }
             options={{ title: 'Replay' }}
         />
         <Stack.Screen
             name="Globe"
-            component={GlobeScreen}
+            getComponent={() =>
+                require('@vario/screens/book/GlobeScreen').default
+            }
             options={{ title: 'Globe', gestureEnabled: false }}
         />
         <Stack.Screen
             name="Altimeter"
-            component={AltimeterScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/AltimeterScreen').default
+            }
             options={{ title: 'Altimeter' }}
         />
         <Stack.Screen
             name="Sites"
-            component={SitesScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/SitesScreen').default
+            }
             options={{ title: 'Sites' }}
         />
         <Stack.Screen
             name="SiteForm"
-            component={SiteFormScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/SiteFormScreen').default
+            }
             options={{ title: 'Site' }}
         />
         <Stack.Screen
             name="DataImport"
-            component={DataImportScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/DataImportScreen').default
+            }
             options={{ title: 'Data import' }}
         />
         <Stack.Screen
             name="TerrainData"
-            component={TerrainDataScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/TerrainDataScreen').default
+            }
             options={{ title: 'Terrain data' }}
         />
     </Stack.Navigator>

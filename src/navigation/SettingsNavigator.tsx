@@ -1,18 +1,10 @@
-import AboutScreen from '@vario/screens/settings/AboutScreen'
-import AirspaceScreen from '@vario/screens/settings/AirspaceScreen'
-import LiveTrackingScreen from '@vario/screens/settings/LiveTrackingScreen'
-import PilotScreen from '@vario/screens/settings/PilotScreen'
 import React from 'react'
-import RouteEditorScreen from '@vario/screens/settings/RouteEditorScreen'
-import RoutesScreen from '@vario/screens/settings/RoutesScreen'
-import SensorSourceScreen from '@vario/screens/settings/SensorSourceScreen'
 import type { SettingsRoutes } from '@vario/types/navigation'
 import SettingsScreen from '@vario/screens/settings/SettingsScreen'
-import SoundScreen from '@vario/screens/settings/SoundScreen'
-import UnitsScreen from '@vario/screens/settings/UnitsScreen'
-import WingScreen from '@vario/screens/settings/WingScreen'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { stackOptions } from './stack-options'
+
+/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is run when it is first opened, not at start-up. */
 
 const Stack = createNativeStackNavigator<SettingsRoutes>()
 
@@ -25,52 +17,72 @@ const SettingsNavigator: React.FC = () => (
         />
         <Stack.Screen
             name="Sound"
-            component={SoundScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/SoundScreen').default
+            }
             options={{ title: 'Sound' }}
         />
         <Stack.Screen
             name="SensorSource"
-            component={SensorSourceScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/SensorSourceScreen').default
+            }
             options={{ title: 'Sensor source' }}
         />
         <Stack.Screen
             name="Wing"
-            component={WingScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/WingScreen').default
+            }
             options={{ title: 'Wing' }}
         />
         <Stack.Screen
             name="Pilot"
-            component={PilotScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/PilotScreen').default
+            }
             options={{ title: 'Pilot' }}
         />
         <Stack.Screen
             name="Units"
-            component={UnitsScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/UnitsScreen').default
+            }
             options={{ title: 'Units' }}
         />
         <Stack.Screen
             name="Airspace"
-            component={AirspaceScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/AirspaceScreen').default
+            }
             options={{ title: 'Airspace' }}
         />
         <Stack.Screen
             name="Routes"
-            component={RoutesScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/RoutesScreen').default
+            }
             options={{ title: 'Waypoints and routes' }}
         />
         <Stack.Screen
             name="RouteEditor"
-            component={RouteEditorScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/RouteEditorScreen').default
+            }
             options={{ title: 'Route' }}
         />
         <Stack.Screen
             name="LiveTracking"
-            component={LiveTrackingScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/LiveTrackingScreen').default
+            }
             options={{ title: 'Live tracking' }}
         />
         <Stack.Screen
             name="About"
-            component={AboutScreen}
+            getComponent={() =>
+                require('@vario/screens/settings/AboutScreen').default
+            }
             options={{ title: 'About' }}
         />
     </Stack.Navigator>

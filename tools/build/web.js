@@ -9,6 +9,7 @@ const buildWeb = () => {
         'App.tsx',
         'index.js',
         'app.json',
+        'babel.config.js',
         'src',
         'globe',
         'assets',
