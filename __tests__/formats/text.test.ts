@@ -1,5 +1,9 @@
 import { finishJob } from '@vario/engine/job'
-import { decodeText, decodeTextInSteps } from '@vario/formats/text'
+import {
+    decodeText,
+    decodeTextInSteps,
+    encodeTextInSteps,
+} from '@vario/formats/text'
 
 const TEXT = 'a'.repeat(16_383) + 'é Zürich 46°\n'.repeat(5000)
 
@@ -15,3 +19,11 @@ describe.each([
     it('decodes in steps', () =>
         expect(finishJob(decodeTextInSteps(bytes))).toBe(TEXT))
 })
+
+it.each(['', TEXT, `a${'🪂'.repeat(20_000)}`])(
+    'encodes in steps as in one go, also where a step ends inside a letter (%#)',
+    text => {
+        const bytes = finishJob(encodeTextInSteps(text))
+        expect(Buffer.from(text).equals(bytes)).toBe(true)
+    },
+)

@@ -1,10 +1,10 @@
 import type { Job } from '@vario/engine/job'
-import { utf8toString } from '@exodus/bytes/utf8.js'
 import {
     TextDecoder,
     getBOMEncoding,
     legacyHookDecode,
 } from '@exodus/bytes/encoding-lite.js'
+import { utf8fromStringLoose, utf8toString } from '@exodus/bytes/utf8.js'
 
 /** About a millisecond of decoding on the phone's engine. */
 const STEP_BYTES = 16_384
@@ -64,4 +64,27 @@ export function* decodeTextInSteps(bytes: Uint8Array): Job<string> {
         yield
     }
     return parts.join('')
+}
+
+/** UTF-8, for a text too long to encode between two sensor samples. */
+export function* encodeTextInSteps(text: string): Job<Uint8Array> {
+    const pieces: Uint8Array[] = []
+    let length = 0
+    for (let start = 0, end = 0; start < text.length; start = end) {
+        end = start + STEP_BYTES
+        // A letter of two code units stays in one piece.
+        if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end++
+        const piece = utf8fromStringLoose(text.slice(start, end))
+        pieces.push(piece)
+        length += piece.length
+        yield
+    }
+    const bytes = new Uint8Array(length)
+    length = 0
+    for (const piece of pieces) {
+        bytes.set(piece, length)
+        length += piece.length
+        yield
+    }
+    return bytes
 }

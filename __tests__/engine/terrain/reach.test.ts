@@ -2,11 +2,16 @@ import type { Tile } from '@vario/types/terrain'
 import { VOID } from '@vario/engine/terrain/block'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
-import { RAYS, findReach, outlineOf } from '@vario/engine/terrain/reach'
+import {
+    RAYS,
+    findReach,
+    outlineOf,
+    rangeToCover,
+} from '@vario/engine/terrain/reach'
 import { WING_PRESETS, ratioOverGround } from '@vario/engine/terrain/wing'
 import { atOnce, tilesInFolder } from '../../../tools/terrain/folder'
+import { boundsAround, distanceM, travel } from '@vario/engine/geo/sphere'
 import { describeWithData, sharedData } from '../../support/shared-data'
-import { distanceM, travel } from '@vario/engine/geo/sphere'
 import { makeTile, mountains, storeOf } from '../../../fixtures/terrain'
 
 const CELL_M = 93
@@ -135,4 +140,34 @@ describe('reach', () => {
         )
         expect(lengths).toEqual([100, 100, 100, 900, 900])
     })
+})
+
+it('for a small map, stops its rays outside the map and changes nothing inside', () => {
+    // Voids make part of the ground doubtful.
+    const store = storeOf(
+        makeTile('N45E006', (column, row) =>
+            column > 610 && column < 640 ? VOID : mountains(column, row),
+        ),
+    )
+    for (const [heightM, halfSideM] of [
+        [300, 150],
+        [900, 150],
+        [900, 2500],
+    ]) {
+        const at = { lat: 45.5, lon: 6.5 }
+        const groundM = store.groundAt(at.lat, at.lon)!.elevM
+        const pilot = { ...at, altitudeM: groundM + heightM }
+        const rangeM = rangeToCover(at, boundsAround(at, halfSideM))
+        const cornerM = Math.SQRT2 * halfSideM
+        const onMap = (range?: number) => {
+            const reach = finishJob(findReach(store, pilot, wing, null, range))
+            return [...reach.checkedM, ...reach.estimatedM].map(lengthM =>
+                Math.min(cornerM, lengthM),
+            )
+        }
+        expect(rangeM).toBeLessThanOrEqual(Math.max(1000, 2.2 * cornerM))
+        expect(onMap(rangeM)).toEqual(
+            onMap().map(lengthM => expect.closeTo(lengthM, -1)),
+        )
+    }
 })

@@ -11,7 +11,11 @@ import { renderAhead } from '@vario/engine/terrain/view-ahead'
 import { emptyGrid, sampleGrid } from '@vario/engine/terrain/height-grid'
 import { lensFor, project } from '@vario/engine/terrain/lens'
 import { makeTile, storeOf } from '../../../fixtures/terrain'
-import { paintRelief, shadeRelief } from '@vario/engine/terrain/relief'
+import {
+    paintRelief,
+    paintedHeightM,
+    shadeRelief,
+} from '@vario/engine/terrain/relief'
 
 const SUMMIT = { lat: 45.5, lon: 6.5 }
 const cone = makeTile('N45E006', (column, row) =>
@@ -155,4 +159,26 @@ it('names the missing tiles, the one under a place first', () => {
     expect(
         findMissingTiles([], [], [{ name: 'Iquique', lat: -20.5, lon: -70.5 }]),
     ).toEqual([{ name: 'S21W071', under: ['Iquique'], near: [] }])
+})
+
+it('paints the same for every height that is clear of the ground, so that a high pilot needs no new picture', () => {
+    const grid = emptyGrid(
+        { south: 45.47, west: 6.47, north: 45.53, east: 6.53 },
+        41,
+        41,
+    )
+    const relief = finishJob(
+        shadeRelief(finishJob(sampleGrid(storeOf(cone), grid))),
+    )
+    const marginM = 100
+    const pixelsAt = (altitudeM: number) =>
+        finishJob(paintRelief(relief, DAY_LAND, { altitudeM, marginM })).pixels
+    const clearM = paintedHeightM(relief, { altitudeM: 8000, marginM })
+
+    expect(paintedHeightM(relief, { altitudeM: 6000, marginM })).toBe(clearM)
+    expect(pixelsAt(clearM)).toEqual(pixelsAt(8000))
+    expect(pixelsAt(clearM - 20)).not.toEqual(pixelsAt(8000))
+    expect(paintedHeightM(relief, { altitudeM: clearM - 1, marginM })).toBe(
+        clearM - 10,
+    )
 })

@@ -4,7 +4,7 @@ import type { Job } from '@vario/engine/job'
 import type { Obstacle } from '@vario/types/aero'
 import { type Outline, outlineOf } from '@vario/engine/geo/outline'
 
-const OBSTACLES_PER_STEP = 200
+const OBSTACLES_PER_STEP = 50
 
 export interface PlacedObstacle extends Bounds {
     obstacle: Obstacle

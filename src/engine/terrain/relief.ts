@@ -29,6 +29,7 @@ export interface Relief {
     grid: HeightGrid
     /** A palette entry for each sample: its tint and its light. */
     pixels: Uint8Array
+    highestM: number
 }
 
 /** Shades a grid as maps do, with the sun in the north-west. */
@@ -46,6 +47,7 @@ export function* shadeRelief(grid: HeightGrid): Job<Relief> {
     // Over less than a cell, the light would show each cell as a facet.
     const base = Math.max(1, Math.round(SLOPE_BASE_M / rowM))
     const pixels = new Uint8Array(columns * rows)
+    let highestM = 0
     for (let row = 0; row < rows; row++) {
         const up = Math.min(base, row)
         const down = Math.min(base, rows - 1 - row)
@@ -55,6 +57,7 @@ export function* shadeRelief(grid: HeightGrid): Job<Relief> {
             column++, at++
         ) {
             const heightM = heights[at]
+            if (heightM > highestM) highestM = heightM
             const left = column < base ? column : base
             const right = column + base < columns ? base : columns - 1 - column
             const east =
@@ -80,8 +83,21 @@ export function* shadeRelief(grid: HeightGrid): Job<Relief> {
         }
         yield
     }
-    return { grid, pixels }
+    return { grid, pixels, highestM }
 }
+
+const HEIGHT_STEP_M = 10
+
+/** The pilot's height to paint with, rounded down. Clear of all the ground, every height gives the same picture, and so the same answer. */
+export const paintedHeightM = (
+    { highestM }: Relief,
+    { altitudeM, marginM }: { altitudeM: number; marginM: number },
+): number =>
+    HEIGHT_STEP_M *
+    Math.min(
+        Math.floor(altitudeM / HEIGHT_STEP_M),
+        Math.ceil((highestM + marginM) / HEIGHT_STEP_M),
+    )
 
 const paletteOf = (colors: LandColors): Picture['palette'] => {
     const kinds: Rgb[] = [0, ...BANDS_M].map(bandM =>

@@ -6,7 +6,12 @@ import { useMemo } from 'react'
 import { useReliefRaster } from '@vario/hooks/terrain-view/use-relief-raster'
 import { useSituation } from '@vario/hooks/terrain-view/use-situation'
 import type { MapShape, MapWindow } from '@vario/types/map'
-import { type Reach, findReach, outlineOf } from '@vario/engine/terrain/reach'
+import {
+    type Reach,
+    findReach,
+    outlineOf,
+    rangeToCover,
+} from '@vario/engine/terrain/reach'
 
 /** Two seconds of glide move the outline by about 20 m. */
 const REACH_MS = 2000
@@ -51,20 +56,26 @@ export const useTerrainLayer = (
             marginM: situation.wing.marginM,
         },
     )
+    // Most of a high pilot's reach lies far outside the flight screen's map.
+    const rangeM =
+        window && situation && rangeToCover(situation.pilot, window.bounds)
+    const wing = situation?.wing
+    const subject = useMemo(() => ({ wing, rangeM }), [wing, rangeM])
     const reach = useLiveResult<Reach>(
-        window &&
-            situation &&
-            (signal =>
-                runJob(
-                    findReach(
-                        store,
-                        situation.pilot,
-                        situation.wing,
-                        situation.wind,
-                    ),
-                    signal,
-                )),
-        { subject: situation?.wing, everyMs: REACH_MS },
+        rangeM !== null && situation
+            ? signal =>
+                  runJob(
+                      findReach(
+                          store,
+                          situation.pilot,
+                          situation.wing,
+                          situation.wind,
+                          rangeM,
+                      ),
+                      signal,
+                  )
+            : null,
+        { subject, everyMs: REACH_MS },
     )
     const outlines = useMemo(
         () => (reach ? reachShapes(reach, color) : []),

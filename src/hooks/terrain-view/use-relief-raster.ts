@@ -8,11 +8,14 @@ import { useLiveResult } from './use-live-result'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
 import type { MapShape, MapWindow } from '@vario/types/map'
-import { type Relief, paintRelief } from '@vario/engine/terrain/relief'
+import {
+    type Relief,
+    paintRelief,
+    paintedHeightM,
+} from '@vario/engine/terrain/relief'
 
 /** The colours follow a climb or a glide no more often than this. */
 const RECOLOR_MS = 1500
-const HEIGHT_STEP_M = 10
 
 /** Shaded terrain under a map. With `pilot`, it is coloured against that height, rounded down. */
 export const useReliefRaster = (
@@ -27,10 +30,11 @@ export const useReliefRaster = (
         { subject: area, keepOld: true },
     )
 
-    const level = pilot && {
-        ...pilot,
-        altitudeM: Math.floor(pilot.altitudeM / HEIGHT_STEP_M) * HEIGHT_STEP_M,
-    }
+    const level = pilot &&
+        relief && {
+            ...pilot,
+            altitudeM: paintedHeightM(relief, pilot),
+        }
     const key = JSON.stringify(level)
     const canvas = useMemo(() => ({ relief, colors }), [relief, colors])
     const painted = useLiveResult<{ key: string; shape: MapShape }>(

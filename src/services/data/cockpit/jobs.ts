@@ -6,8 +6,8 @@ import {
     unstable_scheduleCallback,
 } from 'scheduler'
 
-/** With a last step of a millisecond or two, a slice stays well under the 10 ms that a sample may wait. */
-export const SLICE_MS = 4
+/** Even if its last step meets a garbage collection, a slice stays under the 10 ms that a sample may wait. */
+export const SLICE_MS = 2
 
 /** What an aborted job rejects with. */
 export class JobAborted extends Error {}

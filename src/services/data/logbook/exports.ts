@@ -2,10 +2,10 @@ import type { Flight } from '@vario/types/book'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { OutputFile } from '@vario/types/files'
 import dayjs from 'dayjs'
+import { encodeTextInSteps } from '@vario/formats/text'
 import { readIgcOf } from './study'
 import { runJob } from '@vario/services/data/cockpit/jobs'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
 import { type LoadedFlight, loadFlight } from './detail'
 import { allEntries, requireEntry } from './entries'
 import { flightOfDay, originOf, startTOf } from '@vario/models/flight-id'
@@ -72,6 +72,6 @@ export const flightFile = async (
         bytes:
             format === 'igc'
                 ? await igcForExport(entry)
-                : utf8fromStringLoose(await flightKml(id)),
+                : await runJob(encodeTextInSteps(await flightKml(id))),
     }
 }

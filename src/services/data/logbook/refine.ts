@@ -1,4 +1,5 @@
 import type { IndexEntry } from '@vario/services/local/flight-index'
+import { encodeTextInSteps } from '@vario/formats/text'
 import { files } from '@vario/services/device/files'
 import { kmlOf } from './exports'
 import { kmlPathOf } from '@vario/services/local/flight-files'
@@ -8,7 +9,6 @@ import { runJob } from '@vario/services/data/cockpit/jobs'
 import { scoreFlight } from '@vario/engine/scoring/solve'
 import { scoreSummary } from '@vario/engine/book/summary'
 import { studyFlight } from './study'
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
 import { allEntries, changeEntry, findEntry, requireEntry } from './entries'
 
 let refining: Promise<void> = Promise.resolve()
@@ -26,7 +26,9 @@ const refine = async ({ id, record }: IndexEntry): Promise<void> => {
         summary: { ...summary, ...scoreSummary(score) },
     })
     if (loaded.flight.origin === 'imported') return
-    const kml = utf8fromStringLoose(await kmlOf({ ...loaded, score }))
+    const kml = await runJob(
+        encodeTextInSteps(await kmlOf({ ...loaded, score })),
+    )
     await changeEntry(id, { hasKml: true }, () =>
         files.write(kmlPathOf(id), kml),
     )
