@@ -1,4 +1,5 @@
 import type { Phase } from '@vario/engine/simulator/script'
+import { Random } from '@vario/engine/simulator/random'
 import type { SampleSink } from '@vario/types/samples'
 import fc from 'fast-check'
 import { pressureAtAltitude } from '@vario/engine/geo/atmosphere'
@@ -280,4 +281,22 @@ it('never shows a number that is not finite, and recovers from any rubbish', () 
         }),
         { seed: 3, numRuns: 60 },
     )
+})
+
+it('stays quiet in a harness that swings by 15°', () => {
+    const run = varioRun()
+    const random = new Random(4)
+    for (let sample = 0; sample <= 6000; sample++) {
+        const t = sample / 50
+        const half = 0.13 * Math.sin(1.25 * t) * (0.6 + 0.4 * Math.sin(t / 9))
+        // In a swing the force stays along the lines, and the height is level here.
+        const force = 9.80665 / Math.cos(2 * half) + 0.04 * random.normal()
+        if (sample % 10 === 0)
+            run.sink.pressure(
+                t,
+                pressureAtAltitude(500 + 0.2 * random.normal()),
+            )
+        run.sink.imu(t, 0, 0, force, Math.sin(half), 0, 0, Math.cos(half))
+    }
+    expect(worstError(run.between(40))).toBeLessThan(0.1)
 })

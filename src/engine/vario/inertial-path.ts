@@ -32,6 +32,10 @@ const BIAS_NOISE = 1e-6
 const BIAS_NOISE_PER_SIDEWAYS = 3e-6
 /** Bias: each axis has its own, so it changes as the phone tilts; per unit of tilt. */
 const BIAS_NOISE_PER_TILT = 0.012
+/** Tilt is averaged over this time, and counted in steps of this size (in radians), so that a swinging harness adds nothing. */
+const TILT_S = 1
+const LEAST_TILT = 0.25
+const TILT_STEPS = 10
 
 /**
  * Integrates the phone's vertical acceleration, errors and all, and keeps the
@@ -48,6 +52,8 @@ export class InertialPath {
     sampleS = -Infinity
     /** When the climb last changed beyond doubt. */
     surgedS = -Infinity
+    /** When the phone last tilted to stay, as it does into a turn. */
+    tiltedS = -Infinity
     /** What the accelerometer is believed to read at rest; it fills gaps. */
     restingAccel = 0
 
@@ -60,8 +66,9 @@ export class InertialPath {
     private swingNorth = 0
     private surge = 0
     private lean = 0
-    /** Earth's "up" on the phone's axes: now, and when the tilt was last counted. */
+    /** Earth's "up" on the phone's axes: now, on average, and when the tilt was last counted. */
     private readonly up = [0, 0, 0]
+    private readonly meanUp = [0, 0, 0]
     private readonly countedUp = [0, 0, 0]
     private readonly jitter = new JitterWatch(0.001)
 
@@ -118,6 +125,7 @@ export class InertialPath {
         this.turn.fill(step, () => 0)
         this.biasVariance.fill(step, () => 0)
         this.climbVariance.fill(step, agoS => -agoS * CLIMB_NOISE_UNSEEN)
+        this.meanUp.splice(0, 3, ...this.up)
         this.countedUp.splice(0, 3, ...this.up)
     }
 
@@ -144,7 +152,7 @@ export class InertialPath {
                 CLIMB_NOISE_PER_SHAKE * (accel * accel + sideways2))
         biasVariance.now +=
             dt * (BIAS_NOISE + BIAS_NOISE_PER_SIDEWAYS * held * held)
-        if (step % 10 === 0) this.countTilt()
+        if (step % TILT_STEPS === 0) this.countTilt()
 
         const slot = step & (SLOTS - 1)
         this.height.past[slot] = this.height.now
@@ -153,17 +161,20 @@ export class InertialPath {
         biasVariance.past[slot] = biasVariance.now
     }
 
-    /** Counts only real changes of tilt, of 10° or more, so that a swaying harness adds nothing. */
     private countTilt(): void {
-        const { up, countedUp } = this
+        const { up, meanUp, countedUp } = this
+        for (let axis = 0; axis < 3; axis++)
+            meanUp[axis] +=
+                ((up[axis] - meanUp[axis]) * TILT_STEPS) / (TILT_S * STEP_HZ)
         const tilt = Math.hypot(
-            up[0] - countedUp[0],
-            up[1] - countedUp[1],
-            up[2] - countedUp[2],
+            meanUp[0] - countedUp[0],
+            meanUp[1] - countedUp[1],
+            meanUp[2] - countedUp[2],
         )
-        if (tilt < 0.17) return
+        if (tilt < LEAST_TILT) return
+        this.tiltedS = this.timeS
         this.biasVariance.now += BIAS_NOISE_PER_TILT * tilt
-        countedUp.splice(0, 3, ...up)
+        countedUp.splice(0, 3, ...meanUp)
     }
 
     private integrate(clockS: number): void {

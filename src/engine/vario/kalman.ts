@@ -29,6 +29,9 @@ const TURN_ERROR_NOISE = 5e-6
 /** A miss beyond both of these is not the pilot's motion: a finger press gives 2.5 m. */
 const GATE_SD = 4
 const GATE_M = 0.9
+/** For some seconds after a tilt the bias is in doubt, and refusing the barometer would let it run away. */
+const TILTED_GATE_M = 2.2
+const TILTED_S = 10
 /** Between here and the gate, a sample counts less and less. */
 const FULL_WEIGHT_SD = 2.5
 
@@ -165,7 +168,8 @@ export class Kalman {
         const { covariance, delays, misses, noise } = this
         const spread = covariance.variance(HEIGHT)
         const sd = Math.sqrt(spread + noise.variance)
-        const gateM = Math.max(GATE_M, GATE_SD * sd)
+        const tilted = timeS - this.path.tiltedS < TILTED_S
+        const gateM = Math.max(tilted ? TILTED_GATE_M : GATE_M, GATE_SD * sd)
         const leastMiss = Math.abs(delays.leastMiss(misses))
         const expected = spread + noise.whiteVariance
         const lastMiss = delays.pick(index => misses[index])
