@@ -18,8 +18,13 @@ const buildCli = () => {
         splitting: true,
         format: 'esm',
         platform: 'node',
+        mainFields: ['module', 'main'],
         target: 'node20',
-        packages: 'external',
+        // Only the server's libraries are installed with the package. The rest are bundled, which also starts faster.
+        external: Object.keys(require('../../package.json').dependencies),
+        banner: {
+            js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+        },
         logLevel: 'error',
     })
 }
