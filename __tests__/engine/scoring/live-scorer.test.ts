@@ -9,7 +9,12 @@ import {
     type LiveError,
     liveError,
 } from '../../../tools/bench/scoring/live-error'
-import { drawTrack, glides } from '../../../tools/bench/scoring/drawn-tracks'
+import {
+    TIE_FIGURES,
+    drawFigure,
+    drawTrack,
+    glides,
+} from '../../../tools/bench/scoring/drawn-tracks'
 
 const expectInBounds = ({ ofAllowance, excessM }: LiveError): void => {
     expect(ofAllowance).toBeLessThanOrEqual(1)
@@ -25,6 +30,33 @@ describe('LiveScorer', () => {
             ),
             { seed: 5, numRuns: 80 },
         )
+    })
+
+    it.each(Object.entries(TIE_FIGURES))(
+        'keeps an update cheap after an hour of %s',
+        (_, figure) => {
+            const steps: number[] = []
+            fly(drawFigure(figure, 4200), scorer =>
+                steps.push([...scorer.update()].length),
+            )
+            const lastTenMinutes = steps.slice(-60)
+            expect(
+                lastTenMinutes.reduce((sum, each) => sum + each) / 60,
+            ).toBeLessThan(70)
+        },
+    )
+
+    it('scores a triangle that is flown after an hour of circling has used up all saved work', () => {
+        const circles = Array.from({ length: 3600 }, (_, second) =>
+            TIE_FIGURES['circles in a breeze'](second),
+        )
+        const onward = glides([
+            circles[3599],
+            [4000, 500],
+            [2000, 3500],
+            [0, 0],
+        ])
+        expectInBounds(liveError(drawTrack([...circles, ...onward]), 460))
     })
 
     it('is due every 10 s', () => {

@@ -12,6 +12,9 @@ export interface Branch {
     gap: Gap
     /** None of them is longer. */
     boundM: number
+    parent: Branch | null
+    /** The greatest perimeter of its parts; -1 until it is divided. */
+    partsM: number
 }
 
 /** Past this many waiting branches, about 20 MB, the search goes depth first, which needs no more room. */

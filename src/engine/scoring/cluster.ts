@@ -3,6 +3,8 @@ import type { Job } from '@vario/engine/job'
 import { RUN_LENGTH } from './pace'
 import { type Capsule, CapsuleFitter } from './capsule'
 
+let clustersMade = 0
+
 /** The fixes of one tree. Each cluster owns a range of the list, in flight order. */
 interface Roll {
     fixes: Int32Array
@@ -25,6 +27,7 @@ const countUp = (
  * one. Clusters are split on demand, by one search at a time.
  */
 export class Cluster implements Capsule {
+    readonly id = ++clustersMade
     x = NaN
     y = NaN
     z = NaN

@@ -1,16 +1,17 @@
 import type { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
-import type { Stretch } from './stretch'
+import { Stretch } from './stretch'
+import { TIE_M } from './rules'
 import { type Arrivals, type Stage, addLeg } from './path-leg'
-
-export interface Path {
-    /** In flight order. A fix may repeat. */
-    fixes: number[]
-    metres: number
-}
+import { CompassPath, LEGS, type Path } from './compass-path'
 
 /** Each round cuts the slack by this factor: more means fewer rounds, with more candidates in each. */
 const REFINEMENT = 2.5
+/** So many pairs of candidates are left only by hours of standing still or of like circles, where nearly all tie. */
+const CROWD_PAIRS = 8_000_000
+/** In a crowd, paths within this share are a tie, or within `WIDEST_TIE_M` if that is less. */
+const CROWD_TIE_SHARE = 1e-4
+const WIDEST_TIE_M = 5
 
 /** Splits stretches until none has more than `slackM`. */
 function* refine(
@@ -117,42 +118,38 @@ const survivors = (
     })
 }
 
-/** A path with its finish moved to whichever later fix, from `firstNew` on, makes it longest. */
-export function* extended(
+/** The longest path through the fixes of some stretches, to within a few metres, however many tie. */
+function* throughCrowd(
     space: FixSpace,
-    path: Path,
-    firstNew: number,
+    stretches: Stretch[],
+    isFromTakeOff: boolean,
+    promiseM: number,
 ): Job<Path> {
-    if (path.fixes.length < 2) return path
-    const kept = path.fixes.slice(0, -1)
-    const turnpoint = kept[kept.length - 1]
-    const keptM = path.metres - space.metres(turnpoint, path.fixes[kept.length])
-    let best = path
-    for (let fix = firstNew; fix < space.count; fix++) {
-        const metres = keptM + space.metres(turnpoint, fix)
-        if (metres > best.metres) best = { fixes: [...kept, fix], metres }
-        if (space.pace.spend(5)) yield
-    }
-    return best
+    const share = Math.min(CROWD_TIE_SHARE, WIDEST_TIE_M / promiseM)
+    const compass = new CompassPath(space, isFromTakeOff, share)
+    const isAlive = new Uint8Array(space.count)
+    for (const { from, to } of stretches) isAlive.fill(1, from, to + 1)
+    for (let fix = 0; fix < space.count; fix++)
+        if (isAlive[fix]) yield* compass.add(fix, fix)
+    return compass.path
 }
 
 /**
- * The longest path with its nth point in one of `choices[n]`, or `known` if
- * none beats that by `toleranceM`.
+ * The longest path with a start in `starts` and four legs in `track`, or `known` if none is longer.
  *
  * Dynamic programming over the ends of the stretches bounds the best path
  * through each. Those that cannot win are dropped, the others are split, and
  * so on until none is left.
  */
-export function* longestPath(
+function* longestPath(
     space: FixSpace,
-    choices: readonly (readonly Stretch[])[],
+    starts: Stretch,
+    track: Stretch,
     known: Path,
-    toleranceM: number,
 ): Job<Path> {
-    const last = choices.length - 1
     let best = known
-    let alive = choices
+    let promiseM = LEGS * 2 * space.metres(0, space.farthest)
+    let alive = [[starts], ...Array<Stretch[]>(LEGS).fill([track])]
     while (alive.every(stretches => stretches.length > 0)) {
         const slackM = alive
             .flat()
@@ -165,26 +162,59 @@ export function* longestPath(
         const stages = refined.map((stretches, at) =>
             stageOf(
                 stretches,
-                space.arcGrowth * (at === 0 || at === last ? 1 : 2),
+                space.arcGrowth * (at === 0 || at === LEGS ? 1 : 2),
             ),
         )
+        const pairs = stages
+            .slice(1)
+            .reduce(
+                (sum, { fixes }, at) =>
+                    sum + fixes.length * stages[at].fixes.length,
+                0,
+            )
+        if (pairs > CROWD_PAIRS) {
+            const found = yield* throughCrowd(
+                space,
+                alive.flat(),
+                starts !== track,
+                promiseM,
+            )
+            return found.metres > best.metres ? found : best
+        }
+
         const forward = yield* sweep(space, stages, 1)
         const found = mostPromising(space, stages, forward)
         if (found && found.metres > best.metres) best = found
 
-        if (!found || found.promiseM <= best.metres + toleranceM) break
+        if (!found || found.promiseM <= best.metres + TIE_M) break
+        promiseM = found.promiseM
 
         const backward = yield* sweep(space, stages.map(reversed).reverse(), -1)
-        const floorM = best.metres + toleranceM
+        const floorM = best.metres + TIE_M
         alive = refined.map((stretches, at) =>
             survivors(
                 stretches,
                 stages[at],
                 forward[at],
-                backward[last - at],
+                backward[LEGS - at],
                 floorM,
             ),
         )
     }
     return best
+}
+
+export interface Paths {
+    open: Path
+    threeTp: Path
+}
+
+/** The longest path from take-off, and the longest from anywhere. */
+export function* longestPaths(space: FixSpace): Job<Paths> {
+    const none = { fixes: [], metres: 0 }
+    if (space.count < 2) return { open: none, threeTp: none }
+    const takeOff = yield* Stretch.between(space, 0, 0)
+    const track = yield* Stretch.between(space, 0, space.count - 1)
+    const open = yield* longestPath(space, takeOff, track, none)
+    return { open, threeTp: yield* longestPath(space, track, track, open) }
 }

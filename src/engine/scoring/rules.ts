@@ -16,3 +16,6 @@ export const triangleMultiplier = (
 
 export const hasFaiShape = (ab: number, bc: number, ca: number): boolean =>
     Math.min(ab, bc, ca) >= FAI_LEG_SHARE * (ab + bc + ca)
+
+/** Routes within a centimetre are a tie; an IGC file holds positions to 1.85 m. */
+export const TIE_M = 0.01

@@ -1,6 +1,6 @@
 import type { FixSpace } from './fix-space'
+import type { Paths } from './longest-path'
 import type { Triangle } from './triangle-search'
-import { type Optimum, multiplierOf } from './optimiser'
 import type {
     PathKind,
     RouteKind,
@@ -9,6 +9,7 @@ import type {
     ScoredRoute,
     TriangleKind,
 } from '@vario/types/score'
+import { type Triangles, multiplierOf } from './triangle-optimiser'
 
 const legsKmOf = (space: FixSpace, fixes: readonly number[]): number[] =>
     fixes.slice(1).map((fix, at) => space.metres(fixes[at], fix) / 1000)
@@ -69,7 +70,8 @@ const CONTENDERS: readonly RouteKind[] = [
 /** Turns the fixes of the best routes into plain data. */
 export const scoreOf = (
     space: FixSpace,
-    { open, threeTp, free, fai, richest }: Optimum,
+    { open, threeTp }: Paths,
+    { free, fai, richest }: Triangles,
     exact: boolean,
 ): Score => {
     const closed = richest === free || richest === fai ? null : richest

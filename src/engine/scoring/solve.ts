@@ -1,18 +1,37 @@
 import { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
-import { Optimiser } from './optimiser'
+import { TIE_M } from './rules'
+import type { Tolerance } from './pace'
+import { TriangleOptimiser } from './triangle-optimiser'
+import { longestPaths } from './longest-path'
 import { scoreOf } from './score-of'
 import type { FixColumns, Score } from '@vario/types/score'
 
-/** Routes within a centimetre are a tie; an IGC file holds positions to 1.85 m. */
-export const TIE_M = 0.01
+/** Real flights need under half as many steps for any one search. */
+const PATIENCE_STEPS = 5000
+/** From then on a tie is a metre, and doubles in so many steps. */
+const DOUBLING_STEPS = 500
+const WIDEST_TIE_M = 8
+/** Smaller triangles are turns in a thermal. Hours of like circles hold more of them than can be told apart. */
+const CIRCLING_M = 2000
+
+/** A drawn figure, such as a perfect spiral, has countless near ties: there a tie widens as the search goes on. */
+const tieM: Tolerance = (metres, steps) => {
+    if (steps < PATIENCE_STEPS) return TIE_M
+    const widenedM = 2 ** ((steps - PATIENCE_STEPS) / DOUBLING_STEPS)
+    return metres < CIRCLING_M ? widenedM : Math.min(widenedM, WIDEST_TIE_M)
+}
+
 /** A provisional score rests on so many fixes: within a few per cent, in a few frames. */
 const ESTIMATE_FIXES = 400
 
 function* solve(fixes: FixColumns, exact: boolean): Job<Score> {
-    const optimiser = new Optimiser(new FixSpace(fixes), () => TIE_M)
-    yield* optimiser.update()
-    return scoreOf(optimiser.space, optimiser.optimum, exact)
+    const space = new FixSpace(fixes)
+    yield* space.catchUp()
+    const paths = yield* longestPaths(space)
+    const triangles = new TriangleOptimiser(space, tieM)
+    yield* triangles.update()
+    return scoreOf(space, paths, triangles.best, exact)
 }
 
 /** Every distance of a flight, optimal over all its fixes. */

@@ -6,10 +6,10 @@ import { type Capsule, leastChord } from './capsule'
 // Looked up once, since the phone's engine would do so at every call.
 const { abs, max, min, sqrt } = Math
 
-/** For each leg, its greatest length between each pair of ends of two capsules. */
+/** For each leg, the chord between each pair of ends of two capsules. */
 const ENDS = new Float64Array(12)
 
-/** Fills four places of `ENDS`, and returns the greatest of them. */
+/** Fills four places of `ENDS`, and returns the greatest chord between the capsules. */
 const measureLeg = (a: Capsule, b: Capsule, at: number): number => {
     const dx = a.x - b.x
     const dy = a.y - b.y
@@ -26,19 +26,53 @@ const measureLeg = (a: Capsule, b: Capsule, at: number): number => {
     const unlike = square + moreX * moreX + moreY * moreY + moreZ * moreZ
     const alikeShift = 2 * (dx * lessX + dy * lessY + dz * lessZ)
     const unlikeShift = 2 * (dx * moreX + dy * moreY + dz * moreZ)
-    const widthM = a.radiusM + b.radiusM
-    const backBack = sqrt(alike - alikeShift) + widthM
-    const backFront = sqrt(unlike - unlikeShift) + widthM
-    const frontBack = sqrt(unlike + unlikeShift) + widthM
-    const frontFront = sqrt(alike + alikeShift) + widthM
-    const chordM = max(backBack, backFront, frontBack, frontFront)
-    const arcM = arcOver(chordM)
-    const scale = arcM > chordM ? arcM / chordM : 1
-    ENDS[at] = backBack * scale
-    ENDS[at + 1] = backFront * scale
-    ENDS[at + 2] = frontBack * scale
-    ENDS[at + 3] = frontFront * scale
-    return arcM
+    return (
+        max(
+            (ENDS[at] = sqrt(alike - alikeShift)),
+            (ENDS[at + 1] = sqrt(unlike - unlikeShift)),
+            (ENDS[at + 2] = sqrt(unlike + unlikeShift)),
+            (ENDS[at + 3] = sqrt(alike + alikeShift)),
+        ) +
+        a.radiusM +
+        b.radiusM
+    )
+}
+
+/**
+ * The greatest sum of three chords, after `measureLeg`. It is convex in each
+ * corner, so it is greatest at one of the eight choices of capsule ends. There a
+ * radius adds twice itself at a sharp corner, and next to nothing at a flat one.
+ */
+const greatestSum = (
+    aM: number,
+    bM: number,
+    cM: number,
+    floorM: number,
+): number => {
+    const sharpM = 2 * (aM + bM + cM)
+    let mostM = 0
+    for (let ends = 0; ends < 8; ends++) {
+        const ab = ENDS[ends >> 1]
+        const bc = ENDS[4 + (ends & 3)]
+        const ca = ENDS[8 + ((ends & 1) << 1) + (ends >> 2)]
+        const sumM = ab + bc + ca
+        let boundM = sumM + sharpM
+        if (boundM <= mostM) continue
+        if (boundM > floorM) {
+            // The slope at each corner, by the half-angle rule, and the most that the legs' turning adds to that.
+            const gainM =
+                aM * sqrt(abs(sumM * (sumM - 2 * bc)) / (ab * ca)) +
+                bM * sqrt(abs(sumM * (sumM - 2 * ca)) / (ab * bc)) +
+                cM * sqrt(abs(sumM * (sumM - 2 * ab)) / (bc * ca)) +
+                (((aM + bM) * (aM + bM)) / ab +
+                    ((bM + cM) * (bM + cM)) / bc +
+                    ((cM + aM) * (cM + aM)) / ca) /
+                    2
+            if (gainM < sharpM) boundM = sumM + gainM
+        }
+        if (boundM > mostM) mostM = boundM
+    }
+    return mostM
 }
 
 /** The flattest FAI triangle, with legs of 28, 28 and 44 %, is this share of its perimeter wide. */
@@ -72,9 +106,7 @@ const leastLeg = (a: Capsule, b: Capsule): number => {
 
 /**
  * No triangle with a corner in each cluster has a longer perimeter than this.
- * It is 0 if none can be FAI as asked. Once it is clear that none beats `floorM`, any lesser value is returned.
- * The perimeter is convex in
- * each corner, so it is greatest at one of the eight choices of capsule ends.
+ * It is 0 if none can be FAI as asked. A bound under `floorM` is not tightened further.
  */
 export const greatestPerimeter = (
     a: Capsule,
@@ -83,25 +115,20 @@ export const greatestPerimeter = (
     isFai: boolean,
     floorM: number,
 ): number => {
-    const ab = measureLeg(a, b, 0)
-    if (isFai && ab <= floorM * FAI_LEG_SHARE) return 0
-    const bc = measureLeg(b, c, 4)
-    if (isFai && bc <= floorM * FAI_LEG_SHARE) return 0
-    const ca = measureLeg(c, a, 8)
+    const chordAb = measureLeg(a, b, 0)
+    const ab = arcOver(chordAb)
+    if (isFai && ab <= floorM * FAI_LEG_SHARE) return ab / FAI_LEG_SHARE
+    const chordBc = measureLeg(b, c, 4)
+    const bc = arcOver(chordBc)
+    if (isFai && bc <= floorM * FAI_LEG_SHARE) return bc / FAI_LEG_SHARE
+    const chordCa = measureLeg(c, a, 8)
+    const ca = arcOver(chordCa)
     const limitM = isFai ? min(ab, bc, ca) / FAI_LEG_SHARE : ab + bc + ca
     if (limitM <= floorM) return limitM
+    const curveM = ab + bc + ca - chordAb - chordBc - chordCa
     const perimeterM = min(
         limitM,
-        max(
-            ENDS[0] + ENDS[4] + ENDS[8],
-            ENDS[0] + ENDS[5] + ENDS[10],
-            ENDS[1] + ENDS[6] + ENDS[8],
-            ENDS[1] + ENDS[7] + ENDS[10],
-            ENDS[2] + ENDS[4] + ENDS[9],
-            ENDS[2] + ENDS[5] + ENDS[11],
-            ENDS[3] + ENDS[6] + ENDS[9],
-            ENDS[3] + ENDS[7] + ENDS[11],
-        ),
+        curveM + greatestSum(a.radiusM, b.radiusM, c.radiusM, floorM - curveM),
     )
     if (!isFai || perimeterM <= floorM) return perimeterM
 

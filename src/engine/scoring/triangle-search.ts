@@ -1,8 +1,11 @@
 import type { Cluster } from './cluster'
 import type { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
+import type { PerimeterMemory } from './perimeter-memory'
+import type { Tolerance } from './pace'
 import { greatestPerimeter } from './triangle-bound'
 import { hasFaiShape } from './rules'
+import { vaguestOf } from './vagueness'
 import { type Branch, BranchQueue } from './branch-queue'
 import { Gap, type GapFinder } from './gaps'
 
@@ -22,85 +25,94 @@ export interface TriangleQuest {
     closingShare: number | null
     /** Only longer triangles are of interest. */
     floorM: number
-    toleranceM: number
+    tolerance: Tolerance
+    /** The last answer to the same question. */
+    known: Triangle | null
+    memory: PerimeterMemory | null
     /** Triangles that were complete before this fix have been searched already. */
     firstNew: number
-    /** The gaps as they were then. */
-    oldGaps: GapFinder | null
 }
 
 /** A branch's gap is worth knowing only to this share of its size, since its perimeter is no better known. */
-const GAP_PRECISION = 0.2
-/**
- * Real flights need under half as many steps. A drawn figure, such as a perfect
- * spiral, has countless near ties: there a tie widens each time that these pass.
- */
-const PATIENCE_STEPS = 5000
-const WIDER_TIES_M = [2, 4, 8]
-
-/** Beats of a ridge pass about this near. A triangle so well closed is not searched again for a better closing. */
-export const OLD_GAP_TIE_M = 15
-
-/**
- * A capsule's width loosens the bound on a perimeter, and its length hardly does.
- * It counts for more where the legs' shares are in question. Tuned on real flights.
- */
-const LENGTH_WEIGHT = 0.1
-const FAI_LENGTH_WEIGHT = 0.5
+const GAP_PRECISION = 0.1
 
 /** Trying a real triangle of each branch costs more than it saves. */
 const TRIAL_INTERVAL = 4
+
+/** So many branches of one search, about 3 MB, are followed up for the memory. */
+const OPENED_LIMIT = 20_000
 
 const { max, min } = Math
 
 /** Branch and bound, the most promising branch first. */
 class TriangleSearch {
     private best: Triangle | null = null
-    private floorM = NaN
+    private bestM = NaN
     private toleranceM = NaN
-    private readonly widerTiesM = [...WIDER_TIES_M]
+    /** What a branch has to promise. */
+    private floorM = NaN
     private branches = 0
-    private widenAtStep: number
+    private readonly firstStep: number
     private readonly queue = new BranchQueue()
+    /** Parents before their parts. Filled only where there is a memory. */
+    private readonly opened: Branch[] = []
 
     constructor(
         private readonly space: FixSpace,
         private readonly gaps: GapFinder,
         private readonly quest: TriangleQuest,
     ) {
-        this.widenAtStep = space.pace.steps + PATIENCE_STEPS
-        this.toleranceM = quest.toleranceM
-        this.floorM = quest.floorM + quest.toleranceM
+        this.firstStep = space.pace.steps
+        this.bestM = quest.floorM
+        this.raiseFloor()
     }
 
     *run(root: Cluster): Job<Triangle | null> {
         const { space, gaps } = this
-        const { oldGaps } = this.quest
-        this.open(root, root, root, Gap.NONE)
+        const { known, firstNew } = this.quest
+        if (known)
+            this.tryTriangle(
+                ...known.fixes,
+                yield* gaps.find(known.fixes[0], firstNew),
+            )
+        this.open(root, root, root, null)
         for (
             let branch = this.queue.next(this.floorM);
             branch;
             branch = this.queue.next(this.floorM)
         ) {
-            if (space.pace.spend(80)) yield
+            if (space.pace.spend(80)) {
+                yield
+                this.raiseFloor()
+            }
             if (this.asksForGap(branch)) {
                 while (!gaps.advance()) yield* gaps.unblock()
                 if (!this.narrow(branch, gaps.answer)) continue
             }
-            if (oldGaps && this.asksForOldGap(branch, oldGaps)) {
-                while (!oldGaps.advance()) yield* oldGaps.unblock()
-                if (oldGaps.answer.metres <= this.noWorseGapM(branch)) continue
-            }
             if (!this.isWorthDividing(branch)) continue
-            const vaguest = this.vaguestOf(branch)
+            const vaguest = vaguestOf(branch, this.quest.isFai)
             if (vaguest.sizeM < 0) continue
             if (!vaguest.low) yield* vaguest.split(space)
-            const { a, b, c, gap } = branch
-            if (vaguest === a) this.divide(a, b, c, gap)
-            else if (vaguest === b) this.divide(b, c, a, gap)
-            else this.divide(c, a, b, gap)
+            const { a, b, c } = branch
+            if (vaguest === a) this.divide(a, b, c, branch)
+            else if (vaguest === b) this.divide(b, c, a, branch)
+            else this.divide(c, a, b, branch)
         }
+        yield* this.remember()
         return this.best
+    }
+
+    /** No branch has a greater perimeter than the greatest of its parts. */
+    private *remember(): Job<void> {
+        const { opened } = this
+        for (let branch = opened.pop(); branch; branch = opened.pop()) {
+            const { a, b, c, parent, partsM } = branch
+            const perimeterM =
+                partsM < 0 ? branch.perimeterM : min(branch.perimeterM, partsM)
+            if (partsM >= 0) this.quest.memory?.keep(a, b, c, perimeterM)
+            if (parent && parent.partsM < perimeterM) parent.partsM = perimeterM
+            if (this.space.pace.spend(5)) yield
+        }
     }
 
     /** Puts the question to the gap finder, unless the gap that the branch inherited still does. */
@@ -125,62 +137,18 @@ class TriangleSearch {
         return true
     }
 
-    /** Triangles of old fixes that were already closed as well as they are now have nothing new to offer. */
-    private asksForOldGap(branch: Branch, oldGaps: GapFinder): boolean {
-        const { a, b, c } = branch
-        const last = max(a.last, b.last, c.last)
-        if (last >= this.quest.firstNew) return false
-        const gapM = this.noWorseGapM(branch)
-        oldGaps.ask(min(a.first, b.first, c.first), last, 0, gapM, gapM)
-        return true
-    }
-
-    /** The longest old gap that is as good as any that the new fixes give a branch, or short enough to be a tie. */
-    private noWorseGapM({ gap }: Branch): number {
-        const tieM = min(
-            OLD_GAP_TIE_M,
-            (this.quest.closingShare ?? 0) * this.floorM,
-        )
-        return max(gap.leastM, tieM)
-    }
-
     /** Now and then, tries one triangle of the branch, which may be as good as any. */
     private isWorthDividing({ a, b, c, gap, boundM }: Branch): boolean {
         const isOneTriangle = a.sizeM < 0 && b.sizeM < 0 && c.sizeM < 0
         if (isOneTriangle || ++this.branches % TRIAL_INTERVAL === 0)
             this.tryTriangle(fixIn(a, gap), fixIn(b, gap), fixIn(c, gap), gap)
-        if (this.space.pace.steps >= this.widenAtStep) this.widenTies()
         return boundM > this.floorM
     }
 
-    /** The cluster that leaves the bound loosest, which is the one to split. */
-    private vaguestOf({ a, b, c, gap }: Branch): Cluster {
-        const ofA = this.vagueness(a, gap)
-        const ofB = this.vagueness(b, gap)
-        const ofC = this.vagueness(c, gap)
-        if (ofA >= ofB && ofA >= ofC) return a
-        return ofB >= ofC ? b : c
-    }
-
-    private vagueness(
-        { first, last, sizeM, radiusM }: Cluster,
-        gap: Gap,
-    ): number {
-        if (sizeM < 0) return sizeM
-        if (this.quest.closingShare !== null && !gap.closes(first, last))
-            return sizeM
-        return (
-            radiusM +
-            (this.quest.isFai ? FAI_LENGTH_WEIGHT : LENGTH_WEIGHT) *
-                (sizeM - radiusM)
-        )
-    }
-
-    private widenTies(): void {
-        const toleranceM = max(this.toleranceM, this.widerTiesM.shift() ?? 0)
-        this.floorM += toleranceM - this.toleranceM
-        this.toleranceM = toleranceM
-        this.widenAtStep += PATIENCE_STEPS
+    private raiseFloor(): void {
+        const steps = this.space.pace.steps - this.firstStep
+        this.toleranceM = this.quest.tolerance(this.bestM, steps)
+        this.floorM = this.bestM + this.toleranceM
     }
 
     /** Gives a branch its own gap, and says whether it is still the one to work on. */
@@ -196,39 +164,68 @@ class TriangleSearch {
     }
 
     /** Splits `whole`. Where it stands for several corners, mirror images are left out. */
-    private divide(whole: Cluster, b: Cluster, c: Cluster, gap: Gap): void {
+    private divide(
+        whole: Cluster,
+        b: Cluster,
+        c: Cluster,
+        parent: Branch,
+    ): void {
         const { low, high } = whole
         if (!low || !high) return
         if (b !== whole && c !== whole) {
-            this.open(low, b, c, gap)
-            this.open(high, b, c, gap)
+            this.open(low, b, c, parent)
+            this.open(high, b, c, parent)
         } else if (b !== c) {
             const other = b === whole ? c : b
-            this.open(low, low, other, gap)
-            this.open(low, high, other, gap)
-            this.open(high, high, other, gap)
+            this.open(low, low, other, parent)
+            this.open(low, high, other, parent)
+            this.open(high, high, other, parent)
         } else {
-            this.open(low, low, low, gap)
-            this.open(low, low, high, gap)
-            this.open(low, high, high, gap)
-            this.open(high, high, high, gap)
+            this.open(low, low, low, parent)
+            this.open(low, low, high, parent)
+            this.open(low, high, high, parent)
+            this.open(high, high, high, parent)
         }
     }
 
-    private open(a: Cluster, b: Cluster, c: Cluster, gap: Gap): void {
-        const { isFai, closingShare, firstNew } = this.quest
+    private open(
+        a: Cluster,
+        b: Cluster,
+        c: Cluster,
+        parent: Branch | null,
+    ): void {
+        const { isFai, closingShare, firstNew, memory } = this.quest
         if (closingShare === null && max(a.last, b.last, c.last) < firstNew)
             return
-        const perimeterM = greatestPerimeter(
-            a,
-            b,
-            c,
-            isFai,
-            this.floorM + gap.leastM,
-        )
+        const gap = parent ? parent.gap : Gap.NONE
+        let perimeterM = memory ? memory.recall(a, b, c) : Infinity
+        if (perimeterM === Infinity)
+            perimeterM = greatestPerimeter(
+                a,
+                b,
+                c,
+                isFai,
+                this.floorM + gap.leastM,
+            )
         const boundM = this.closedLength(perimeterM, gap.leastM)
-        if (boundM <= this.floorM) return
-        this.queue.add({ a, b, c, perimeterM, gap, boundM })
+        if (boundM > this.floorM) {
+            const branch = {
+                a,
+                b,
+                c,
+                perimeterM,
+                gap,
+                boundM,
+                parent: memory && parent,
+                partsM: -1,
+            }
+            this.queue.add(branch)
+            if (memory && this.opened.length < OPENED_LIMIT) {
+                this.opened.push(branch)
+                return
+            }
+        }
+        if (parent && parent.partsM < perimeterM) parent.partsM = perimeterM
     }
 
     /** Keeps a real triangle if it is the best so far, closed by `near` if that fits it. */
@@ -242,7 +239,7 @@ class TriangleSearch {
         const across = space.metres(second, third)
         const back = space.metres(third, first)
         const perimeterM = out + across + back
-        const bestM = this.floorM - this.toleranceM
+        const { bestM } = this
         if (perimeterM - near.leastM <= bestM) return
         const isFai = hasFaiShape(out, across, back)
         if (quest.isFai && !isFai) return
@@ -258,7 +255,8 @@ class TriangleSearch {
             gap,
             metres,
         }
-        this.floorM = metres + this.toleranceM
+        this.bestM = metres
+        this.raiseFloor()
     }
 }
 

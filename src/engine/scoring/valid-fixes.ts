@@ -3,6 +3,7 @@ import type { Track } from '@vario/types/flight'
 
 /** Every `A` fix of a log, untrimmed. */
 export const validFixes = ({ t, lat, lon, valid }: Track): FixColumns => {
+    if (!valid.includes(0)) return { t, lat, lon }
     const isValid = (_: number, row: number): boolean => valid[row] === 1
     return {
         t: t.filter(isValid),

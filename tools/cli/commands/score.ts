@@ -26,10 +26,10 @@ const figuresOf = (score: Score) => ({
 /** Of several flights in one log, the one with most points counts. */
 const scoreLog = (bytes: Uint8Array, whole: boolean) => {
     const { track } = finishJob(readIgc(bytes))
+    const startMs = performance.now()
     const flights = whole
         ? [validFixes(track)]
         : finishJob(airborneTracks(track))
-    const startMs = performance.now()
     const best = (flights.length > 0 ? flights : [NO_FIXES])
         .map(fixes => ({
             fixes: fixes.t.length,

@@ -1,42 +1,32 @@
 import { Cluster } from './cluster'
 import type { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
-import { Stretch } from './stretch'
+import { PerimeterMemory } from './perimeter-memory'
+import type { Tolerance } from './pace'
 import { CLOSING_SHARE, TIGHT_CLOSING_SHARE, triangleMultiplier } from './rules'
 import { Gap, GapFinder } from './gaps'
-import { type Path, extended, longestPath } from './longest-path'
 import { type Triangle, longestTriangle } from './triangle-search'
 
-/** The best routes of a track, as fixes of its `FixSpace`. */
-export interface Optimum {
-    open: Path
-    threeTp: Path
+/** The best triangles of a track, as fixes of its `FixSpace`. */
+export interface Triangles {
     free: Triangle | null
     fai: Triangle | null
     /** The triangle that is worth most: `free`, `fai` or a tightly closed one. */
     richest: Triangle | null
 }
 
-/** The fixes from `first` on to the next part, indexed for both kinds of search. */
+/** The fixes from `first` on to the next part. */
 interface Part {
     first: number
-    stretch: Stretch
     /** The cluster of this part and all before it. */
     cluster: Cluster
 }
 
 /** A part is merged into the one before once it has this share of its size, which keeps the parts few. */
 const MERGE_SHARE = 1 / 8
-/**
- * The first minutes stay a part of their own. On a ridge they close all later
- * triangles, which then need no second look as the pilot passes by again.
- */
-const OPENING_FIXES = 300
 
 /** Half a turn in a flight of 400 km is more than this. Without it, a ruler-straight track is searched fix by fix. */
 const SMALLEST_TRIANGLE_SHARE = 1e-4
-
-const NO_PATH: Path = { fixes: [0], metres: 0 }
 
 export const multiplierOf = ({ isFai, gap, perimeterM }: Triangle): number =>
     triangleMultiplier(isFai, gap.metres <= TIGHT_CLOSING_SHARE * perimeterM)
@@ -44,41 +34,32 @@ export const multiplierOf = ({ isFai, gap, perimeterM }: Triangle): number =>
 const worthOf = (triangle: Triangle | null): number =>
     triangle ? triangle.metres * multiplierOf(triangle) : 0
 
-/** Keeps the best routes of a growing track. Each update searches only routes that use a new fix. */
-export class Optimiser {
-    optimum: Optimum = {
-        open: NO_PATH,
-        threeTp: NO_PATH,
-        free: null,
-        fai: null,
-        richest: null,
-    }
+/** Keeps the best triangles of a growing track. Each update searches only those that use a new fix. */
+export class TriangleOptimiser {
+    best: Triangles = { free: null, fai: null, richest: null }
 
     /** The first fix that the last update took in. */
     firstNew = 0
 
     private readonly parts: Part[] = []
+    /** For free and for FAI triangles. A track that is searched only once needs none. */
+    private readonly memories: PerimeterMemory[] = []
     private searched = 0
-    private oldGaps: GapFinder | null = null
     private index: { root: Cluster; gaps: GapFinder } | null = null
 
-    /** `toleranceFor` says how far short of the best a route of some length may be. */
     constructor(
-        readonly space: FixSpace,
-        private readonly toleranceFor: (metres: number) => number,
+        private readonly space: FixSpace,
+        private readonly tolerance: Tolerance,
     ) {}
 
-    /** Takes in new fixes, and says whether there were any. */
+    /** Takes in the fixes that the space has gained, and says whether there were any. */
     *update(): Job<boolean> {
-        yield* this.space.catchUp()
-        if (this.space.count < 2 || this.space.count === this.searched)
-            return false
+        const { space } = this
+        if (space.count < 2 || space.count === this.searched) return false
         yield* this.indexNewFixes()
-        const paths = yield* this.paths()
-        const triangles = yield* this.triangles(
-            SMALLEST_TRIANGLE_SHARE * paths.open.metres,
+        this.best = yield* this.triangles(
+            SMALLEST_TRIANGLE_SHARE * space.metres(0, space.farthest),
         )
-        this.optimum = { ...paths, ...triangles }
         return true
     }
 
@@ -87,8 +68,14 @@ export class Optimiser {
         isFai: boolean,
         closingShare: number | null,
         floorM: number,
+        known: Triangle | null = null,
     ): Job<Triangle | null> {
         if (!this.index) return null
+        // A search for unclosed triangles passes over the old ones, so it proves nothing about them.
+        const memory =
+            this.firstNew > 0 && closingShare !== null
+                ? (this.memories[Number(isFai)] ??= new PerimeterMemory())
+                : null
         return yield* longestTriangle(
             this.space,
             this.index.root,
@@ -97,9 +84,10 @@ export class Optimiser {
                 isFai,
                 closingShare,
                 floorM,
-                toleranceM: this.toleranceFor(floorM),
+                tolerance: this.tolerance,
+                known,
+                memory,
                 firstNew: this.firstNew,
-                oldGaps: this.oldGaps,
             },
         )
     }
@@ -119,13 +107,11 @@ export class Optimiser {
                 searched - first < MERGE_SHARE * (first - before)
             )
                 break
-            if (before === 0 && first >= OPENING_FIXES) break
             first = before
             parts.pop()
         }
         if (first < searched) yield* this.addPart(first, searched - 1)
         const root = yield* this.addPart(searched, space.count - 1)
-        this.oldGaps = this.index?.gaps ?? null
         this.index = { root, gaps: new GapFinder(space, root) }
         this.firstNew = searched
         this.searched = space.count
@@ -136,48 +122,18 @@ export class Optimiser {
         const own = yield* Cluster.of(space, first, last)
         const cluster =
             first > 0 ? Cluster.join(parts[parts.length - 1].cluster, own) : own
-        const stretch = yield* Stretch.between(
-            space,
-            Math.max(0, first - 1),
-            last,
-        )
-        parts.push({ first, stretch, cluster })
+        parts.push({ first, cluster })
         return cluster
     }
 
-    private *paths(): Job<Pick<Optimum, 'open' | 'threeTp'>> {
-        const { space, optimum } = this
-        const takeOff = [yield* Stretch.between(space, 0, 0)]
-        const anywhere = this.parts.map(part => part.stretch)
-        const rest = [anywhere, anywhere, anywhere, anywhere.slice(-1)]
-        const toleranceM = this.toleranceFor(optimum.open.metres)
-        const knownOpen = yield* extended(space, optimum.open, this.firstNew)
-        const open = yield* longestPath(
-            space,
-            [takeOff, ...rest],
-            knownOpen,
-            toleranceM,
-        )
-        let known = yield* extended(space, optimum.threeTp, this.firstNew)
-        if (open.metres > known.metres) known = open
-        const threeTp = yield* longestPath(
-            space,
-            [anywhere, ...rest],
-            known,
-            toleranceM,
-        )
-        return { open, threeTp }
-    }
-
-    private *triangles(
-        smallestM: number,
-    ): Job<Pick<Optimum, 'free' | 'fai' | 'richest'>> {
-        let { free, fai, richest } = this.optimum
+    private *triangles(smallestM: number): Job<Triangles> {
+        let { free, fai, richest } = this.best
         free =
             (yield* this.newTriangle(
                 false,
                 CLOSING_SHARE,
                 free?.metres ?? smallestM,
+                free,
             )) ?? free
         if (free?.isFai) fai = free
         else if (free)
@@ -186,6 +142,7 @@ export class Optimiser {
                     true,
                     CLOSING_SHARE,
                     fai?.metres ?? smallestM,
+                    fai,
                 )) ?? fai
         if (fai && free && fai.metres > free.metres) free = fai
 
@@ -196,8 +153,12 @@ export class Optimiser {
             const longestM = (isFai ? fai : free)?.metres ?? 0
             if (longestM <= floorM + 1e-6) continue
             richest =
-                (yield* this.newTriangle(isFai, TIGHT_CLOSING_SHARE, floorM)) ??
-                richest
+                (yield* this.newTriangle(
+                    isFai,
+                    TIGHT_CLOSING_SHARE,
+                    floorM,
+                    richest,
+                )) ?? richest
         }
         return { free, fai, richest }
     }
