@@ -1,4 +1,3 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import ListRow from '@vario/components/atoms/ListRow'
 import Popup from '@vario/components/atoms/Popup'
@@ -38,13 +37,7 @@ const TargetPicker: React.FC<TargetPickerProps> = ({ onClose, onUseMap }) => {
     }
 
     return (
-        <Popup
-            visible
-            title="Glide target"
-            onClose={onClose}
-            actions={
-                <ActionButton kind="plain" label="Close" onPress={onClose} />
-            }>
+        <Popup visible title="Glide target" onClose={onClose}>
             {sites.length === 0 && (
                 <Copy tone="inkSoft">You have no landing sites yet.</Copy>
             )}
