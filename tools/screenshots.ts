@@ -32,7 +32,7 @@ const save = async (
     await page.emulateMedia({ colorScheme })
     await page.mouse.move(0, 0)
     await page.waitForTimeout(SETTLE_MS)
-    // A palette of 256 colours makes the file a third of the size.
+    // A small palette keeps each file near 100 kB or under.
     execFileSync(
         'convert',
         [
@@ -40,7 +40,7 @@ const save = async (
             '-strip',
             '+dither',
             '-colors',
-            '256',
+            '128',
             `png8:${join(FOLDER, name)}.png`,
         ],
         { input: await page.screenshot() },
@@ -81,6 +81,10 @@ const tour = async (page: Page): Promise<void> => {
     // The third thermal, on the triangle's second leg.
     await flyUntil(page, 100, 'open-distance', 8)
     await flyUntil(page, 10, 'average', 1.8)
+    await button(page, 'Terrain').click()
+    await button(page, /^Target:/).click()
+    await button(page, /^Demo landing/).click()
+    await goBack(page)
     await setReplaySpeed(page, 3)
     await page.waitForTimeout(4 * SETTLE_MS)
     await setReplaySpeed(page, 1)
@@ -95,9 +99,8 @@ const tour = async (page: Page): Promise<void> => {
     await flyUntil(page, 30, 'triangle-distance', 15.5)
     await setReplaySpeed(page, 1)
     await button(page, 'Terrain').click()
-    await button(page, /^Target:/).click()
-    await button(page, /^Demo landing/).click()
-    await save(page, 'terrain', 'light')
+
+    await save(page, 'terrain', 'dark')
     await goBack(page)
 
     await setReplaySpeed(page, 100)

@@ -81,4 +81,21 @@ describe('the graphs of a flight', () => {
         expect([pieces(ground.certain), pieces(ground.coarse)]).toEqual([2, 1])
         expect(ground.certain + ground.coarse).not.toContain('NaN')
     })
+
+    it('never draw coarse ground above the pilot', () => {
+        const profile = profileOf(trackOfLegs(TWO_THERMALS))
+        const tooHigh = [0, 100].map(fix => ({
+            t: profile.t[fix],
+            ground: { elevM: 9000, resolutionM: 9000, certain: false },
+        }))
+        const { ground, altitudeY } = layOutGraphs(
+            profile,
+            [0, 100],
+            tooHigh,
+            { width: 360, height: 200 },
+            units,
+        )
+        const [, y] = ground.coarseLine.match(/[\d.]+/g)!.map(Number)
+        expect(y).toBeCloseTo(altitudeY(profile.altM[0]), 0)
+    })
 })

@@ -2,6 +2,7 @@ import type { Offset } from '@vario/engine/map/projection'
 import type { Quantity } from './units'
 import type { Size } from '@vario/types/scene'
 import { climbColor } from './climb-colors'
+import { indexAtTime } from '@vario/engine/analysis/series'
 import { pathThrough } from '@vario/engine/map/paths'
 import type { FlightProfile, GroundSample } from '@vario/types/analysis'
 import { graphColumns, splitRuns } from '@vario/engine/analysis/graph-columns'
@@ -96,9 +97,14 @@ export const layOutGraphs = (
     const columns = graphColumns(profile, from, to, width)
     const xOf = scale(start, end, GRAPH_LEFT, right)
 
+    // Coarse ground can be a mountain's height out, but it was never above the pilot.
+    const groundM = ({ t, ground: below }: GroundSample): number =>
+        below?.certain === false
+            ? Math.min(below.elevM, profile.altM[indexAtTime(profile.t, t)])
+            : (below?.elevM ?? NaN)
     const heights = columns
         .flatMap(column => [column.lowM, column.highM])
-        .concat(ground.flatMap(sample => sample.ground?.elevM ?? []))
+        .concat(ground.filter(sample => sample.ground).map(groundM))
     const spanM = Math.max(...heights) - Math.min(...heights)
     const lowM = Math.min(...heights) - Math.max(spanM, MIN_SPAN_M) * 0.06
     const highM = Math.max(...heights, lowM + MIN_SPAN_M)
@@ -119,10 +125,7 @@ export const layOutGraphs = (
         groundRuns
             .filter(run => run[0].ground?.certain === certain)
             .map(run =>
-                run.map(each => [
-                    xOf(each.t),
-                    altitudeY(each.ground?.elevM ?? NaN),
-                ]),
+                run.map(each => [xOf(each.t), altitudeY(groundM(each))]),
             )
     const areas = (runs: Offset[][]): string =>
         runs.map(line => areaUnder(line, floor)).join('')

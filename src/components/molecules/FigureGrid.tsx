@@ -10,11 +10,11 @@ interface FigureGridProps {
 
 const styles = StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.m },
-    figure: { paddingRight: space.xs },
+    figure: { maxWidth: '100%', paddingRight: space.s },
     value: { fontSize: 18 },
 })
 
-/** Labelled values, in columns. */
+/** Labelled values, in columns. With large text a value takes the room that it needs, and the rest move on. */
 const FigureGrid: React.FC<FigureGridProps> = ({ figures, columns = 3 }) => (
     <View style={styles.grid}>
         {figures.map(([label, value]) => (
@@ -22,7 +22,7 @@ const FigureGrid: React.FC<FigureGridProps> = ({ figures, columns = 3 }) => (
                 key={label}
                 accessible
                 aria-label={`${label}: ${value}`}
-                style={[styles.figure, { width: `${99.9 / columns}%` }]}>
+                style={[styles.figure, { minWidth: `${99.9 / columns}%` }]}>
                 <Copy variant="strong" style={styles.value}>
                     {value}
                 </Copy>

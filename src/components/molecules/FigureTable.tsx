@@ -68,6 +68,7 @@ const FigureTable = <Row,>(
     const Line = onPress ? Tappable : View
     return (
         <FlatList
+            tabIndex={0}
             data={rows}
             initialNumToRender={16}
             contentContainerStyle={styles.list}

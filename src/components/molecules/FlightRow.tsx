@@ -52,7 +52,7 @@ const FlightRow: React.FC<FlightRowProps> = ({ flight }) => {
                 <View style={styles.line}>
                     <Copy
                         variant="strong"
-                        numberOfLines={1}
+                        numberOfLines={2}
                         style={styles.place}>
                         {placeText(flight)}
                     </Copy>

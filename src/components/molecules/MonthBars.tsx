@@ -1,9 +1,9 @@
 import { BarChart } from 'react-native-gifted-charts'
 import React from 'react'
-import { View } from 'react-native'
 import dayjs from 'dayjs'
 import { roundStepBelow } from '@vario/utils/round-steps'
 import { useSize } from '@vario/hooks/use-size'
+import { Text, View } from 'react-native'
 import { themedStyles, usePalette } from '@vario/theme'
 
 interface MonthBarsProps {
@@ -19,6 +19,7 @@ const GAP = 6
 const useStyles = themedStyles(palette => ({
     chart: { overflow: 'hidden' },
     label: { color: palette.inkSoft, fontSize: 12 },
+    month: { textAlign: 'center' },
 }))
 
 const MonthBars: React.FC<MonthBarsProps> = ({ values, unit }) => {
@@ -45,7 +46,13 @@ const MonthBars: React.FC<MonthBarsProps> = ({ values, unit }) => {
                 <BarChart
                     data={months.map(({ value, name }) => ({
                         value,
-                        label: name[0],
+                        labelComponent: () => (
+                            <Text
+                                allowFontScaling={false}
+                                style={[styles.label, styles.month]}>
+                                {name[0]}
+                            </Text>
+                        ),
                     }))}
                     width={width - AXIS_WIDTH}
                     height={110}
@@ -62,9 +69,13 @@ const MonthBars: React.FC<MonthBarsProps> = ({ values, unit }) => {
                     rulesColor={palette.rule}
                     xAxisColor={palette.rule}
                     yAxisThickness={0}
+                    yAxisLabelTexts={Array.from({ length: steps + 1 }, (_, i) =>
+                        String(i * step),
+                    )}
+                    allowFontScaling={false}
                     yAxisLabelWidth={AXIS_WIDTH}
                     yAxisTextStyle={styles.label}
-                    xAxisLabelTextStyle={styles.label}
+
                     disableScroll
                     disablePress
                 />

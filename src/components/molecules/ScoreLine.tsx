@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
         columnGap: space.m,
     },
     label: { flexGrow: 1, flexShrink: 1 },
+    end: { flexDirection: 'row', alignItems: 'baseline', gap: space.m },
 })
 
 const ScoreLine: React.FC<ScoreLineProps> = ({ label, value, aside }) => (
@@ -26,8 +27,10 @@ const ScoreLine: React.FC<ScoreLineProps> = ({ label, value, aside }) => (
         <Copy tone="inkSoft" style={styles.label}>
             {label}
         </Copy>
-        {aside ? <Copy variant="caption">{aside}</Copy> : null}
-        <Copy variant="strong">{value}</Copy>
+        <View style={styles.end}>
+            {aside ? <Copy variant="caption">{aside}</Copy> : null}
+            <Copy variant="strong">{value}</Copy>
+        </View>
     </View>
 )
 

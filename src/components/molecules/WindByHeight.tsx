@@ -19,6 +19,8 @@ const MIN_DEPTH_M = 200
 const LEAST_LAYERS = 4
 /** The bars reach full length at this speed, or at the flight's strongest wind. */
 const FULL_BAR_KMH = 25
+/** Larger text would not leave a layer on one line. */
+const MOST_SCALE = 1.3
 
 const useStyles = themedStyles(palette => ({
     layer: { flexDirection: 'row', alignItems: 'center', gap: space.s },
@@ -46,7 +48,10 @@ const WindByHeight: React.FC<WindByHeightProps> = ({ samples }) => {
             hint={`Arrows fly with the wind; degrees say where it comes from.${isRough ? ' ≈ marks an estimate from part of a circle.' : ''}`}>
             {layers.map(layer => (
                 <View key={layer.fromM} accessible style={styles.layer}>
-                    <Copy variant="caption" style={styles.height}>
+                    <Copy
+                        variant="caption"
+                        maxFontSizeMultiplier={MOST_SCALE}
+                        style={styles.height}>
                         {`${altitude.number(layer.fromM)}–${altitude.text(layer.toM)}`}
                     </Copy>
                     <View
@@ -55,7 +60,9 @@ const WindByHeight: React.FC<WindByHeightProps> = ({ samples }) => {
                         }}>
                         <Glyph name="arrow-up-thick" tone="accent" size={22} />
                     </View>
-                    <Copy>{bearingText(layer.dirDeg)}</Copy>
+                    <Copy maxFontSizeMultiplier={MOST_SCALE}>
+                        {bearingText(layer.dirDeg)}
+                    </Copy>
                     <View style={styles.groove}>
                         <View
                             style={[
@@ -66,7 +73,10 @@ const WindByHeight: React.FC<WindByHeightProps> = ({ samples }) => {
                             ]}
                         />
                     </View>
-                    <Copy variant="strong" style={styles.speed}>
+                    <Copy
+                        variant="strong"
+                        maxFontSizeMultiplier={MOST_SCALE}
+                        style={styles.speed}>
                         {(layer.quality === 'partial' ? '≈' : '') +
                             speed.text(layer.speedKmh)}
                     </Copy>

@@ -1,4 +1,3 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import { ActivityIndicator } from 'react-native-paper'
 import Copy from '@vario/components/atoms/Copy'
 import type { Flight } from '@vario/types/book'
@@ -31,7 +30,9 @@ const ExportDialog: React.FC<ExportDialogProps> = ({ flight, onClose }) => {
             detail={detail}
             end={
                 file.isPending &&
-                file.variables === format && <ActivityIndicator />
+                file.variables === format && (
+                    <ActivityIndicator aria-label="Exporting" />
+                )
             }
             onPress={() =>
                 file.isPending || file.mutate(format, { onSuccess: onClose })
@@ -39,13 +40,7 @@ const ExportDialog: React.FC<ExportDialogProps> = ({ flight, onClose }) => {
         />
     )
     return (
-        <Popup
-            visible
-            title="Export and share"
-            onClose={onClose}
-            actions={
-                <ActionButton kind="plain" label="Close" onPress={onClose} />
-            }>
+        <Popup visible title="Export and share" onClose={onClose}>
             <View>
                 {fileRow(
                     'igc',

@@ -113,7 +113,7 @@ const FlightList: React.FC<FlightListProps> = ({ flights }) => {
     }: Group): React.ReactElement => {
         const texts = (
             <>
-                <Copy variant="heading" tone="second" style={styles.title}>
+                <Copy variant="heading" style={styles.title}>
                     {title}
                 </Copy>
                 <Copy variant="caption">{detail}</Copy>

@@ -141,14 +141,7 @@ const FlightBookScreen: React.FC = () => {
             <Popup
                 visible={isMenuOpen}
                 title="Import and export"
-                onClose={() => setMenuOpen(false)}
-                actions={
-                    <ActionButton
-                        kind="plain"
-                        label="Close"
-                        onPress={() => setMenuOpen(false)}
-                    />
-                }>
+                onClose={() => setMenuOpen(false)}>
                 <View>
                     <ListRow
                         icon="import"
