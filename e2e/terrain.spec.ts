@@ -86,7 +86,9 @@ test('coarse terrain leads to the import, and the tile turns a guess into a verd
 
     await expect(button(page, /^Target: Clear/)).toBeVisible()
     await expect(button(page, /^Only coarse/)).toBeHidden()
-    expect(await numberIn(page, 'terrain-height')).toBeGreaterThan(1350)
+    await expect
+        .poll(() => numberIn(page, 'terrain-height'))
+        .toBeGreaterThan(1350)
     await tapMap(page, -7)
     await expect(
         button(page, /^Target: Ridge in the way at [45]\.\d km/),
