@@ -7,7 +7,7 @@ const chromiumPath = (): string => {
         process.env.CHROMIUM ??
         (process.env.PATH ?? '')
             .split(delimiter)
-            .map(folder => join(folder, 'chromium'))
+            .map((folder: string) => join(folder, 'chromium'))
             .find(existsSync)
     if (!found)
         throw new Error(

@@ -1,8 +1,7 @@
 import type { Job } from '@vario/engine/job'
-import { decodeText } from '@vario/formats/text'
 import { files } from '@vario/services/device/files'
 import { runJob } from '@vario/services/data/cockpit/jobs'
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
+import { decodeText, encodeTextInSteps } from '@vario/formats/text'
 
 /*
  * Long lists in a file that is written and read a little at a time. The first line gives the version and each
@@ -43,7 +42,7 @@ function* encodeSome(lines: Iterator<string>): Job<Uint8Array> {
         text += `${line.value}\n`
         yield
     }
-    return utf8fromStringLoose(text)
+    return yield* encodeTextInSteps(text)
 }
 
 /** `path` must be a new one. */
