@@ -88,14 +88,13 @@ describe('the graphs of a flight', () => {
             t: profile.t[fix],
             ground: { elevM: 9000, resolutionM: 9000, certain: false },
         }))
-        const { ground, altitudeY } = layOutGraphs(
+        const { ground } = layOutGraphs(
             profile,
             [0, 100],
             tooHigh,
             { width: 360, height: 200 },
             units,
         )
-        const [, y] = ground.coarseLine.match(/[\d.]+/g)!.map(Number)
-        expect(y).toBeCloseTo(altitudeY(profile.altM[0]), 0)
+        expect(ground.coarse + ground.coarseLine).toBe('')
     })
 })

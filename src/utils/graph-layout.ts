@@ -85,7 +85,7 @@ const areaUnder = (line: Offset[], floor: number): string =>
 export const layOutGraphs = (
     profile: FlightProfile,
     [from, to]: readonly [number, number],
-    ground: readonly GroundSample[],
+    samples: readonly GroundSample[],
     size: Size,
     units: { altitude: Quantity; climb: Quantity },
 ): GraphLayout => {
@@ -97,14 +97,16 @@ export const layOutGraphs = (
     const columns = graphColumns(profile, from, to, width)
     const xOf = scale(start, end, GRAPH_LEFT, right)
 
-    // Coarse ground can be a mountain's height out, but it was never above the pilot.
-    const groundM = ({ t, ground: below }: GroundSample): number =>
-        below?.certain === false
-            ? Math.min(below.elevM, profile.altM[indexAtTime(profile.t, t)])
-            : (below?.elevM ?? NaN)
+    // Coarse ground can be a mountain's height out. Above the pilot it is plainly wrong, and counts as unknown.
+    const ground = samples.map(sample =>
+        sample.ground?.certain === false &&
+        sample.ground.elevM > profile.altM[indexAtTime(profile.t, sample.t)]
+            ? { ...sample, ground: null }
+            : sample,
+    )
     const heights = columns
         .flatMap(column => [column.lowM, column.highM])
-        .concat(ground.filter(sample => sample.ground).map(groundM))
+        .concat(ground.flatMap(sample => sample.ground?.elevM ?? []))
     const spanM = Math.max(...heights) - Math.min(...heights)
     const lowM = Math.min(...heights) - Math.max(spanM, MIN_SPAN_M) * 0.06
     const highM = Math.max(...heights, lowM + MIN_SPAN_M)
@@ -125,7 +127,10 @@ export const layOutGraphs = (
         groundRuns
             .filter(run => run[0].ground?.certain === certain)
             .map(run =>
-                run.map(each => [xOf(each.t), altitudeY(groundM(each))]),
+                run.map(each => [
+                    xOf(each.t),
+                    altitudeY(each.ground?.elevM ?? NaN),
+                ]),
             )
     const areas = (runs: Offset[][]): string =>
         runs.map(line => areaUnder(line, floor)).join('')

@@ -41,7 +41,7 @@ const useStyles = themedStyles(palette => ({
         backgroundColor: palette.panel,
     },
     head: { flexDirection: 'row', alignItems: 'center' },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
     close: { margin: -space.m, marginLeft: 0 },
     scroller: { flexGrow: 0 },
     body: { gap: space.m },

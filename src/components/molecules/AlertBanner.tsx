@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
         paddingLeft: space.s,
         borderRadius: corner.m,
     },
-    text: { flex: 1, fontSize: 15, paddingVertical: 2 },
+    text: { flex: 1, minWidth: 0, fontSize: 15, paddingVertical: 2 },
     action: {
         alignSelf: 'stretch',
         minWidth: touch.flight,

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
         padding: space.xl,
         gap: space.l,
     },
-    message: { maxWidth: 360, textAlign: 'center' },
+    message: { width: '100%', maxWidth: 360, textAlign: 'center' },
 })
 
 /** An empty, loading or error state. Its children are the buttons that lead on. */
