@@ -4,10 +4,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Provider } from 'react-redux'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { appStore } from '@vario/store'
 import { feedStore } from '@vario/store/feed'
 import { loadIconFont } from '@vario/services/device/icon-font'
 import { queryClient } from '@vario/store/query-client'
-import { store } from '@vario/store'
 import React, { useEffect, useState } from 'react'
 import { startServices, warmUp } from '@vario/services/data/start'
 
@@ -15,7 +15,7 @@ import { startServices, warmUp } from '@vario/services/data/start'
 feedStore()
 const started = Promise.allSettled([startServices(), loadIconFont()])
 
-const App: React.FC = () => {
+const VarioApp: React.FC = () => {
     const [ready, setReady] = useState(false)
     useEffect(() => void started.then(() => setReady(true)), [])
     useEffect(() => {
@@ -26,7 +26,7 @@ const App: React.FC = () => {
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
-                <Provider store={store}>
+                <Provider store={appStore}>
                     <QueryClientProvider client={queryClient}>
                         <AppearanceProvider>
                             <AppFrame />
@@ -38,4 +38,4 @@ const App: React.FC = () => {
     )
 }
 
-export default App
+export default VarioApp

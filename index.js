@@ -1,4 +1,4 @@
-import App from './App'
+import VarioApp from './App'
 import { registerRootComponent } from 'expo'
 
-registerRootComponent(App)
+registerRootComponent(VarioApp)

@@ -51,7 +51,7 @@ export class Phone {
             ...(await import('@vario/services/data/cockpit/notices')),
             ...(await import('@vario/services/data/cockpit/status')),
             ...(await import('@vario/services/data/altimeter/sites')),
-            ...(await import('@vario/services/data/settings/preferences')),
+            ...(await import('@vario/services/data/settings/general')),
             ...(await import('@vario/services/data/logbook/archive')),
             ...(await import('@vario/services/data/logbook/book')),
             ...(await import('@vario/services/data/logbook/detail')),

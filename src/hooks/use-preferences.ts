@@ -5,7 +5,7 @@ import {
     pilotSetting,
     themeSetting,
     unitsSetting,
-} from '@vario/services/data/settings/preferences'
+} from '@vario/services/data/settings/general'
 import { useSaveSetting, useSetting } from './use-setting'
 
 export type Preference<Value> = [

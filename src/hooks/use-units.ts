@@ -1,4 +1,4 @@
-import { unitsSetting } from '@vario/services/data/settings/preferences'
+import { unitsSetting } from '@vario/services/data/settings/general'
 import { useMemo } from 'react'
 import { useSetting } from './use-setting'
 import { type Units, unitsFor } from '@vario/utils/units'

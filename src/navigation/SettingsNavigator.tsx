@@ -1,6 +1,6 @@
 import React from 'react'
+import SettingsMenuScreen from '@vario/screens/settings/SettingsMenuScreen'
 import type { SettingsRoutes } from '@vario/types/navigation'
-import SettingsScreen from '@vario/screens/settings/SettingsScreen'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { stackOptions } from './stack-options'
 
@@ -12,7 +12,7 @@ const SettingsNavigator: React.FC = () => (
     <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen
             name="Settings"
-            component={SettingsScreen}
+            component={SettingsMenuScreen}
             options={{ title: 'Settings' }}
         />
         <Stack.Screen

@@ -1,4 +1,8 @@
-import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native'
+import {
+    type CodegenTypes,
+    type TurboModule,
+    TurboModuleRegistry,
+} from 'react-native'
 
 /** What the sensors gave since the last batch, in the platform's own units and signs. */
 export type SensorBatch = {

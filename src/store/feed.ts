@@ -1,7 +1,7 @@
 import { AppState } from 'react-native'
+import { appStore } from '.'
 import { readingChanges } from '@vario/services/data/cockpit/readings'
 import { readingsArrived } from './slices/readings'
-import { store } from '.'
 
 /** Digits that change faster than this cannot be read; the needle and the tone carry the rest. */
 const INTERVAL_MS = 250
@@ -22,7 +22,7 @@ export const feedStore = (): void => {
         const arrived = pending
         pending = null
         flushedAt = performance.now()
-        store.dispatch(readingsArrived(arrived))
+        appStore.dispatch(readingsArrived(arrived))
     }
 
     readingChanges.on('change', (key, value) => {

@@ -2,11 +2,11 @@ import { configureStore } from '@reduxjs/toolkit'
 import readings from './slices/readings'
 import snackbar from './slices/snackbar'
 
-export const store = configureStore({
+export const appStore = configureStore({
     reducer: { readings, snackbar },
     // The development checks walk every reading on each update, which would hold up samples.
     middleware: defaults =>
         defaults({ immutableCheck: false, serializableCheck: false }),
 })
 
-export type StoreState = ReturnType<typeof store.getState>
+export type StoreState = ReturnType<typeof appStore.getState>

@@ -1,6 +1,6 @@
+import { appStore } from '.'
 import { messageOf } from '@vario/utils/errors'
 import { snackbarShown } from './slices/snackbar'
-import { store } from '.'
 import { MutationCache, QueryClient } from '@tanstack/react-query'
 
 export const queryClient = new QueryClient({
@@ -17,7 +17,7 @@ export const queryClient = new QueryClient({
     mutationCache: new MutationCache({
         onError: (error, _variables, _result, mutation) => {
             if (!mutation.meta?.showsError)
-                store.dispatch(snackbarShown(messageOf(error)))
+                appStore.dispatch(snackbarShown(messageOf(error)))
         },
     }),
 })

@@ -52,7 +52,7 @@ export const siteSchema = (
 export const degreesText = (deg: number): string =>
     String(Number(deg.toFixed(5)))
 
-export const elevationText = (altitude: Quantity, elevM: number): string =>
+const elevationText = (altitude: Quantity, elevM: number): string =>
     String(Number(altitude.fromStored(elevM).toFixed(1)))
 
 export const siteFields = (

@@ -1,4 +1,4 @@
-import type { Section } from '@vario/engine/terrain/outlook'
+import type { GlideSection } from '@vario/engine/terrain/outlook'
 import type { Size } from '@vario/types/scene'
 
 /** Where things lie in the drawing of a profile. */
@@ -19,7 +19,7 @@ const STEP_M = 250
 const OVERHEAD_M = 1000
 
 export const scaleFor = (
-    section: Section & { airspaces: readonly { floorM: number }[] },
+    section: GlideSection & { airspaces: readonly { floorM: number }[] },
     { width, height }: Size,
 ): ProfileScale => {
     const known = [

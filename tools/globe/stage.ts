@@ -31,7 +31,7 @@ export interface Stage {
     show(change: Partial<GlobeView>): Promise<void>
 }
 
-export const buildPage = (): string => {
+const buildPage = (): string => {
     execFileSync(process.execPath, ['tools/build/globe.js'])
     return pathToFileURL('dist/globe/page.html').href
 }

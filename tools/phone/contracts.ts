@@ -3,7 +3,7 @@ import { run } from './run'
 import { basename, join } from 'node:path'
 import { existsSync, readFileSync, readdirSync } from 'node:fs'
 
-export const filesUnder = (folder: string): string[] =>
+const filesUnder = (folder: string): string[] =>
     readdirSync(folder, { recursive: true, encoding: 'utf8' }).map(file =>
         join(folder, file),
     )

@@ -2,11 +2,11 @@ import LogButton from '@vario/components/organisms/LogButton'
 import { PaperProvider } from 'react-native-paper'
 import { Provider } from 'react-redux'
 import { QueryClientProvider } from '@tanstack/react-query'
+import { appStore } from '@vario/store'
 import { locationAllowed } from '@vario/services/data/cockpit/status'
 import { phone } from '@vario/services/device/phone'
 import { queryClient } from '@vario/store/query-client'
 import { startLogging } from '@vario/services/data/logbook/logging'
-import { store } from '@vario/store'
 import { render, screen, userEvent } from '@testing-library/react-native'
 
 jest.mock('@vario/services/data/logbook/logging', () => ({
@@ -21,7 +21,7 @@ jest.useFakeTimers()
 it('without the location permission, explains instead of starting, and leads to the phone’s settings', async () => {
     locationAllowed.set(false)
     render(
-        <Provider store={store}>
+        <Provider store={appStore}>
             <QueryClientProvider client={queryClient}>
                 <PaperProvider>
                     <LogButton />

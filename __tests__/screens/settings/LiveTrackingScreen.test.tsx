@@ -3,11 +3,11 @@ import { PaperProvider } from 'react-native-paper'
 import { Provider } from 'react-redux'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { Share } from 'react-native'
+import { appStore } from '@vario/store'
 import { liveSession } from '@vario/services/data/live/tracking'
 import { postBatch } from '@vario/services/network/live'
 import { queryClient } from '@vario/store/query-client'
 import { startLiveTracking } from '@vario/services/data/live/start'
-import { store } from '@vario/store'
 import { render, screen, userEvent } from '@testing-library/react-native'
 
 jest.mock('@vario/services/network/live', () => ({
@@ -24,7 +24,7 @@ it('on a phone, needs a server first, then claims the code as it is shared', asy
         .mockResolvedValue({ action: 'sharedAction' })
     await startLiveTracking()
     render(
-        <Provider store={store}>
+        <Provider store={appStore}>
             <QueryClientProvider client={queryClient}>
                 <PaperProvider>
                     <LiveTrackingScreen />
@@ -34,7 +34,7 @@ it('on a phone, needs a server first, then claims the code as it is shared', asy
     )
     const user = userEvent.setup()
     await user.press(screen.getByRole('switch'))
-    expect(JSON.stringify(store.getState().snackbar)).toContain(
+    expect(JSON.stringify(appStore.getState().snackbar)).toContain(
         'No server is set',
     )
 

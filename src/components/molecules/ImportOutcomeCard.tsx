@@ -3,7 +3,7 @@ import Copy from '@vario/components/atoms/Copy'
 import type { ImportOutcome } from '@vario/hooks/aero-actions/use-import-data'
 import type { ImportedFile } from '@vario/types/aero'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { contentsText } from '@vario/utils/aero-text'
 
 interface ImportOutcomeCardProps {
@@ -17,15 +17,15 @@ const ImportOutcomeCard: React.FC<ImportOutcomeCardProps> = ({
 }) => {
     if ('refusal' in outcome)
         return (
-            <Section>
+            <TitledCard>
                 <Copy role="alert" tone="danger">
                     Not imported. {outcome.refusal}
                 </Copy>
-            </Section>
+            </TitledCard>
         )
     const { file } = outcome
     return (
-        <Section>
+        <TitledCard>
             <Copy
                 role="status"
                 tone={file.problemCount > 0 ? 'caution' : 'lift'}>
@@ -38,7 +38,7 @@ const ImportOutcomeCard: React.FC<ImportOutcomeCardProps> = ({
                     onPress={() => onShowProblems(file)}
                 />
             ) : null}
-        </Section>
+        </TitledCard>
     )
 }
 

@@ -1,9 +1,9 @@
+import type { GlideSection } from '@vario/engine/terrain/outlook'
 import HaloPath from '@vario/components/atoms/HaloPath'
 import HaloText from '@vario/components/atoms/HaloText'
 import { Path } from 'react-native-svg'
 import type { ProfileScale } from '@vario/utils/profile-scale'
 import React from 'react'
-import type { Section } from '@vario/engine/terrain/outlook'
 import { useMapColors } from '@vario/theme/map-colors'
 import { usePalette } from '@vario/theme'
 import { useUnits } from '@vario/hooks/use-units'
@@ -11,7 +11,7 @@ import { lineThrough, ringAt } from '@vario/utils/svg-line'
 import { roughUnless, signed, verdictWords } from '@vario/utils/glide-words'
 
 interface ProfileGlideProps {
-    section: Section
+    section: GlideSection
     scale: ProfileScale
     marginM: number
 }

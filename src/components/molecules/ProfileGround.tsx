@@ -1,7 +1,7 @@
+import type { GlideSection } from '@vario/engine/terrain/outlook'
 import HaloText from '@vario/components/atoms/HaloText'
 import type { ProfileScale } from '@vario/utils/profile-scale'
 import React from 'react'
-import type { Section } from '@vario/engine/terrain/outlook'
 import { cssColor } from '@vario/theme/land-colors'
 import { lineThrough } from '@vario/utils/svg-line'
 import { tintAt } from '@vario/engine/terrain/tints'
@@ -12,13 +12,13 @@ import { Defs, G, LinearGradient, Path, Stop } from 'react-native-svg'
 import { multiplesWithin, roundStepBelow } from '@vario/utils/round-steps'
 
 interface ProfileGroundProps {
-    section: Section
+    section: GlideSection
     scale: ProfileScale
 }
 
 /** Stretches of one kind of ground. Unknown ground is left out. */
 const stretchesOf = (
-    { elevM, certain, lengthM }: Section,
+    { elevM, certain, lengthM }: GlideSection,
     { x, y }: ProfileScale,
 ): { certain: boolean; points: number[] }[] => {
     const stretches: { certain: boolean; points: number[] }[] = []

@@ -1,7 +1,7 @@
 import Copy from '@vario/components/atoms/Copy'
 import Glyph from '@vario/components/atoms/Glyph'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { View } from 'react-native'
 import type { WindSample } from '@vario/types/analysis'
 import { bearingText } from '@vario/utils/units'
@@ -43,7 +43,7 @@ const WindByHeight: React.FC<WindByHeightProps> = ({ samples }) => {
     const fullKmh = Math.max(FULL_BAR_KMH, ...layers.map(each => each.speedKmh))
     const isRough = layers.some(layer => layer.quality === 'partial')
     return (
-        <Section
+        <TitledCard
             title="Wind by height"
             hint={`Arrows fly with the wind; degrees say where it comes from.${isRough ? ' ≈ marks an estimate from part of a circle.' : ''}`}>
             {layers.map(layer => (
@@ -82,7 +82,7 @@ const WindByHeight: React.FC<WindByHeightProps> = ({ samples }) => {
                     </Copy>
                 </View>
             ))}
-        </Section>
+        </TitledCard>
     )
 }
 

@@ -3,7 +3,7 @@ import { DASH } from '@vario/utils/units'
 import FieldRow from '@vario/components/atoms/FieldRow'
 import React from 'react'
 import { STANDARD_HPA } from '@vario/engine/geo/atmosphere'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { View } from 'react-native'
 import { useAltimeter } from '@vario/hooks/altimeter-actions/use-altimeter'
 import { useFlightState } from '@vario/hooks/use-flight-state'
@@ -47,7 +47,7 @@ const AltitudeReadings: React.FC = () => {
         },
     ]
     return (
-        <Section>
+        <TitledCard>
             <View accessible>
                 <Copy variant="label">{`Altimeter, ${label}`}</Copy>
                 <Copy variant="figure" tone="accent" testID="altimeter">
@@ -69,7 +69,7 @@ const AltitudeReadings: React.FC = () => {
                     </View>
                 ))}
             </FieldRow>
-        </Section>
+        </TitledCard>
     )
 }
 

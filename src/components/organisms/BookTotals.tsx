@@ -7,7 +7,7 @@ import MonthBars from '@vario/components/molecules/MonthBars'
 import Page from '@vario/components/atoms/Page'
 import PersonalBests from './PersonalBests'
 import Placard from '@vario/components/molecules/Placard'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { durationText } from '@vario/utils/time-text'
 import { useUnits } from '@vario/hooks/use-units'
 import React, { useMemo, useState } from 'react'
@@ -68,7 +68,7 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
 
     return (
         <Page>
-            <Section>
+            <TitledCard>
                 <View style={styles.years}>
                     <GlyphButton
                         icon="chevron-left"
@@ -95,9 +95,9 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
                     value={measure}
                     onChange={setMeasure}
                 />
-            </Section>
+            </TitledCard>
             <PersonalBests flights={flights} />
-            <Section title="All years" hint={NOT_COUNTED}>
+            <TitledCard title="All years" hint={NOT_COUNTED}>
                 <FigureGrid
                     figures={figuresOf({
                         flights: sum('flights'),
@@ -105,7 +105,7 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
                         scoredKm: sum('scoredKm'),
                     })}
                 />
-            </Section>
+            </TitledCard>
         </Page>
     )
 }

@@ -4,8 +4,8 @@ import CurveGraph from '@vario/components/molecules/CurveGraph'
 import FieldRow from '@vario/components/atoms/FieldRow'
 import FormField from '@vario/components/atoms/FormField'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
-import Section from '@vario/components/atoms/Section'
 import type { SoundForm } from '@vario/hooks/sound-actions/use-sound-form'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import type { Tone } from '@vario/types/sound'
 import { useUnits } from '@vario/hooks/use-units'
 import {
@@ -51,7 +51,7 @@ const CurveEditor: React.FC<CurveEditorProps> = ({
         points[addAt].climbMs - points[addAt - 1].climbMs > 1.5 * CLIMB_STEP_MS
 
     return (
-        <Section
+        <TitledCard
             title="Curve"
             hint="Drag a point, or type its numbers. The cycle is one beep and its pause; the duty is the share of it that sounds.">
             <Choice
@@ -126,7 +126,7 @@ const CurveEditor: React.FC<CurveEditorProps> = ({
                     />
                 ))}
             </FieldRow>
-        </Section>
+        </TitledCard>
     )
 }
 

@@ -2,7 +2,7 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import ListRow from '@vario/components/atoms/ListRow'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { useDeviceScan } from '@vario/hooks/external-actions/use-device-scan'
 import type { FoundDevice, VarioTransport } from '@vario/types/external'
 
@@ -43,7 +43,7 @@ const DeviceScan: React.FC<DeviceScanProps> = ({ transport, onChoose }) => {
         onChoose(device)
     }
     return (
-        <Section title={title} hint={hint}>
+        <TitledCard title={title} hint={hint}>
             {devices.map(device => (
                 <ListRow
                     key={device.id}
@@ -63,7 +63,7 @@ const DeviceScan: React.FC<DeviceScanProps> = ({ transport, onChoose }) => {
                 busy={scan.isPending}
                 onPress={() => scan.mutate()}
             />
-        </Section>
+        </TitledCard>
     )
 }
 

@@ -1,8 +1,8 @@
 import Copy from '@vario/components/atoms/Copy'
 import type { Flight } from '@vario/types/book'
 import ListRow from '@vario/components/atoms/ListRow'
-import Section from '@vario/components/atoms/Section'
 import Tappable from '@vario/components/atoms/Tappable'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import type { Units } from '@vario/utils/units'
 import { personalBests } from '@vario/engine/book/totals'
 import { placeText } from '@vario/utils/flight-text'
@@ -64,7 +64,7 @@ const PersonalBests: React.FC<PersonalBestsProps> = ({ flights }) => {
     const units = useUnits()
     const bests = useMemo(() => personalBests(flights), [flights])
     return (
-        <Section title="Personal bests" flush>
+        <TitledCard title="Personal bests" flush>
             {BESTS.map(({ key, title, icon, value }) => {
                 const flight = bests[key]
                 return (
@@ -90,7 +90,7 @@ const PersonalBests: React.FC<PersonalBestsProps> = ({ flights }) => {
                     )
                 )
             })}
-        </Section>
+        </TitledCard>
     )
 }
 

@@ -6,7 +6,7 @@ import GlyphButton from '@vario/components/atoms/GlyphButton'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import Popup from '@vario/components/atoms/Popup'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
 import WaypointSearch from './WaypointSearch'
 import { routeLengthKm } from '@vario/engine/navigation/leg'
@@ -74,7 +74,7 @@ const RouteForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
                 maxLength={120}
             />
             {fields.length > 0 ? (
-                <Section
+                <TitledCard
                     flush
                     title="Waypoints"
                     hint={`Length ${units.distance.text(routeLengthKm(fields))}`}>
@@ -106,7 +106,7 @@ const RouteForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
                             }
                         />
                     ))}
-                </Section>
+                </TitledCard>
             ) : null}
             {listError?.message ? (
                 <Copy role="alert" tone="danger">

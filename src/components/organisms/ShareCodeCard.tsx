@@ -2,7 +2,7 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Confirmation from '@vario/components/molecules/Confirmation'
 import Copy from '@vario/components/atoms/Copy'
 import { DASH } from '@vario/utils/units'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { space } from '@vario/theme'
 import { useHandOutCode } from '@vario/hooks/live-actions/use-hand-out-code'
 import { useLiveSession } from '@vario/hooks/use-live-session'
@@ -27,7 +27,7 @@ const ShareCodeCard: React.FC = () => {
     const [asking, setAsking] = useState(false)
 
     return (
-        <Section
+        <TitledCard
             title={isReplay ? 'Code for this replay' : 'Your share code'}
             hint={
                 isReplay
@@ -75,7 +75,7 @@ const ShareCodeCard: React.FC = () => {
                 onConfirm={() => renew.mutate()}
                 onClose={() => setAsking(false)}
             />
-        </Section>
+        </TitledCard>
     )
 }
 

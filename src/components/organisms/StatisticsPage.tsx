@@ -5,9 +5,9 @@ import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
 import Glyph from '@vario/components/atoms/Glyph'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
 import { StyleSheet } from 'react-native'
 import Tappable from '@vario/components/atoms/Tappable'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { useUnits } from '@vario/hooks/use-units'
 import { clockText, durationText } from '@vario/utils/time-text'
 import { space, touch } from '@vario/theme'
@@ -46,7 +46,7 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
     ]
     return (
         <Page>
-            <Section flush>
+            <TitledCard flush>
                 <Tappable style={styles.notes} onPress={onEditNotes}>
                     <Copy
                         tone={flight.notes ? 'ink' : 'inkSoft'}
@@ -55,8 +55,8 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                     </Copy>
                     <Glyph name="pencil" tone="accent" />
                 </Tappable>
-            </Section>
-            <Section title="Time and distance">
+            </TitledCard>
+            <TitledCard title="Time and distance">
                 <FigureGrid
                     figures={[
                         ['Take-off', clockText(profile.t[0])],
@@ -67,8 +67,8 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                         ['Top speed', speed.text(figures.maxSpeedKmh)],
                     ]}
                 />
-            </Section>
-            <Section
+            </TitledCard>
+            <TitledCard
                 title="Height and climb"
                 hint="Heights are above sea level. Climb and sink are means over ten seconds.">
                 <FigureGrid
@@ -83,13 +83,13 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                         ['Strongest sink', climb.text(figures.minSinkMs)],
                     ]}
                 />
-            </Section>
-            <Section title="Log">
+            </TitledCard>
+            <TitledCard title="Log">
                 <FigureGrid
                     columns={1}
                     figures={record.filter(([, value]) => value)}
                 />
-            </Section>
+            </TitledCard>
         </Page>
     )
 }

@@ -3,7 +3,7 @@ import Copy from '@vario/components/atoms/Copy'
 import ListRow from '@vario/components/atoms/ListRow'
 import Popup from '@vario/components/atoms/Popup'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { useExportTones } from '@vario/hooks/sound-actions/use-export-tones'
 import { useImportTones } from '@vario/hooks/sound-actions/use-import-tones'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
@@ -36,7 +36,7 @@ const ToneFiles: React.FC<ToneFilesProps> = ({ rule, replace }) => {
             : tell('Correct the marked fields first')
 
     return (
-        <Section title="Tone files" flush>
+        <TitledCard title="Tone files" flush>
             <ListRow
                 icon="file-import-outline"
                 title="Import a tone file"
@@ -64,7 +64,7 @@ const ToneFiles: React.FC<ToneFilesProps> = ({ rule, replace }) => {
                     <Copy key={note}>{note}</Copy>
                 ))}
             </Popup>
-        </Section>
+        </TitledCard>
     )
 }
 

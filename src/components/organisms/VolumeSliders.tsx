@@ -2,7 +2,7 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import RangeSlider from '@vario/components/atoms/RangeSlider'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { useVolumes } from '@vario/hooks/sound-actions/use-volumes'
 import { StyleSheet, View } from 'react-native'
 
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
 const VolumeSliders: React.FC = () => {
     const { volumes, change, playAlert } = useVolumes()
     return (
-        <Section
+        <TitledCard
             title="Volume"
             hint="The general volume is for alerts, which Mute never silences. Both are shares of the phone’s media volume.">
             {SLIDERS.map(({ key, label }) => (
@@ -44,7 +44,7 @@ const VolumeSliders: React.FC = () => {
                 label="Play an alert"
                 onPress={playAlert}
             />
-        </Section>
+        </TitledCard>
     )
 }
 

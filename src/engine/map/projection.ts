@@ -72,11 +72,7 @@ export const zoomed = (
 }
 
 /** The closest view that shows all of `bounds`. */
-export const viewFitting = (
-    bounds: Bounds,
-    size: Size,
-    padding: number,
-): MapView => {
+const viewFitting = (bounds: Bounds, size: Size, padding: number): MapView => {
     const centre = centreOf(bounds)
     const [east, north] = pointsPerDegree({ centre, metresPerPoint: 1 })
     const room = (side: number): number =>

@@ -12,7 +12,7 @@ import {
 import type { Bounds, LatLon } from '@vario/types/geo'
 
 /** A long glide from a place. */
-export const AROUND_M = 20_000
+const AROUND_M = 20_000
 
 export interface MissingTile {
     name: string

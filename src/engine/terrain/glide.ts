@@ -20,7 +20,7 @@ export interface Margin {
     fullM: number
 }
 
-export const NO_MARGIN: Margin = { startM: 0, fullM: 0 }
+const NO_MARGIN: Margin = { startM: 0, fullM: 0 }
 
 export const marginFor = (
     store: ElevationStore,

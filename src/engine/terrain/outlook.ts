@@ -77,7 +77,7 @@ export function* findOutlook(
     }
 }
 
-export interface Section extends GroundProfile {
+export interface GlideSection extends GroundProfile {
     pilot: Pilot
     bearingDeg: number
     /** The wing's, over the ground on this bearing. */
@@ -98,7 +98,7 @@ export function* cutSection(
     store: ElevationStore,
     situation: Situation,
     along: 'track' | 'target',
-): Job<Section | null> {
+): Job<GlideSection | null> {
     const { pilot, wind, wing } = situation
     const target = along === 'target' ? situation.target : null
     const bearing = target

@@ -29,7 +29,7 @@ export const tintAt = ({ tints }: LandColors, elevM: number): Rgb => {
 }
 
 /** The light on level ground, which leaves room for slopes that face the sun. */
-export const LEVEL_LIGHT = 0.68
+const LEVEL_LIGHT = 0.68
 const HIGHLIGHT: Rgb = [255, 250, 232]
 
 /** A colour under `light`, from 0 (turned from the sun) to 1 (facing it). */

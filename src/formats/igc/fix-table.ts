@@ -3,7 +3,7 @@ import type { Track } from '@vario/types/flight'
 import type { Extension, Extensions } from './header'
 
 /** A B record without its extensions. */
-export const FIX_LENGTH = 35
+const FIX_LENGTH = 35
 
 const DAY_S = 86_400
 const MILLI_MINUTES = 60_000

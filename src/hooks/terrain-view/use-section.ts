@@ -8,14 +8,14 @@ import {
     airspaceSection,
 } from '@vario/services/data/airspace/section'
 import {
-    type Section,
+    type GlideSection,
     type Situation,
     cutSection,
 } from '@vario/engine/terrain/outlook'
 
-type FullSection = Section & { airspaces: AirspaceSlab[] }
+type FullSection = GlideSection & { airspaces: AirspaceSlab[] }
 
-function* withAirspace(cut: Job<Section | null>): Job<FullSection | null> {
+function* withAirspace(cut: Job<GlideSection | null>): Job<FullSection | null> {
     const section = yield* cut
     return (
         section && {

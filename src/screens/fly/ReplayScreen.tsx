@@ -3,7 +3,7 @@ import Choice from '@vario/components/atoms/Choice'
 import Copy from '@vario/components/atoms/Copy'
 import Page from '@vario/components/atoms/Page'
 import ProgressLine from '@vario/components/atoms/ProgressLine'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import {
     REPLAY_SPEEDS,
@@ -37,7 +37,7 @@ const ReplayScreen: React.FC = () => {
                     </Copy>
                 )
             }>
-            <Section title="Speed">
+            <TitledCard title="Speed">
                 <Choice
                     label="Replay speed"
                     options={REPLAY_SPEEDS}
@@ -47,9 +47,9 @@ const ReplayScreen: React.FC = () => {
                         replay.setSpeed(chosen)
                     }}
                 />
-            </Section>
+            </TitledCard>
             {replay.status ? (
-                <Section title="Now playing">
+                <TitledCard title="Now playing">
                     <ProgressLine
                         label={replay.status.name}
                         fraction={replay.status.progress}
@@ -60,9 +60,9 @@ const ReplayScreen: React.FC = () => {
                         icon="stop"
                         onPress={replay.end}
                     />
-                </Section>
+                </TitledCard>
             ) : null}
-            <Section title="Demo flight">
+            <TitledCard title="Demo flight">
                 <Copy>
                     A simulated flight over the Cumberland Mountains in
                     Tennessee: a minute on launch, thermals in wind, a closed
@@ -74,8 +74,8 @@ const ReplayScreen: React.FC = () => {
                     busy={busyWith === 'demo'}
                     onPress={() => begin('demo')}
                 />
-            </Section>
-            <Section title="A real flight">
+            </TitledCard>
+            <TitledCard title="A real flight">
                 <Copy>
                     Fly any IGC file again, with its tone, alerts and distances.
                 </Copy>
@@ -86,7 +86,7 @@ const ReplayScreen: React.FC = () => {
                     busy={busyWith === 'file'}
                     onPress={() => begin('file')}
                 />
-            </Section>
+            </TitledCard>
             <Copy variant="caption">
                 While a replay runs, the phone's own sensors are not used. Its
                 log is marked as a replay, and stays out of your totals and

@@ -4,7 +4,7 @@ import LicenceDialog from '@vario/components/organisms/LicenceDialog'
 import type { LicenceName } from '@vario/hooks/use-licence'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import React, { useState } from 'react'
 
 interface Credit {
@@ -36,7 +36,7 @@ const AboutScreen: React.FC = () => {
     const [opened, setOpened] = useState<Credit | null>(null)
     return (
         <Page>
-            <Section title={`Vario Flight ${APP_VERSION}`}>
+            <TitledCard title={`Vario Flight ${APP_VERSION}`}>
                 <Copy>
                     An early-access beta. It is no certified instrument: check
                     airspace and obstacles against the official sources, and
@@ -49,8 +49,8 @@ const AboutScreen: React.FC = () => {
                 <Copy>
                     IGC files are not signed, so some leagues will refuse them.
                 </Copy>
-            </Section>
-            <Section
+            </TitledCard>
+            <TitledCard
                 title="Credits and licences"
                 flush
                 hint="The icons are Material Design Icons by Pictogrammers, under the Apache 2.0 licence.">
@@ -62,7 +62,7 @@ const AboutScreen: React.FC = () => {
                         onPress={() => setOpened(credit)}
                     />
                 ))}
-            </Section>
+            </TitledCard>
             {opened && (
                 <LicenceDialog {...opened} onClose={() => setOpened(null)} />
             )}

@@ -3,7 +3,7 @@ import Copy from '@vario/components/atoms/Copy'
 import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/Placard'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { counted } from '@vario/utils/aero-text'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
@@ -54,7 +54,7 @@ const AirspaceScreen: React.FC = () => {
                 it. Acknowledging quiets that airspace for {ACKNOWLEDGED_S / 60}{' '}
                 minutes, unless you then enter it.
             </Copy>
-            <Section
+            <TitledCard
                 flush
                 title="Classes"
                 hint="A class that is off is not drawn, and gives no alert. Every airspace counts as active at all hours.">
@@ -69,7 +69,7 @@ const AirspaceScreen: React.FC = () => {
                             onChange={on => switchClass({ airspaceClass, on })}
                         />
                     ))}
-            </Section>
+            </TitledCard>
             {importButton('outline')}
         </Page>
     )

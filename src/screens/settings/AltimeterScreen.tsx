@@ -5,8 +5,8 @@ import Copy from '@vario/components/atoms/Copy'
 import EntryLine from '@vario/components/molecules/EntryLine'
 import MetarLookup from '@vario/components/organisms/MetarLookup'
 import Page from '@vario/components/atoms/Page'
-import Section from '@vario/components/atoms/Section'
 import SitePicker from '@vario/components/organisms/SitePicker'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import dayjs from 'dayjs'
 import { useAltimeter } from '@vario/hooks/altimeter-actions/use-altimeter'
 import { useChooseQfeSite } from '@vario/hooks/altimeter-actions/use-choose-qfe-site'
@@ -55,7 +55,7 @@ const AltimeterScreen: React.FC = () => {
     return (
         <Page>
             <AltitudeReadings />
-            <Section title="Mode">
+            <TitledCard title="Mode">
                 <Choice
                     label="Mode"
                     options={MODES}
@@ -74,8 +74,8 @@ const AltimeterScreen: React.FC = () => {
                         onPress={() => setPicking('zero')}
                     />
                 )}
-            </Section>
-            <Section title="Set the altimeter">
+            </TitledCard>
+            <TitledCard title="Set the altimeter">
                 <Copy variant="caption">
                     {qnh
                         ? originOf(qnh)
@@ -115,10 +115,10 @@ const AltimeterScreen: React.FC = () => {
                         onPress={() => clearQnh.mutate()}
                     />
                 )}
-            </Section>
-            <Section title="METAR">
+            </TitledCard>
+            <TitledCard title="METAR">
                 <MetarLookup />
-            </Section>
+            </TitledCard>
             {picking && (
                 <SitePicker
                     title={

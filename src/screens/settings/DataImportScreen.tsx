@@ -5,7 +5,7 @@ import ImportedFileDialog from '@vario/components/organisms/ImportedFileDialog'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import ProgressLine from '@vario/components/atoms/ProgressLine'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import dayjs from 'dayjs'
 import { useImportData } from '@vario/hooks/aero-actions/use-import-data'
 import { useRemoveDataFile } from '@vario/hooks/aero-actions/use-remove-data-file'
@@ -83,7 +83,7 @@ const DataImportScreen: React.FC = () => {
             {SECTIONS.map(({ kind, title, icon, formats, hint }) => {
                 const ofKind = files.filter(file => file.kind === kind)
                 return (
-                    <Section key={kind} flush title={title} hint={hint}>
+                    <TitledCard key={kind} flush title={title} hint={hint}>
                         {ofKind.length === 0 ? (
                             <ListRow
                                 icon={icon}
@@ -104,7 +104,7 @@ const DataImportScreen: React.FC = () => {
                                 onPress={() => setOpened(file)}
                             />
                         ))}
-                    </Section>
+                    </TitledCard>
                 )
             })}
             {opened ? (

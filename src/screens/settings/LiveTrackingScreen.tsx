@@ -4,8 +4,8 @@ import FormField from '@vario/components/atoms/FormField'
 import type { LiveSession } from '@vario/types/live'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
 import ShareCodeCard from '@vario/components/organisms/ShareCodeCard'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
 import dayjs from 'dayjs'
@@ -70,7 +70,7 @@ const LiveTrackingScreen: React.FC = () => {
                 />
             }>
             <UnsavedGuard dirty={formState.isDirty} />
-            <Section flush>
+            <TitledCard flush>
                 <ToggleRow
                     icon="access-point"
                     title="Live track"
@@ -78,9 +78,9 @@ const LiveTrackingScreen: React.FC = () => {
                     value={session.active}
                     onChange={on => turn(on)}
                 />
-            </Section>
+            </TitledCard>
             <ShareCodeCard />
-            <Section title="Sending">
+            <TitledCard title="Sending">
                 <FormField
                     control={control}
                     name="intervalS"
@@ -104,7 +104,7 @@ const LiveTrackingScreen: React.FC = () => {
                         : 'Live tracking and METAR lookup need a server.'}{' '}
                     You and your viewers must use the same one.
                 </Copy>
-            </Section>
+            </TitledCard>
         </Page>
     )
 }

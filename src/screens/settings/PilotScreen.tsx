@@ -1,7 +1,7 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import FormField from '@vario/components/atoms/FormField'
 import Page from '@vario/components/atoms/Page'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
 import { useForm } from 'react-hook-form'
 import { usePilot } from '@vario/hooks/use-preferences'
@@ -25,7 +25,7 @@ const PilotScreen: React.FC = () => {
 
     return (
         <Page footer={<ActionButton label="Save" onPress={submit} />}>
-            <Section hint="They go into the header of each new IGC file, which allows only plain Latin letters.">
+            <TitledCard hint="They go into the header of each new IGC file, which allows only plain Latin letters.">
                 <FormField
                     control={control}
                     name="name"
@@ -40,7 +40,7 @@ const PilotScreen: React.FC = () => {
                     autoCapitalize="words"
                     maxLength={MAX_LENGTH}
                 />
-            </Section>
+            </TitledCard>
             <UnsavedGuard dirty={formState.isDirty} saved={saved} />
         </Page>
     )

@@ -4,7 +4,7 @@ import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import RouteRow from '@vario/components/molecules/RouteRow'
 import SearchField from '@vario/components/atoms/SearchField'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { counted } from '@vario/utils/aero-text'
 import { matcherFor } from '@vario/engine/navigation/search'
@@ -46,7 +46,7 @@ const RoutesScreen: React.FC = () => {
 
     const head = (
         <View style={styles.head}>
-            <Section flush>
+            <TitledCard flush>
                 <ToggleRow
                     title="Waypoints"
                     detail="Tap the waypoint field in flight to choose a target"
@@ -62,7 +62,7 @@ const RoutesScreen: React.FC = () => {
                     }
                     onPress={() => navigate('DataImport')}
                 />
-            </Section>
+            </TitledCard>
             <Copy variant="heading" style={styles.heading}>
                 Active route
             </Copy>

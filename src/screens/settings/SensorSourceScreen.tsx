@@ -4,8 +4,8 @@ import DeviceScan from '@vario/components/organisms/DeviceScan'
 import LinkReport from '@vario/components/organisms/LinkReport'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
 import StandInControls from '@vario/components/organisms/StandInControls'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import type { VarioSource } from '@vario/types/flight'
 import { View } from 'react-native'
 import { transports } from '@vario/hooks/external-actions/use-device-scan'
@@ -33,7 +33,7 @@ const SensorSourceScreen: React.FC = () => {
     )
     return (
         <Page>
-            <Section title="Source">
+            <TitledCard title="Source">
                 <View>
                     <Copy variant="strong" numberOfLines={2}>
                         {device?.name ?? 'The phone’s own sensors'}
@@ -50,7 +50,7 @@ const SensorSourceScreen: React.FC = () => {
                         onPress={() => choose.mutate(null)}
                     />
                 )}
-            </Section>
+            </TitledCard>
             {device?.transport === 'standIn' && <StandInControls />}
             {transports.map(transport => (
                 <DeviceScan

@@ -5,7 +5,7 @@ import FieldRow from '@vario/components/atoms/FieldRow'
 import FormField from '@vario/components/atoms/FormField'
 import Page from '@vario/components/atoms/Page'
 import type { RootRoutes } from '@vario/types/navigation'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
 import { useDeleteSite } from '@vario/hooks/altimeter-actions/use-delete-site'
 import { useFlightState } from '@vario/hooks/use-flight-state'
@@ -65,7 +65,7 @@ const SiteFormScreen: React.FC = () => {
                     )}
                 />
             }>
-            <Section>
+            <TitledCard>
                 <FormField
                     control={control}
                     name="name"
@@ -79,8 +79,8 @@ const SiteFormScreen: React.FC = () => {
                     value={watch('kind')}
                     onChange={kind => setValue('kind', kind, AS_IF_TYPED)}
                 />
-            </Section>
-            <Section hint="Decimal degrees, with a minus for south and west. The elevation is above sea level.">
+            </TitledCard>
+            <TitledCard hint="Decimal degrees, with a minus for south and west. The elevation is above sea level.">
                 <FieldRow>
                     <FormField
                         control={control}
@@ -109,7 +109,7 @@ const SiteFormScreen: React.FC = () => {
                     disabled={!position}
                     onPress={takePosition}
                 />
-            </Section>
+            </TitledCard>
             {site && (
                 <ActionButton
                     kind="plain"

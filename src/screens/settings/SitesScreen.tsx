@@ -2,8 +2,8 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/Placard'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
 import SiteRow from '@vario/components/molecules/SiteRow'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useSites } from '@vario/hooks/use-sites'
 
@@ -25,7 +25,7 @@ const SitesScreen: React.FC = () => {
                     message="No sites yet. A site sets the altimeter, names your flights, and can be the target of a glide."
                 />
             ) : (
-                <Section flush>
+                <TitledCard flush>
                     {sites.map(site => (
                         <SiteRow
                             key={site.id}
@@ -37,7 +37,7 @@ const SitesScreen: React.FC = () => {
                             }
                         />
                     ))}
-                </Section>
+                </TitledCard>
             )}
         </Page>
     )

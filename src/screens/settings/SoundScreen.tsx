@@ -5,7 +5,7 @@ import CurveEditor from '@vario/components/organisms/CurveEditor'
 import FormField from '@vario/components/atoms/FormField'
 import { MAX_NAME_LENGTH } from '@vario/utils/sound-form'
 import Page from '@vario/components/atoms/Page'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import ToneFiles from '@vario/components/organisms/ToneFiles'
 import ToneTestBar from '@vario/components/organisms/ToneTestBar'
 import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
@@ -67,15 +67,15 @@ const SoundScreen: React.FC = () => {
                     />
                 </ToneTestBar>
             }>
-            <Section title="Preset">
+            <TitledCard title="Preset">
                 <ChipChoice
                     label="Preset"
                     options={profiles}
                     chosenId={active.id}
                     onChoose={id => replace(() => choose.mutate(id))}
                 />
-            </Section>
-            <Section
+            </TitledCard>
+            <TitledCard
                 title="Thresholds"
                 hint="Beeps from lift upwards, soft ticks from pre-lift, and a low tone from sink downwards.">
                 {THRESHOLDS.map(({ key, label }) => (
@@ -88,10 +88,10 @@ const SoundScreen: React.FC = () => {
                         unit={climb.unit}
                     />
                 ))}
-            </Section>
+            </TitledCard>
             <CurveEditor form={form} markMs={playing ? testMs : null} />
             {(changed || !active.preset) && (
-                <Section
+                <TitledCard
                     title="Your profile"
                     hint={
                         active.preset
@@ -112,7 +112,7 @@ const SoundScreen: React.FC = () => {
                             onPress={() => setDeleting(true)}
                         />
                     )}
-                </Section>
+                </TitledCard>
             )}
             <VolumeSliders />
             <ToneFiles rule={valid ? draft : null} replace={replace} />

@@ -7,8 +7,8 @@ import ListRow from '@vario/components/atoms/ListRow'
 import type { MissingTile } from '@vario/engine/terrain/coverage'
 import Page from '@vario/components/atoms/Page'
 import ProgressLine from '@vario/components/atoms/ProgressLine'
-import Section from '@vario/components/atoms/Section'
 import type { TileInfo } from '@vario/types/terrain'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import { blockBytes } from '@vario/engine/terrain/block'
 import { useCoverage } from '@vario/hooks/terrain-view/use-coverage'
 import { useImportTiles } from '@vario/hooks/terrain-actions/use-import-tiles'
@@ -61,7 +61,7 @@ const TerrainDataScreen: React.FC = () => {
                 )
             }>
             {report && (
-                <Section title="Last import">
+                <TitledCard title="Last import">
                     {report.imported.length > 0 && (
                         <Copy
                             role="status"
@@ -73,10 +73,10 @@ const TerrainDataScreen: React.FC = () => {
                             role="alert"
                             tone="danger">{`Refused ${refusal}`}</Copy>
                     ))}
-                </Section>
+                </TitledCard>
             )}
             <CoverageMap coverage={coverage} />
-            <Section title="Missing" flush={missing.length > 0}>
+            <TitledCard title="Missing" flush={missing.length > 0}>
                 {missing.map(tile => (
                     <ListRow
                         key={tile.name}
@@ -92,8 +92,8 @@ const TerrainDataScreen: React.FC = () => {
                             : 'Add a site or wait for a position, and the tiles that you need are named here.'}
                     </Copy>
                 )}
-            </Section>
-            <Section title="On this phone" flush>
+            </TitledCard>
+            <TitledCard title="On this phone" flush>
                 {imported.map(tile => (
                     <ListRow
                         key={tile.name}
@@ -127,8 +127,8 @@ const TerrainDataScreen: React.FC = () => {
                             : '9 km grid: good for a picture, never for a glide'
                     }
                 />
-            </Section>
-            <Section title="Where to get tiles">
+            </TitledCard>
+            <TitledCard title="Where to get tiles">
                 <Copy selectable>
                     Tiles are free .hgt files of one degree, named after their
                     south-west corner. Viewfinder Panoramas
@@ -141,7 +141,7 @@ const TerrainDataScreen: React.FC = () => {
                     are: .hgt, .zip or .gz, at 1 or 3 arc seconds, several at
                     once.
                 </Copy>
-            </Section>
+            </TitledCard>
             <Confirmation
                 visible={doomed !== null}
                 destructive

@@ -1,7 +1,7 @@
 import Choice from '@vario/components/atoms/Choice'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import type { UnitChoice } from '@vario/types/units'
 import { unitNames } from '@vario/utils/units'
 import { useUnitChoice } from '@vario/hooks/use-preferences'
@@ -18,7 +18,7 @@ const UnitsScreen: React.FC = () => {
     return (
         <Page>
             {KINDS.map(([kind, title]) => (
-                <Section key={kind} title={title}>
+                <TitledCard key={kind} title={title}>
                     <Choice
                         label={title}
                         options={unitNames(kind).map(unit => ({
@@ -28,7 +28,7 @@ const UnitsScreen: React.FC = () => {
                         value={choice[kind]}
                         onChange={unit => save({ ...choice, [kind]: unit })}
                     />
-                </Section>
+                </TitledCard>
             ))}
         </Page>
     )

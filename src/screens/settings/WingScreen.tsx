@@ -2,7 +2,7 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Choice from '@vario/components/atoms/Choice'
 import FormField from '@vario/components/atoms/FormField'
 import Page from '@vario/components/atoms/Page'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
 import { WING_PRESETS } from '@vario/engine/terrain/wing'
 import { useForm } from 'react-hook-form'
@@ -32,7 +32,7 @@ const WingScreen: React.FC = () => {
 
     return (
         <Page footer={<ActionButton label="Save" onPress={submit} />}>
-            <Section
+            <TitledCard
                 title="Preset"
                 hint="Choosing one fills in the figures below.">
                 <Choice
@@ -45,8 +45,8 @@ const WingScreen: React.FC = () => {
                         })
                     }
                 />
-            </Section>
-            <Section
+            </TitledCard>
+            <TitledCard
                 title="Glide"
                 hint="In still air at trim. Reach and arrival height add the wind, but not sinking air, so enter a little less than the maker claims.">
                 <FormField
@@ -63,8 +63,8 @@ const WingScreen: React.FC = () => {
                     keypad="decimal"
                     unit={units.speed.unit}
                 />
-            </Section>
-            <Section
+            </TitledCard>
+            <TitledCard
                 title="Safety"
                 hint="A glide is clear only with this much height over every ridge and the target. Terrain data reads sharp summits tens of metres too low, and knows no trees or cables.">
                 <FormField
@@ -74,7 +74,7 @@ const WingScreen: React.FC = () => {
                     keypad="decimal"
                     unit={units.altitude.unit}
                 />
-            </Section>
+            </TitledCard>
             <UnsavedGuard dirty={formState.isDirty} saved={saved} />
         </Page>
     )

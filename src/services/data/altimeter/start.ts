@@ -1,7 +1,7 @@
 import type { FlightState } from '@vario/types/flight'
 import type { Qnh } from '@vario/types/altimeter'
 import { computer } from '@vario/services/data/cockpit/computer'
-import { currentUnits } from '@vario/services/data/settings/preferences'
+import { currentUnits } from '@vario/services/data/settings/general'
 import dayjs from 'dayjs'
 import { loggingStatus } from '@vario/services/data/logbook/status'
 import { reportError } from '@vario/services/device/crash-reports'

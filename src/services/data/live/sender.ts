@@ -2,7 +2,7 @@ import { ServerError } from '@vario/services/network/client'
 import { messageOf } from '@vario/utils/errors'
 import type { LiveBatch, LiveFix, LiveKeys } from '@vario/types/live'
 
-export const QUEUE_LIMIT = 200
+const QUEUE_LIMIT = 200
 /** About 500 bytes: one packet on a weak link, and packed well within the time that a vario sample may wait. */
 export const FIXES_A_BATCH = 50
 /** The wait doubles after each failure. Coverage in the air comes and goes quickly, so it stays short. */

@@ -1,7 +1,7 @@
 import { builtInServerUrl } from '@vario/services/device/connectivity'
 import { liveSettings } from '@vario/services/local/live'
 
-export const NO_SERVER =
+const NO_SERVER =
     'No server is set. Enter its address in Settings, under Live tracking.'
 
 export const serverUrl = (): string | null =>

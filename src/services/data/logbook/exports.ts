@@ -43,7 +43,7 @@ export const kmlOf = ({
         ),
     )
 
-export const flightKml = async (id: string): Promise<string> =>
+const flightKml = async (id: string): Promise<string> =>
     kmlOf(await loadFlight(id))
 
 /** An imported file comes back byte for byte, so that its signature holds. */

@@ -1,5 +1,5 @@
 import type { FlightState } from '@vario/types/flight'
-import { autoStartSetting } from '@vario/services/data/settings/preferences'
+import { autoStartSetting } from '@vario/services/data/settings/general'
 import { bookChanged } from './entries'
 import { computer } from '@vario/services/data/cockpit/computer'
 import { reportError } from '@vario/services/device/crash-reports'

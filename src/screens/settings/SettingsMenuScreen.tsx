@@ -2,7 +2,7 @@ import Choice from '@vario/components/atoms/Choice'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
-import Section from '@vario/components/atoms/Section'
+import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useSendFeedback } from '@vario/hooks/cockpit-actions/use-send-feedback'
@@ -20,7 +20,7 @@ const THEMES = [
     { value: 'system', label: 'System' },
 ] as const
 
-const SettingsScreen: React.FC = () => {
+const SettingsMenuScreen: React.FC = () => {
     const { navigate } = useAppNavigation()
     const [theme, setTheme] = useThemeChoice()
     const [autoStart, setAutoStart] = useAutoStart()
@@ -31,7 +31,7 @@ const SettingsScreen: React.FC = () => {
 
     return (
         <Page>
-            <Section title="Vario" flush>
+            <TitledCard title="Vario" flush>
                 <ListRow
                     icon="volume-high"
                     title="Sound"
@@ -57,8 +57,8 @@ const SettingsScreen: React.FC = () => {
                     value={silent}
                     onChange={setSilent}
                 />
-            </Section>
-            <Section title="Flying" flush>
+            </TitledCard>
+            <TitledCard title="Flying" flush>
                 <ToggleRow
                     icon="record-circle"
                     title="Auto-start"
@@ -94,8 +94,8 @@ const SettingsScreen: React.FC = () => {
                     detail="Fly the demo or an IGC file"
                     onPress={() => navigate('Replay')}
                 />
-            </Section>
-            <Section title="Places and data" flush>
+            </TitledCard>
+            <TitledCard title="Places and data" flush>
                 <ListRow
                     icon="flag"
                     title="Sites"
@@ -125,16 +125,16 @@ const SettingsScreen: React.FC = () => {
                     detail="Elevation tiles"
                     onPress={() => navigate('TerrainData')}
                 />
-            </Section>
-            <Section title="Theme">
+            </TitledCard>
+            <TitledCard title="Theme">
                 <Choice
                     label="Theme"
                     options={THEMES}
                     value={theme}
                     onChange={setTheme}
                 />
-            </Section>
-            <Section
+            </TitledCard>
+            <TitledCard
                 title="App"
                 flush
                 hint="This is an early-access beta. It may contain errors: do not make it your only instrument, and tell us what you find.">
@@ -158,9 +158,9 @@ const SettingsScreen: React.FC = () => {
                     detail="Version, credits and licences"
                     onPress={() => navigate('About')}
                 />
-            </Section>
+            </TitledCard>
         </Page>
     )
 }
 
-export default SettingsScreen
+export default SettingsMenuScreen

@@ -3,7 +3,7 @@ import React from 'react'
 import { View } from 'react-native'
 import { corner, space, themedStyles } from '@vario/theme'
 
-interface SectionProps extends React.PropsWithChildren {
+interface TitledCardProps extends React.PropsWithChildren {
     title?: string
     hint?: string
     /** For a card of rows, which bring their own padding. */
@@ -21,7 +21,12 @@ const useStyles = themedStyles(palette => ({
 }))
 
 /** A titled card. */
-const Section: React.FC<SectionProps> = ({ title, hint, flush, children }) => {
+const TitledCard: React.FC<TitledCardProps> = ({
+    title,
+    hint,
+    flush,
+    children,
+}) => {
     const styles = useStyles()
     return (
         <View style={styles.section}>
@@ -34,4 +39,4 @@ const Section: React.FC<SectionProps> = ({ title, hint, flush, children }) => {
     )
 }
 
-export default Section
+export default TitledCard
