@@ -179,7 +179,8 @@ describe('after a kill', () => {
             'corrupt',
         ])
         expectValidIgc((await app.flightFile(id, 'igc')).bytes)
-        expect(await app.flightKml(id)).toContain('<gx:Track>')
+        const { bytes } = await app.flightFile(id, 'kml')
+        expect(Buffer.from(bytes).toString()).toContain('<gx:Track>')
     })
 
     it('pitfall crash-resume: the flight goes on in the same file', async () => {
