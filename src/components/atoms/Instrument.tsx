@@ -1,8 +1,8 @@
 import { DASH } from '@vario/utils/units'
-import React from 'react'
 import Tappable from './Tappable'
 import { fontSizeToFit } from '@vario/utils/figure-width'
 import { useSize } from '@vario/hooks/use-size'
+import React, { useMemo } from 'react'
 import {
     type StyleProp,
     Text,
@@ -101,10 +101,35 @@ const Instrument: React.FC<InstrumentProps> = ({
     const window = useWindowDimensions()
     const side = Math.min(window.width, window.height)
     const labelSize = labelSizeFor(side)
-    const small = [
-        styles.small,
-        { fontSize: labelSize, lineHeight: labelSize + 3 },
-    ]
+    // The value changes each second and the small print seldom, so that is not rendered again with it.
+    const [head, foot] = useMemo(() => {
+        const small = [
+            styles.small,
+            { fontSize: labelSize, lineHeight: labelSize + 3 },
+        ]
+        const top = (
+            <View style={styles.head}>
+                <Text
+                    style={[small, styles.label]}
+                    numberOfLines={1}
+                    allowFontScaling={false}>
+                    {label}
+                </Text>
+                <Text style={small} allowFontScaling={false}>
+                    {unit}
+                </Text>
+            </View>
+        )
+        const bottom = note ? (
+            <Text
+                style={[small, styles.note, { color: palette[noteTone] }]}
+                numberOfLines={1}
+                allowFontScaling={false}>
+                {note}
+            </Text>
+        ) : null
+        return [top, bottom]
+    }, [label, unit, note, noteTone, labelSize, palette, styles])
     const known = value !== DASH
     const fontSize = Math.max(
         10,
@@ -134,17 +159,7 @@ const Instrument: React.FC<InstrumentProps> = ({
                 .join(' ')}
             style={[styles.cell, style]}
             onPress={onPress}>
-            <View style={styles.head}>
-                <Text
-                    style={[small, styles.label]}
-                    numberOfLines={1}
-                    allowFontScaling={false}>
-                    {label}
-                </Text>
-                <Text style={small} allowFontScaling={false}>
-                    {unit}
-                </Text>
-            </View>
+            {head}
             <View style={styles.room} onLayout={onLayout}>
                 <View style={styles.centred}>
                     {symbol?.(fontSize * 0.9)}
@@ -165,16 +180,9 @@ const Instrument: React.FC<InstrumentProps> = ({
                     </Text>
                 </View>
             </View>
-            {note ? (
-                <Text
-                    style={[small, styles.note, { color: palette[noteTone] }]}
-                    numberOfLines={1}
-                    allowFontScaling={false}>
-                    {note}
-                </Text>
-            ) : null}
+            {foot}
         </Cell>
     )
 }
 
-export default Instrument
+export default React.memo(Instrument)

@@ -13,7 +13,7 @@ import { useThermalCamera } from '@vario/hooks/map-layers/use-thermal-camera'
 import { useThermalLayer } from '@vario/hooks/map-layers/use-thermal-layer'
 import { useTrackLayer } from '@vario/hooks/map-layers/use-track-layer'
 import type { MapShape, MapWindow } from '@vario/types/map'
-import React, { useState } from 'react'
+import React, { useDeferredValue, useState } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 import {
     useLastPosition,
@@ -64,17 +64,22 @@ const FlightMap: React.FC<FlightMapProps> = ({
         ...usePilotLayer(),
     ]
 
+    // Drawn after the numbers, in slices that let samples through.
+    const map = useDeferredValue(
+        centre && (
+            <SceneMap
+                {...mapProps}
+                inFlight
+                shapes={shapes}
+                camera={closeUp ?? { centre, spanM }}
+                onWindowChange={setWindow}
+            />
+        ),
+    )
+
     return (
         <View style={[styles.map, { backgroundColor: ground }]}>
-            {centre && (
-                <SceneMap
-                    {...mapProps}
-                    inFlight
-                    shapes={shapes}
-                    camera={closeUp ?? { centre, spanM }}
-                    onWindowChange={setWindow}
-                />
-            )}
+            {map}
             {!hasFix && (
                 <View
                     style={[
