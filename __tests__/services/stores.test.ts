@@ -3,12 +3,12 @@ import { Phone } from '../support/logbook-app'
 import type { Setting } from '@vario/services/local/settings'
 import { VOID } from '@vario/engine/terrain/block'
 import { expectValidIgc } from '../support/igc-conformance'
+import { namedFile } from '../../fixtures/files'
 import { z } from 'zod'
 import { CUP_SAMPLE, OBSTACLE_CSV, OPENAIR_SAMPLE } from '../../fixtures/aero'
 import {
     NOON,
     SHORT_FLIGHT,
-    namedFile,
     overGround,
     simulate,
     simulatedIgc,

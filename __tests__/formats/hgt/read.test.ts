@@ -2,11 +2,11 @@ import { VOID } from '@vario/engine/terrain/block'
 import { atOnce } from '../../../tools/terrain/folder'
 import { findTiles } from '@vario/formats/hgt/read'
 import { gzipSync } from 'node:zlib'
+import { namedFile } from '../../../fixtures/files'
 import { openInputFile } from '../../../tools/cli/input-file'
 import { zipSync } from 'fflate'
 import { describeWithData, sharedData } from '../../support/shared-data'
 import {
-    fileOf,
     hgtBytes,
     makeTile,
     mountains,
@@ -29,7 +29,7 @@ const stored = zipSync(
 
 const read = async (name: string, content: Uint8Array) =>
     Promise.all(
-        (await findTiles(fileOf(name, content))).map(packed =>
+        (await findTiles(namedFile(name, content))).map(packed =>
             packed.read(atOnce),
         ),
     )

@@ -1,10 +1,10 @@
 import { Phone } from '../../../support/logbook-app'
 import type { StreamedFile } from '@vario/types/files'
+import { namedFile } from '../../../../fixtures/files'
 import {
     NOON,
     SHORT_FLIGHT,
     glide,
-    namedFile,
     overGround,
     simulatedIgc,
     stand,

@@ -1,9 +1,9 @@
 import { Phone } from '../../../support/logbook-app'
 import { expectValidIgc } from '../../../support/igc-conformance'
+import { namedFile } from '../../../../fixtures/files'
 import {
     NOON,
     SHORT_FLIGHT,
-    namedFile,
     overGround,
     simulate,
     stand,

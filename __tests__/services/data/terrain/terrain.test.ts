@@ -4,15 +4,16 @@ import { boundsAround } from '@vario/engine/geo/sphere'
 import { computer } from '@vario/services/data/cockpit/computer'
 import { files } from '@vario/services/device/files'
 import { importedTiles } from '@vario/services/local/terrain-tiles'
+import { namedFile } from '../../../../fixtures/files'
 import { preflightItems } from '@vario/services/data/cockpit/notices'
 import { DEMO_LANDING, DEMO_LAUNCH } from '@vario/engine/simulator/demo-flight'
 import { deleteTile, importTiles } from '@vario/services/data/terrain/tiles'
 import { elevation, store } from '@vario/services/data/terrain/elevation'
-import { fileOf, hgtBytes, makeTile } from '../../../../fixtures/terrain'
 import {
     heightAboveGround,
     startTerrain,
 } from '@vario/services/data/terrain/start'
+import { hgtBytes, makeTile } from '../../../../fixtures/terrain'
 
 jest.mock('@vario/services/device/files', () => ({
     files: new (require('../../../support/memory-files').MemoryFiles)(),
@@ -31,7 +32,7 @@ jest.mock('@vario/services/device/bundled-terrain', () => ({
 const disk = files as unknown as MemoryFiles
 const HERE = { lat: 45.55, lon: 6.55 }
 const level = (heightM: number, size?: number) =>
-    fileOf(
+    namedFile(
         'N45E006.hgt',
         hgtBytes(makeTile('N45E006', column => heightM + (column % 2), size)),
     )
@@ -82,7 +83,7 @@ describe('importing tiles', () => {
     it('takes the good ones, names the bad ones, and reports progress', async () => {
         const shares: number[] = []
         const report = await importTiles(
-            [fileOf('holiday.jpg', new Uint8Array(50)), level(700)],
+            [namedFile('holiday.jpg', new Uint8Array(50)), level(700)],
             ({ share }) => shares.push(share),
         )
         expect(report).toEqual({
