@@ -1,6 +1,6 @@
 import type { Job } from '@vario/engine/job'
 import { reportError } from '@vario/services/device/crash-reports'
-import { JobAborted, runJob } from '@vario/services/data/cockpit/jobs'
+import { JobAborted, runJob } from '@vario/services/core/jobs'
 import { useEffect, useState } from 'react'
 
 /** Runs a job whenever `start` changes, so memoise it. The last result stays until the next is ready. */

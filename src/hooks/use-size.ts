@@ -19,3 +19,12 @@ export const useSize = (): [Size, (event: LayoutChangeEvent) => void] => {
     )
     return [size, onLayout]
 }
+
+/** `useSize` for drawings, which need an area: null until the view has one. */
+export const useLayoutSize = (): [
+    Size | null,
+    (event: LayoutChangeEvent) => void,
+] => {
+    const [size, onLayout] = useSize()
+    return [size.width > 0 && size.height > 0 ? size : null, onLayout]
+}

@@ -1,4 +1,4 @@
-import BannerStrip from '@vario/components/organisms/BannerStrip'
+import BannerStrip from '@vario/components/organisms/cockpit/BannerStrip'
 import { NavigationContainer } from '@react-navigation/native'
 import RootNavigator from './RootNavigator'
 import { View } from 'react-native'

@@ -13,7 +13,7 @@ import { render, screen, userEvent } from '@testing-library/react-native'
 jest.mock('@vario/services/network/live', () => ({
     postBatch: jest.fn(async () => {}),
 }))
-jest.mock('@vario/components/molecules/UnsavedGuard', () => () => null)
+jest.mock('@vario/components/molecules/common/UnsavedGuard', () => () => null)
 jest.mock('@vario/components/atoms/SnackbarHost', () => () => null)
 jest.useFakeTimers()
 

@@ -1,5 +1,5 @@
 import type { ImportedFile } from '@vario/types/aero'
-import { JobAborted } from '@vario/services/data/cockpit/jobs'
+import { JobAborted } from '@vario/services/core/jobs'
 import { importDataFile } from '@vario/services/data/airspace/imports'
 import { messageOf } from '@vario/utils/errors'
 import { pickFiles } from '@vario/services/device/file-picker'

@@ -1,7 +1,7 @@
 import type { Flight } from '@vario/types/book'
 import { summaryText } from '@vario/utils/flight-text'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
-import { useUnits } from '@vario/hooks/use-units'
+import { useUnits } from '@vario/hooks/reads/preferences'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 import {
     canShareText,

@@ -2,7 +2,7 @@ import type { Score } from '@vario/types/score'
 import { bookRevision } from '@vario/services/data/logbook/book'
 import { loadFlight } from '@vario/services/data/logbook/detail'
 import { measureFlight } from '@vario/engine/analysis/statistics'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { useEffect } from 'react'
 import type {
     FlightProfile,

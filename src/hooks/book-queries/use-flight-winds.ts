@@ -1,5 +1,5 @@
 import { findWinds } from '@vario/engine/analysis/winds'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import type { FlightProfile, WindSample } from '@vario/types/analysis'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 

@@ -1,5 +1,7 @@
 import type { Flight } from '@vario/types/book'
+import { loggingStatus } from '@vario/services/data/logbook/status'
 import { useEffect } from 'react'
+import { useReading } from '@vario/hooks/use-reading'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { bookRevision, listFlights } from '@vario/services/data/logbook/book'
 
@@ -42,3 +44,6 @@ export const useFlights = (): Pick<
     }, [data, dataUpdatedAt, refetch])
     return { flights: data?.flights, error, isFetching, refetch }
 }
+
+export const useIsBeingLogged = (id: string): boolean =>
+    useReading(loggingStatus, status => status.flightId === id)

@@ -1,7 +1,7 @@
 import { toneHeldBack } from '@vario/services/data/sound/silence'
 import { useEffect } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
-import { type Preference, usePreference } from '@vario/hooks/use-preferences'
+import { type Preference, usePreference } from '@vario/hooks/reads/preferences'
 import {
     enterBackupMode,
     silentUntilTakeoffSetting,

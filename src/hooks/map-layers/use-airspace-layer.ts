@@ -3,9 +3,9 @@ import { chartAirspaces } from '@vario/engine/airspace/chart'
 import { limitsText } from '@vario/utils/aero-text'
 import { useJobResult } from '@vario/hooks/use-job-result'
 import { useMapColors } from '@vario/theme/map-colors'
-import { useUnits } from '@vario/hooks/use-units'
+import { useUnits } from '@vario/hooks/reads/preferences'
 import type { MapShape, MapWindow } from '@vario/types/map'
-import { useAeroLibrary, useHiddenClasses } from '@vario/hooks/use-aero-data'
+import { useAeroLibrary, useHiddenClasses } from '@vario/hooks/reads/aero'
 import { useCallback, useMemo } from 'react'
 
 /** Each airspace as a chart has it: a line on a pale band, with its class and limits. */

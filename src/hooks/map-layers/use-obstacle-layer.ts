@@ -1,5 +1,5 @@
 import { chartObstacles } from '@vario/engine/obstacles/chart'
-import { useAeroLibrary } from '@vario/hooks/use-aero-data'
+import { useAeroLibrary } from '@vario/hooks/reads/aero'
 import { useJobResult } from '@vario/hooks/use-job-result'
 import { useMapColors } from '@vario/theme/map-colors'
 import type { MapShape, MapWindow } from '@vario/types/map'

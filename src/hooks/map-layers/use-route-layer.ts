@@ -2,7 +2,7 @@ import { boundsOverlap } from '@vario/engine/geo/bounds'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import type { MapShape, MapWindow } from '@vario/types/map'
-import { useRoutes, useTarget } from '@vario/hooks/use-waypoints'
+import { useRoutes, useTarget } from '@vario/hooks/reads/waypoints'
 
 /** A route that was traced from a track has thousands of points. */
 const MAX_MARKERS = 40

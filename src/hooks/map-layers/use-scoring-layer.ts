@@ -6,7 +6,7 @@ import { CLOSING_SHARE, TIGHT_CLOSING_SHARE } from '@vario/engine/scoring/rules'
 import type { MapShape, MapWindow } from '@vario/types/map'
 import { type Palette, usePalette } from '@vario/theme'
 import { faiSectors, sectorLeg } from '@vario/engine/scoring/fai-sectors'
-import { useLiveScore, useProspect } from '@vario/hooks/use-live-score'
+import { useLiveScore, useProspect } from '@vario/hooks/reads/scoring'
 
 const prospectShapes = (prospect: Prospect, palette: Palette): MapShape[] => {
     const { turnpoints, closeAt, perimeterKm } = prospect

@@ -1,4 +1,4 @@
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { store } from '@vario/services/data/terrain/elevation'
 import { useLiveResult } from '@vario/hooks/terrain-view/use-live-result'
 import { useMapColors } from '@vario/theme/map-colors'

@@ -1,5 +1,5 @@
 import type { Quantity } from '@vario/utils/units'
-import { useUnits } from '@vario/hooks/use-units'
+import { useUnits } from '@vario/hooks/reads/preferences'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { type Control, useForm } from 'react-hook-form'
 import {

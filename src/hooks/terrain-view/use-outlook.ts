@@ -1,4 +1,4 @@
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { store } from '@vario/services/data/terrain/elevation'
 import { useLiveResult } from './use-live-result'
 import {

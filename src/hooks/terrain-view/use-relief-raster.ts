@@ -1,7 +1,7 @@
 import { outerBounds } from '@vario/engine/terrain/height-grid'
 import { pngUri } from '@vario/formats/png'
 import { reliefOf } from '@vario/services/data/terrain/relief'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { terrainRevision } from '@vario/services/data/terrain/elevation'
 import { useLandColors } from './use-land-colors'
 import { useLiveResult } from './use-live-result'

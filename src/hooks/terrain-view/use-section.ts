@@ -1,6 +1,6 @@
 import type { Job } from '@vario/engine/job'
 import { REFRESH_MS } from './use-outlook'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { store } from '@vario/services/data/terrain/elevation'
 import { useLiveResult } from './use-live-result'
 import {

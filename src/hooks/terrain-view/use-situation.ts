@@ -1,11 +1,10 @@
 import type { Situation } from '@vario/engine/terrain/outlook'
 import { glideTarget } from '@vario/services/data/cockpit/status'
 import { steadyTrack } from '@vario/engine/flight/steady-track'
-import { useClimbReadings } from '@vario/hooks/use-climb-readings'
-import { useFlightState } from '@vario/hooks/use-flight-state'
 import { useReading } from '@vario/hooks/use-reading'
 import { useSetting } from '@vario/hooks/use-setting'
 import { wingSetting } from '@vario/services/data/terrain/wing'
+import { useClimbReadings, useFlightState } from '@vario/hooks/reads/flight'
 
 export interface Motion {
     speedKmh: number | null

@@ -4,11 +4,11 @@ import type { Motion } from './use-situation'
 import type { Size } from '@vario/types/scene'
 import { bearingDeg } from '@vario/engine/geo/sphere'
 import { pngUri } from '@vario/formats/png'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { store } from '@vario/services/data/terrain/elevation'
 import { useLandColors } from './use-land-colors'
 import { useLiveResult } from './use-live-result'
-import { useUnits } from '@vario/hooks/use-units'
+import { useUnits } from '@vario/hooks/reads/preferences'
 import { type Lens, lensFor } from '@vario/engine/terrain/lens'
 import {
     type Outlook,

@@ -1,6 +1,6 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
-import Cockpit from '@vario/components/organisms/Cockpit'
-import Placard from '@vario/components/molecules/Placard'
+import Cockpit from '@vario/components/organisms/cockpit/Cockpit'
+import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
 import SnackbarHost from '@vario/components/atoms/SnackbarHost'
 import { space } from '@vario/theme'

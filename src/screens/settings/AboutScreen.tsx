@@ -1,6 +1,6 @@
 import { APP_VERSION } from '@vario/utils/version'
 import Copy from '@vario/components/atoms/Copy'
-import LicenceDialog from '@vario/components/organisms/LicenceDialog'
+import LicenceDialog from '@vario/components/organisms/common/LicenceDialog'
 import type { LicenceName } from '@vario/hooks/use-licence'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'

@@ -1,21 +1,21 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import Page from '@vario/components/atoms/Page'
-import Placard from '@vario/components/molecules/Placard'
+import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { counted } from '@vario/utils/aero-text'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useSwitchClass } from '@vario/hooks/aero-actions/use-switch-class'
-import { useUnits } from '@vario/hooks/use-units'
+import { useUnits } from '@vario/hooks/reads/preferences'
 import {
     ACKNOWLEDGED_S,
     ALERT_SIDEWAYS_M,
     ALERT_VERTICAL_M,
 } from '@vario/engine/airspace/watch'
 import { classRank, classTitle } from '@vario/utils/airspace-style'
-import { useAeroLibrary, useHiddenClasses } from '@vario/hooks/use-aero-data'
+import { useAeroLibrary, useHiddenClasses } from '@vario/hooks/reads/aero'
 
 const AirspaceScreen: React.FC = () => {
     const { navigate } = useAppNavigation()

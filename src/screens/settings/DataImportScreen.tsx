@@ -1,7 +1,7 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
-import Confirmation from '@vario/components/molecules/Confirmation'
-import ImportOutcomeCard from '@vario/components/molecules/ImportOutcomeCard'
-import ImportedFileDialog from '@vario/components/organisms/ImportedFileDialog'
+import Confirmation from '@vario/components/molecules/common/Confirmation'
+import ImportOutcomeCard from '@vario/components/molecules/imports/ImportOutcomeCard'
+import ImportedFileDialog from '@vario/components/organisms/imports/ImportedFileDialog'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import ProgressLine from '@vario/components/atoms/ProgressLine'
@@ -12,7 +12,7 @@ import { useRemoveDataFile } from '@vario/hooks/aero-actions/use-remove-data-fil
 import type { DataKind, ImportedFile } from '@vario/types/aero'
 import { OBSTACLE_CAUTION, contentsText } from '@vario/utils/aero-text'
 import React, { useState } from 'react'
-import { useAeroLibrary, useImportedFiles } from '@vario/hooks/use-aero-data'
+import { useAeroLibrary, useImportedFiles } from '@vario/hooks/reads/aero'
 
 const SECTIONS: {
     kind: DataKind

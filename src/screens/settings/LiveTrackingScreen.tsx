@@ -4,14 +4,12 @@ import FormField from '@vario/components/atoms/FormField'
 import type { LiveSession } from '@vario/types/live'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
-import ShareCodeCard from '@vario/components/organisms/ShareCodeCard'
+import ShareCodeCard from '@vario/components/organisms/live/ShareCodeCard'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
-import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
+import UnsavedGuard from '@vario/components/molecules/common/UnsavedGuard'
 import dayjs from 'dayjs'
 import { useForm } from 'react-hook-form'
-import { useLiveSession } from '@vario/hooks/use-live-session'
-import { useLiveSettings } from '@vario/hooks/use-live-settings'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { useSwitchLiveTracking } from '@vario/hooks/live-actions/use-switch-live-tracking'
 import { zodResolver } from '@hookform/resolvers/zod'
@@ -20,6 +18,7 @@ import {
     type LiveSettings,
     liveSettingsForm,
 } from '@vario/formats/live/settings'
+import { useLiveSession, useLiveSettings } from '@vario/hooks/reads/live'
 
 const resolver = zodResolver(liveSettingsForm)
 

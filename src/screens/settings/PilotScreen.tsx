@@ -2,9 +2,9 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import FormField from '@vario/components/atoms/FormField'
 import Page from '@vario/components/atoms/Page'
 import TitledCard from '@vario/components/atoms/TitledCard'
-import UnsavedGuard from '@vario/components/molecules/UnsavedGuard'
+import UnsavedGuard from '@vario/components/molecules/common/UnsavedGuard'
 import { useForm } from 'react-hook-form'
-import { usePilot } from '@vario/hooks/use-preferences'
+import { usePilot } from '@vario/hooks/reads/preferences'
 import React, { useState } from 'react'
 
 /** An IGC line holds 99 characters, and spelling out accents may lengthen a name. */

@@ -1,9 +1,9 @@
-import Placard from '@vario/components/molecules/Placard'
+import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
-import RouteForm from '@vario/components/organisms/RouteForm'
+import RouteForm from '@vario/components/organisms/routes/RouteForm'
 import type { SettingsRoutes } from '@vario/types/navigation'
-import { useAeroLibrary } from '@vario/hooks/use-aero-data'
-import { useRoutes } from '@vario/hooks/use-waypoints'
+import { useAeroLibrary } from '@vario/hooks/reads/aero'
+import { useRoutes } from '@vario/hooks/reads/waypoints'
 import { type RouteProp, useRoute } from '@react-navigation/native'
 
 const RouteEditorScreen: React.FC = () => {

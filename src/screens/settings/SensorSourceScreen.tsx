@@ -1,18 +1,18 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
-import DeviceScan from '@vario/components/organisms/DeviceScan'
-import LinkReport from '@vario/components/organisms/LinkReport'
+import DeviceScan from '@vario/components/organisms/external/DeviceScan'
+import LinkReport from '@vario/components/organisms/external/LinkReport'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
-import StandInControls from '@vario/components/organisms/StandInControls'
+import StandInControls from '@vario/components/organisms/external/StandInControls'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import type { VarioSource } from '@vario/types/flight'
 import { View } from 'react-native'
 import { transports } from '@vario/hooks/external-actions/use-device-scan'
 import { useChooseDevice } from '@vario/hooks/external-actions/use-choose-device'
 import { useExternalDevice } from '@vario/hooks/external-actions/use-external-vario'
-import { useFlightState } from '@vario/hooks/use-flight-state'
-import { useUnits } from '@vario/hooks/use-units'
+import { useFlightState } from '@vario/hooks/reads/flight'
+import { useUnits } from '@vario/hooks/reads/preferences'
 
 const SOURCES: Record<VarioSource, string> = {
     fused: 'the barometer and motion sensors',

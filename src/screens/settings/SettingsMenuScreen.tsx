@@ -7,12 +7,12 @@ import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useSendFeedback } from '@vario/hooks/cockpit-actions/use-send-feedback'
 import { useSilentUntilTakeoff } from '@vario/hooks/cockpit-actions/use-backup-mode'
-import { useUnits } from '@vario/hooks/use-units'
 import {
     useAutoStart,
     usePilot,
     useThemeChoice,
-} from '@vario/hooks/use-preferences'
+    useUnits,
+} from '@vario/hooks/reads/preferences'
 
 const THEMES = [
     { value: 'dark', label: 'Dark' },

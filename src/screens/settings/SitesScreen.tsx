@@ -1,11 +1,11 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Page from '@vario/components/atoms/Page'
-import Placard from '@vario/components/molecules/Placard'
+import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
-import SiteRow from '@vario/components/molecules/SiteRow'
+import SiteRow from '@vario/components/molecules/altimeter/SiteRow'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
-import { useSites } from '@vario/hooks/use-sites'
+import { useSites } from '@vario/hooks/reads/altimeter'
 
 const SitesScreen: React.FC = () => {
     const navigation = useAppNavigation()

@@ -4,7 +4,7 @@ import React from 'react'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import type { UnitChoice } from '@vario/types/units'
 import { unitNames } from '@vario/utils/units'
-import { useUnitChoice } from '@vario/hooks/use-preferences'
+import { useUnitChoice } from '@vario/hooks/reads/preferences'
 
 const KINDS: [keyof UnitChoice, string][] = [
     ['climb', 'Climb'],

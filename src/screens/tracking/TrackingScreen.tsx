@@ -1,14 +1,13 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
-import FollowForm from '@vario/components/organisms/FollowForm'
-import FollowedPilots from '@vario/components/organisms/FollowedPilots'
+import FollowForm from '@vario/components/organisms/live/FollowForm'
+import FollowedPilots from '@vario/components/organisms/live/FollowedPilots'
 import Page from '@vario/components/atoms/Page'
-import Placard from '@vario/components/molecules/Placard'
+import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
-import { useFollowedPilots } from '@vario/hooks/use-followed-pilots'
 import { useNow } from '@vario/hooks/use-now'
 import { useOnScreen } from '@vario/hooks/use-on-screen'
-import { useServerUrl } from '@vario/hooks/use-live-settings'
+import { useFollowedPilots, useServerUrl } from '@vario/hooks/reads/live'
 
 const TrackingScreen: React.FC = () => {
     const navigation = useAppNavigation()

@@ -1,6 +1,6 @@
 import type { Job } from '@vario/engine/job'
 import { files } from '@vario/services/device/files'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { decodeText, encodeTextInSteps } from '@vario/formats/text'
 
 /*

@@ -16,7 +16,7 @@ import {
 } from '../../../../fixtures/logs'
 import { igcFixLine, wholeLines } from '@vario/formats/igc/write'
 
-jest.mock('@vario/services/data/cockpit/jobs', () => ({
+jest.mock('@vario/services/core/jobs', () => ({
     runJob: async (job: never) =>
         jest.requireActual('@vario/engine/job').finishJob(job),
 }))

@@ -15,8 +15,8 @@ import {
 } from '@vario/services/data/scoring/readings'
 
 jest.mock('@vario/services/data/sound/cues', () => ({ playCue: jest.fn() }))
-jest.mock('@vario/services/data/cockpit/jobs', () => ({
-    ...jest.requireActual('@vario/services/data/cockpit/jobs'),
+jest.mock('@vario/services/core/jobs', () => ({
+    ...jest.requireActual('@vario/services/core/jobs'),
     runJob: async (job: never) =>
         jest.requireActual('@vario/engine/job').finishJob(job),
 }))

@@ -8,7 +8,7 @@ import { reportError } from '@vario/services/device/crash-reports'
 import { z } from 'zod'
 import type { AeroData, DataKind, ImportedFile } from '@vario/types/aero'
 import type { InputFile, ParseProblem } from '@vario/types/files'
-import { JobAborted, runJob } from '@vario/services/data/cockpit/jobs'
+import { JobAborted, runJob } from '@vario/services/core/jobs'
 import { aeroLibrary, publish, updateLibrary } from './library'
 import { readLists, writeLists } from '@vario/services/local/list-files'
 

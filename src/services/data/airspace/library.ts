@@ -1,6 +1,6 @@
 import { BoxIndex } from '@vario/engine/geo/box-index'
 import { defineReading } from '@vario/services/data/cockpit/readings'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import type { AeroData, DataKind, Route, Waypoint } from '@vario/types/aero'
 import {
     type AirspaceIndex,

@@ -4,7 +4,7 @@ import { ensureGeoid } from './geoid'
 import { pickFiles } from '@vario/services/device/file-picker'
 import { readIgc } from '@vario/formats/igc/read'
 import { readWithinLimit } from '@vario/formats/limits'
-import { runJob } from './jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { trackFeed } from '@vario/engine/replay/track-feed'
 
 export const replayDemo = async (speed: number): Promise<void> => {

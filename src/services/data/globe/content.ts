@@ -2,7 +2,7 @@ import type { FlightProfile } from '@vario/types/analysis'
 import type { Score } from '@vario/types/score'
 import { importedTiles } from '@vario/services/local/terrain-tiles'
 import { locateGlobePage } from '@vario/services/device/globe-page'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
 import {
     SHEET_SIDE,

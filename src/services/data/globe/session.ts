@@ -1,7 +1,7 @@
 import type { Job } from '@vario/engine/job'
 import { messageOf } from '@vario/utils/errors'
 import { openingMessages } from '@vario/formats/globe/opening'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import type {
     FromGlobe,
     GlobeView,

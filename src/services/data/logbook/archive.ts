@@ -6,7 +6,7 @@ import { igcForExport } from './exports'
 import { isFlightId } from '@vario/models/flight-id'
 import { readWithinLimit } from '@vario/formats/limits'
 import { readZipEntry } from '@vario/formats/zip/entry'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import type { InputFile, StreamedFile } from '@vario/types/files'
 import {
     type RecordChange,

@@ -4,7 +4,7 @@ import type { LogStore } from '@vario/types/log-store'
 import { LogWriter } from '@vario/services/local/log-writer'
 import { igcPathOf } from '@vario/services/local/flight-files'
 import { recallLog } from '@vario/engine/logging/interrupted-log'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { igcFixLine, wholeLines } from '@vario/formats/igc/write'
 import { nullIfNoFlight, readIgc } from '@vario/formats/igc/read'
 

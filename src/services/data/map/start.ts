@@ -3,7 +3,7 @@ import type { Job } from '@vario/engine/job'
 import type { LatLon } from '@vario/types/geo'
 import { computer } from '@vario/services/data/cockpit/computer'
 import { reportError } from '@vario/services/device/crash-reports'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { flownTrack, lastPosition } from './readings'
 
 let track = new FlownTrack()

@@ -3,7 +3,7 @@ import type { RoutePoint } from '@vario/types/score'
 import { computer } from '@vario/services/data/cockpit/computer'
 import { playCue } from '@vario/services/data/sound/cues'
 import { reportError } from '@vario/services/device/crash-reports'
-import { JobAborted, runJob } from '@vario/services/data/cockpit/jobs'
+import { JobAborted, runJob } from '@vario/services/core/jobs'
 import { type LiveScore, LiveScorer } from '@vario/engine/scoring/live-scorer'
 import { closingAdvice, distanceFlownKm, liveScore, prospect } from './readings'
 

@@ -2,7 +2,7 @@ import { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import { defineReading } from '@vario/services/data/cockpit/readings'
 import { openBundledTerrain } from '@vario/services/device/bundled-terrain'
 import { reportError } from '@vario/services/device/crash-reports'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { sheetsIn } from '@vario/engine/terrain/coarse-layer'
 import {
     BLOCKS_PER_DEGREE,

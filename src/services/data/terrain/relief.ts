@@ -1,6 +1,6 @@
 import type { MapWindow } from '@vario/types/map'
 import { elevation } from './elevation'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { METRES_PER_DEGREE, RAD } from '@vario/engine/geo/sphere'
 import { type Relief, shadeRelief } from '@vario/engine/terrain/relief'
 

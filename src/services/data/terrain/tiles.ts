@@ -2,7 +2,7 @@ import type { InputFile } from '@vario/types/files'
 import { describeTile } from '@vario/engine/terrain/tile-blocks'
 import { forgetTile } from './elevation'
 import { messageOf } from '@vario/utils/errors'
-import { runJob } from '@vario/services/data/cockpit/jobs'
+import { runJob } from '@vario/services/core/jobs'
 import { type PackedTile, findTiles } from '@vario/formats/hgt/read'
 import { removeTile, saveTile } from '@vario/services/local/terrain-tiles'
 

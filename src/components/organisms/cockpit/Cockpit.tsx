@@ -1,0 +1,125 @@
+import AltitudeField from './AltitudeField'
+import AverageField from '@vario/components/molecules/cockpit/AverageField'
+import CockpitButton from '@vario/components/atoms/CockpitButton'
+import { DIAL_HEIGHT } from '@vario/components/molecules/cockpit/VarioDial'
+import DemoInvitation from './DemoInvitation'
+import DistanceField from '@vario/components/organisms/scoring/DistanceField'
+import ExtraFields from './ExtraFields'
+import FlightMap from '@vario/components/organisms/map/FlightMap'
+import LiveTrackButton from '@vario/components/organisms/live/LiveTrackButton'
+import LogButton from './LogButton'
+import MotionFields from './MotionFields'
+import MuteButton from './MuteButton'
+import React from 'react'
+import type { Size } from '@vario/hooks/use-size'
+import StatusRow from './StatusRow'
+import VarioGauge from './VarioGauge'
+import WaypointField from '@vario/components/organisms/routes/WaypointField'
+import WindField from '@vario/components/molecules/cockpit/WindField'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { StyleSheet, View } from 'react-native'
+import { corner, space, touch } from '@vario/theme'
+
+const BUTTONS_HEIGHT = touch.flight + 2
+/** Upright, the dial's share of the height between the status row and the buttons. */
+const DIAL_SHARE = 0.34
+/** Heights of the fields, in points: the least that holds them, and the least that also holds the row of extras. */
+const FIELDS_HEIGHT = { least: 232, withExtras: 295 }
+/** Sideways, the dial's column: its share of the width, and what four buttons for gloves need. */
+const DIAL_COLUMN = { share: 0.46, least: 262 }
+
+const styles = StyleSheet.create({
+    column: { flex: 1, gap: space.xs, minWidth: 0 },
+    row: { flex: 1, flexDirection: 'row', gap: space.xs },
+    dial: { gap: space.xs },
+    fill: { flex: 1 },
+    beside: { paddingTop: space.xs },
+    main: { flex: 1.1, minHeight: touch.flight },
+    altitude: { flex: 1.9, flexDirection: 'row' },
+    tappable: { minHeight: touch.flight },
+    mapRow: { flex: 3, minHeight: 2 * touch.flight },
+    map: { flex: 1, borderRadius: corner.m, overflow: 'hidden' },
+    besideMap: { flex: 1.15, minWidth: 168 },
+    wind: { flex: 1.45 },
+    extras: { flex: 0.75 },
+    buttons: { flexDirection: 'row', gap: space.xs, height: BUTTONS_HEIGHT },
+    log: { flex: 1.4, flexDirection: 'row' },
+})
+
+/** Lays the flight screen's instruments out in the given room, without scrolling. */
+const Cockpit: React.FC<Size> = ({ width, height }) => {
+    const navigation = useAppNavigation()
+    const sideways = width > height
+    const sharedHeight = height - touch.flight - BUTTONS_HEIGHT - 3 * space.xs
+    const dialHeight = Math.min(
+        (width / 2) * DIAL_HEIGHT,
+        sharedHeight * DIAL_SHARE,
+        sharedHeight - FIELDS_HEIGHT.least,
+    )
+    const fieldsHeight = sideways
+        ? height - space.xs
+        : sharedHeight - dialHeight
+    const dialSize = sideways
+        ? { width: Math.max(DIAL_COLUMN.least, width * DIAL_COLUMN.share) }
+        : { height: touch.flight + space.xs + dialHeight }
+
+    const buttons = (
+        <View style={styles.buttons}>
+            <View style={styles.log}>
+                <LogButton />
+            </View>
+            <LiveTrackButton />
+            <MuteButton />
+            <CockpitButton
+                icon="terrain"
+                label="Terrain"
+                onPress={() => navigation.navigate('Terrain')}
+            />
+        </View>
+    )
+
+    // One tree serves both ways of holding the phone, so that a turn keeps the map and any open dialog.
+    return (
+        <View style={sideways ? styles.row : styles.column}>
+            <View style={[styles.dial, dialSize]}>
+                <StatusRow />
+                <VarioGauge style={styles.fill} />
+                {sideways && buttons}
+            </View>
+            <View style={[styles.column, sideways && styles.beside]}>
+                <View style={[styles.row, styles.main]}>
+                    <View style={styles.altitude}>
+                        <AltitudeField />
+                    </View>
+                    <MotionFields />
+                </View>
+                <View style={[styles.row, styles.tappable]}>
+                    <DistanceField />
+                </View>
+                <View style={[styles.row, styles.mapRow]}>
+                    <View style={styles.map}>
+                        <FlightMap />
+                        <DemoInvitation />
+                    </View>
+                    <View style={[styles.column, styles.besideMap]}>
+                        <View style={styles.row}>
+                            <WindField style={styles.wind} />
+                            <AverageField />
+                        </View>
+                        <View style={[styles.row, styles.tappable]}>
+                            <WaypointField />
+                        </View>
+                        {fieldsHeight >= FIELDS_HEIGHT.withExtras && (
+                            <View style={[styles.row, styles.extras]}>
+                                <ExtraFields />
+                            </View>
+                        )}
+                    </View>
+                </View>
+                {!sideways && buttons}
+            </View>
+        </View>
+    )
+}
+
+export default Cockpit

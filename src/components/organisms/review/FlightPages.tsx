@@ -1,0 +1,81 @@
+import type { Flight } from '@vario/types/book'
+import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
+import PhasesPage from './PhasesPage'
+import type { RouteKind } from '@vario/types/score'
+import ScorePage from './ScorePage'
+import StatisticsPage from './StatisticsPage'
+import TabPages from '@vario/components/molecules/common/TabPages'
+import TrackPage from './TrackPage'
+import WindPage from './WindPage'
+import type { Glide, Thermal } from '@vario/types/analysis'
+import React, { useState } from 'react'
+
+interface FlightPagesProps {
+    flight: Flight
+    /** Of a flight with a track. */
+    review: FlightReview
+    onEditNotes: () => void
+}
+
+const FlightPages: React.FC<FlightPagesProps> = props => {
+    const { flight, review } = props
+    const { profile, score } = review
+    const [page, setPage] = useState('map')
+    const [focus, setFocus] = useState<Thermal | Glide | null>(null)
+    const [chosen, setChosen] = useState<RouteKind | null>(null)
+    const selected = chosen ?? score?.best ?? null
+    // A log that is read anew may have become shorter.
+    const shown = focus && focus.to < profile.t.length ? focus : null
+    const show = (stretch: Thermal | Glide): void => {
+        setFocus(stretch)
+        setPage('map')
+    }
+
+    const map = (
+        <TrackPage
+            key={shown ? `${shown.from}-${shown.to}` : 'whole'}
+            profile={profile}
+            route={(selected && score?.routes[selected]) ?? null}
+            focus={shown}
+            onShowAll={() => setFocus(null)}
+        />
+    )
+    return (
+        <TabPages
+            current={page}
+            onChange={setPage}
+            pages={[
+                { key: 'map', title: 'Map', content: map },
+                {
+                    key: 'score',
+                    title: 'Score',
+                    content: (
+                        <ScorePage
+                            {...{ profile, score, selected }}
+                            onSelect={setChosen}
+                        />
+                    ),
+                },
+                {
+                    key: 'stats',
+                    title: 'Stats',
+                    content: <StatisticsPage {...props} />,
+                },
+                {
+                    key: 'climbs',
+                    title: 'Climbs',
+                    content: <PhasesPage review={review} onShow={show} />,
+                },
+                {
+                    key: 'wind',
+                    title: 'Wind',
+                    content: (
+                        <WindPage flightId={flight.id} profile={profile} />
+                    ),
+                },
+            ]}
+        />
+    )
+}
+
+export default FlightPages

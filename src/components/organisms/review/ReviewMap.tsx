@@ -1,0 +1,99 @@
+import ClimbLegend from '@vario/components/molecules/map/ClimbLegend'
+import type { FlightProfile } from '@vario/types/analysis'
+import type { LatLon } from '@vario/types/geo'
+import type { MapWindow } from '@vario/types/map'
+import SceneMap from '@vario/components/organisms/map/SceneMap'
+import type { SceneShape } from '@vario/types/scene'
+import type { ScoredRoute } from '@vario/types/score'
+import { boundsOf } from '@vario/engine/geo/bounds'
+import { climbColor } from '@vario/utils/climb-colors'
+import { motionAt } from '@vario/engine/analysis/moment'
+import { routeShapes } from '@vario/utils/route-shapes'
+import { useMapColors } from '@vario/theme/map-colors'
+import { useReliefLayer } from '@vario/hooks/map-layers/use-relief-layer'
+import React, { useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { positionOf, spreadIndices } from '@vario/engine/analysis/series'
+
+interface ReviewMapProps {
+    profile: FlightProfile
+    /** The first and last fix to show. */
+    range: readonly [number, number]
+    route: ScoredRoute | null
+    cursor?: number
+    onPress?: (at: LatLon) => void
+}
+
+/** Every fix of a three-hour flight, and still five to a circle in the longest. */
+const MAX_POINTS = 11_000
+
+const styles = StyleSheet.create({ map: { flex: 1 } })
+
+/** A recorded flight, coloured by climb, over shaded hills. */
+const ReviewMap: React.FC<ReviewMapProps> = props => {
+    const { profile, range, route, cursor, onPress } = props
+    const colors = useMapColors()
+    const [window, setWindow] = useState<MapWindow | null>(null)
+    const relief = useReliefLayer(window)
+
+    const { ribbon, bounds } = useMemo(() => {
+        const [from, to] = range
+        const fixes = spreadIndices(to - from + 1, MAX_POINTS).map(
+            i => from + i,
+        )
+        const points = fixes.map(fix => positionOf(profile, fix))
+        const shape: SceneShape = {
+            id: 'track',
+            kind: 'ribbon',
+            points,
+            colors: fixes.map(fix => climbColor(profile.varioMs[fix])),
+            width: 2.5,
+            casing: `${colors.ground}c0`,
+        }
+        return { ribbon: shape, bounds: boundsOf(points) }
+    }, [profile, range, colors])
+
+    const overlays = useMemo(() => {
+        const end = (symbol: 'start' | 'landing', fix: number): SceneShape => ({
+            id: symbol,
+            kind: 'marker',
+            at: positionOf(profile, fix),
+            symbol,
+            color: colors.site,
+            label: symbol === 'start' ? 'Take-off' : 'Landing',
+        })
+        return [
+            end('landing', profile.t.length - 1),
+            end('start', 0),
+            ...(route ? routeShapes(route, colors.route) : []),
+        ]
+    }, [profile, route, colors])
+
+    const shapes = [...relief, ...overlays, ribbon]
+    if (cursor !== undefined)
+        shapes.push({
+            id: 'cursor',
+            kind: 'marker',
+            at: positionOf(profile, cursor),
+            symbol: 'pilot',
+            color: colors.pilot,
+            headingDeg: motionAt(profile, cursor)?.trackDeg,
+        })
+
+    return (
+        bounds && (
+            <View style={styles.map}>
+                <SceneMap
+                    interactive
+                    shapes={shapes}
+                    camera={{ fit: bounds }}
+                    onPress={onPress}
+                    onWindowChange={setWindow}
+                />
+                {cursor !== undefined && <ClimbLegend />}
+            </View>
+        )
+    )
+}
+
+export default ReviewMap

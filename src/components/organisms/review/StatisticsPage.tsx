@@ -1,0 +1,97 @@
+import Copy from '@vario/components/atoms/Copy'
+import FigureGrid from '@vario/components/molecules/common/FigureGrid'
+import type { Flight } from '@vario/types/book'
+import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
+import Glyph from '@vario/components/atoms/Glyph'
+import Page from '@vario/components/atoms/Page'
+import React from 'react'
+import { StyleSheet } from 'react-native'
+import Tappable from '@vario/components/atoms/Tappable'
+import TitledCard from '@vario/components/atoms/TitledCard'
+import { useUnits } from '@vario/hooks/reads/preferences'
+import { clockText, durationText } from '@vario/utils/time-text'
+import { space, touch } from '@vario/theme'
+
+interface StatisticsPageProps {
+    flight: Flight
+    review: FlightReview
+    onEditNotes: () => void
+}
+
+const ORIGINS: Record<Flight['origin'], string> = {
+    logged: 'Logged by this app',
+    imported: 'Imported',
+    replay: 'A replay',
+}
+
+const styles = StyleSheet.create({
+    notes: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.m,
+        minHeight: touch.ground,
+        padding: space.m,
+    },
+    text: { flex: 1 },
+})
+
+const StatisticsPage: React.FC<StatisticsPageProps> = props => {
+    const { flight, review, onEditNotes } = props
+    const { statistics: figures, profile } = review
+    const { altitude, climb, distance, speed } = useUnits()
+    const record: [string, string][] = [
+        ['Pilot', flight.pilot],
+        ['Glider', flight.glider],
+        ['Source', ORIGINS[flight.origin]],
+    ]
+    return (
+        <Page>
+            <TitledCard flush>
+                <Tappable style={styles.notes} onPress={onEditNotes}>
+                    <Copy
+                        tone={flight.notes ? 'ink' : 'inkSoft'}
+                        style={styles.text}>
+                        {flight.notes || 'Add notes'}
+                    </Copy>
+                    <Glyph name="pencil" tone="accent" />
+                </Tappable>
+            </TitledCard>
+            <TitledCard title="Time and distance">
+                <FigureGrid
+                    figures={[
+                        ['Take-off', clockText(profile.t[0])],
+                        ['Landing', clockText(profile.t[profile.t.length - 1])],
+                        ['Airtime', durationText(flight.durationS)],
+                        ['Track length', distance.text(figures.trackKm)],
+                        ['Mean speed', speed.text(figures.meanSpeedKmh)],
+                        ['Top speed', speed.text(figures.maxSpeedKmh)],
+                    ]}
+                />
+            </TitledCard>
+            <TitledCard
+                title="Height and climb"
+                hint="Heights are above sea level. Climb and sink are means over ten seconds.">
+                <FigureGrid
+                    figures={[
+                        ['Highest', altitude.text(figures.maxAltM)],
+                        ['At take-off', altitude.text(figures.takeoffAltM)],
+                        ['At landing', altitude.text(figures.landingAltM)],
+                        ['Lowest', altitude.text(figures.minAltM)],
+                        ['Greatest gain', altitude.text(figures.maxGainM)],
+                        ['Total climb', altitude.text(figures.totalClimbM)],
+                        ['Best climb', climb.text(figures.maxClimbMs)],
+                        ['Strongest sink', climb.text(figures.minSinkMs)],
+                    ]}
+                />
+            </TitledCard>
+            <TitledCard title="Log">
+                <FigureGrid
+                    columns={1}
+                    figures={record.filter(([, value]) => value)}
+                />
+            </TitledCard>
+        </Page>
+    )
+}
+
+export default StatisticsPage

@@ -1,0 +1,39 @@
+import Instrument from '@vario/components/atoms/Instrument'
+import React from 'react'
+import WaypointDialog from './WaypointDialog'
+import { useUnits } from '@vario/hooks/reads/preferences'
+import { courseText, glideText } from '@vario/utils/aero-text'
+import {
+    useLeg,
+    useRoutes,
+    useTarget,
+    useWaypointDialog,
+} from '@vario/hooks/reads/waypoints'
+
+/** The glide needed to reach the target, which the terrain view may also have set. */
+const WaypointField: React.FC = () => {
+    const { enabled } = useRoutes()
+    const target = useTarget()
+    const leg = useLeg(target)
+    const units = useUnits()
+    const [choosing, setChoosing] = useWaypointDialog()
+    const hint = enabled ? 'Tap to choose' : 'Waypoints are off'
+    return (
+        <>
+            <Instrument
+                testID="required-glide"
+                label={target?.name ?? 'Waypoint'}
+                value={glideText(leg)}
+                unit={target ? 'glide needed' : undefined}
+                tone={leg?.outOfReach ? 'danger' : 'ink'}
+                note={target ? courseText(leg, units) : hint}
+                onPress={enabled ? () => setChoosing(true) : undefined}
+            />
+            {enabled && choosing ? (
+                <WaypointDialog onClose={() => setChoosing(false)} />
+            ) : null}
+        </>
+    )
+}
+
+export default WaypointField

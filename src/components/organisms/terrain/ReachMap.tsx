@@ -1,0 +1,89 @@
+import Copy from '@vario/components/atoms/Copy'
+import FlightMap from '@vario/components/organisms/map/FlightMap'
+import type { LatLon } from '@vario/types/geo'
+import React from 'react'
+import { View } from 'react-native'
+import { cssColor } from '@vario/theme/land-colors'
+import { distanceM } from '@vario/engine/geo/sphere'
+import { useGlideTarget } from '@vario/hooks/terrain-actions/use-glide-target'
+import { useLandColors } from '@vario/hooks/terrain-view/use-land-colors'
+import { useLandingSites } from '@vario/hooks/reads/terrain'
+import { corner, space, themedStyles } from '@vario/theme'
+
+/** Holds a glide from about 1,200 m above the valley. */
+const SPAN_M = 20_000
+/** A gloved tap this near a landing site means the site. */
+const SNAP_M = 500
+
+const useStyles = themedStyles(palette => ({
+    fill: { flex: 1 },
+    legend: {
+        position: 'absolute',
+        // Under the map's scale bar; the bottom corners are the base map's credits'.
+        top: 36,
+        left: space.xs,
+        paddingHorizontal: 6,
+        paddingVertical: 2,
+        borderRadius: corner.s,
+        backgroundColor: `${palette.ground}d8`,
+        pointerEvents: 'none',
+    },
+    entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+    swatch: { width: 14, height: 10, borderRadius: 2 },
+    reach: { borderWidth: 2, borderColor: palette.ink },
+    unchecked: {
+        borderWidth: 1,
+        borderColor: palette.ink,
+        borderStyle: 'dashed',
+    },
+}))
+
+/** The map of the terrain view. A tap sets the target. */
+const ReachMap: React.FC = () => {
+    const styles = useStyles()
+    const land = useLandColors()
+    const sites = useLandingSites()
+    const [, setTarget] = useGlideTarget()
+    const aimAt = (at: LatLon): void => {
+        const [site] = sites
+            .filter(each => distanceM(each, at) < SNAP_M)
+            .sort((one, other) => distanceM(one, at) - distanceM(other, at))
+        setTarget(
+            site
+                ? { ...site, kind: 'site' }
+                : { ...at, name: 'Map point', elevM: null, kind: 'point' },
+        )
+    }
+    const legend = [
+        ['Above you', { backgroundColor: cssColor(land.above) }],
+        ['In your margin', { backgroundColor: cssColor(land.near) }],
+        ['Reach', styles.reach],
+        ['Unchecked', styles.unchecked],
+    ] as const
+
+    return (
+        <View style={styles.fill}>
+            <FlightMap
+                interactive
+                spanM={SPAN_M}
+                closesInOnThermals={false}
+                onPress={aimAt}
+            />
+            <View style={styles.legend}>
+                {legend.map(([label, swatch]) => (
+                    <View key={label} style={styles.entry}>
+                        <View style={[styles.swatch, swatch]} />
+                        <Copy
+                            variant="caption"
+                            tone="ink"
+                            allowFontScaling={false}>
+                            {label}
+                        </Copy>
+                    </View>
+                ))}
+            </View>
+        </View>
+    )
+}
+
+export default React.memo(ReachMap)

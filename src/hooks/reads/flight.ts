@@ -1,0 +1,40 @@
+import type { ClimbReadings } from '@vario/engine/thermal/thermal-assistant'
+import type { FlightState } from '@vario/types/flight'
+import { climbReadings } from '@vario/services/data/vario/readings'
+import { useEffect } from 'react'
+import { useOnScreen } from '@vario/hooks/use-on-screen'
+import { useReading } from '@vario/hooks/use-reading'
+import { type SharedValue, useSharedValue } from 'react-native-reanimated'
+import { climbRate, flightState } from '@vario/services/data/cockpit/status'
+
+/** One part of the flight computer's state. */
+export const useFlightState = <Part>(
+    pick: (state: FlightState) => Part,
+): Part => useReading(flightState, pick)
+
+/** The climb rate for a number: a few updates a second. */
+export const useClimbRate = (): number | null => useReading(climbRate)
+
+/** A smaller move of the needle cannot be seen. */
+const VISIBLE_MS = 0.01
+
+/** The climb rate at the filter's full rate, for the needle. It causes no render. */
+export const useClimbSignal = (): SharedValue<number> => {
+    const signal = useSharedValue(0)
+    const seen = useOnScreen()
+    useEffect(() => {
+        if (!seen) return
+        let shown = Infinity
+        const show = (climbMs: number | null): void => {
+            if (climbMs === null || Math.abs(climbMs - shown) < VISIBLE_MS)
+                return
+            shown = climbMs
+            signal.set(climbMs)
+        }
+        show(climbRate.get())
+        return climbRate.watch(show)
+    }, [seen, signal])
+    return signal
+}
+
+export const useClimbReadings = (): ClimbReadings => useReading(climbReadings)

@@ -1,0 +1,86 @@
+import { elevation } from '@vario/services/data/terrain/elevation'
+import { glideTarget } from '@vario/services/data/cockpit/status'
+import { useAeroLibrary } from './aero'
+import { useFlightState } from './flight'
+import { useJobResult } from '@vario/hooks/use-job-result'
+import { useReading } from '@vario/hooks/use-reading'
+import { useSetting } from '@vario/hooks/use-setting'
+import type { LatLon, Target } from '@vario/types/geo'
+import { type Leg, legTo } from '@vario/engine/navigation/leg'
+import type { Route, Waypoint } from '@vario/types/aero'
+import {
+    type WaypointMatches,
+    searchWaypoints,
+} from '@vario/engine/navigation/search'
+import {
+    navigationSetting,
+    ownRoutes,
+    waypointDialogOpen,
+} from '@vario/services/data/waypoints/routes'
+import { useCallback, useMemo, useSyncExternalStore } from 'react'
+
+export { aimAt } from '@vario/services/data/waypoints/routes'
+
+/** More than anyone scrolls through; a search finds the rest. */
+const MAX_LISTED = 100
+
+export interface Routes {
+    enabled: boolean
+    own: readonly Route[]
+    /** The pilot's own, then those of imported files. */
+    all: readonly Route[]
+    active: Route | null
+}
+
+export const useRoutes = (): Routes => {
+    const { enabled, activeRouteId } = useSetting(navigationSetting)
+    const own = useSetting(ownRoutes)
+    const { routes } = useAeroLibrary()
+    return useMemo(() => {
+        const all = [...own, ...routes]
+        return {
+            enabled,
+            own,
+            all,
+            active: all.find(({ id }) => id === activeRouteId) ?? null,
+        }
+    }, [enabled, activeRouteId, own, routes])
+}
+
+export const useWaypointDialog = (): [
+    isOpen: boolean,
+    setOpen: (open: boolean) => void,
+] => [
+    useSyncExternalStore(waypointDialogOpen.watch, waypointDialogOpen.get),
+    waypointDialogOpen.set,
+]
+
+export const useTarget = (): Target | null => useReading(glideTarget)
+
+export const useWaypointSearch = (
+    waypoints: readonly Waypoint[],
+    query: string,
+    near: LatLon | null,
+): WaypointMatches | undefined =>
+    useJobResult(
+        useCallback(
+            () => searchWaypoints(waypoints, query, near, MAX_LISTED),
+            [waypoints, query, near],
+        ),
+    )
+
+/** The way from the pilot to a place; null without a fix. Surveyed terrain stands in for a missing elevation. */
+export const useLeg = (
+    to: (LatLon & { elevM: number | null }) | null,
+): Leg | null => {
+    const position = useFlightState(state => state.position)
+    const altitudeM = useFlightState(state => state.altitudeM)
+    if (!position || !to) return null
+    const ground = to.elevM === null ? elevation.groundAt(to.lat, to.lon) : null
+    return legTo(
+        position,
+        altitudeM,
+        to,
+        ground?.certain ? ground.elevM : to.elevM,
+    )
+}
