@@ -1,5 +1,5 @@
 import type { AirspaceAlert } from '@vario/engine/airspace/watch'
-import type { Leg } from '@vario/engine/navigation/leg'
+import type { Course } from '@vario/engine/navigation/course'
 import { METRES_PER_FOOT } from '@vario/engine/geo/atmosphere'
 import type { ObstacleAlert } from '@vario/engine/obstacles/watch'
 import { UNLIMITED_M } from '@vario/engine/airspace/limits'
@@ -95,12 +95,12 @@ export const contentsText = ({
         .filter(Boolean)
         .join(', ')
 
-export const glideText = (leg: Leg | null): string => {
-    const glide = leg?.glide ?? null
+export const glideText = (course: Course | null): string => {
+    const glide = course?.glide ?? null
     if (typeof glide !== 'number') return glide ?? DASH
     return glide > 99 ? '>99' : glide.toFixed(1)
 }
 
 /** "3.2 km · 045°". */
-export const courseText = (leg: Leg | null, units: Units): string =>
-    `${units.distance.text(leg?.distanceKm)} · ${bearingText(leg?.bearingDeg)}`
+export const courseText = (course: Course | null, units: Units): string =>
+    `${units.distance.text(course?.distanceKm)} · ${bearingText(course?.bearingDeg)}`

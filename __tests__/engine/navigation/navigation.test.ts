@@ -1,5 +1,5 @@
+import { courseTo } from '@vario/engine/navigation/course'
 import { finishJob } from '@vario/engine/job'
-import { legTo } from '@vario/engine/navigation/leg'
 import { searchWaypoints } from '@vario/engine/navigation/search'
 import { ORIGIN, offset } from '../../../fixtures/aero'
 
@@ -10,7 +10,7 @@ it.each([
     [null, 500, null, false],
     [1500, null, null, false],
 ])('8 km from %s m to %s m', (altitudeM, elevM, glide, outOfReach) =>
-    expect(legTo(ORIGIN, altitudeM, offset(8000), elevM)).toMatchObject({
+    expect(courseTo(ORIGIN, altitudeM, offset(8000), elevM)).toMatchObject({
         glide,
         outOfReach,
     }),

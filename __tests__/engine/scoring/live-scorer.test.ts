@@ -2,19 +2,16 @@ import { LiveScorer } from '@vario/engine/scoring/live-scorer'
 import { describeWithData } from '../../support/shared-data'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
-import { fixesOf } from '../../../tools/bench/scoring/corpus'
-import { fly } from '../../../tools/bench/scoring/fly'
+import { fixesOf } from '../../../fixtures/scoring/corpus'
+import { fly } from '../../../fixtures/scoring/fly'
 import { wanderings } from './wanderings'
-import {
-    type LiveError,
-    liveError,
-} from '../../../tools/bench/scoring/live-error'
+import { type LiveError, liveError } from '../../../fixtures/scoring/live-error'
 import {
     TIE_FIGURES,
     drawFigure,
     drawTrack,
     glides,
-} from '../../../tools/bench/scoring/drawn-tracks'
+} from '../../../fixtures/scoring/drawn-tracks'
 
 const expectInBounds = ({ ofAllowance, excessM }: LiveError): void => {
     expect(ofAllowance).toBeLessThanOrEqual(1)

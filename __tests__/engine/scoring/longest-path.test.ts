@@ -6,10 +6,7 @@ import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
 import { longestPaths } from '@vario/engine/scoring/longest-path'
 import { wanderings } from './wanderings'
-import {
-    TIE_FIGURES,
-    drawFigure,
-} from '../../../tools/bench/scoring/drawn-tracks'
+import { TIE_FIGURES, drawFigure } from '../../../fixtures/scoring/drawn-tracks'
 
 const spaceOf = (fixes: FixColumns): FixSpace => {
     const space = new FixSpace(fixes)

@@ -9,13 +9,13 @@ import {
     FIGURES,
     expectedScores,
     fixesOf,
-} from '../../../tools/bench/scoring/corpus'
+} from '../../../fixtures/scoring/corpus'
 import {
     TIE_FIGURES,
     drawFigure,
     drawTrack,
     glides,
-} from '../../../tools/bench/scoring/drawn-tracks'
+} from '../../../fixtures/scoring/drawn-tracks'
 import { estimateScore, scoreFlight } from '@vario/engine/scoring/solve'
 
 const scored = (fixes: FixColumns) => finishJob(scoreFlight(fixes))

@@ -3,7 +3,7 @@ import {
     type DrawnTrack,
     type EastNorth,
     drawTrack,
-} from '../../../tools/bench/scoring/drawn-tracks'
+} from '../../../fixtures/scoring/drawn-tracks'
 
 const ORIGINS = [
     { lat: 46, lon: 8 },

@@ -1,6 +1,6 @@
 import type { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
-import { Stretch } from './stretch'
+import { Shortcut } from './shortcut'
 import { TIE_M } from './rules'
 import { type Arrivals, type Stage, addLeg } from './path-leg'
 import { CompassPath, LEGS, type Path } from './compass-path'
@@ -13,14 +13,14 @@ const CROWD_PAIRS = 8_000_000
 const CROWD_TIE_SHARE = 1e-4
 const WIDEST_TIE_M = 5
 
-/** Splits stretches until none has more than `slackM`. */
+/** Splits shortcuts until none has more than `slackM`. */
 function* refine(
     space: FixSpace,
-    stretches: readonly Stretch[],
+    shortcuts: readonly Shortcut[],
     slackM: number,
-): Job<Stretch[]> {
-    const fine: Stretch[] = []
-    const waiting = stretches.slice().reverse()
+): Job<Shortcut[]> {
+    const fine: Shortcut[] = []
+    const waiting = shortcuts.slice().reverse()
     for (let next = waiting.pop(); next; next = waiting.pop()) {
         if (next.slackM <= slackM) fine.push(next)
         else {
@@ -32,11 +32,11 @@ function* refine(
     return fine
 }
 
-/** The ends of the stretches, each with the most that it can gain by standing in for them. */
-const stageOf = (stretches: readonly Stretch[], gain: number): Stage => {
+/** The ends of the shortcuts, each with the most that it can gain by standing in for them. */
+const stageOf = (shortcuts: readonly Shortcut[], gain: number): Stage => {
     const fixes: number[] = []
     const bonusM: number[] = []
-    for (const { from, to, slackM } of stretches) {
+    for (const { from, to, slackM } of shortcuts) {
         const last = fixes.length - 1
         if (last >= 0 && fixes[last] === from)
             bonusM[last] = Math.max(bonusM[last], gain * slackM)
@@ -100,35 +100,35 @@ const mostPromising = (
     return path
 }
 
-/** The stretches with an end on some path that may be longer than `floorM`. */
+/** The shortcuts with an end on some path that may be longer than `floorM`. */
 const survivors = (
-    stretches: readonly Stretch[],
+    shortcuts: readonly Shortcut[],
     { fixes, bonusM }: Stage,
     before: Arrivals,
     after: Arrivals,
     floorM: number,
-): Stretch[] => {
+): Shortcut[] => {
     const last = fixes.length - 1
     const isAlive = (at: number): boolean =>
         before.metres[at] + bonusM[at] + after.metres[last - at] > floorM
     let position = 0
-    return stretches.filter(({ from }) => {
+    return shortcuts.filter(({ from }) => {
         while (fixes[position] !== from) position++
         return isAlive(position) || isAlive(position + 1)
     })
 }
 
-/** The longest path through the fixes of some stretches, to within a few metres, however many tie. */
+/** The longest path through the fixes of some shortcuts, to within a few metres, however many tie. */
 function* throughCrowd(
     space: FixSpace,
-    stretches: Stretch[],
+    shortcuts: Shortcut[],
     isFromTakeOff: boolean,
     promiseM: number,
 ): Job<Path> {
     const share = Math.min(CROWD_TIE_SHARE, WIDEST_TIE_M / promiseM)
     const compass = new CompassPath(space, isFromTakeOff, share)
     const isAlive = new Uint8Array(space.count)
-    for (const { from, to } of stretches) isAlive.fill(1, from, to + 1)
+    for (const { from, to } of shortcuts) isAlive.fill(1, from, to + 1)
     for (let fix = 0; fix < space.count; fix++)
         if (isAlive[fix]) yield* compass.add(fix, fix)
     return compass.path
@@ -137,31 +137,31 @@ function* throughCrowd(
 /**
  * The longest path with a start in `starts` and four legs in `track`, or `known` if none is longer.
  *
- * Dynamic programming over the ends of the stretches bounds the best path
+ * Dynamic programming over the ends of the shortcuts bounds the best path
  * through each. Those that cannot win are dropped, the others are split, and
  * so on until none is left.
  */
 function* longestPath(
     space: FixSpace,
-    starts: Stretch,
-    track: Stretch,
+    starts: Shortcut,
+    track: Shortcut,
     known: Path,
 ): Job<Path> {
     let best = known
     let promiseM = LEGS * 2 * space.metres(0, space.farthest)
-    let alive = [[starts], ...Array<Stretch[]>(LEGS).fill([track])]
-    while (alive.every(stretches => stretches.length > 0)) {
+    let alive = [[starts], ...Array<Shortcut[]>(LEGS).fill([track])]
+    while (alive.every(shortcuts => shortcuts.length > 0)) {
         const slackM = alive
             .flat()
             .reduce((most, each) => Math.max(most, each.slackM), 0)
-        const refined: Stretch[][] = []
-        for (const stretches of alive)
-            refined.push(yield* refine(space, stretches, slackM / REFINEMENT))
+        const refined: Shortcut[][] = []
+        for (const shortcuts of alive)
+            refined.push(yield* refine(space, shortcuts, slackM / REFINEMENT))
 
         // A turnpoint has two legs to gain on; the start and the finish have one.
-        const stages = refined.map((stretches, at) =>
+        const stages = refined.map((shortcuts, at) =>
             stageOf(
-                stretches,
+                shortcuts,
                 space.arcGrowth * (at === 0 || at === LEGS ? 1 : 2),
             ),
         )
@@ -191,9 +191,9 @@ function* longestPath(
 
         const backward = yield* sweep(space, stages.map(reversed).reverse(), -1)
         const floorM = best.metres + TIE_M
-        alive = refined.map((stretches, at) =>
+        alive = refined.map((shortcuts, at) =>
             survivors(
-                stretches,
+                shortcuts,
                 stages[at],
                 forward[at],
                 backward[LEGS - at],
@@ -213,8 +213,8 @@ export interface Paths {
 export function* longestPaths(space: FixSpace): Job<Paths> {
     const none = { fixes: [], metres: 0 }
     if (space.count < 2) return { open: none, threeTp: none }
-    const takeOff = yield* Stretch.between(space, 0, 0)
-    const track = yield* Stretch.between(space, 0, space.count - 1)
+    const takeOff = yield* Shortcut.between(space, 0, 0)
+    const track = yield* Shortcut.between(space, 0, space.count - 1)
     const open = yield* longestPath(space, takeOff, track, none)
     return { open, threeTp: yield* longestPath(space, track, track, open) }
 }

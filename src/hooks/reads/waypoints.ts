@@ -5,8 +5,8 @@ import { useFlightState } from './flight'
 import { useJobResult } from '@vario/hooks/use-job-result'
 import { useReading } from '@vario/hooks/use-reading'
 import { useSetting } from '@vario/hooks/use-setting'
+import { type Course, courseTo } from '@vario/engine/navigation/course'
 import type { LatLon, Target } from '@vario/types/geo'
-import { type Leg, legTo } from '@vario/engine/navigation/leg'
 import type { Route, Waypoint } from '@vario/types/aero'
 import {
     type WaypointMatches,
@@ -70,14 +70,14 @@ export const useWaypointSearch = (
     )
 
 /** The way from the pilot to a place; null without a fix. Surveyed terrain stands in for a missing elevation. */
-export const useLeg = (
+export const useCourse = (
     to: (LatLon & { elevM: number | null }) | null,
-): Leg | null => {
+): Course | null => {
     const position = useFlightState(state => state.position)
     const altitudeM = useFlightState(state => state.altitudeM)
     if (!position || !to) return null
     const ground = to.elevM === null ? elevation.groundAt(to.lat, to.lon) : null
-    return legTo(
+    return courseTo(
         position,
         altitudeM,
         to,

@@ -6,7 +6,7 @@ import {
     type EastNorth,
     drawTrack,
     glides,
-} from '../../../../tools/bench/scoring/drawn-tracks'
+} from '../../../../fixtures/scoring/drawn-tracks'
 import {
     closingAdvice,
     distanceFlownKm,

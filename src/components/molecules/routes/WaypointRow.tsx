@@ -4,7 +4,7 @@ import React from 'react'
 import Tappable from '@vario/components/atoms/Tappable'
 import { View } from 'react-native'
 import type { Waypoint } from '@vario/types/aero'
-import { useLeg } from '@vario/hooks/reads/waypoints'
+import { useCourse } from '@vario/hooks/reads/waypoints'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { courseText, glideText } from '@vario/utils/aero-text'
 import { space, themedStyles, touch } from '@vario/theme'
@@ -39,7 +39,7 @@ const WaypointRow: React.FC<WaypointRowProps> = ({
     onPress,
 }) => {
     const styles = useStyles()
-    const leg = useLeg(waypoint)
+    const course = useCourse(waypoint)
     return (
         <Tappable
             accessibilityHint={isTarget ? 'The present target' : undefined}
@@ -59,15 +59,15 @@ const WaypointRow: React.FC<WaypointRowProps> = ({
                     ) : null}
                 </Copy>
                 <Copy maxFontSizeMultiplier={1.4}>
-                    {courseText(leg, useUnits())}
+                    {courseText(course, useUnits())}
                 </Copy>
             </View>
             <View style={styles.glide}>
                 <Copy
                     variant="figure"
-                    tone={leg?.outOfReach ? 'danger' : 'ink'}
+                    tone={course?.outOfReach ? 'danger' : 'ink'}
                     maxFontSizeMultiplier={1.2}>
-                    {glideText(leg)}
+                    {glideText(course)}
                 </Copy>
                 <Copy variant="caption" maxFontSizeMultiplier={1.2}>
                     glide needed

@@ -4,7 +4,7 @@ import WaypointDialog from './WaypointDialog'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { courseText, glideText } from '@vario/utils/aero-text'
 import {
-    useLeg,
+    useCourse,
     useRoutes,
     useTarget,
     useWaypointDialog,
@@ -14,7 +14,7 @@ import {
 const WaypointField: React.FC = () => {
     const { enabled } = useRoutes()
     const target = useTarget()
-    const leg = useLeg(target)
+    const course = useCourse(target)
     const units = useUnits()
     const [choosing, setChoosing] = useWaypointDialog()
     const hint = enabled ? 'Tap to choose' : 'Waypoints are off'
@@ -23,10 +23,10 @@ const WaypointField: React.FC = () => {
             <Instrument
                 testID="required-glide"
                 label={target?.name ?? 'Waypoint'}
-                value={glideText(leg)}
+                value={glideText(course)}
                 unit={target ? 'glide needed' : undefined}
-                tone={leg?.outOfReach ? 'danger' : 'ink'}
-                note={target ? courseText(leg, units) : hint}
+                tone={course?.outOfReach ? 'danger' : 'ink'}
+                note={target ? courseText(course, units) : hint}
                 onPress={enabled ? () => setChoosing(true) : undefined}
             />
             {enabled && choosing ? (

@@ -7,9 +7,9 @@ import { RUN_LENGTH } from './pace'
  * point that only ever moves forward on that line can stay within `slackM` of
  * the pilot, so no path gains more than that per leg by using the fixes inside.
  */
-export class Stretch {
+export class Shortcut {
     slackM = 0
-    halves: [Stretch, Stretch] | null = null
+    halves: [Shortcut, Shortcut] | null = null
 
     /** The fix that strays farthest, where it is best to split. */
     private corner: number
@@ -24,21 +24,21 @@ export class Stretch {
         this.corner = from
     }
 
-    static *between(space: FixSpace, from: number, to: number): Job<Stretch> {
-        const stretch = new Stretch(from, to)
+    static *between(space: FixSpace, from: number, to: number): Job<Shortcut> {
+        const shortcut = new Shortcut(from, to)
         for (let start = from + 1; start < to; start += RUN_LENGTH) {
             const end = Math.min(to, start + RUN_LENGTH)
-            stretch.measure(space, start, end)
+            shortcut.measure(space, start, end)
             if (space.pace.spend(end - start + 10)) yield
         }
-        return stretch
+        return shortcut
     }
 
-    /** Only for a stretch with slack. */
-    *split(space: FixSpace): Job<[Stretch, Stretch]> {
+    /** Only for a shortcut with slack. */
+    *split(space: FixSpace): Job<[Shortcut, Shortcut]> {
         this.halves = [
-            yield* Stretch.between(space, this.from, this.corner),
-            yield* Stretch.between(space, this.corner, this.to),
+            yield* Shortcut.between(space, this.from, this.corner),
+            yield* Shortcut.between(space, this.corner, this.to),
         ]
         return this.halves
     }

@@ -4,7 +4,7 @@ import { bearingDeg, distanceM } from '@vario/engine/geo/sphere'
 /** More than a paraglider can count on. */
 const SAFE_GLIDE = 8
 
-export interface Leg {
+export interface Course {
     distanceKm: number
     bearingDeg: number
     /** The glide ratio needed; `below` at or under the target's elevation; null when either height is unknown. */
@@ -12,12 +12,12 @@ export interface Leg {
     outOfReach: boolean
 }
 
-export const legTo = (
+export const courseTo = (
     from: LatLon,
     altitudeM: number | null,
     to: LatLon,
     elevM: number | null,
-): Leg => {
+): Course => {
     const metres = distanceM(from, to)
     const heightM =
         altitudeM === null || elevM === null ? null : altitudeM - elevM
