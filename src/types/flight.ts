@@ -1,3 +1,4 @@
+import type { Fix } from './samples'
 import type { LatLon } from './geo'
 
 export interface Wind {
@@ -20,6 +21,11 @@ export interface FlightState {
     position: LatLon | null
     /** False when `position` is that of an earlier fix, which is kept for three seconds. */
     hasNewFix: boolean
+    /**
+     * What the receiver reports while it is not believed ("GNSS doubtful").
+     * `position` and all else that GNSS gives are then null, as in an outage.
+     */
+    doubtfulFix: Fix | null
     gnssEllM: number | null
     gnssMslM: number | null
     /** Pressure altitude against 1013.25 hPa (QNE). */

@@ -120,6 +120,7 @@ export class FlightComputer
             t: this.lastFix && this.lastFix.t + Math.round(ageS * 1000),
             position: fix && { lat: fix.lat, lon: fix.lon },
             hasNewFix: ageS === 0,
+            doubtfulFix: null,
             gnssEllM: fix?.ellM ?? null,
             gnssMslM,
             baroAltM,
