@@ -22,12 +22,19 @@ export interface Airspace {
     polygon: Vertex[]
 }
 
+export const WAYPOINT_KINDS = ['landing', 'launch', 'peak'] as const
+export type WaypointKind = (typeof WAYPOINT_KINDS)[number]
+
 export interface Waypoint extends LatLon {
     id: string
     name: string
     elevM: number | null
     /** The file's other words for it: a code, a longer name or a remark. */
     description: string
+    /** Absent for a plain turnpoint. */
+    kind?: WaypointKind
+    /** Only on a route's point, where its task gives a cylinder. */
+    radiusM?: number
 }
 
 /** A route holds its own points, so it outlives the file that they came from. */

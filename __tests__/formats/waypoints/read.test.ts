@@ -140,9 +140,58 @@ it.each([
     'name;lat;lon;elev\nA;3330.000S;07015.000W;1.524',
     'OziExplorer Waypoint File\nWGS 84\n1,A,-33.5,-70.25,,0,1,3,0,65535,,0,0,0,-777',
     'W  A A 33.5S 70.25W 27-MAR-62 00:00:00 -9999.000',
+    'W  A A 33.5S 70.25W 27-MAR-62 00:00:00 -236.83728',
+    ...['-777ft', '-237m', '-32768', '9999.0m', '1.0e25'].map(
+        none => `name,lat,lon,elev\nA,3330.000S,07015.000W,${none}`,
+    ),
 ])('gives no elevation, not a wrong one, for %j', async text =>
     expect((await read(text)).waypoints[0].elevM).toBeNull(),
 )
+
+const styled = (name: string, style: number | string) =>
+    `name,lat,lon,elev,style\n${name},3330.000S,07015.000W,5m,${style}`
+
+it.each([
+    [styled('A', 3), 'landing'],
+    [styled('A', 21), 'landing'],
+    [styled('A', 20), 'launch'],
+    [styled('A', 7), 'peak'],
+    [styled('A', 'Landing'), 'landing'],
+    [styled('Knights Landing', 1), undefined],
+    [styled('Meduno takeoff', 1), 'launch'],
+    [styled('Doussard atterrissage', ''), 'landing'],
+    [styled('No landing', ''), undefined],
+    ['1,33:30.000S,070:15:00W,5000F,TL,A,', 'landing'],
+    ['$FormatGEO\nA  S 33 30 00.00    W 070 15 00.00  5 B [A]', 'landing'],
+    ['W  A A 33.5S 70.25W 27-MAR-62 00:00:00 5\nw Airport,,', 'landing'],
+    ['<gpx><wpt lat="1" lon="1"><sym>Summit</sym></wpt></gpx>', 'peak'],
+    [KML.replace('<Point>', '<styleUrl>#landing</styleUrl><Point>'), 'landing'],
+])('tells the kind of %j', async (text, kind) =>
+    expect((await read(text)).waypoints[0].kind).toBe(kind),
+)
+
+it.each([
+    [`XCTSK:${JSON.stringify({ t: [{ z: SHORT_POINT }] })}`, [400]],
+    [JSON.stringify({ t: [{ z: SHORT_POINT.slice(0, -2) }] }), [undefined]],
+    [
+        JSON.stringify({
+            turnpoints: [
+                { radius: 1, waypoint: { lat: 1, lon: 1 } },
+                { radius: 4000, waypoint: { lat: 1, lon: 1 } },
+                { radius: 400, waypoint: { lat: 2, lon: 1 } },
+            ],
+        }),
+        [4000, 400],
+    ],
+    [
+        'name,lat,lon\nA,1,1\nB,2,1\n-----Related Tasks-----\nT,???,A,B,A,???\nObsZone=0,Style=2,R1=2500m\nObsZone=2,R1=0.5km',
+        [2500, undefined, 500],
+    ],
+])('keeps the radii of %j on its route alone', async (text, radii) => {
+    const { routes, waypoints } = await read(text)
+    expect(routes[0].waypoints.map(point => point.radiusM)).toEqual(radii)
+    expect(waypoints.some(point => 'radiusM' in point)).toBe(false)
+})
 
 it('refuses another datum', () =>
     expect(read('G  European 1950\nW  A A 33.5S 70.25W')).rejects.toThrow(

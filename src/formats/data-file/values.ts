@@ -60,7 +60,17 @@ export const decimalPosition = (
 ): LatLon => position(decimal(lat, 'latitude'), decimal(lon, 'longitude'))
 
 const HEIGHT = /^(.{1,24}?)\s?(m|ft|f)?$/i
-const NO_HEIGHT = /^(?:|-+|–|n\/?a|null|none|nan|unknown|-9999(?:\.0*)?)$/i
+const NO_HEIGHT = /^(?:|-+|–|n\/?a|null|none|nan|unknown|1(?:\.0*)?e\+?25)$/i
+/** What programs write for "none". */
+const PLACEHOLDERS = [-777, -999, -9999, -99_999, -32_768, 9999, 99_999]
+
+/** Also a placeholder in feet that another program has converted, and perhaps rounded: -777 ft arrives as -236.8 m. */
+export const isPlaceholder = (height: number): boolean =>
+    PLACEHOLDERS.some(
+        mark =>
+            height === mark ||
+            (mark < 0 && Math.abs(height - mark * METRES_PER_FOOT) < 0.2),
+    )
 
 /**
  * A height in metres, or in feet when it says so; null when there is none.
@@ -81,9 +91,10 @@ export const heightM = (
         /[\s'’](?=\d{3})|,(?=\d{3}\.)|\.(?=\d{3},)/g,
         '',
     )
-    const metres =
-        decimal(ungrouped, 'height') *
-        (unit.toLowerCase() === 'm' ? 1 : METRES_PER_FOOT)
+    const value = decimal(ungrouped, 'height')
+    const metres = value * (unit.toLowerCase() === 'm' ? 1 : METRES_PER_FOOT)
+    // 9999 ft is a mountain like any other.
+    if (isPlaceholder(value < 0 ? value : metres)) return null
     if (metres < LOWEST_GROUND_M || metres > HIGHEST_GROUND_M)
         throw new BadRecord(`the height ${quoted(bare)} is impossible`)
     return metres

@@ -1,6 +1,7 @@
 import type { LatLon } from '@vario/types/geo'
-import type { Waypoint } from '@vario/types/aero'
+import { kindOfName } from './kinds'
 import { type Findings, quoted } from '@vario/formats/data-file/findings'
+import type { Waypoint, WaypointKind } from '@vario/types/aero'
 import { heightM, orUnknown } from '@vario/formats/data-file/values'
 
 /** Longer descriptions are whole guidebook pages, which nothing shows. */
@@ -14,6 +15,9 @@ export interface WaypointRecord {
     elevation?: string
     commaDecimals?: boolean
     description?: string
+    kind?: WaypointKind
+    /** The file marks its landings, so an unmarked "Knights Landing" is a town. */
+    marksLandings?: boolean
 }
 
 const tidy = (text = ''): string =>
@@ -22,6 +26,12 @@ const tidy = (text = ''): string =>
         .replace(/\s+/g, ' ')
         .trim()
         .slice(0, MAX_TEXT_LENGTH)
+
+/** A route's own copy of a point. */
+export const withRadius = (
+    point: Waypoint,
+    radiusM: number | null | undefined,
+): Waypoint => (radiusM && radiusM > 0 ? { ...point, radiusM } : point)
 
 /** Adds a file's waypoints and routes to its findings. */
 export class WaypointCollector {
@@ -47,12 +57,17 @@ export class WaypointCollector {
                 ),
         )
         const description = tidy(record.description)
+        const named = kindOfName(`${name} ${description}`)
+        const kind =
+            record.kind ??
+            (named === 'landing' && record.marksLandings ? undefined : named)
         const waypoint: Waypoint = {
             id: `w${waypoints.length + 1}`,
             name,
             ...at,
             elevM: elevM === null ? null : Math.round(elevM * 10) / 10,
             description: description === name ? '' : description,
+            ...(kind && { kind }),
         }
         waypoints.push(waypoint)
         this.byPlace.set(`${record.name}/${at.lat}/${at.lon}`, waypoint)
@@ -68,11 +83,11 @@ export class WaypointCollector {
         )
     }
 
-    /** A task names one place twice running when it is both take-off and start. */
+    /** A task names one place twice running when it is both take-off and start; the later cylinder counts. */
     addRoute(name: string | undefined, points: Waypoint[]): void {
         const { routes, title } = this.findings
         const waypoints = points.filter(
-            (point, index) => point !== points[index - 1],
+            (point, index) => point.id !== points[index + 1]?.id,
         )
         if (waypoints.length === 0) return
         const fallback =

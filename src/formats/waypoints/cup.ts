@@ -1,5 +1,4 @@
 import type { Waypoint } from '@vario/types/aero'
-import { WaypointCollector } from './collect'
 import { distanceM } from '@vario/engine/geo/sphere'
 import {
     BadRecord,
@@ -16,17 +15,20 @@ import {
     rowReader,
     tableHeadedBy,
 } from '@vario/formats/data-file/table'
+import { WaypointCollector, withRadius } from './collect'
 import {
     decimal,
     packedDegrees,
     position,
 } from '@vario/formats/data-file/values'
+import { kindOfCupStyle, kindOfSymbol } from './kinds'
 
 const HEADINGS = {
     ...POSITION_HEADINGS,
     name: /^(name|title|waypoint)$/,
     code: /^code$/,
     elev: /^(ele|elev|elevation|alt|altitude|height)(a?msl)?(m|ft|feet)?$/,
+    style: /^(style|type|kind)$/,
     desc: /^desc(ription)?$/,
 }
 type CupTable = Table<keyof typeof HEADINGS>
@@ -37,9 +39,13 @@ const USUAL_COLUMNS: CupTable['columns'] = {
     lat: 3,
     lon: 4,
     elev: 5,
+    style: 6,
     desc: -1,
 }
-const TASK_SETTING = /^(options$|obszone\s*=|starts\s*=|point\s*=)/i
+const TASK_SETTING = /^(options$|starts\s*=|point\s*=)/i
+const ZONE = /^obszone\s*=\s*(\d+)$/i
+const RADIUS = /^r1\s*=\s*([\d.]+)\s*(m|km|nm|ml|)$/i
+const METRES_IN: Record<string, number> = { km: 1000, nm: 1852, ml: 1609.344 }
 /** A name that more points share than this identifies none of them. */
 const MAX_NAMESAKES = 50
 
@@ -67,6 +73,8 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
     const collector = new WaypointCollector(findings)
     const byName = new Map<string, Waypoint[]>()
     let inTasks = false
+    /** By their place in the task's row, where an unused take-off leaves a gap. */
+    let task: { title: string; points: (Waypoint | null)[] } | null = null
 
     const index = (key: string, waypoint: Waypoint): void => {
         const namesakes = byName.get(key) ?? []
@@ -80,6 +88,7 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
         // A CUP position has a letter, and its rows may well outgrow an old header.
         if (/^[+-]?\d+$/.test(cells[columns.lat] ?? ''))
             requireWidth(table, cells)
+        const style = cells[columns.style] ?? ''
         const waypoint = collector.add({
             line,
             name,
@@ -90,44 +99,76 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
             elevation: heightCell(table, cells, columns.elev),
             commaDecimals: delimiter === ';',
             description: `${code ?? ''} ${cells[columns.desc] ?? ''}`,
+            kind: kindOfCupStyle(style) ?? kindOfSymbol(style),
+            marksLandings: style !== '',
         })
         if (name) index(name.toLowerCase(), waypoint)
         if (code) index(`code:${code.toLowerCase()}`, waypoint)
     }
 
-    const readTask = ([title, ...names]: string[]): void => {
-        const choices = names
-            .filter(name => name !== '' && name !== '???')
-            .map(name => {
-                const key = name.toLowerCase()
-                const found = byName.get(key) ?? byName.get(`code:${key}`)
-                if (!found)
-                    throw new BadRecord(
-                        `the task ${quoted(title)} names ${quoted(name)}, which is not among the waypoints`,
-                    )
-                return found
-            })
-        if (choices.length === 0)
-            throw new BadRecord(`the task ${quoted(title)} has no waypoints`)
-        // Of several points with one name, the task means the one near its others.
-        const [anchor] = choices.find(found => found.length === 1) ?? choices[0]
-        collector.addRoute(
-            title,
-            choices.map(found =>
-                found.reduce((best, each) =>
-                    distanceM(anchor, each) < distanceM(anchor, best)
-                        ? each
-                        : best,
-                ),
-            ),
-        )
+    const endTask = (): void => {
+        if (task)
+            collector.addRoute(
+                task.title,
+                task.points.filter(point => point !== null),
+            )
+        task = null
     }
 
-    return rowReader(delimiter, findings, (cells, line) => {
+    const readTask = ([title, ...names]: string[]): void => {
+        endTask()
+        const choices = names.map(name => {
+            if (name === '' || name === '???') return []
+            const key = name.toLowerCase()
+            const found = byName.get(key) ?? byName.get(`code:${key}`)
+            if (!found)
+                throw new BadRecord(
+                    `the task ${quoted(title)} names ${quoted(name)}, which is not among the waypoints`,
+                )
+            return found
+        })
+        // Of several points with one name, the task means the one near its others.
+        const [anchor] =
+            choices.find(found => found.length === 1) ?? choices.flat()
+        if (!anchor)
+            throw new BadRecord(`the task ${quoted(title)} has no waypoints`)
+        const nearer = (best: Waypoint | null, each: Waypoint): Waypoint =>
+            best && distanceM(anchor, best) <= distanceM(anchor, each)
+                ? best
+                : each
+        task = {
+            title,
+            points: choices.map(found => found.reduce(nearer, null)),
+        }
+    }
+
+    /** Zone 0 is the start, which follows the take-off. */
+    const readZone = (zone: number, cells: string[]): void => {
+        const point = task?.points[zone + 1]
+        const radius = cells.map(cell => RADIUS.exec(cell)).find(Boolean)
+        if (task && point && radius)
+            task.points[zone + 1] = withRadius(
+                point,
+                Math.round(
+                    +radius[1] * (METRES_IN[radius[2].toLowerCase()] ?? 1),
+                ),
+            )
+    }
+
+    const rows = rowReader(delimiter, findings, (cells, line) => {
+        const zone = inTasks && ZONE.exec(cells[0])
         if (/^-+ ?related tasks/i.test(cells[0])) inTasks = true
         else if (!inTasks) readWaypoint(cells, line)
+        else if (zone) readZone(Number(zone[1]), cells)
         else if (!TASK_SETTING.test(cells[0])) readTask(cells)
     })
+    return {
+        line: rows.line,
+        end: () => {
+            rows.end()
+            endTask()
+        },
+    }
 }
 
 export const CUP_FORMATS: LineFormat[] = [

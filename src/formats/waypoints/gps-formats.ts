@@ -17,6 +17,7 @@ import {
     packedDegrees,
     position,
 } from '@vario/formats/data-file/values'
+import { kindOfFlags, kindOfSymbol } from './kinds'
 
 type Fields = Omit<WaypointRecord, 'line'>
 
@@ -70,6 +71,12 @@ const recordReader = (
     }
 }
 
+/** GpsDump ends an airfield's description with "[A]". */
+const described = (text = ''): Pick<Fields, 'description' | 'kind'> =>
+    text.endsWith('[A]')
+        ? { description: text.slice(0, -3), kind: 'landing' }
+        : { description: text }
+
 const GEO =
     /^(.{1,80}?) ([NS]) ?(\d+) (\d+) ([\d.,]+) ([EW]) ?(\d+) (\d+) ([\d.,]+)(?: (\S+))?(.*)$/i
 const readGeo = (text: string): Fields => {
@@ -93,7 +100,7 @@ const readGeo = (text: string): Fields => {
             degrees(ew, +lonD, +lonM, decimal(lonS, 'longitude')),
         ),
         elevation,
-        description,
+        ...described(description),
     }
 }
 
@@ -108,7 +115,7 @@ const readUtm = (text: string, pattern = UTM): Fields => {
         name,
         at: utmPosition(zone, band, east, north),
         elevation,
-        description,
+        ...described(description),
     }
 }
 
@@ -133,7 +140,7 @@ const oziReader = (findings: Findings): LineReader => {
         return {
             name: cells[1],
             at: decimalPosition(cells[2], cells[3]),
-            elevation: feet === '' || Number(feet) === -777 ? '' : `${feet}ft`,
+            elevation: feet && `${feet}ft`,
             description: cells[10],
         }
     })
@@ -150,13 +157,18 @@ const DAT_ANGLE = '^(\\d+):(\\d+(?:\\.\\d+)?)(?::(\\d+(?:\\.\\d+)?))? ?'
 const DAT_LAT = new RegExp(`${DAT_ANGLE}([NS])$`, 'i')
 const DAT_LON = new RegExp(`${DAT_ANGLE}([EW])$`, 'i')
 const readDat = (text: string, delimiter: string): Fields => {
-    const [, lat, lon, elevation, , name, ...comment] = cellsOf(text, delimiter)
+    const [, lat, lon, elevation, flags = '', name, ...comment] = cellsOf(
+        text,
+        delimiter,
+    )
     if (!lon) throw new BadRecord(`${quoted(text)} is not a waypoint`)
     return {
         name,
         at: position(datAngle(lat, DAT_LAT), datAngle(lon, DAT_LON)),
         elevation,
         description: comment.join(', '),
+        kind: kindOfFlags(flags),
+        marksLandings: true,
     }
 }
 
@@ -204,6 +216,7 @@ const readW = (text: string): Fields => {
 const letteredReader = (findings: Findings): LineReader => {
     const collector = new WaypointCollector(findings)
     let route: { name: string | undefined; points: Waypoint[] } | null = null
+    let last: Waypoint | undefined
     const end = (): void => {
         if (route) collector.addRoute(route.name, route.points)
     }
@@ -221,8 +234,11 @@ const letteredReader = (findings: Findings): LineReader => {
                 }
             } else if (/^W\s/.test(text)) {
                 const record = { line, ...readW(text) }
-                if (route) route.points.push(collector.addOnce(record))
-                else collector.add(record)
+                last = route ? collector.addOnce(record) : collector.add(record)
+                route?.points.push(last)
+            } else if (/^w\s/.test(text)) {
+                const kind = kindOfSymbol(text.slice(2).split(',')[0])
+                if (last && kind) last.kind = kind
             } else if (
                 findings.waypoints.length > 0 &&
                 !/^([A-Za-z](\s|$)|\*)/.test(text)

@@ -1,6 +1,7 @@
 import type { Findings } from '@vario/formats/data-file/findings'
 import type { Waypoint } from '@vario/types/aero'
 import { decimalPosition } from '@vario/formats/data-file/values'
+import { kindOfSymbol } from './kinds'
 import { WaypointCollector, type WaypointRecord } from './collect'
 import {
     type XmlElement,
@@ -16,6 +17,9 @@ const recordOf = (point: XmlElement): WaypointRecord => ({
     at: decimalPosition(attribute(point, 'lat'), attribute(point, 'lon')),
     elevation: childText(point, 'ele'),
     description: childText(point, 'desc') || childText(point, 'cmt'),
+    kind: kindOfSymbol(
+        `${childText(point, 'type')} ${childText(point, 'sym')}`,
+    ),
 })
 
 export const gpxRecords = (findings: Findings): XmlRecords => {

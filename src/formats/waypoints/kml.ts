@@ -1,4 +1,5 @@
 import { WaypointCollector } from './collect'
+import { kindOfSymbol } from './kinds'
 import { kmlPoints } from '@vario/formats/data-file/kml-geometry'
 import {
     BadRecord,
@@ -48,6 +49,7 @@ export const kmlRecords = (findings: Findings): XmlRecords => {
                     at,
                     elevation: altitude,
                     description: /<\w/.test(description) ? '' : description,
+                    kind: kindOfSymbol(childText(placemark, 'styleurl')),
                 })
             }
         },

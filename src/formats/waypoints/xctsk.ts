@@ -1,6 +1,5 @@
 import type { Job } from '@vario/engine/job'
 import type { Waypoint } from '@vario/types/aero'
-import { WaypointCollector } from './collect'
 import { messageOf } from '@vario/utils/errors'
 import polyline from '@mapbox/polyline'
 import { position } from '@vario/formats/data-file/values'
@@ -10,6 +9,7 @@ import {
     type Findings,
     type TextReader,
 } from '@vario/formats/data-file/findings'
+import { WaypointCollector, withRadius } from './collect'
 
 /** A task is a few kilobytes, and is parsed in one step. */
 const MAX_LENGTH = 1_000_000
@@ -20,6 +20,8 @@ const point = z.object({
     lat: z.number(),
     lon: z.number(),
     altSmoothed: z.number().nullish(),
+    radius: z.number().nullish(),
+    type: z.unknown().optional(),
 })
 /** The short form, of routes and QR codes. `z` is longitude, latitude, elevation and any radius, coded as a polyline's numbers are. */
 const shortPoint = z
@@ -30,7 +32,7 @@ const shortPoint = z
     })
     .transform(({ n, d, z: numbers }) => {
         // The decoder wants pairs, and adds each to the one before. "?" is a 0.
-        const [[lon, lat], [lonPlusElevation]] = polyline.decode(
+        const [[lon, lat], [lonPlusElevation, latPlusRadius]] = polyline.decode(
             `${numbers}?`,
             0,
         )
@@ -40,12 +42,20 @@ const shortPoint = z
             lat: lat / 1e5,
             lon: lon / 1e5,
             altSmoothed: lonPlusElevation - lon,
+            radius: latPlusRadius - lat,
+            type: undefined,
         }
     })
 const turnpoint = z.union([
     point,
     shortPoint,
-    z.object({ waypoint: point }).transform(({ waypoint }) => waypoint),
+    point
+        .pick({ radius: true, type: true })
+        .extend({ waypoint: point })
+        .transform(({ waypoint, ...cylinder }) => ({
+            ...waypoint,
+            ...cylinder,
+        })),
 ])
 const task = z.union([
     z
@@ -92,16 +102,16 @@ export const taskReader = (findings: Findings): TextReader => {
                         throw new BadRecord(
                             `turnpoint ${index + 1} has no position`,
                         )
-                    points.push(
-                        collector.addOnce({
-                            line: 1,
-                            name: data.name ?? '',
-                            at: position(data.lat, data.lon),
-                            // Planners write 0 where they know no elevation.
-                            elevation: String(data.altSmoothed || ''),
-                            description: data.description ?? '',
-                        }),
-                    )
+                    const waypoint = collector.addOnce({
+                        line: 1,
+                        name: data.name ?? '',
+                        at: position(data.lat, data.lon),
+                        // Planners write 0 where they know no elevation.
+                        elevation: String(data.altSmoothed || ''),
+                        description: data.description ?? '',
+                        kind: data.type === 'TAKEOFF' ? 'launch' : undefined,
+                    })
+                    points.push(withRadius(waypoint, data.radius))
                 }),
             )
             collector.addRoute(undefined, points)
