@@ -7,7 +7,14 @@ const named =
     (testID: string): React.FC<ViewProps> =>
     props => <View {...props} testID={testID} />
 
-export const Marker = named('native-marker')
+export class Marker extends React.Component<ViewProps> {
+    redraw = jest.fn()
+
+    render(): React.ReactNode {
+        return <View {...this.props} testID="native-marker" />
+    }
+}
+
 export const Overlay = named('native-overlay')
 export const Polygon = named('native-polygon')
 export const Polyline = named('native-polyline')

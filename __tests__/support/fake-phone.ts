@@ -50,6 +50,8 @@ export const nativeSensors = {
     revive: jest.fn(),
     stop: jest.fn(async () => {}),
     setLogging: jest.fn(),
+    showStatus: jest.fn(),
+    syncFile: jest.fn(async (_path: string) => {}),
     getVolume: async () => phoneState.volume,
     onBatch: emitter(),
     onReceiverFix: emitter(),
@@ -58,8 +60,6 @@ export const nativeSensors = {
 
 /** When each level was asked of the vario's gain, on the audio clock. */
 export const audio = { nowS: 0, levels: [] as { level: number; atS: number }[] }
-
-let locationTask: (body: unknown) => unknown = () => {}
 
 const param = (onTarget?: (level: number, atS: number) => void) => ({
     value: 0,
@@ -105,7 +105,6 @@ export const installFakePhone = () => {
     appStateChanges.clear()
     AppState.addEventListener = (_name: string, listener: () => void) =>
         appStateChanges(listener)
-    locationTask = () => {}
     jest.doMock('@vario/specs/NativeFlightSensors', () => ({
         __esModule: true,
         default: nativeSensors,
@@ -117,17 +116,8 @@ export const installFakePhone = () => {
                 `${__dirname}/../../assets/geoid/egm96.bin`,
             ),
     }))
-    jest.doMock('expo-task-manager', () => ({
-        defineTask: (_name: string, task: typeof locationTask) =>
-            (locationTask = task),
-    }))
     jest.doMock('expo-location', () => ({
-        Accuracy: {},
-        ActivityType: {},
         hasServicesEnabledAsync: async () => true,
-        hasStartedLocationUpdatesAsync: async () => true,
-        startLocationUpdatesAsync: jest.fn(async () => {}),
-        stopLocationUpdatesAsync: jest.fn(async () => {}),
     }))
     jest.doMock('react-native-permissions', () => ({
         ...require('react-native-permissions/mock'),
@@ -232,19 +222,15 @@ const takeDue = <Sample extends [number, unknown]>(
 ): Sample[] =>
     samples.splice(0, samples.filter(([s]) => s <= dueS + 1e-6).length)
 
-/** Android gives each fix twice: from the receiver, and smoothed from the fused provider. */
-const report = (clockS: number, fix: Fix) => {
-    const android = phoneState.platform === 'android'
-    if (android) nativeSensors.onReceiverFix.emit({ clockS, ...fix })
-    const missing = android ? 0 : -1
-    const coords = {
-        latitude: fix.lat,
-        longitude: fix.lon,
-        altitude: android ? 0 : fix.ellM,
-        accuracy: 5,
-        altitudeAccuracy: 4,
-        speed: fix.speedMs ?? missing,
-        heading: fix.trackDeg ?? missing,
-    }
-    locationTask({ data: { locations: [{ timestamp: fix.t, coords }] } })
-}
+/** Native code leaves out what it does not know. */
+const report = (clockS: number, fix: Fix) =>
+    nativeSensors.onReceiverFix.emit({
+        clockS,
+        ...Object.fromEntries(
+            Object.entries(fix).filter(([, value]) => value !== null),
+        ),
+        ...(phoneState.platform === 'ios' && {
+            accuracyM: 5,
+            satCount: undefined,
+        }),
+    })

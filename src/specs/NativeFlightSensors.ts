@@ -14,7 +14,7 @@ export type SensorBatch = {
     pressure: number[]
 }
 
-/** Android only: a fix straight from the GNSS receiver. What it lacks is left out. */
+/** A fix straight from Android's GNSS receiver, or from Core Location. What it lacks is left out. */
 export type ReceiverFix = {
     /** On the clock of `SensorBatch.nowS`. */
     clockS: number
@@ -24,7 +24,10 @@ export type ReceiverFix = {
     ellM?: number
     speedMs?: number
     trackDeg?: number
+    /** Android only. */
     satCount?: number
+    /** iOS only, where a position may also come from cell towers. Negative when it is invalid. */
+    accuracyM?: number
 }
 
 export type FoundSensors = {
@@ -34,13 +37,17 @@ export type FoundSensors = {
 
 /** Passes samples on and keeps the process alive; everything else is TypeScript. */
 export interface Spec extends TurboModule {
-    /** Starts the sensors, and on Android the receiver and the foreground service. Calling it again takes up new permissions. */
+    /** Starts the sensors and GNSS, and on Android the foreground service. Calling it again takes up new permissions. */
     start(): Promise<FoundSensors>
     /** Registers the IMU and the barometer anew. */
     revive(): void
     stop(): Promise<void>
     /** Android: while set, swiping the app away leaves it running, and its notification has no "Switch off". */
     setLogging(logging: boolean): void
+    /** Android: the two lines of the notification. */
+    showStatus(title: string, detail: string): void
+    /** Resolves once the file would survive a loss of power. It waits on a thread of its own. */
+    syncFile(path: string): Promise<void>
     /** The media volume, from 0 to 1. */
     getVolume(): Promise<number>
     readonly onBatch: CodegenTypes.EventEmitter<SensorBatch>

@@ -123,7 +123,7 @@ export const checkAutolinking = (platform: 'android' | 'ios'): string => {
             platform === 'ios' ? 'apple' : platform,
         ),
     )
-    for (const name of ['expo-location', 'expo-task-manager', 'expo-sqlite']) {
+    for (const name of ['expo-location', 'expo-sqlite']) {
         assert(
             modules.some(module => module.packageName === name),
             `${name} is not linked`,

@@ -6,10 +6,6 @@ const KOTLIN = 'android/app/src/main/java/org/varioflight/app'
 
 /** Names that no compiler checks, each with the files that must agree on it. An upgrade of a library can change one. */
 const SHARED_NAMES: Record<string, string[]> = {
-    'org.unimodules.core.AppLoader#react-native-headless': [
-        MANIFEST,
-        'node_modules/expo-modules-core/android/src/main/AndroidManifest.xml',
-    ],
     EXExpoAppSceneDelegate: [
         'ios/VarioFlight/Info.plist',
         'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift',

@@ -139,15 +139,11 @@ it('with location denied, runs the vario, logs nothing and says why', async () =
     expect(app.preflight()).toEqual(
         expect.arrayContaining(['No location permission', 'No fix']),
     )
-    expect(
-        require('expo-location').startLocationUpdatesAsync,
-    ).not.toHaveBeenCalled()
+    const starts = nativeSensors.start.mock.calls.length
 
     phoneState.location = true
     await app.flight.flyUntil(245)
-    expect(
-        require('expo-location').startLocationUpdatesAsync,
-    ).toHaveBeenCalledTimes(1)
+    expect(nativeSensors.start).toHaveBeenCalledTimes(starts + 1)
     expect(app.preflight()).not.toContain('No fix')
 })
 
@@ -205,7 +201,6 @@ it('stops sensors and GNSS when it is switched off from outside', async () => {
     await new Promise(setImmediate)
 
     expect(nativeSensors.stop).toHaveBeenCalled()
-    expect(require('expo-location').stopLocationUpdatesAsync).toHaveBeenCalled()
     expect(app.flightState.get()).toMatchObject({
         position: null,
         varioMs: null,
@@ -241,9 +236,6 @@ it("logs from Android's receiver when location is allowed only while in use", as
     })
     await app.flight.flyUntil(100)
     expect(await app.loggedFixes()).toBeGreaterThan(60)
-    expect(
-        require('expo-location').startLocationUpdatesAsync,
-    ).not.toHaveBeenCalled()
 })
 
 it("raises no alarm while the iPhone's barometer starts after a late permission", async () => {

@@ -58,6 +58,45 @@ describe('files on a phone', () => {
         expect(await file.read(LARGE.length)).toHaveLength(0)
     })
 
+    it('on an iPhone, keeps every picked file at once, and one that fails does not cost the others', async () => {
+        const names = ['a', 'gone', 'b']
+        jest.mocked(pick).mockResolvedValueOnce(
+            names.map(name => ({
+                uri: `file:///inbox/${name}`,
+                name,
+                size: 1,
+            })) as never,
+        )
+        await disk.write('/inbox/a', Uint8Array.of(1))
+        await disk.write('/inbox/b', Uint8Array.of(2))
+        jest.mocked(keepLocalCopy).mockImplementation(
+            async ({ files: [{ uri }] }) => {
+                const bytes = disk.peek(uri.slice('file://'.length))
+                if (!bytes)
+                    return [
+                        {
+                            status: 'error',
+                            sourceUri: uri,
+                            copyError: 'No such file',
+                        },
+                    ]
+                await disk.write(`/caches/${bytes[0]}`, bytes)
+                return [
+                    {
+                        status: 'success',
+                        sourceUri: uri,
+                        localUri: `file:///caches/${bytes[0]}`,
+                    },
+                ]
+            },
+        )
+        const [a, gone, b] = await pickFiles({ multiple: true })
+        await disk.remove('/inbox/a')
+        await disk.remove('/inbox/b')
+        expect([...(await a.read()), ...(await b.read())]).toEqual([1, 2])
+        await expect(gone.read()).rejects.toThrow('No such file')
+    })
+
     it('shares a copy from the cache, whatever its name holds', async () => {
         await shareFile({
             name: '../my #1.igc',

@@ -12,9 +12,7 @@ import {
 const pathOf = (fileUri: string): string =>
     decodeURIComponent(fileUri.replace(/^file:(\/\/)?/, ''))
 
-/** iOS hands over a copy. Android hands over a content address, where ranges are not reliable. */
 const localPath = async (uri: string): Promise<string> => {
-    if (uri.startsWith('file:')) return pathOf(uri)
     const [copy] = await keepLocalCopy({
         files: [{ uri, fileName: 'picked' }],
         destination: 'cachesDirectory',
@@ -26,9 +24,11 @@ const localPath = async (uri: string): Promise<string> => {
 const inputFile = async (
     picked: DocumentPickerResponse,
 ): Promise<InputFile> => {
-    // The copy waits for the first read, so that a file past its limit is refused at once.
     let copying: Promise<string> | undefined
     const path = (): Promise<string> => (copying ??= localPath(picked.uri))
+    // iOS soon clears the folder that it hands files over in, and moving one out takes no time. A failure shows at
+    // the read. Android's content address lasts: there the copy waits, so that a file past its limit is refused at once.
+    if (picked.uri.startsWith('file:')) await Promise.allSettled([path()])
     const size = picked.size ?? (await stat(await path())).size
     return {
         name: picked.name ?? 'file',

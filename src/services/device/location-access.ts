@@ -9,19 +9,10 @@ import {
 } from 'react-native-permissions'
 
 const { ANDROID, IOS } = PERMISSIONS
-/** The first with a permission of its own for the background. */
-const ANDROID_10 = 29
 
 export const isGranted = async (
     permission: Parameters<typeof check>[0],
 ): Promise<boolean> => (await check(permission)) === RESULTS.GRANTED
-
-/** Android's task needs "all the time". Without that, the receiver's own fixes, which come first anyway, are the only ones. */
-export const mayRunLocationTask = async (): Promise<boolean> =>
-    (await locationAccess()) === 'granted' &&
-    (Platform.OS === 'ios' ||
-        Number(Platform.Version) < ANDROID_10 ||
-        isGranted(ANDROID.ACCESS_BACKGROUND_LOCATION))
 
 /** Updates that start while the app is visible go on in the background, on both platforms, with "while in use" alone. */
 export const locationAccess = async (): Promise<PhoneStatus['location']> => {

@@ -1,11 +1,8 @@
-import { FixMerger } from './fix-merger'
 import FlightSensors from '@vario/specs/NativeFlightSensors'
 import type { SensorSource } from '@vario/types/devices'
 import { batchReader } from './sample-batches'
-import { mayRunLocationTask } from './location-access'
-import { reportError } from './crash-reports'
+import { fixReader } from './receiver-fixes'
 import { AppRegistry, type EventSubscription, Platform } from 'react-native'
-import { startLocationTask, stopLocationTask } from './location-task'
 
 const platform = Platform.OS === 'ios' ? 'ios' : 'android'
 
@@ -26,7 +23,7 @@ const unsubscribe = (): void =>
 export const sensorSource: SensorSource = {
     start: async (sink, onSwitchOff) => {
         const readBatch = batchReader(platform, sink)
-        const fixes = new FixMerger(platform, sink)
+        const readFix = fixReader(sink)
         let nowS: number | null = null
 
         unsubscribe()
@@ -35,24 +32,12 @@ export const sensorSource: SensorSource = {
                 nowS = batch.nowS
                 readBatch(batch)
             }),
-            FlightSensors.onReceiverFix(fix =>
-                fixes.fromReceiver(fix, Date.now()),
-            ),
+            FlightSensors.onReceiverFix(fix => {
+                if (nowS !== null) readFix(fix, nowS, Date.now())
+            }),
             FlightSensors.onSwitchOff(onSwitchOff),
         ]
-        const found = await FlightSensors.start()
-
-        // The vario needs no location, so a failure here must not stop it; the pre-flight line shows "No fix".
-        await mayRunLocationTask()
-            .then(async allowed => {
-                if (!allowed) return
-                await startLocationTask(locations => {
-                    if (nowS !== null)
-                        fixes.fromLocationTask(locations, nowS, Date.now())
-                })
-            })
-            .catch(reportError)
-        return found
+        return FlightSensors.start()
     },
     revive: () => FlightSensors.revive(),
     setLogging: logging => FlightSensors.setLogging(logging),
@@ -60,6 +45,5 @@ export const sensorSource: SensorSource = {
         unsubscribe()
         await FlightSensors.stop()
         endServiceTask()
-        await stopLocationTask().catch(reportError)
     },
 }

@@ -6,7 +6,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native'
 
 jest.mock('@react-native-community/netinfo', () => ({ useNetInfo: jest.fn() }))
 jest.mock('@vario/components/molecules/map/SvgMap', () => 'SvgMap')
-const { animateToRegion } = require('react-native-maps')
+const { Marker, animateToRegion } = require('react-native-maps')
 
 const centre = { lat: 46, lon: 8 }
 const view = { centre, metresPerPoint: 10 }
@@ -65,6 +65,32 @@ describe("the phone's map", () => {
             [47, 9],
             [45, 7],
         ])
+    })
+
+    it('redraws a marker that turns, and never mounts it anew', () => {
+        const heading = (headingDeg: number) => (
+            <MapRenderer
+                {...props}
+                shapes={[
+                    {
+                        id: 'me',
+                        kind: 'marker',
+                        symbol: 'pilot',
+                        color: '#ffff00',
+                        at: centre,
+                        headingDeg,
+                    },
+                ]}
+            />
+        )
+        show(true)
+        screen.rerender(heading(0))
+        const marker = screen.UNSAFE_getByType(Marker).instance
+        marker.redraw.mockClear()
+        for (const headingDeg of [2, 40, 80])
+            screen.rerender(heading(headingDeg))
+        expect(screen.UNSAFE_getByType(Marker).instance).toBe(marker)
+        expect(marker.redraw).toHaveBeenCalledTimes(2)
     })
 
     it("follows the camera, and reports only the pilot's own moves", () => {

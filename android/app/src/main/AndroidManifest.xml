@@ -7,8 +7,6 @@
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION"/>
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION"/>
   <uses-permission android:name="android.permission.ACCESS_BACKGROUND_LOCATION"/>
-  <!-- expo-task-manager delivers fixes through persisted jobs, which need this. -->
-  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED"/>
 
   <!-- Flying with the screen off -->
   <uses-permission android:name="android.permission.WAKE_LOCK"/>
@@ -43,10 +41,6 @@
     android:enableOnBackInvokedCallback="false"
     tools:replace="android:allowBackup,android:supportsRtl">
     <meta-data android:name="com.google.android.geo.API_KEY" android:value="${googleMapsKey}"/>
-    <meta-data
-      android:name="org.unimodules.core.AppLoader#react-native-headless"
-      android:value="org.varioflight.app.sensors.NoHeadlessLoader"
-      tools:replace="android:value"/>
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"

@@ -1,8 +1,5 @@
 import MapGlyph from './MapGlyph'
-import { Marker } from 'react-native-maps'
 import type { MarkerShape } from '@vario/types/scene'
-import { Platform } from 'react-native'
-import React from 'react'
 import Svg from 'react-native-svg'
 import { toLatLng } from './NativeShape'
 import { useMapColors } from '@vario/theme/map-colors'
@@ -12,6 +9,8 @@ import {
     type LabelSide,
     labelWidth,
 } from '@vario/engine/map/labels'
+import { type MapMarker, Marker } from 'react-native-maps'
+import React, { useEffect, useRef } from 'react'
 
 interface NativeMarkerProps {
     shape: MarkerShape
@@ -29,12 +28,14 @@ const NativeMarker: React.FC<NativeMarkerProps> = ({ shape, side, zIndex }) => {
     const label = side && shape.label
     const x = label ? LABEL_GAP + labelWidth(label) + LABEL_SIZE : HALF_SYMBOL
     const y = label ? LABEL_GAP + 2 * LABEL_SIZE : HALF_SYMBOL
-    // Android keeps a picture of a marker and does not notice when the drawing changes.
     const turn = Math.round((shape.headingDeg ?? -HEADING_STEP) / HEADING_STEP)
     const look = [shape.symbol, shape.color, label, side, turn, isDark].join()
+    const marker = useRef<MapMarker>(null)
+    // Android keeps a picture of a marker and does not notice when the drawing changes.
+    useEffect(() => marker.current?.redraw(), [look])
     return (
         <Marker
-            key={Platform.OS === 'android' ? look : undefined}
+            ref={marker}
             coordinate={toLatLng(shape.at)}
             anchor={MIDDLE}
             tappable={false}

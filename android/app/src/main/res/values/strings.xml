@@ -1,6 +1,5 @@
 <resources>
   <string name="app_name">Vario Flight</string>
   <string name="vario_running">The vario is on</string>
-  <string name="vario_logging">Logging your flight</string>
   <string name="switch_off">Switch off</string>
 </resources>
