@@ -1,6 +1,12 @@
 const moduleNameMapper = { '^@vario/(.*)$': '<rootDir>/src/$1' }
 const modulePathIgnorePatterns = ['<rootDir>/dist']
-const esmOnly = ['@exodus', 'any-ascii', 'lineclip', 'metar-taf-parser']
+const esmOnly = [
+    '@exodus',
+    '@noble',
+    'any-ascii',
+    'lineclip',
+    'metar-taf-parser',
+]
 const untranspiled = [
     ...esmOnly,
     '(jest-)?react-native',

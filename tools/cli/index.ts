@@ -54,6 +54,12 @@ program
     .action(async options => (await import('./commands/glide')).glide(options))
 
 program
+    .command('verify')
+    .description("check an IGC file's signature with VARIO_SIGNING_KEY")
+    .argument('<file>', 'IGC file')
+    .action(async file => (await import('./commands/verify')).verify(file))
+
+program
     .command('serve')
     .description('serve the browser app and the API on PORT')
     .action(async () =>

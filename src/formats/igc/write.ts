@@ -11,6 +11,8 @@ export interface IgcHeading {
     appVersion: string
     device: string
     isReplay: boolean
+    /** The publisher's code, for a log that a `LogSigner` goes on with. */
+    signedBy?: string
 }
 
 export interface IgcFix extends LatLon {
@@ -26,8 +28,15 @@ export interface IgcFix extends LatLon {
 const MAKER = 'XXX'
 const LOGGER_ID = 'VFL'
 const APP_NAME = 'Vario Flight'
-const LINE_END = '\r\n'
+export const LINE_END = '\r\n'
 const MAX_LINE_LENGTH = 99
+
+type Field = readonly [code: string, digits: number]
+
+/** What follows the 35 standard bytes of a fix. */
+const FIELDS: readonly Field[] = [['SIU', 2]]
+/** The last field of a signed log's fixes. Codes that begin with X are the maker's own. */
+export const SEAL_FIELD: Field = ['XSL', 6]
 
 const pad = (value: number, width: number): string =>
     String(value).padStart(width, '0')
@@ -57,14 +66,23 @@ const height = (metres: number | null): string => {
     return whole < 0 ? `-${pad(-whole, 4)}` : pad(whole, 5)
 }
 
-/** Everything before the first fix. There is no G record to follow, as the app has no registered signing key. */
+const fieldsLine = (fields: readonly Field[]): string => {
+    let end = 35
+    const spans = fields.map(
+        ([code, digits]) => `${end + 1}${(end += digits)}${code}`,
+    )
+    return `I${pad(fields.length, 2)}${spans.join('')}`
+}
+
+/** Everything before the first fix. */
 export const igcHeading = (heading: IgcHeading): string => {
     const [year, month, day] = new Date(heading.firstT)
         .toISOString()
         .split(/[-T]/)
+    const { signedBy } = heading
     const device = plain(heading.device).replace(/,/g, ' ')
     return [
-        `A${MAKER}${LOGGER_ID}-${APP_NAME}`,
+        `A${signedBy ?? MAKER}${LOGGER_ID}-${APP_NAME}`,
         `HFDTEDATE:${day}${month}${year.slice(-2)},${pad(clamp(heading.flightOfDay, 1, 99), 2)}`,
         `HFPLTPILOTINCHARGE:${plain(heading.pilot) || 'NKN'}`,
         'HFCM2CREW2:NIL',
@@ -76,10 +94,10 @@ export const igcHeading = (heading: IgcHeading): string => {
         `HFFTYFRTYPE:${APP_NAME},${device}`,
         'HFGPSRECEIVER:NKN,NKN,NKN,NKN',
         'HFPRSPRESSALTSENSOR:NKN,NKN,NKN',
-        'HFFRSSECURITY:NOT SIGNED',
+        signedBy ? 'HFFRSSECURITYOK' : 'HFFRSSECURITY:NOT SIGNED',
         'HFALGALTGPS:ELL',
         'HFALPALTPRESSURE:ISA',
-        'I013637SIU',
+        fieldsLine(signedBy ? [...FIELDS, SEAL_FIELD] : FIELDS),
         ...(heading.isReplay ? [REPLAY_MARK] : []),
     ]
         .map(line => line.slice(0, MAX_LINE_LENGTH) + LINE_END)
@@ -109,5 +127,9 @@ export const wholeLines = (log: Uint8Array): Uint8Array =>
     log.subarray(0, log.lastIndexOf(LINE_END.charCodeAt(1)) + 1)
 
 /** The format's long file name, without its extension. */
-export const igcBaseName = (firstT: number, flightOfDay: number): string =>
-    `${new Date(firstT).toISOString().slice(0, 10)}-${MAKER}-${LOGGER_ID}-${pad(flightOfDay, 2)}`
+export const igcBaseName = (
+    firstT: number,
+    flightOfDay: number,
+    maker = MAKER,
+): string =>
+    `${new Date(firstT).toISOString().slice(0, 10)}-${maker}-${LOGGER_ID}-${pad(flightOfDay, 2)}`
