@@ -89,11 +89,12 @@ describe('vario replay', () => {
         const others = events.filter(({ event }) => event !== 'wind')
         expect(others).toMatchObject([
             { event: 'takeoff' },
-            { event: 'airspace', name: 'Ahead' },
+            { event: 'airspace', name: 'Ahead', level: 'near' },
+            { event: 'airspace', name: 'Ahead', level: 'inside' },
             { event: 'landing' },
         ])
         expect(
-            [others[0], others[2]].map(
+            [others[0], others[3]].map(
                 ({ t }) => (Date.parse(t) - NOON) / 1000,
             ),
         ).toEqual([100, 400].map(s => expect.closeTo(s, -1.3)))
@@ -134,16 +135,22 @@ describe('vario replay', () => {
         const events = await run(FLIGHT, {
             airspace: written(
                 'air.txt',
-                AIRSPACE.replace('AL GND\nAH FL100', 'AL 1500m AGL\nAH UNL') +
+                AIRSPACE.replace('AL GND\nAH FL100', 'AL 3000m AGL\nAH UNL') +
                     AIRSPACE.replace('Ahead', 'Low').replace(
                         'FL100',
-                        '1500m AGL',
+                        '100m AGL',
                     ),
             ),
         })
         expect(
             events.filter(({ event }) => event === 'airspace'),
-        ).toMatchObject([{ name: 'Low', approximate: true }])
+        ).toMatchObject([
+            {
+                name: 'Low',
+                level: 'possible',
+                why: 'ground unsure without tile N46E008',
+            },
+        ])
     })
 
     it('overwrites nothing', async () => {

@@ -6,6 +6,12 @@ export type Vertex = [lat: number, lon: number]
 /** Above sea level, above the ground, or against the standard pressure. */
 export type LimitRef = 'MSL' | 'AGL' | 'FL'
 
+/** UTC, in epoch milliseconds. Null for an end that is open. */
+export interface Period {
+    fromT: number | null
+    toT: number | null
+}
+
 export interface Airspace {
     id: string
     name: string
@@ -18,6 +24,8 @@ export interface Airspace {
     /** The limits as the file words them, with any remark. */
     floorText: string
     ceilingText: string
+    /** Without stated times, it is always active. */
+    activeTimes?: Period[]
     /** The last vertex joins the first. */
     polygon: Vertex[]
 }

@@ -12,8 +12,15 @@ export interface Bounds {
     east: number
 }
 
-export interface Ground {
-    /** Metres above sea level. */
+/** A height that is known to lie between two others. */
+export interface HeightRange {
+    lowM: number
+    highM: number
+}
+
+/** The range is nil on surveyed ground, as wide as its rim suggests in a void, and as wide as the region is rough on the coarse layer. */
+export interface Ground extends HeightRange {
+    /** The best estimate, in metres above sea level. */
     elevM: number
     resolutionM: number
     /** False for coarse terrain and beside voids: never show it as a plain number, nor a glide as clear. */

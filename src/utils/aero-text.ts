@@ -1,9 +1,9 @@
-import type { AirspaceAlert } from '@vario/engine/airspace/watch'
 import type { Course } from '@vario/engine/navigation/course'
 import { METRES_PER_FOOT } from '@vario/engine/geo/atmosphere'
 import type { ObstacleAlert } from '@vario/engine/obstacles/watch'
 import { UNLIMITED_M } from '@vario/engine/airspace/limits'
 import type { Airspace, ImportedFile, LimitRef } from '@vario/types/aero'
+import type { AirspaceAlert, Doubt } from '@vario/engine/airspace/watch'
 import { DASH, type Units, bearingText } from './units'
 
 export const OBSTACLE_CAUTION =
@@ -38,23 +38,43 @@ const limitRemarks = ({ floorText, ceilingText }: Airspace): string =>
         .map(text => ` [${text}]`)
         .join('')
 
-const doubt = (approximate: boolean): string =>
-    approximate ? ', approximate' : ''
 const others = (more: number): string => (more > 0 ? `; ${more} more here` : '')
 
-export const airspaceAlertText = (
-    { airspace, level, sidewaysM, verticalM, approximate }: AirspaceAlert,
-    more: number,
+const CAUSES = {
+    void: 'the terrain has a gap here',
+    altitude: 'no altitude',
+    barometer: 'no barometer for flight levels',
+}
+
+/** Why an alert is only possible, and what would settle it. */
+export const doubtText = (doubt: Doubt): string =>
+    doubt.cause === 'coarse'
+        ? `ground unsure without tile ${doubt.tile}`
+        : CAUSES[doubt.cause]
+
+/** "Inside airspace", "Airspace 150 m away", "Possibly inside airspace". */
+export const airspaceWhereText = (
+    { level, sidewaysM, verticalM, doubt }: AirspaceAlert,
     units: Units,
 ): string => {
+    if (level === 'inside') return 'Inside airspace'
     const gaps = [
         sidewaysM > 0 && `${gapText(sidewaysM, units)} away`,
         verticalM !== 0 &&
             `${gapText(Math.abs(verticalM), units)} ${verticalM > 0 ? 'above' : 'below'}`,
     ].filter(Boolean)
-    const where =
-        level === 'inside' ? 'Inside airspace' : `Airspace ${gaps.join(', ')}`
-    return `${where}${doubt(approximate)}: ${airspace.name} (${airspace.class}), ${limitsText(airspace, units)}${limitRemarks(airspace)}${others(more)}`
+    if (gaps.length === 0) return 'Possibly inside airspace'
+    return `${doubt ? 'Airspace possibly' : 'Airspace'} ${gaps.join(', ')}`
+}
+
+export const airspaceAlertText = (
+    alert: AirspaceAlert,
+    more: number,
+    units: Units,
+): string => {
+    const { airspace, doubt } = alert
+    const why = doubt ? `; ${doubtText(doubt)}` : ''
+    return `${airspaceWhereText(alert, units)}: ${airspace.name} (${airspace.class}), ${limitsText(airspace, units)}${limitRemarks(airspace)}${why}${others(more)}`
 }
 
 export const obstacleAlertText = (
@@ -67,7 +87,7 @@ export const obstacleAlertText = (
         obstacle.topMslM === null
             ? ''
             : `, top ${units.altitude.text(obstacle.topMslM)}`
-    return `Obstacle ${gapText(distanceM, units)} ${direction}${doubt(approximate)}: ${obstacle.type.toLowerCase().replace(/_/g, ' ')}${top} (beta data)${others(more)}`
+    return `Obstacle ${gapText(distanceM, units)} ${direction}${approximate ? ', approximate' : ''}: ${obstacle.type.toLowerCase().replace(/_/g, ' ')}${top} (beta data)${others(more)}`
 }
 
 /** "1 route", "2 routes". */

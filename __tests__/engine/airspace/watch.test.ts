@@ -1,9 +1,11 @@
+import { ACKNOWLEDGED_S } from '@vario/engine/airspace/approach'
 import type { Airspace } from '@vario/types/aero'
+import { AirspaceWatch } from '@vario/engine/airspace/watch'
 import { chartAirspaces } from '@vario/engine/airspace/chart'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
 import { indexAirspaces } from '@vario/engine/airspace/airspace-index'
-import { ACKNOWLEDGED_S, AirspaceWatch } from '@vario/engine/airspace/watch'
+import { zoneKey } from '@vario/engine/airspace/standing'
 import {
     ORIGIN,
     airspaceFactory,
@@ -66,30 +68,37 @@ it('alerts at 200 m from any direction, anywhere on Earth, after a long way in',
 it('measures flight levels by pressure altitude, and others by height above sea level', () => {
     const state = stateAt(MIDDLE, 800, { baroAltM: 1010 })
     expect(watchOf({ floorRef: 'FL' }).update(state)).toMatchObject([
-        { level: 'inside', approximate: false },
+        { level: 'inside', doubt: null },
     ])
     expect(watchOf().update(state)).toEqual([])
     expect(
         watchOf({ floorRef: 'FL' }).update({ ...state, baroAltM: null }),
-    ).toMatchObject([{ approximate: true }])
+    ).toMatchObject([{ level: 'possible', doubt: { cause: 'barometer' } }])
 })
 
 it.each([
-    [
-        'surveyed',
-        flatGround(2000),
-        2399,
-        [{ level: 'near', approximate: false }],
-    ],
+    ['surveyed', flatGround(2000), 2399, [{ level: 'near', doubt: null }]],
     ['surveyed', flatGround(2000), 2401, []],
     [
         'coarse',
         flatGround(2000, false),
         2899,
-        [{ level: 'near', approximate: true }],
+        [{ level: 'possible', doubt: { cause: 'coarse', tile: 'N46E007' } }],
     ],
     ['coarse', flatGround(2000, false), 2901, []],
-    ['unknown', flatGround(null), 4000, [{ approximate: true }]],
+    ['unknown', flatGround(null), 4000, [{ level: 'possible' }]],
+    [
+        'coarse',
+        flatGround(2000, false),
+        1850,
+        [{ level: 'near', doubt: { cause: 'coarse' } }],
+    ],
+    [
+        'coarse',
+        flatGround(2000, false),
+        1790,
+        [{ level: 'inside', doubt: null }],
+    ],
 ])(
     'takes a ceiling of 300 m AGL over %s ground, case %#',
     (_kind, ground, altitudeM, alerts) =>
@@ -111,9 +120,9 @@ it('needs no terrain for a floor at the surface, and assumes the worst without a
         watchOf({ floorM: 0, floorRef: 'AGL' }, flatGround(3000, false)).update(
             stateAt(MIDDLE, 900),
         ),
-    ).toMatchObject([{ level: 'inside', approximate: false }])
+    ).toMatchObject([{ level: 'inside', doubt: null }])
     expect(watchOf().update(stateAt(MIDDLE, null))).toMatchObject([
-        { level: 'inside', approximate: true },
+        { level: 'possible', doubt: { cause: 'altitude' } },
     ])
 })
 
@@ -156,6 +165,127 @@ it('keeps an acknowledged airspace quiet for a while, unless it is entered', () 
     watch.acknowledge(entered, 2)
     expect(at(50, ACKNOWLEDGED_S + 1)).toEqual([])
     expect(at(50, ACKNOWLEDGED_S + 2)).toHaveLength(1)
+})
+
+it.each([
+    ['a little way out', [-30]],
+    ['just outside for a while', Array(12).fill(-5)],
+    ['far away', [-150, -600, -150]],
+])(
+    'alerts on entering an acknowledged airspace again from %s',
+    (_, outside) => {
+        const watch = watchOf()
+        let clockS = 0
+        const at = (northM: number) =>
+            watch.update(stateAt(offset(northM), 1500, { clockS: clockS++ }))
+        watch.acknowledge(at(50)[0], 0)
+        expect([-5, 5, ...outside].flatMap(at)).toEqual([])
+        expect(at(5)).toMatchObject([
+            { level: 'inside', sounds: true, rises: true },
+        ])
+    },
+)
+
+it('sounds again where the pilot may have entered, and tells when the level rises', () => {
+    const watch = watchOf(
+        { floorM: 0, ceilingM: 300, ceilingRef: 'AGL' },
+        flatGround(2000, false),
+    )
+    const news = [
+        [-150, 2500],
+        [-50, 2500],
+        [50, 2500],
+        [60, 1850],
+        [70, 1700],
+    ].map(([northM, altitudeM], clockS) => {
+        const [{ level, rises, sounds }] = watch.update(
+            stateAt(offset(northM), altitudeM, { clockS }),
+        )
+        return [level, rises, sounds]
+    })
+    expect(news).toEqual([
+        ['possible', true, true],
+        ['possible', false, false],
+        ['possible', false, true],
+        ['near', true, false],
+        ['inside', true, true],
+    ])
+})
+
+it('is never sure of what the true ground does not bear out, and never silent where it alerts', () =>
+    fc.assert(
+        fc.property(
+            fc.integer({ min: 1500, max: 2500 }),
+            fc.integer({ min: 0, max: 2500 }),
+            fc.constantFrom(0, 300, 900),
+            fc.constantFrom(1000, 1500),
+            (groundM, heightM, floorM, ceilingM) => {
+                const [truth, told] = [
+                    flatGround(groundM),
+                    flatGround(2000, false),
+                ].map(
+                    ground =>
+                        watchOf(
+                            {
+                                floorM,
+                                floorRef: 'AGL',
+                                ceilingM,
+                                ceilingRef: 'AGL',
+                            },
+                            ground,
+                        ).update(stateAt(MIDDLE, groundM + heightM))[0]?.level,
+                )
+                expect(
+                    {
+                        inside: ['inside', 'near', 'possible'],
+                        near: ['near', 'possible'],
+                        none: ['possible', undefined],
+                    }[truth === 'inside' || truth === 'near' ? truth : 'none'],
+                ).toContain(told)
+            },
+        ),
+        { seed: 3, numRuns: 300 },
+    ))
+
+it('points to the nearest edge, from outside and from within', () => {
+    const edgeFrom = (northM: number) =>
+        watchOf().update(stateAt(offset(northM, 300), 1500))[0].edge!
+    expect(edgeFrom(-150).distanceM).toBeCloseTo(150, 0)
+    expect(Math.cos((edgeFrom(-150).bearingDeg * Math.PI) / 180)).toBeCloseTo(1)
+    expect(edgeFrom(1000).distanceM).toBeCloseTo(700, 0)
+    expect(edgeFrom(1000).bearingDeg).toBeCloseTo(90, 0)
+})
+
+it('is silent in a gliding sector, in a zone that is off, and outside the stated times', () => {
+    const count = (watch: AirspaceWatch, t: number | null = 0) =>
+        watch.update(stateAt(MIDDLE, 1500, { t })).length
+    expect(count(watchOf({ class: 'GSEC' }))).toBe(0)
+
+    const [off, namesake] = [1000, 1200].map(floorM =>
+        airspaceFactory.build({
+            name: 'Twin',
+            floorM,
+            floorText: `${floorM}m`,
+        }),
+    )
+    const twins = new AirspaceWatch(
+        flatGround(0),
+        finishJob(indexAirspaces([off, namesake])),
+    )
+    twins.zonesOff = [zoneKey(off)]
+    expect(twins.update(stateAt(MIDDLE, 1500))).toMatchObject([
+        { airspace: namesake },
+    ])
+
+    const timed = watchOf({
+        activeTimes: [
+            { fromT: 10, toT: 20 },
+            { fromT: 40, toT: null },
+        ],
+    })
+    expect([9, 10, 20, 21, 1e12, null].map(t => count(timed, t))).toEqual([
+        0, 1, 1, 0, 1, 1,
+    ])
 })
 
 it('ignores a class that is switched off', () => {

@@ -223,3 +223,36 @@ it('pitfall openair: 60 seconds pass, and three digits pass with a warning', asy
     expect(airspaces[0].polygon[1][1]).toBeCloseTo(12 + 11 / 60 + 22 / 3600, 5)
     expect(problems.map(({ line }) => line)).toEqual([6])
 })
+
+describe('activation times', () => {
+    const timesOf = async (...lines: string[]) => {
+        const { airspaces, problems } = await read(
+            `${HEAD}${lines.map(line => `AA ${line}\n`).join('')}${CENTRE}DC 1`,
+        )
+        return [airspaces[0].activeTimes, problems.length]
+    }
+    const noonT = Date.UTC(2026, 4, 5, 12)
+
+    it.each([
+        ['2026-05-05T12:00Z/2026-05-05T24:00Z', noonT, noonT + 43_200_000],
+        ['2026-05-05t12:00:00z / none ; until further notice', noonT, null],
+        ['NONE/2026-05-05T12:00:30Z * a remark', null, noonT + 30_000],
+        ['NONE', null, null],
+    ])('reads %s', async (line, fromT, toT) =>
+        expect(await timesOf(line)).toEqual([[{ fromT, toT }], 0]),
+    )
+
+    it.each([
+        'MON-FRI',
+        '2026-05-05T12:00Z',
+        '2026-05-05T12:00+02:00/NONE',
+        '2026-02-30T12:00Z/NONE',
+        '2026-05-05T25:00Z/NONE',
+        '2026-05-05T12:00Z/2026-05-04T12:00Z',
+    ])('is always active, with a problem, if one line is %s', async line =>
+        expect(await timesOf('NONE/2020-01-01T00:00Z', line)).toEqual([
+            undefined,
+            1,
+        ]),
+    )
+})

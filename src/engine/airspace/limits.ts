@@ -1,45 +1,27 @@
 import type { FlightState } from '@vario/types/flight'
-import type { Ground } from '@vario/types/geo'
+import { heightOver } from '@vario/engine/terrain/ground'
 import type { Airspace, LimitRef } from '@vario/types/aero'
+import type { Ground, HeightRange } from '@vario/types/geo'
 
 /** The ceiling of an airspace that has none. */
 export const UNLIMITED_M = 100_000
 
-/** From the Dead Sea's shore to Everest: all that can be said of unknown ground. */
-export const LOWEST_GROUND_M = -450
-export const HIGHEST_GROUND_M = 8900
-
-const COARSE_GROUND_ERROR_M = 500
 /** Pressure altitude and height above sea level differ by this at 977 or 1050 hPa. */
 const PRESSURE_ERROR_M = 300
 
 export type Heights = Pick<FlightState, 'altitudeM' | 'baroAltM'>
 
-/** A height that is known to lie within `errorM` of `metres`. */
-export interface Estimate {
-    metres: number
-    errorM: number
-}
-
-export const groundEstimate = (ground: Ground | null): Estimate =>
-    ground
-        ? {
-              metres: ground.elevM,
-              errorM: ground.certain ? 0 : COARSE_GROUND_ERROR_M,
-          }
-        : {
-              metres: (HIGHEST_GROUND_M + LOWEST_GROUND_M) / 2,
-              errorM: (HIGHEST_GROUND_M - LOWEST_GROUND_M) / 2,
-          }
-
-const firstKnown = (wanted: number | null, other: number | null): Estimate => {
-    if (wanted !== null) return { metres: wanted, errorM: 0 }
+const firstKnown = (
+    wanted: number | null,
+    other: number | null,
+): HeightRange => {
+    if (wanted !== null) return { lowM: wanted, highM: wanted }
     return other === null
-        ? { metres: 0, errorM: Infinity }
-        : { metres: other, errorM: PRESSURE_ERROR_M }
+        ? { lowM: -Infinity, highM: Infinity }
+        : { lowM: other - PRESSURE_ERROR_M, highM: other + PRESSURE_ERROR_M }
 }
 
-export const altitudeEstimate = ({ altitudeM, baroAltM }: Heights): Estimate =>
+export const altitudeRange = ({ altitudeM, baroAltM }: Heights): HeightRange =>
     firstKnown(altitudeM, baroAltM)
 
 /** At 5 m/s, a height of this age is off by the smallest margin that an alert has. */
@@ -66,16 +48,12 @@ export class RecentHeights {
 export const heightsByRef = (
     heights: Heights,
     ground: Ground | null,
-): Record<LimitRef, Estimate> => {
-    const sea = altitudeEstimate(heights)
-    const below = groundEstimate(ground)
+): Record<LimitRef, HeightRange> => {
+    const sea = altitudeRange(heights)
     return {
         MSL: sea,
         FL: firstKnown(heights.baroAltM, heights.altitudeM),
-        AGL: {
-            metres: sea.metres - below.metres,
-            errorM: sea.errorM + below.errorM,
-        },
+        AGL: heightOver(sea, ground),
     }
 }
 
@@ -83,25 +61,35 @@ export const heightsByRef = (
 export const startsAtSurface = ({ floorM }: Airspace): boolean => floorM <= 0
 
 export interface Clearance {
-    /** Metres that the airspace is above the pilot (positive) or below (negative), at least; 0 within its limits. */
+    /** Metres that the airspace is above the pilot (positive) or below (negative), at least; 0 if the pilot may be within its limits. */
     verticalM: number
-    /** A limit was widened for want of terrain or of an altitude, and that may have decided. */
-    approximate: boolean
+    /** The most that it can be above or below; 0 when the pilot is sure to be within its limits. */
+    farthestM: number
+    /** How the limit is measured that leaves those two apart. Null when they agree. */
+    unsureRef: LimitRef | null
 }
 
 export const clearanceFrom = (
     airspace: Airspace,
-    heights: Record<LimitRef, Estimate>,
+    heights: Record<LimitRef, HeightRange>,
 ): Clearance => {
-    const low = heights[airspace.floorRef]
-    const high = heights[airspace.ceilingRef]
+    const { floorM, floorRef, ceilingM, ceilingRef } = airspace
     const hasFloor = !startsAtSurface(airspace)
-    const hasCeiling = airspace.ceilingM < UNLIMITED_M
-    const underM = hasFloor ? airspace.floorM - low.metres - low.errorM : 0
-    const overM = hasCeiling ? high.metres - high.errorM - airspace.ceilingM : 0
+    const hasCeiling = ceilingM < UNLIMITED_M
+    const underM = hasFloor ? floorM - heights[floorRef].highM : 0
+    const mostUnderM = hasFloor ? floorM - heights[floorRef].lowM : 0
+    const overM = hasCeiling ? heights[ceilingRef].lowM - ceilingM : 0
+    const mostOverM = hasCeiling ? heights[ceilingRef].highM - ceilingM : 0
+    const verticalM = underM > 0 ? underM : overM > 0 ? -overM : 0
+    const farthestM = Math.max(0, mostUnderM, mostOverM)
     return {
-        verticalM: underM > 0 ? underM : overM > 0 ? -overM : 0,
-        approximate:
-            (hasFloor && low.errorM > 0) || (hasCeiling && high.errorM > 0),
+        verticalM,
+        farthestM,
+        unsureRef:
+            farthestM === Math.abs(verticalM)
+                ? null
+                : mostUnderM > mostOverM
+                  ? floorRef
+                  : ceilingRef,
     }
 }

@@ -1,9 +1,10 @@
 import type { AirspaceIndex } from './airspace-index'
 import type { Job } from '@vario/engine/job'
+import { groundRange } from '@vario/engine/terrain/ground'
+import { startsAtSurface } from './limits'
 import type { Airspace, LimitRef } from '@vario/types/aero'
 import type { Ground, LatLon } from '@vario/types/geo'
 import { distanceM, wrap180 } from '@vario/engine/geo/sphere'
-import { groundEstimate, startsAtSurface } from './limits'
 import { lonBeside, outlineOf } from '@vario/engine/geo/outline'
 
 /** A stretch of a line that lies in an airspace, in metres from the line's start. */
@@ -77,17 +78,13 @@ export const limitsAboveSea = (
     ground: Ground | null,
     flightLevelOffsetM = 0,
 ): { floorM: number; ceilingM: number } => {
-    const { metres, errorM } = groundEstimate(ground)
-    const base = (ref: LimitRef, widen: number): number =>
-        ref === 'AGL'
-            ? metres + widen * errorM
-            : ref === 'FL'
-              ? flightLevelOffsetM
-              : 0
+    const { lowM, highM } = groundRange(ground)
+    const base = (ref: LimitRef, groundM: number): number =>
+        ref === 'AGL' ? groundM : ref === 'FL' ? flightLevelOffsetM : 0
     return {
         floorM: startsAtSurface(airspace)
             ? -Infinity
-            : airspace.floorM + base(airspace.floorRef, -1),
-        ceilingM: airspace.ceilingM + base(airspace.ceilingRef, 1),
+            : airspace.floorM + base(airspace.floorRef, lowM),
+        ceilingM: airspace.ceilingM + base(airspace.ceilingRef, highM),
     }
 }

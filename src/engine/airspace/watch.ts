@@ -1,75 +1,105 @@
-import type { Airspace } from '@vario/types/aero'
 import { BoxIndex } from '@vario/engine/geo/box-index'
 import type { FlightState } from '@vario/types/flight'
+import { lacksTile } from '@vario/engine/terrain/ground'
 import { nearnessTo } from '@vario/engine/geo/outline'
+import { shifted } from '@vario/engine/geo/local-plane'
+import { tileNameAt } from '@vario/engine/terrain/lattice'
+import type { Airspace, LimitRef } from '@vario/types/aero'
 import type { AirspaceIndex, PlacedAirspace } from './airspace-index'
+import { type AirspaceRules, standingOf } from './standing'
 import {
-    type Clearance,
+    type AlertLevel,
+    Approach,
+    LEVELS,
+    type News,
+    RELEASE_S,
+} from './approach'
+import type { Ground, GroundSource, LatLon } from '@vario/types/geo'
+import {
+    type Heights,
     RecentHeights,
     clearanceFrom,
     heightsByRef,
 } from './limits'
-import type { GroundSource, LatLon } from '@vario/types/geo'
-import { boundsAround, distanceM } from '@vario/engine/geo/sphere'
+import { bearingDeg, boundsAround, distanceM } from '@vario/engine/geo/sphere'
 
 export const ALERT_SIDEWAYS_M = 200
 export const ALERT_VERTICAL_M = 100
-/** An approach ends this far out, which a thermalling circle or GNSS noise at the alert's edge does not reach... */
+/** An approach ends this far out, which a thermalling circle or GNSS noise at the alert's edge does not reach, or after `RELEASE_S` beyond that edge. */
 const RELEASE_SIDEWAYS_M = 400
 const RELEASE_VERTICAL_M = 200
-/** ...or after this long outside the alert's edge: more than one slow turn. */
-const RELEASE_S = 40
-export const ACKNOWLEDGED_S = 300
 
 /** Edges are looked for this far off, so that a distant outline is measured again only every kilometre or so. */
 const REACH_M = 1500
 /** The index is asked again after this much flying. */
 const LOOKUP_EVERY_M = 500
 
-export interface AirspaceAlert extends Clearance {
+/** What is not known well enough. */
+export type Doubt =
+    | { cause: 'coarse'; tile: string }
+    | { cause: 'void' | 'altitude' | 'barometer' }
+
+/** The nearest point of an outline: the way in from beside it, and the way out from within. */
+export interface Edge {
+    at: LatLon
+    distanceM: number
+    bearingDeg: number
+}
+
+export interface AirspaceAlert extends News {
     airspace: Airspace
-    level: 'near' | 'inside'
+    /** `inside` and `near` hold wherever in its range the ground or the height is; `possible` holds somewhere in it. */
+    level: AlertLevel
     /** To its edge; 0 when over, under or in it. */
     sidewaysM: number
-    /** The first alert of an approach. */
-    began: boolean
-    /** Due a sound: an approach has begun, or the pilot has just entered. */
-    sounds: boolean
+    /** Metres that it is above the pilot (positive) or below (negative), at least. */
+    verticalM: number
+    /** Null deep inside the outline. */
+    edge: Edge | null
+    /** Never null for a `possible` alert. On a `near` one, it makes the gaps approximate. */
+    doubt: Doubt | null
 }
 
 interface Candidate {
     placed: PlacedAirspace
     sidewaysM: number
+    edgeAt: LatLon | null
     /** Until the odometer reads this, `sidewaysM` stays 0, or stays out of range. */
     holdsUntilM: number
 }
 
-interface Approach {
-    lastNearS: number
-    lastInsideS: number
-    announced: AirspaceAlert['level'] | null
-}
+/** A metre of height counts double, as in the alert's own margins. */
+const gapOf = (sidewaysM: number, verticalM: number): number =>
+    Math.hypot(sidewaysM, 2 * verticalM)
 
 const urgency = (a: AirspaceAlert, b: AirspaceAlert): number =>
-    Number(b.level === 'inside') - Number(a.level === 'inside') ||
-    Math.hypot(a.sidewaysM, 2 * a.verticalM) -
-        Math.hypot(b.sidewaysM, 2 * b.verticalM)
+    LEVELS.indexOf(b.level) - LEVELS.indexOf(a.level) ||
+    gapOf(a.sidewaysM, a.verticalM) - gapOf(b.sidewaysM, b.verticalM)
+
+const doubtAbout = (
+    ref: LimitRef,
+    { altitudeM }: Heights,
+    ground: Ground | null,
+    position: LatLon,
+): Doubt => {
+    if (altitudeM === null) return { cause: 'altitude' }
+    if (ref === 'FL') return { cause: 'barometer' }
+    return lacksTile(ground)
+        ? { cause: 'coarse', tile: tileNameAt(position) }
+        : { cause: 'void' }
+}
 
 /** Tells, fix by fix, which airspaces the pilot is near or in. */
-export class AirspaceWatch {
-    /** Classes that are switched off. */
+export class AirspaceWatch implements AirspaceRules {
     hiddenClasses: readonly string[] = []
+    zonesOff: readonly string[] = []
 
     private readonly heights = new RecentHeights()
     private candidates: Candidate[] = []
     private lookupDueM = -Infinity
     private odometerM = 0
     private lastPosition: LatLon | null = null
-    private approaches = new Map<Airspace, Approach>()
-    private readonly acknowledged = new Map<
-        Airspace,
-        { untilS: number; level: AirspaceAlert['level'] }
-    >()
+    private readonly approaches = new Map<Airspace, Approach>()
 
     constructor(
         private readonly ground: GroundSource,
@@ -81,12 +111,9 @@ export class AirspaceWatch {
         this.index = index
     }
 
-    /** Quiets an airspace for a while. Acknowledged while near, it still alerts on entering. */
-    acknowledge({ airspace, level }: AirspaceAlert, clockS: number): void {
-        this.acknowledged.set(airspace, {
-            untilS: clockS + ACKNOWLEDGED_S,
-            level,
-        })
+    /** Quiets an airspace for a while. Entering it, or entering it again, still alerts. */
+    acknowledge({ airspace }: AirspaceAlert, clockS: number): void {
+        this.approaches.get(airspace)?.acknowledge(clockS)
     }
 
     reset(): void {
@@ -94,7 +121,6 @@ export class AirspaceWatch {
         this.lastPosition = null
         this.heights.reset()
         this.approaches.clear()
-        this.acknowledged.clear()
     }
 
     /** The alerts that hold now, the most urgent first. Without a position there are none, and no approach ends. */
@@ -103,74 +129,67 @@ export class AirspaceWatch {
         if (!position) return []
         const recent = this.heights.at(state)
         this.moveTo(position)
-        if (this.candidates.length === 0) {
-            this.approaches.clear()
-            return []
-        }
-        const heights = heightsByRef(
-            recent,
-            this.ground.groundAt(position.lat, position.lon),
-        )
-        const going = new Map<Airspace, Approach>()
+        if (this.candidates.length + this.approaches.size === 0) return []
+        const ground = this.ground.groundAt(position.lat, position.lon)
+        const heights = heightsByRef(recent, ground)
+        const going = new Set<Approach>()
         const alerts: AirspaceAlert[] = []
         for (const candidate of this.candidates) {
             const { airspace } = candidate.placed
-            if (this.hiddenClasses.includes(airspace.class)) continue
-            const clearance = clearanceFrom(airspace, heights)
-            const verticalM = Math.abs(clearance.verticalM)
-            if (verticalM > RELEASE_VERTICAL_M) continue
+            const { verticalM, farthestM, unsureRef } = clearanceFrom(
+                airspace,
+                heights,
+            )
+            if (Math.abs(verticalM) > RELEASE_VERTICAL_M) continue
             const sidewaysM = this.sidewaysFrom(candidate, position)
             if (sidewaysM > RELEASE_SIDEWAYS_M) continue
+            if (standingOf(airspace, this, state.t) !== 'inForce') continue
 
-            const near =
-                sidewaysM <= ALERT_SIDEWAYS_M && verticalM <= ALERT_VERTICAL_M
-            const known = this.approaches.get(airspace)
-            if (!near && (!known || clockS - known.lastNearS > RELEASE_S))
-                continue
-            const approach = known ?? {
-                lastNearS: clockS,
-                lastInsideS: -Infinity,
-                announced: null,
-            }
-            going.set(airspace, approach)
-            const level = sidewaysM === 0 && verticalM === 0 ? 'inside' : 'near'
-            if (near) approach.lastNearS = clockS
-            if (level === 'inside') approach.lastInsideS = clockS
-            else if (
-                approach.announced === 'inside' &&
-                clockS - approach.lastInsideS > RELEASE_S
+            const approach = this.approaches.get(airspace) ?? new Approach()
+            if (
+                sidewaysM <= ALERT_SIDEWAYS_M &&
+                Math.abs(verticalM) <= ALERT_VERTICAL_M
             )
-                approach.announced = 'near'
+                approach.lastNearS = clockS
+            if (clockS - approach.lastNearS > RELEASE_S) continue
+            this.approaches.set(airspace, approach)
+            going.add(approach)
 
-            if (this.isAcknowledged(airspace, level, clockS)) continue
-            const began = approach.announced === null
-            const sounds =
-                began || (level === 'inside' && approach.announced === 'near')
-            if (sounds) approach.announced = level
-            alerts.push({
-                airspace,
+            const doubt =
+                unsureRef && doubtAbout(unsureRef, recent, ground, position)
+            const level =
+                doubt && farthestM > ALERT_VERTICAL_M
+                    ? 'possible'
+                    : sidewaysM + farthestM === 0
+                      ? 'inside'
+                      : 'near'
+            const news = approach.follow(
                 level,
-                sidewaysM,
-                ...clearance,
-                began,
-                sounds,
-            })
+                gapOf(sidewaysM, verticalM),
+                clockS,
+            )
+            const { edgeAt: at } = candidate
+            if (news)
+                alerts.push({
+                    airspace,
+                    level,
+                    sidewaysM,
+                    verticalM,
+                    edge: at && {
+                        at,
+                        distanceM: distanceM(position, at),
+                        bearingDeg: bearingDeg(position, at),
+                    },
+                    doubt,
+                    ...news,
+                })
         }
-        this.approaches = going
+        this.approaches.forEach((approach, airspace) => {
+            if (going.has(approach)) return
+            if (approach.isQuiet(clockS)) approach.end()
+            else this.approaches.delete(airspace)
+        })
         return alerts.sort(urgency)
-    }
-
-    private isAcknowledged(
-        airspace: Airspace,
-        level: AirspaceAlert['level'],
-        clockS: number,
-    ): boolean {
-        const quiet = this.acknowledged.get(airspace)
-        return (
-            !!quiet &&
-            clockS < quiet.untilS &&
-            (level === 'near' || quiet.level === 'inside')
-        )
     }
 
     private moveTo(position: LatLon): void {
@@ -195,6 +214,7 @@ export class AirspaceWatch {
                     measured.get(placed) ?? {
                         placed,
                         sidewaysM: 0,
+                        edgeAt: null,
                         holdsUntilM: -Infinity,
                     },
             )
@@ -202,15 +222,19 @@ export class AirspaceWatch {
 
     private sidewaysFrom(candidate: Candidate, position: LatLon): number {
         if (this.odometerM >= candidate.holdsUntilM) {
-            const { distanceM: edgeM, inside } = nearnessTo(
-                candidate.placed,
-                true,
-                position,
-                REACH_M,
-            )
+            const {
+                distanceM: edgeM,
+                eastM,
+                northM,
+                inside,
+            } = nearnessTo(candidate.placed, true, position, REACH_M)
             candidate.sidewaysM = inside ? 0 : edgeM
+            candidate.edgeAt =
+                edgeM < REACH_M - 1 ? shifted(position, eastM, northM) : null
+            // Within it, the nearest edge is kept fresh for the way out.
             candidate.holdsUntilM =
-                this.odometerM + edgeM - (inside ? 0 : RELEASE_SIDEWAYS_M)
+                this.odometerM +
+                (inside ? edgeM / 4 : edgeM - RELEASE_SIDEWAYS_M)
         }
         return candidate.sidewaysM
     }

@@ -1,16 +1,13 @@
 import { BoxIndex } from '@vario/engine/geo/box-index'
 import type { FlightState } from '@vario/types/flight'
-import type { GroundSource } from '@vario/types/geo'
 import type { Obstacle } from '@vario/types/aero'
+import { groundRange } from '@vario/engine/terrain/ground'
 import { nearnessTo } from '@vario/engine/geo/outline'
-import {
-    type Estimate,
-    RecentHeights,
-    altitudeEstimate,
-    groundEstimate,
-} from '@vario/engine/airspace/limits'
+import { shifted } from '@vario/engine/geo/local-plane'
+import type { GroundSource, HeightRange, LatLon } from '@vario/types/geo'
 import { type ObstacleIndex, courseOf } from './obstacle-index'
 import { RAD, boundsAround, wrap360 } from '@vario/engine/geo/sphere'
+import { RecentHeights, altitudeRange } from '@vario/engine/airspace/limits'
 
 const ALERT_SIDEWAYS_M = 500
 const ALERT_ABOVE_TOP_M = 50
@@ -20,7 +17,8 @@ const RELEASE_ABOVE_TOP_M = 100
 
 export interface ObstacleAlert {
     obstacle: Obstacle
-    /** To its nearest part. */
+    /** Its nearest part, and the way there. */
+    at: LatLon
     distanceM: number
     bearingDeg: number
     /** Its top or the pilot's altitude is unsure, and was taken the cautious way. */
@@ -59,15 +57,14 @@ export class ObstacleWatch {
     update(state: FlightState): ObstacleAlert[] {
         const { position } = state
         if (!position) return []
-        const altitude = altitudeEstimate(this.heights.at(state))
+        const altitude = altitudeRange(this.heights.at(state))
         const going = new Map<Obstacle, boolean>()
         const alerts: ObstacleAlert[] = []
         for (const { obstacle } of this.index.search(
             boundsAround(position, RELEASE_SIDEWAYS_M),
         )) {
             const top = this.topOf(obstacle)
-            const errorM = altitude.errorM + top.errorM
-            const aboveM = altitude.metres - top.metres - errorM
+            const aboveM = altitude.lowM - top.highM
             if (aboveM >= RELEASE_ABOVE_TOP_M) continue
             const { distanceM, eastM, northM } = nearnessTo(
                 courseOf(obstacle),
@@ -85,9 +82,10 @@ export class ObstacleWatch {
             if (inRange && !acknowledged)
                 alerts.push({
                     obstacle,
+                    at: shifted(position, eastM, northM),
                     distanceM,
                     bearingDeg: wrap360(Math.atan2(eastM, northM) / RAD),
-                    approximate: errorM > 0,
+                    approximate: altitude.highM - top.lowM > aboveM,
                     began: acknowledged === undefined,
                 })
         }
@@ -103,22 +101,18 @@ export class ObstacleWatch {
         span,
         lat,
         lon,
-    }: Obstacle): Estimate {
+    }: Obstacle): HeightRange {
         if (topMslM !== null && !heightAssumed)
-            return { metres: topMslM, errorM: 0 }
-        const { metres, errorM } = (span ?? [[lat, lon]])
+            return { lowM: topMslM, highM: topMslM }
+        const { lowM, highM } = (span ?? [[lat, lon]])
             .map(vertex =>
-                groundEstimate(this.ground.groundAt(vertex[0], vertex[1])),
+                groundRange(this.ground.groundAt(vertex[0], vertex[1])),
             )
-            .reduce((a, b) =>
-                a.metres + a.errorM >= b.metres + b.errorM ? a : b,
-            )
-        if (topMslM === null) return { metres: metres + heightAglM, errorM }
+            .reduce((a, b) => (a.highM >= b.highM ? a : b))
+        if (topMslM === null)
+            return { lowM: lowM + heightAglM, highM: highM + heightAglM }
         // Where nobody measured the height, the listed top may be only the ground's.
-        return {
-            metres:
-                errorM === 0 ? Math.max(topMslM, metres + heightAglM) : topMslM,
-            errorM: 0,
-        }
+        const topM = Math.max(topMslM, lowM + heightAglM)
+        return { lowM: topM, highM: topM }
     }
 }

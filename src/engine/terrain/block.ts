@@ -1,4 +1,6 @@
+import { BLOCKS_PER_DEGREE } from './lattice'
 import type { Job } from '@vario/engine/job'
+import { METRES_PER_DEGREE } from '@vario/engine/geo/sphere'
 
 /** The .hgt mark for a sample that the survey lacks. */
 export const VOID = -32768
@@ -21,6 +23,8 @@ export interface Block {
     patches: number
     /** The highest sample of each patch, marked as an estimate if any is: a glide above it skips the patch. */
     peaks: Int16Array
+    /** How far each estimate may be off, in steps of `SPREAD_STEP_M`. Null for a block with no voids. */
+    spreads: Uint8Array | null
     /** The sample at the level of a lake or the sea, if the block holds one. */
     waterLevel: number | null
 }
@@ -32,10 +36,26 @@ const TRUSTED_CELLS = 16
 /** How far each pass of smoothing reaches. */
 const SMOOTHING_CELLS = [7, 5, 3, 2, 1, 1]
 
+export const SPREAD_STEP_M = 10
+/** The rim is too far off to tell anything. */
+export const WIDEST_SPREAD = 255
+/** A void's spread is this, plus a share of the height between its rims, plus a rise for each metre from them. */
+const LEAST_SPREAD_M = 50
+const SPREAD_PER_RIM_SPAN = 0.3
+const SPREAD_PER_METRE = 1.5
+
 export const blockBytes = (cells: number): number => (cells + 1) ** 2 * 2
 
 /** The coarse height at a point of the block; `east` and `south` run from 0 to 1. */
 export type Fallback = (east: number, south: number) => number | null
+
+/** What the nearest real heights in each direction tell of each void. */
+interface Rims {
+    sums: Float32Array
+    weights: Float32Array
+    /** The greatest difference in height between opposite rims. */
+    spans: Uint16Array
+}
 
 /** Adds, to each void along one line, the nearest real height on either side, weighted by nearness. */
 const weighLine = (
@@ -43,41 +63,61 @@ const weighLine = (
     start: number,
     stride: number,
     side: number,
-    sums: Float32Array,
-    weights: Float32Array,
+    { sums, weights, spans }: Rims,
 ): void => {
     for (let step = 0; step < side; step++) {
         if (samples[start + step * stride] !== UNKNOWN) continue
         const before = step - 1
         while (step < side && samples[start + step * stride] === UNKNOWN) step++
+        const spanM =
+            before < 0 || step >= side
+                ? 0
+                : Math.abs(
+                      samples[start + before * stride] -
+                          samples[start + step * stride],
+                  ) >> 1
         for (const edge of [before, step]) {
             if (edge < 0 || edge >= side) continue
             const heightM = samples[start + edge * stride] >> 1
             for (let gap = before + 1; gap < step; gap++) {
                 const weight = 1 / Math.abs(gap - edge)
-                sums[start + gap * stride] += weight * heightM
-                weights[start + gap * stride] += weight
+                const at = start + gap * stride
+                sums[at] += weight * heightM
+                weights[at] += weight
+                if (spanM > spans[at]) spans[at] = spanM
             }
         }
     }
 }
 
-/** Gives each void an estimate, so that pictures have no holes. The mark of an estimate stays on it. */
+/** Gives each void an estimate, so that pictures have no holes. The mark of an estimate stays on it. Returns the spreads. */
 function* fillVoids(
     samples: Int16Array,
     side: number,
     fallback: Fallback,
-): Job<void> {
+): Job<Uint8Array> {
     const sums = new Float32Array(samples.length)
     const weights = new Float32Array(samples.length)
+    const spans = new Uint16Array(samples.length)
+    const rims = { sums, weights, spans }
+    const spreads = new Uint8Array(samples.length)
+    const cellM = METRES_PER_DEGREE / BLOCKS_PER_DEGREE / (side - 1)
     for (let line = 0; line < side; line++) {
-        weighLine(samples, line * side, 1, side, sums, weights)
-        weighLine(samples, line, side, side, sums, weights)
+        weighLine(samples, line * side, 1, side, rims)
+        weighLine(samples, line, side, side, rims)
         yield
     }
     for (let row = 0; row < side; row++) {
         for (let at = row * side; at < (row + 1) * side; at++) {
             if (samples[at] !== UNKNOWN) continue
+            const spreadM =
+                LEAST_SPREAD_M +
+                SPREAD_PER_RIM_SPAN * spans[at] +
+                (SPREAD_PER_METRE * cellM) / weights[at]
+            spreads[at] = Math.min(
+                WIDEST_SPREAD,
+                Math.ceil(spreadM / SPREAD_STEP_M),
+            )
             const trust = Math.min(1, weights[at] * TRUSTED_CELLS) ** 2
             const nearM = trust > 0 ? sums[at] / weights[at] : null
             const coarseM =
@@ -92,7 +132,7 @@ function* fillVoids(
         }
         yield
     }
-    if (samples.includes(UNKNOWN)) return
+    if (samples.includes(UNKNOWN)) return spreads
     // Rows and columns were filled each by itself, which leaves stripes.
     for (const reach of SMOOTHING_CELLS) {
         for (let row = 0; row < side; row++) {
@@ -118,6 +158,7 @@ function* fillVoids(
             if (row % 4 === 0) yield
         }
     }
+    return spreads
 }
 
 /** The highest sample of a square, marked as an estimate if any of them is. */
@@ -194,7 +235,7 @@ export function* prepareBlock(
         }
         if (row % 16 === 0) yield
     }
-    if (hasVoids) yield* fillVoids(samples, side, fallback)
+    const spreads = hasVoids ? yield* fillVoids(samples, side, fallback) : null
 
     const span = cells / PATCHES
     const peaks = new Int16Array(PATCHES * PATCHES)
@@ -210,6 +251,7 @@ export function* prepareBlock(
         samples,
         patches: PATCHES,
         peaks,
+        spreads,
         waterLevel: findWater(samples, cells, peaks),
     }
 }
@@ -229,5 +271,12 @@ export const coarseBlock = (fallback: Fallback): Block => {
         ),
     )
     const peaks = Int16Array.of(peakOf(samples, side, 0, COARSE_CELLS))
-    return { cells: COARSE_CELLS, samples, patches: 1, peaks, waterLevel: null }
+    return {
+        cells: COARSE_CELLS,
+        samples,
+        patches: 1,
+        peaks,
+        spreads: null,
+        waterLevel: null,
+    }
 }

@@ -7,9 +7,17 @@ import {
     blockY,
     pointInBlock,
 } from './lattice'
-import { type Block, type Fallback, UNKNOWN, coarseBlock } from './block'
+import {
+    type Block,
+    type Fallback,
+    SPREAD_STEP_M,
+    UNKNOWN,
+    WIDEST_SPREAD,
+    coarseBlock,
+} from './block'
 import { COARSE_RESOLUTION_M, CoarseLayer } from './coarse-layer'
-import type { Ground, GroundSource } from '@vario/types/geo'
+import type { Ground, GroundSource, HeightRange } from '@vario/types/geo'
+import { HIGHEST_GROUND_M, LOWEST_GROUND_M } from './ground'
 
 const MEMORY_BYTES = 64_000_000
 /** More than any view needs at once. With their bookkeeping they take about a megabyte. */
@@ -19,13 +27,18 @@ const COARSE_BLOCKS_BYTES = 1_000_000
 const COARSE_SEA = 1
 const NEIGHBOURS = [0, -1, 1, -BLOCK_COLUMNS, BLOCK_COLUMNS]
 
-export interface Surface extends Ground {
+/** The ground without its range, which pictures have no time for. */
+export interface Surface extends Omit<Ground, keyof HeightRange> {
+    /** How far from `elevM` the ground may be, as far as a tile tells. */
+    spreadM: number
     /** For pictures alone: it is a guess from the lie of the land. */
     isWater: boolean
 }
 
 const bytesOf = (block: Block): number =>
-    block.samples.byteLength + block.peaks.byteLength
+    block.samples.byteLength +
+    block.peaks.byteLength +
+    (block.spreads?.byteLength ?? 0)
 
 /** The terrain in memory: surveyed blocks, within a budget, over the coarse layer. */
 export class ElevationStore implements GroundSource {
@@ -45,11 +58,11 @@ export class ElevationStore implements GroundSource {
     ) {}
 
     hasSheet(sheet: number): boolean {
-        return this.coarse.sheets.has(sheet)
+        return this.coarse.has(sheet)
     }
 
     addSheet(sheet: number, codes: Uint8Array): void {
-        this.coarse.sheets.set(sheet, codes)
+        this.coarse.add(sheet, codes)
         this.coarseBlocks.clear()
     }
 
@@ -110,7 +123,24 @@ export class ElevationStore implements GroundSource {
         return false
     }
 
-    groundAt(lat: number, lon: number): Surface | null {
+    groundAt(lat: number, lon: number): Ground | null {
+        const surface = this.surfaceAt(lat, lon)
+        if (!surface) return null
+        const { elevM, resolutionM, certain, spreadM } = surface
+        const byRim = { lowM: elevM - spreadM, highM: elevM + spreadM }
+        const coarse = certain ? null : this.coarse.rangeAt(lat, lon)
+        const range =
+            coarse && coarse.highM - coarse.lowM < 2 * spreadM ? coarse : byRim
+        return {
+            elevM,
+            resolutionM,
+            certain,
+            lowM: Math.max(Math.min(elevM, range.lowM), LOWEST_GROUND_M),
+            highM: Math.min(Math.max(elevM, range.highM), HIGHEST_GROUND_M),
+        }
+    }
+
+    surfaceAt(lat: number, lon: number): Surface | null {
         if (!(lat >= -90 && lat <= 90 && lon > -540)) return null
         const x = blockX(lon)
         const y = blockY(lat)
@@ -134,6 +164,7 @@ export class ElevationStore implements GroundSource {
                   elevM,
                   resolutionM: COARSE_RESOLUTION_M,
                   certain: false,
+                  spreadM: Infinity,
                   isWater: elevM === 0,
               }
     }
@@ -147,7 +178,7 @@ export class ElevationStore implements GroundSource {
         const key = blockKey(column, row)
         const block = this.blocks.get(key)
         if (!block) return null
-        const { cells, samples } = block
+        const { cells, samples, spreads } = block
         const u = (x - column) * cells
         const v = (y - row) * cells
         const i = u < cells ? u | 0 : cells - 1
@@ -161,7 +192,18 @@ export class ElevationStore implements GroundSource {
         if (!certain && Math.min(a, b, c, d) === UNKNOWN) return null
         const top = a + (b - a) * (u - i)
         const bottom = c + (d - c) * (u - i)
+        const spread = certain
+            ? 0
+            : spreads
+              ? Math.max(
+                    spreads[at],
+                    spreads[at + 1],
+                    spreads[at + cells + 1],
+                    spreads[at + cells + 2],
+                )
+              : WIDEST_SPREAD
         return {
+            spreadM: spread < WIDEST_SPREAD ? spread * SPREAD_STEP_M : Infinity,
             elevM: (top + (bottom - top) * (v - j)) / 2,
             resolutionM: METRES_PER_DEGREE / BLOCKS_PER_DEGREE / cells,
             certain,

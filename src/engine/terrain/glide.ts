@@ -1,6 +1,7 @@
 import type { ElevationStore } from './elevation-store'
 import type { Job } from '@vario/engine/job'
 import type { LatLon } from '@vario/types/geo'
+import { elevationOf } from './ground'
 import { type GroundVisitor, walkGround } from './walk'
 import { bearingDeg, distanceM } from '@vario/engine/geo/sphere'
 
@@ -153,12 +154,7 @@ export function* checkGlide(
     const lengthM = distanceM(pilot, target)
     const bearing = bearingDeg(pilot, target)
     const ground = store.groundAt(target.lat, target.lon)
-    // The higher of the two, since waypoint files often hold 0 for "not known".
-    const highestM = Math.max(
-        target.elevM ?? -Infinity,
-        ground?.certain ? ground.elevM : -Infinity,
-    )
-    const targetElevM = highestM > -Infinity ? highestM : null
+    const targetElevM = elevationOf(target, ground)
     const arrivalM =
         targetElevM === null || !(ratio > 0)
             ? null

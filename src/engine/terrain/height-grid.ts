@@ -31,7 +31,7 @@ export function* sampleGrid(
     for (let row = first; row < end; row++) {
         const lat = latOfRow(grid, row)
         for (let column = 0; column < columns; column++) {
-            const ground = source.groundAt(lat, bounds.west + column * step)
+            const ground = source.surfaceAt(lat, bounds.west + column * step)
             heights[row * columns + column] = ground ? ground.elevM : NaN
             certain[row * columns + column] = ground?.certain ? 1 : 0
             water[row * columns + column] = ground?.isWater ? 1 : 0

@@ -1,10 +1,7 @@
 import type { LatLon } from '@vario/types/geo'
 import { METRES_PER_FOOT } from '@vario/engine/geo/atmosphere'
 import { BadRecord, quoted } from './findings'
-import {
-    HIGHEST_GROUND_M,
-    LOWEST_GROUND_M,
-} from '@vario/engine/airspace/limits'
+import { HIGHEST_GROUND_M, LOWEST_GROUND_M } from '@vario/engine/terrain/ground'
 
 const DECIMAL = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:e[+-]?\d{1,2})?$/i
 

@@ -1,6 +1,7 @@
 import type { LatLon } from '@vario/types/geo'
-import type { Vertex } from '@vario/types/aero'
 import { corridor } from './geometry'
+import { readPeriod } from './times'
+import type { Airspace, Period, Vertex } from '@vario/types/aero'
 import { type Findings, quoted } from '@vario/formats/data-file/findings'
 import { type Limit, SURFACE, UNLIMITED, readLimit } from './limit'
 
@@ -17,6 +18,7 @@ export class Block {
     name?: string
     readonly floors: LimitLine[] = []
     readonly ceilings: LimitLine[] = []
+    readonly times: LimitLine[] = []
     readonly outline: Vertex[] = []
     readonly circles: Vertex[][] = []
     readonly airwayLegs: Vertex[][] = []
@@ -70,6 +72,26 @@ const settleLimit = (
         `the ${which} ${fault}, so it counts as ${isFloor ? 'the ground' : 'unlimited'}`,
     ])
     return { ...(isFloor ? SURFACE : UNLIMITED), text }
+}
+
+/** One line that cannot be read might name any hour, so the airspace is then always active. */
+const settleTimes = ({
+    times,
+    notes,
+}: Block): Pick<Airspace, 'activeTimes'> => {
+    const activeTimes: Period[] = []
+    for (const { text, line } of times) {
+        const period = readPeriod(text)
+        if (!period) {
+            notes.push([
+                line,
+                `${quoted(text)} is not a period in UTC, so it counts as always active`,
+            ])
+            return {}
+        }
+        activeTimes.push(period)
+    }
+    return times.length > 0 ? { activeTimes } : {}
 }
 
 /** Files for free flight give cables and aerobatic axes as two points. */
@@ -144,6 +166,7 @@ export const commitBlock = (block: Block, findings: Findings): void => {
             floor = { ...floor, ...SURFACE }
             ceiling = { ...ceiling, ...UNLIMITED }
         }
+        const times = settleTimes(block)
         for (const polygon of shapes) {
             findings.airspaces.push({
                 id: `a${findings.airspaces.length + 1}`,
@@ -155,6 +178,7 @@ export const commitBlock = (block: Block, findings: Findings): void => {
                 ceilingRef: ceiling.ref,
                 floorText: floor.text,
                 ceilingText: ceiling.text,
+                ...times,
                 polygon,
             })
         }

@@ -22,7 +22,7 @@ import {
 const MAX_CURVE_VERTICES = 5_000_000
 
 const RECORD = /^(?:(V)\s*(?=[A-Z]\s*=)|([A-Z]{2})(?![A-Z])[!:]?\s*)/i
-/** Frequencies, schedules and label positions. */
+/** Frequencies and label positions. */
 const IGNORED = /^[AT][A-Z]$/
 const MAX_BLOCK_NOTES = 100
 
@@ -80,6 +80,9 @@ class OpenAirReader implements LineReader {
                     line,
                     block => block.hasGeometry && block.ceilings.length > 0,
                 ).ceilings.push({ text: value, line })
+                return
+            case 'AA':
+                this.block?.times.push({ text: value, line })
                 return
             case 'SP':
             case 'SB':

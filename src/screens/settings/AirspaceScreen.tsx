@@ -1,3 +1,4 @@
+import { ACKNOWLEDGED_S } from '@vario/engine/airspace/approach'
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import Page from '@vario/components/atoms/Page'
@@ -10,7 +11,6 @@ import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useSwitchClass } from '@vario/hooks/aero-actions/use-switch-class'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import {
-    ACKNOWLEDGED_S,
     ALERT_SIDEWAYS_M,
     ALERT_VERTICAL_M,
 } from '@vario/engine/airspace/watch'
@@ -57,7 +57,7 @@ const AirspaceScreen: React.FC = () => {
             <TitledCard
                 flush
                 title="Classes"
-                hint="A class that is off is not drawn, and gives no alert. Every airspace counts as active at all hours.">
+                hint="A class that is off is not drawn, and gives no alert.">
                 {[...classCounts]
                     .sort(([a], [b]) => classRank(a) - classRank(b))
                     .map(([airspaceClass, count]) => (

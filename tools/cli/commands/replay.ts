@@ -6,6 +6,7 @@ import type { LogRecord } from '@vario/engine/logging/flight-logger'
 import { ObstacleWatch } from '@vario/engine/obstacles/watch'
 import { addCoarseLayer } from '../../terrain/coarse'
 import { boundsOf } from '@vario/engine/geo/bounds'
+import { doubtText } from '@vario/utils/aero-text'
 import { finishJob } from '@vario/engine/job'
 import { indexAirspaces } from '@vario/engine/airspace/airspace-index'
 import { indexObstacles } from '@vario/engine/obstacles/obstacle-index'
@@ -92,11 +93,13 @@ const airspaceWatcher = async (
     return state =>
         watch
             .update(state)
-            .filter(alert => alert.began)
-            .map(({ airspace, approximate }) => ({
+            .filter(alert => alert.rises)
+            .map(({ airspace, level, doubt }) => ({
                 event: 'airspace',
                 name: airspace.name,
-                approximate,
+                level,
+                approximate: doubt !== null,
+                ...(doubt && { why: doubtText(doubt) }),
             }))
 }
 

@@ -27,7 +27,9 @@ const alertAirspace = (state: FlightState): void => {
         playCue(sounding.level === 'inside' ? 'airspaceInside' : 'airspaceNear')
     for (const level of ['inside', 'near']) {
         const id = `airspace-${level}`
-        const [first, ...others] = alerts.filter(alert => alert.level === level)
+        const [first, ...others] = alerts.filter(
+            alert => (alert.level === 'inside') === (level === 'inside'),
+        )
         if (!first) {
             clearBanner(id)
             continue

@@ -1,5 +1,5 @@
 import type { Job } from '@vario/engine/job'
-import { LOWEST_GROUND_M } from '@vario/engine/airspace/limits'
+import { LOWEST_GROUND_M } from '@vario/engine/terrain/ground'
 import type { LatLon } from '@vario/types/geo'
 import { aeroLibrary } from './library'
 import { computer } from '@vario/services/data/cockpit/computer'
