@@ -1,10 +1,17 @@
 import { checkBundle } from './bundles'
 import { checkNames } from './names'
+import { checkObjectiveCpp } from './objective-cpp'
 import { join } from 'node:path'
 import { messageOf } from '@vario/utils/errors'
 import { tmpdir } from 'node:os'
 import { checkAutolinking, checkCodegen } from './contracts'
-import { checkKotlin, checkObjectiveC, checkSwift, checkXml } from './syntax'
+import {
+    checkGradle,
+    checkKotlin,
+    checkObjectiveC,
+    checkSwift,
+    checkXml,
+} from './syntax'
 import { mkdtempSync, rmSync } from 'node:fs'
 
 // Everything that can be checked about the phone app without a phone SDK. Arguments pick checks by name.
@@ -18,6 +25,8 @@ const CHECKS: Record<string, () => string> = {
     'syntax kotlin': checkKotlin,
     'syntax swift': checkSwift,
     'syntax objective-c': checkObjectiveC,
+    'syntax objective-c++': () => checkObjectiveCpp(scratch),
+    'syntax gradle': checkGradle,
     'syntax xml': checkXml,
     'bundle android': () => checkBundle('android', scratch),
     'bundle ios': () => checkBundle('ios', scratch),

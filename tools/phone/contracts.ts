@@ -8,11 +8,14 @@ const filesUnder = (folder: string): string[] =>
         join(folder, file),
     )
 
-const read = (files: string[], name: string): string => {
+const find = (files: string[], name: string): string => {
     const file = files.find(each => basename(each) === name)
     assert(file, `${name} is missing`)
-    return readFileSync(file, 'utf8')
+    return file
 }
+
+const read = (files: string[], name: string): string =>
+    readFileSync(find(files, name), 'utf8')
 
 const captures = (text: string, pattern: RegExp): string[] =>
     [...text.matchAll(pattern)].map(match => match[1])
@@ -23,20 +26,27 @@ const selectors = (text: string): string[] =>
         head => captures(head, /(\w+:)/g).join('') || head.trim(),
     )
 
-/** Runs React Native's codegen, and holds the native modules against what it generates. */
-export const checkCodegen = (scratch: string): string => {
+/** The files that React Native's codegen makes of the specs. It runs once. */
+const generatedIn = (scratch: string): string[] => {
     const out = join(scratch, 'codegen')
-    run(
-        'node',
-        'node_modules/react-native/scripts/generate-codegen-artifacts.js',
-        '-p',
-        '.',
-        '-t',
-        'all',
-        '-o',
-        out,
+    if (!existsSync(out))
+        run(
+            'node',
+            'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+            ...['-p', '.', '-t', 'all', '-o', out],
+        )
+    return filesUnder(out)
+}
+
+export const iosSpecHeader = (scratch: string): string =>
+    find(
+        generatedIn(scratch).filter(file => file.includes('/ios/')),
+        'VarioSpecs.h',
     )
-    const generated = filesUnder(out)
+
+/** Holds the native modules against what codegen generates. */
+export const checkCodegen = (scratch: string): string => {
+    const generated = generatedIn(scratch)
     const kotlin = filesUnder('android/app/src/main/java')
     let methods = 0
 
@@ -56,10 +66,7 @@ export const checkCodegen = (scratch: string): string => {
         )
     }
 
-    const header = read(
-        generated.filter(file => file.includes('/ios/')),
-        'VarioSpecs.h',
-    )
+    const header = readFileSync(iosSpecHeader(scratch), 'utf8')
     const [protocol] = captures(
         header,
         /@protocol NativeFlightSensorsSpec([^]*?)@end/g,

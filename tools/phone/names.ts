@@ -2,13 +2,22 @@ import assert from 'node:assert/strict'
 import { existsSync, readFileSync } from 'node:fs'
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml'
+const PLIST = 'ios/VarioFlight/Info.plist'
 const KOTLIN = 'android/app/src/main/java/org/varioflight/app'
 
 /** Names that no compiler checks, each with the files that must agree on it. An upgrade of a library can change one. */
 const SHARED_NAMES: Record<string, string[]> = {
     EXExpoAppSceneDelegate: [
-        'ios/VarioFlight/Info.plist',
+        PLIST,
         'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift',
+    ],
+    NSLocationTemporaryUsageDescriptionDictionary: [
+        PLIST,
+        'node_modules/react-native-permissions/ios/LocationAccuracy/RNPermissionHandlerLocationAccuracy.mm',
+    ],
+    NSMicrophoneUsageDescription: [
+        PLIST,
+        'node_modules/react-native-audio-api/ios/audioapi/ios/system/AudioSessionManager.mm',
     ],
     disableAudioapiFFmpeg: [
         'android/gradle.properties',

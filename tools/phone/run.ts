@@ -19,3 +19,8 @@ export const run = (program: string, ...args: string[]): string => {
         throw new Error(`${message}\n${stdout}`, { cause })
     }
 }
+
+export const tracked = (...patterns: string[]): string[] =>
+    run('git', 'ls-files', ...patterns)
+        .trim()
+        .split('\n')

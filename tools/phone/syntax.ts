@@ -2,12 +2,7 @@ import { XMLValidator } from 'fast-xml-parser'
 import assert from 'node:assert/strict'
 import { createRequire } from 'node:module'
 import { readFileSync } from 'node:fs'
-import { run } from './run'
-
-const tracked = (...patterns: string[]): string[] =>
-    run('git', 'ls-files', ...patterns)
-        .trim()
-        .split('\n')
+import { run, tracked } from './run'
 
 /** The part of tree-sitter that is used. It is installed apart, in grammars/. */
 interface SyntaxParser {
@@ -39,7 +34,6 @@ const parseAll = (files: string[], grammar: string): string => {
 export const checkSwift = (): string =>
     parseAll(tracked('ios/*.swift'), 'tree-sitter-swift')
 
-/** No grammar reads Objective-C++, so the one .mm file holds nothing but the glue. */
 export const checkObjectiveC = (): string =>
     parseAll(tracked('ios/*.m', 'ios/*.h'), 'tree-sitter-objc')
 
@@ -47,6 +41,19 @@ export const checkObjectiveC = (): string =>
 export const checkKotlin = (): string => {
     const files = tracked('android/*.kt')
     run('ktlint', ...files)
+    return `${files.length} files`
+}
+
+/** Stops before names are resolved, which would need Gradle and Android's plug-in. */
+const PARSE_GROOVY = `
+    def unit = new org.codehaus.groovy.control.CompilationUnit()
+    args.each { unit.addSource(it.replaceAll('\\\\W', '_'), new File(it).text) }
+    unit.compile(org.codehaus.groovy.control.Phases.CONVERSION)
+`
+
+export const checkGradle = (): string => {
+    const files = tracked('android/*.gradle')
+    run('groovy', '-e', PARSE_GROOVY, ...files)
     return `${files.length} files`
 }
 
