@@ -52,7 +52,8 @@ const envSchema = z.object({
             context.addIssue('must be "loopback", or addresses and subnets')
             return z.NEVER
         }),
-    GUESSES_PER_MINUTE: wholeNumber(1, 1_000_000).default(60),
+    // At this rate it takes 33 days on average to hit one of 10,000 live codes, among 31^8.
+    GUESSES_PER_MINUTE: wholeNumber(1, 1_000_000).default(1800),
     // 2,000 pilots at the shortest interval behind one carrier's address, or 60 full offline queues.
     FIXES_PER_MINUTE: wholeNumber(BATCH_LIMITS.fixes, 100_000_000).default(
         12_000,

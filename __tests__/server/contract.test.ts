@@ -1,3 +1,4 @@
+import { CODE_ALPHABET } from '@vario/formats/live/keys'
 import type { LiveFix } from '@vario/types/live'
 import { MAX_FOLLOWED } from '@vario/formats/live/messages'
 import { gzipSync } from 'node:zlib'
@@ -129,30 +130,101 @@ const contract = (
         await server.post({ ...keys, fixes: liveFixFactory.buildList(1) })
         const guesser = clientOf(server.url, '192.0.2.1')
         const socket = guesser.view()
-        const wrong = keysFactory.build({ shareCode: keys.shareCode })
-        const statuses = async (...calls: (() => Promise<unknown>)[]) => {
+        const [followed, unseen] = [keys, keysFactory.build()]
+        await server.post({ ...unseen, fixes: liveFixFactory.buildList(1) })
+        const statuses = async (unknown: string, live: string) => {
             const all = []
-            for (const call of calls)
-                all.push(((await call()) as { status: number }).status)
+            for (const call of [
+                () => guesser.get(`/live/${unknown}AAAA`),
+                () => socket.join(`${unknown}BBBB`),
+                () =>
+                    guesser.post({
+                        ...keys,
+                        writeSecret: unknown.repeat(6),
+                        fixes: [],
+                    }),
+                () =>
+                    guesser.post({
+                        ...keys,
+                        shareCode: `${unknown}CCCC`,
+                        fixes: [],
+                    }),
+                () => guesser.get(`/live/${live}`),
+                () => socket.join(live),
+            ])
+                all.push((await call()).status)
             return all
         }
-        const guesses = [
-            () => guesser.get('/live/AAAAAAAA'),
-            () => socket.join('BBBBBBBB'),
-            () => guesser.post({ ...wrong, fixes: [] }),
-            () => guesser.post({ ...keysFactory.build(), fixes: [] }),
-            () => guesser.get(path),
-            () => socket.join(keys.shareCode),
-        ]
-        expect(await statuses(...guesses)).toEqual([
-            404, 404, 403, 200, 200, 200,
-        ])
-        expect(await statuses(...guesses)).toEqual(Array(6).fill(429))
+        const answers = [404, 404, 403, 200, 200, 200]
+        expect(await statuses('2222', followed.shareCode)).toEqual(answers)
+        for (let again = 0; again < 2; again++)
+            expect(await statuses('3333', unseen.shareCode)).toEqual(
+                Array(6).fill(429),
+            )
+        // What it was told before is no guess.
+        expect(await statuses('2222', followed.shareCode)).toEqual(answers)
 
         // A pilot behind the same address still flies, and others still watch.
         expect((await guesser.post({ ...keys, fixes: [] })).status).toBe(200)
         const other = clientOf(server.url, '192.0.2.2')
         expect((await other.get(path)).status).toBe(200)
+    })
+
+    it('by default, refuses nothing at a meet of 150 pilots and 300 viewers behind one address', async () => {
+        const server = await start()
+        const pilots = keysFactory.buildList(150)
+        const viewers = Array.from({ length: 300 }, () => server.view())
+        const statusesOfTwelveEach = async () => {
+            const answers = await Promise.all(
+                viewers.flatMap((viewer, first) =>
+                    Array.from({ length: 12 }, (_, n) =>
+                        viewer.join(pilots[(first + n) % 150].shareCode),
+                    ),
+                ),
+            )
+            return new Set(answers.map(each => each.status))
+        }
+        expect(await statusesOfTwelveEach()).toEqual(new Set([404]))
+        const fixes = liveFixFactory.buildList(1)
+        expect(
+            await Promise.all(
+                pilots.map(each => server.post({ ...each, fixes })),
+            ),
+        ).toEqual(Array(150).fill({ status: 200, body: { stored: 1 } }))
+        await until(() => viewers.every(each => each.fixes.length === 12))
+        expect((await server.get(`/live/${pilots[0].shareCode}`)).status).toBe(
+            200,
+        )
+    })
+
+    it('by default, makes a guesser wait a month on average for one of 10,000 live codes', async () => {
+        const guesser = (await start()).view()
+        const answers = await Promise.all(
+            keysFactory
+                .buildList(2000)
+                .map(each => guesser.join(each.shareCode)),
+        )
+        const perMinute = answers.filter(each => each.status !== 429).length
+        const guesses = CODE_ALPHABET.length ** 8 / 10_000
+        expect(guesses / perMinute / (24 * 60)).toBeGreaterThan(31)
+    })
+
+    it('drops only the bad fixes of a batch, and names them', async () => {
+        const server = await start()
+        const fixes = liveFixFactory.buildList(42)
+        fixes[3].t = Date.now() + HOUR_MS
+        fixes[20].lat = 91
+        expect(await server.post({ ...keys, fixes })).toEqual({
+            status: 200,
+            body: {
+                stored: 40,
+                dropped: [
+                    'fixes[3].t: lies in the future',
+                    expect.stringMatching(/^fixes\[20\]\.lat/),
+                ],
+            },
+        })
+        expect((await server.get(path)).body).toMatchObject(shared(fixes[41]))
     })
 
     it('limits the fixes of one client over all of its codes, and stores none past that', async () => {

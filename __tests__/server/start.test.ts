@@ -50,8 +50,8 @@ describe('clients', () => {
         const { url } = await testServer({ GUESSES_PER_MINUTE: '1' })
         await clientOf(url, '192.0.2.1').get('/live/AAAAAAAA')
         const next = clientOf(url, '192.0.2.2')
-        expect((await next.get('/live/AAAAAAAA')).status).toBe(429)
-        expect((await next.view().join('AAAAAAAA')).status).toBe(429)
+        expect((await next.get('/live/BBBBBBBB')).status).toBe(429)
+        expect((await next.view().join('BBBBBBBB')).status).toBe(429)
     })
 
     it('counts an IPv6 /64 as one, and a mapped IPv4 address as itself', () => {

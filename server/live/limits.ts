@@ -14,11 +14,17 @@ export const clientOf = (address: string): string => {
 
 /** What one client may do in a minute. Each call counts, and throws once that client has done too much. */
 export interface ClientLimits {
-    /** Past the limit a right guess is refused too, or the refusal would tell the two apart. */
-    guess(address: string, missed: boolean): Promise<void>
+    /**
+     * Past the limit a right guess is refused too, or the refusal would tell the two apart. What the client has lately
+     * been told about is no guess, so everyone at a meet may ask for the same codes as often as they like.
+     */
+    guess(address: string, subject: string, missed: boolean): Promise<void>
     /** Anyone can claim a code, so only this keeps one client from filling the disk. */
     write(address: string, fixes: number): Promise<void>
 }
+
+/** Short beside a track's life, so that watching old guesses for a new pilot gains a guesser next to nothing. */
+const REMEMBERED_S = 600
 
 export const limitClients = (
     store: Store,
@@ -39,9 +45,28 @@ export const limitClients = (
                 throw new Refusal(429, `Too many ${name}: wait a minute`)
         }
     }
-    const guess = limit('unknown codes', guessesPerMinute)
+    const countGuess = limit('unknown codes', guessesPerMinute)
+    const answered = store.counter({
+        keyPrefix: 'answered',
+        points: 1,
+        duration: REMEMBERED_S,
+    })
+    const admit = async (address: string, key: string, missed: boolean) => {
+        if (await answered.get(key)) return
+        await countGuess(address, missed ? 1 : 0)
+        await answered.penalty(key)
+    }
+    /** Repeats that arrive together share one verdict. */
+    const admitting = new Map<string, Promise<void>>()
     return {
-        guess: (address, missed) => guess(address, missed ? 1 : 0),
+        guess: (address, subject, missed) => {
+            const key = `${clientOf(address)} ${subject}`
+            const verdict =
+                admitting.get(key) ??
+                admit(address, key, missed).finally(() => admitting.delete(key))
+            admitting.set(key, verdict)
+            return verdict
+        },
         write: limit('fixes', fixesPerMinute),
     }
 }

@@ -44,9 +44,18 @@ export const addLiveRoutes = (
         '/live/fixes',
         { bodyLimit: BATCH_LIMITS.sentBytes },
         async ({ body, ip }) => {
-            const added = await tracks.write(readBatch(unpack(body)), ip)
+            const { dropped, ...batch } = readBatch(
+                unpack(body),
+                tracks.latestAllowedT,
+            )
+            if (dropped.length > 0 && batch.fixes.length === 0)
+                throw new Refusal(400, dropped[0])
+            const added = await tracks.write(batch, ip)
             added.forEach(broadcast)
-            return { stored: added.length }
+            return {
+                stored: added.length,
+                ...(dropped.length > 0 && { dropped }),
+            }
         },
     )
 

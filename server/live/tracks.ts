@@ -16,13 +16,13 @@ export class Tracks {
         private readonly now: () => number,
     ) {}
 
+    /** No fix may be dated later. */
+    get latestAllowedT(): number {
+        return this.now() + FUTURE_SLACK_MS
+    }
+
     /** Stores a batch, and gives its new fixes, latest first. An empty batch only claims the code. */
     async write(batch: LiveBatch, address: string): Promise<FixMessage[]> {
-        const ahead = batch.fixes.findIndex(
-            fix => fix.t > this.now() + FUTURE_SLACK_MS,
-        )
-        if (ahead >= 0)
-            throw new Refusal(400, `fixes[${ahead}].t: lies in the future`)
         await this.authorise(batch, address)
         await this.limits.write(address, batch.fixes.length)
         const added = await this.store.addFixes(
@@ -37,7 +37,7 @@ export class Tracks {
     /** Like `latest`, for a client that may be guessing. */
     async read(shareCode: string, address: string): Promise<FixMessage | null> {
         const latest = await this.latest(shareCode)
-        await this.limits.guess(address, !latest)
+        await this.limits.guess(address, shareCode, !latest)
         return latest
     }
 
@@ -56,7 +56,7 @@ export class Tracks {
             .digest('base64url')
         if ((await this.store.claimOf(shareCode)) === hash) return
         // Any other write shows whether the code is taken, so it is a guess.
-        await this.limits.guess(address, true)
+        await this.limits.guess(address, hash, true)
         if ((await this.store.claim(shareCode, hash)) !== hash)
             throw new Refusal(403, 'This share code belongs to another secret')
     }

@@ -43,11 +43,19 @@ const openDatabase = (dataDir: string): Database.Database => {
 }
 
 /** Writes that arrive together share one transaction, and so one wait for the disk. */
-const groupCommits = (db: Database.Database) => {
+export const groupCommits = (db: Database.Database) => {
     let group: { writes: (() => unknown)[]; done: Promise<unknown[]> } | null
-    const commit = db.transaction((writes: (() => unknown)[]) =>
-        writes.map(write => write()),
-    )
+    const commit = (writes: (() => unknown)[]): unknown[] => {
+        db.exec('BEGIN')
+        try {
+            const results = writes.map(write => write())
+            db.exec('COMMIT')
+            return results
+        } finally {
+            // On a full disk SQLite has rolled back already. The library's own helper would try again, and hide the cause.
+            if (db.inTransaction) db.exec('ROLLBACK')
+        }
+    }
     return async <Result>(write: () => Result): Promise<Result> => {
         if (!group) {
             const writes: (() => unknown)[] = []

@@ -28,6 +28,7 @@ it('gives back any batch to within half a step, with no drift', () => {
             const text = gunzipSync(packBatch({ ...keys, fixes })).toString()
             expect(readBatch(JSON.parse(text))).toEqual({
                 ...keys,
+                dropped: [],
                 fixes: fixes.map(each => ({
                     t: each.t,
                     lat: near(each.lat, 4),

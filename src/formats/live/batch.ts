@@ -15,6 +15,7 @@ const FORMAT_VERSION = 1
 /** Steps to a unit. Finer ones would only pack noise: a position is kept to ±6 m, as good as GNSS, and a distance as it is shown. */
 const STEPS = { t: 1e-3, lat: 1e4, lon: 1e4, altM: 1, distKm: 10 } as const
 type Column = keyof typeof STEPS
+const COLUMNS = Object.keys(STEPS) as Column[]
 
 export const altitudeSchema = z.number().min(-1000).max(20_000).nullable()
 export const distanceSchema = z.number().min(0).max(40_000).nullable()
@@ -48,9 +49,10 @@ const fromDeltas = (deltas: readonly (number | null)[], column: Column) => {
 }
 
 const eachColumn = <Value>(make: (column: Column) => Value) =>
-    Object.fromEntries(
-        (Object.keys(STEPS) as Column[]).map(column => [column, make(column)]),
-    ) as Record<Column, Value>
+    Object.fromEntries(COLUMNS.map(column => [column, make(column)])) as Record<
+        Column,
+        Value
+    >
 
 /** The body of `POST /live/fixes`: gzipped JSON with a column of deltas for each field. */
 export const packBatch = ({ fixes, ...keys }: LiveBatch): Uint8Array =>
@@ -68,14 +70,39 @@ export const packBatch = ({ fixes, ...keys }: LiveBatch): Uint8Array =>
 
 export class TooManyFixes extends Error {}
 
-const packedSchema = keysSchema.extend({
-    version: z.literal(FORMAT_VERSION),
-    ...eachColumn(() => z.array(z.int().nullable())),
-})
-const fixesSchema = z.object({ fixes: z.array(liveFixSchema) })
+const packedSchema = keysSchema
+    .extend({
+        version: z.literal(FORMAT_VERSION),
+        ...eachColumn(() => z.array(z.int().nullable())),
+    })
+    .superRefine((packed, context) => {
+        // With a value missing, there is no telling which values belong together.
+        const length = Math.max(...COLUMNS.map(column => packed[column].length))
+        for (const column of COLUMNS)
+            if (packed[column].length < length)
+                context.addIssue({
+                    code: 'custom',
+                    path: ['fixes', packed[column].length, column],
+                    message: 'is missing',
+                })
+    })
 
-/** Reads a batch's unpacked JSON. Throws `TooManyFixes`, or a ZodError that names the field at fault. */
-export const readBatch = (json: unknown): LiveBatch => {
+export const IN_THE_FUTURE = 'lies in the future'
+
+/** Which fix of a batch a server's complaint is about, if any. */
+export const faultyIndex = (complaint: string): number | null => {
+    const match = /^fixes\[(\d+)\]/.exec(complaint)
+    return match && Number(match[1])
+}
+
+/**
+ * Reads a batch's unpacked JSON. A fix out of range, or after `latestT`, is left out and named in `dropped`.
+ * Throws `TooManyFixes`, or a ZodError that names the field at fault.
+ */
+export const readBatch = (
+    json: unknown,
+    latestT = Infinity,
+): LiveBatch & { dropped: string[] } => {
     // Before the schema, which would look at every value.
     for (const column of Object.values(json ?? {})) {
         if (Array.isArray(column) && column.length > BATCH_LIMITS.fixes) {
@@ -86,15 +113,19 @@ export const readBatch = (json: unknown): LiveBatch => {
     }
     const packed = packedSchema.parse(json)
     const columns = eachColumn(column => fromDeltas(packed[column], column))
-    // The longest, so that a value missing from any other column is named.
-    const length = Math.max(...Object.values(columns).map(each => each.length))
-    return {
-        shareCode: packed.shareCode,
-        writeSecret: packed.writeSecret,
-        ...fixesSchema.parse({
-            fixes: Array.from({ length }, (_, index) =>
-                eachColumn(column => columns[column][index]),
-            ),
-        }),
-    }
+    const fixes: LiveFix[] = []
+    const dropped: string[] = []
+    columns.t.forEach((_, index) => {
+        const { data: fix, error } = liveFixSchema.safeParse(
+            eachColumn(column => columns[column][index]),
+        )
+        if (error) {
+            const [{ path, message }] = error.issues
+            dropped.push(`fixes[${index}].${path.join()}: ${message}`)
+        } else if (fix.t > latestT)
+            dropped.push(`fixes[${index}].t: ${IN_THE_FUTURE}`)
+        else fixes.push(fix)
+    })
+    const { shareCode, writeSecret } = packed
+    return { shareCode, writeSecret, fixes, dropped }
 }
