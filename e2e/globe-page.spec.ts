@@ -1,9 +1,9 @@
 import { elevenHoursOverMountains } from '../tools/globe/long-flight'
-import { sceneryOf } from '../tools/globe/scenery'
 import { stageGlobe } from '../tools/globe/stage'
 import { type Page, expect, test } from '@playwright/test'
 import { SLOW, readPicture, settles } from './support/globe'
 import { TWO_THERMALS, trackOfLegs } from '../fixtures/profiles'
+import { partyOf, sceneryOf } from '../tools/globe/scenery'
 
 test.use({
     viewport: { width: 260, height: 260 },
@@ -40,9 +40,12 @@ test('from a file and offline, an 11-hour flight is drawn over its terrain, and 
     )
     const markup = '<img src=x onerror="document.title=1">'
     const scenery = await elevenHoursOverMountains(markup)
-    const kml = scenery.kml.replace('Take-off', '&lt;b&gt;Hill&lt;/b&gt;')
+    scenery.flights.text = scenery.flights.text.replace(
+        'Take-off',
+        '&lt;b&gt;Hill&lt;/b&gt;',
+    )
 
-    const stage = await stageGlobe(page, { ...scenery, kml })
+    const stage = await stageGlobe(page, scenery)
     expect(await stage.outcome).toEqual({ type: 'drawn' })
     const picture = await look(page)
     expect(picture.land).toBeGreaterThan(0.3)
@@ -104,6 +107,63 @@ test('a flight under coarse ground still shows, rests without frames, and follow
     ).toBeGreaterThan(0.1)
     await stage.show({ framing: 1 })
     expect(await labelGap(page)).toEqual(first)
+
+    // Turned by a finger and then with the phone, the flight fills the new shape.
+    await touch([100], [110])
+    await page.setViewportSize({ width: 520, height: 200 })
+    await expect(async () => {
+        const { length, angle } = await labelGap(page)
+        expect(Math.abs(length * Math.cos(angle))).toBeGreaterThan(250)
+    }).toPass({ timeout: 40_000 })
+    // The route starts at the take-off and ends at the landing, yet no name hides another.
+    const boxes = await Promise.all(
+        ['Take-off', 'Start', 'TP1', 'TP2', 'TP3', 'Finish', 'Landing'].map(
+            async name => {
+                await expect(page.getByText(name)).toBeVisible()
+                await expect(page.getByText(name)).toBeInViewport({
+                    ratio: 0.9,
+                })
+                return (await page.getByText(name).boundingBox())!
+            },
+        ),
+    )
+    const clashes = boxes.flatMap((a, i) =>
+        boxes
+            .slice(0, i)
+            .filter(
+                b =>
+                    Math.abs(a.y - b.y) < a.height &&
+                    a.x < b.x + b.width &&
+                    b.x < a.x + a.width,
+            ),
+    )
+    expect(clashes).toEqual([])
+})
+
+test('several pilots fly by the clock or from their take-offs, each with a name', async ({
+    page,
+}) => {
+    const early = trackOfLegs(TWO_THERMALS)
+    const late = { ...early, t: early.t.map(t => t + 600_000) }
+    const stage = await stageGlobe(page, {
+        ...(await sceneryOf(early, [])),
+        flights: partyOf({ Anna: early, '<b>Ben</b>': late }),
+    })
+    expect(await stage.outcome).toEqual({ type: 'drawn' })
+    const leadPx = async () => {
+        await settles(page)
+        const [anna, ben] = await Promise.all(
+            ['Anna', '<b>Ben</b>'].map(async name => {
+                const { x, width } = (await page.getByText(name).boundingBox())!
+                return x + width / 2
+            }),
+        )
+        return Math.abs(anna - ben)
+    }
+    await stage.show({ seek: { serial: 1, t: early.t[0] + 650_000 } })
+    expect(await leadPx()).toBeGreaterThan(10)
+    await stage.show({ lineUp: { shiftsMs: [0, 600_000], leader: 1 } })
+    expect(await leadPx()).toBeLessThan(1)
 })
 
 test('a log with no heights lies on the ground, across the date line too', async ({
@@ -120,10 +180,8 @@ test('a log with no heights lies on the ground, across the date line too', async
 
 test('a damaged KML is named as the cause', async ({ page }) => {
     const scenery = await sceneryOf(trackOfLegs(TWO_THERMALS), [])
-    const stage = await stageGlobe(page, {
-        ...scenery,
-        kml: scenery.kml.slice(0, 5000),
-    })
+    scenery.flights.text = scenery.flights.text.slice(0, 5000)
+    const stage = await stageGlobe(page, scenery)
     expect(await stage.outcome).toMatchObject({
         fault: 'error',
         message: 'The flight’s KML is damaged.',

@@ -2,10 +2,12 @@ import { Relief } from './land/relief'
 import { decodeSheet } from '@vario/formats/globe/sheet'
 import { messageOf } from '@vario/utils/errors'
 import { readKml } from './flight/read-kml'
+import { readParty } from './flight/party'
 import { startViewer } from './viewer'
 import worldUri from '../assets/globe/world.jpg'
 import type {
     GlobeFault,
+    GlobeFlights,
     GlobeView,
     SheetAddress,
     Survey,
@@ -40,16 +42,24 @@ const loadWorld = async (): Promise<ImageBitmap> => {
     return createImageBitmap(image)
 }
 
-const open = async (surveys: Survey[]): Promise<void> => {
+const open = async (
+    format: GlobeFlights['format'],
+    surveys: Survey[],
+): Promise<void> => {
     const world = loadWorld()
-    const flight = readKml(pieces.splice(0).join(''))
-    const { fixes, route, marks, hasHeights } = flight
-    const relief = new Relief(askForSheet, surveys, hasHeights ? fixes : [])
-    if (!hasHeights) {
+    const text = pieces.splice(0).join('')
+    const flights = format === 'kml' ? [readKml(text)] : readParty(text)
+    const relief = new Relief(
+        askForSheet,
+        surveys,
+        flights.flatMap(({ hasHeights, fixes }) => (hasHeights ? fixes : [])),
+    )
+    for (const { fixes, route, marks, hasHeights } of flights) {
+        if (hasHeights) continue
         for (const place of [...fixes, ...route, ...marks])
             place.altM = (await relief.heightAt(place)) + DRAPE_M
     }
-    applyView = startViewer(createScene(canvas), flight, relief, await world)
+    applyView = startViewer(createScene(canvas), flights, relief, await world)
     applyView(view)
 }
 
@@ -67,10 +77,10 @@ listenToApp(message => {
         case 'view':
             view = message.view
             return applyView?.(view)
-        case 'kml':
-            return pieces.push(message.piece)
+        case 'piece':
+            return pieces.push(message.text)
         case 'open':
-            return open(message.surveys)
+            return open(message.format, message.surveys)
         case 'heights':
             awaited.get(message.id)?.(decodeSheet(message.samples))
             return awaited.delete(message.id)

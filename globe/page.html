@@ -34,7 +34,6 @@
             #labels div {
                 position: absolute;
                 bottom: 100%;
-                margin-bottom: 14px;
                 padding: 0 6px;
                 border-radius: 6px;
                 white-space: nowrap;
@@ -45,15 +44,15 @@
             #labels div::after {
                 content: '';
                 position: absolute;
-                top: 100%;
-                left: calc(50% - 1px);
+                z-index: -1;
+                top: calc(100% + min(0px, var(--stem)));
+                left: calc(50% - 1px + var(--foot));
                 width: 2px;
-                height: 14px;
+                height: max(var(--stem), -1 * var(--stem));
                 background: inherit;
             }
-            #labels .turnpoint {
+            #labels .coloured {
                 color: #141414;
-                background: #ffd600;
             }
         </style>
     </head>

@@ -19,34 +19,46 @@ const LONGEST_FRAME_S = 1
 /** Cesium learns in one frame which tiles the next one needs. */
 const SETTLING_FRAMES = 2
 
-/** Shows a flight, and gives a function that applies the app's view. Frames are drawn only while something changes. */
+/** Shows flights, and gives a function that applies the app's view. Frames are drawn only while something changes. */
 export const startViewer = (
     scene: Scene,
-    flight: GlobeFlight,
+    flights: readonly GlobeFlight[],
     relief: Relief,
     world: ImageBitmap,
 ): ((view: GlobeView) => void) => {
-    const path = new FlightPath(thinFixes(flight.fixes))
+    const paths = flights.map(({ fixes }) => new FlightPath(thinFixes(fixes)))
+    const tracks = paths.map(({ fixes }) => fixes)
     scene.terrainProvider = terrainOf(relief)
-    scene.imageryLayers.add(
-        new ImageryLayer(imageryOf(relief, world, path.fixes)),
-    )
+    scene.imageryLayers.add(new ImageryLayer(imageryOf(relief, world, tracks)))
     const setTheme = addAir(scene)
-    const showFlight = drawFlight(scene, flight, path)
+    const drawings = flights.map((flight, i) =>
+        drawFlight(scene, flight, paths[i]),
+    )
     const placeLabels = addLabels(
         scene,
         document.getElementById('labels')!,
-        flight.marks,
+        flights.flatMap(({ pilot, marks }) => pilot ?? marks),
     )
-    const camera = new OrbitCamera(scene, path, relief)
+    const camera = new OrbitCamera(scene, tracks, relief)
 
     let view: GlobeView | undefined
-    let t = path.startT
+    let t = 0
+    let startT = 0
+    let endT = 0
     let lastFrameMs: number | null = null
     let reportedMs = 0
     let framesDue = 0
     let isFrameAsked = false
     let isDrawn = false
+
+    const shiftOf = (flight: number): number =>
+        view?.lineUp?.shiftsMs[flight] ?? 0
+
+    /** The followed flight, and its own time. */
+    const leader = (): [FlightPath, number] => {
+        const flight = view?.lineUp?.leader ?? 0
+        return [paths[flight], t + shiftOf(flight)]
+    }
 
     /** Moves the clock on, and gives the real seconds that have passed. */
     const play = ({ speed, seek }: GlobeView, nowMs: number): number => {
@@ -54,8 +66,8 @@ export const startViewer = (
             LONGEST_FRAME_S,
             (nowMs - (lastFrameMs ?? nowMs)) / 1000,
         )
-        t = Math.min(path.endT, t + 1000 * elapsedS * speed)
-        if (t === path.endT || nowMs - reportedMs >= REPORT_MS) {
+        t = Math.min(endT, t + 1000 * elapsedS * speed)
+        if (t === endT || nowMs - reportedMs >= REPORT_MS) {
             reportedMs = nowMs
             tellApp({ type: 'time', t, serial: seek.serial })
         }
@@ -65,16 +77,14 @@ export const startViewer = (
     const drawFrame = (nowMs: number): void => {
         isFrameAsked = false
         if (!view) return
-        const isPlaying = isDrawn && view.speed > 0 && t < path.endT
+        const isPlaying = isDrawn && view.speed > 0 && t < endT
         const elapsedS = isPlaying ? play(view, nowMs) : 0
         lastFrameMs = isPlaying ? nowMs : null
         fitCanvas(scene)
-        camera.update(t, view.speed, elapsedS)
-        showFlight(
-            t,
-            view.camera,
-            view.camera === 'overview' && t === path.startT,
-        )
+        camera.update(...leader(), view.speed, elapsedS)
+        const isWhole = view.camera === 'overview' && t === startT
+        for (const [i, show] of drawings.entries())
+            show(t + shiftOf(i), view.camera, isWhole)
 
         renderScene(scene, isDrawn || framesDue === 1, !isPlaying)
         placeLabels()
@@ -105,22 +115,21 @@ export const startViewer = (
     }
 
     addGestures(scene.canvas, camera, redraw)
-    window.addEventListener('resize', () => {
-        fitCanvas(scene)
-        if (view && !camera.isTouched) camera.reset(view.camera, t)
-        redraw()
-    })
+    window.addEventListener('resize', redraw)
 
     return next => {
-        if (next.seek.serial !== view?.seek.serial)
-            t = Math.min(path.endT, Math.max(path.startT, next.seek.t))
+        const last = view
+        view = next
+        startT = Math.min(...paths.map((path, i) => path.startT - shiftOf(i)))
+        endT = Math.max(...paths.map((path, i) => path.endT - shiftOf(i)))
+        if (next.seek.serial !== last?.seek.serial)
+            t = Math.min(endT, Math.max(startT, next.seek.t))
         fitCanvas(scene)
-        if (next.camera !== view?.camera || next.framing !== view.framing)
-            camera.reset(next.camera, t)
+        if (next.camera !== last?.camera || next.framing !== last.framing)
+            camera.reset(next.camera, ...leader())
         setTheme(next.dark)
         document.body.style.setProperty('--ground', next.ground)
         document.body.style.setProperty('--ink', next.ink)
-        view = next
         redraw()
     }
 }

@@ -10,6 +10,8 @@ import { curtainUnder, lineThrough } from './lines'
 const ROUTE_STEP_M = 2000
 /** While following, the curtain and the hint of the way ahead reach this far. */
 const NEARBY_S = 240
+/** Among several pilots, each draws a bold line this far back. */
+const TRAIL_S = 900
 /** A start so early that no part of the flight has faded. */
 const LONG_AGO_S = -1e6
 
@@ -48,9 +50,11 @@ export const drawFlight = (
               ),
           )
         : []
-    const wing = createWing()
+    const { pilot } = flight
+    const wing = createWing(pilot && path.fixes[0].color)
     const layers = [
-        curtainUnder(path.fixes, veiled),
+        // Several curtains would hide each other's tracks.
+        ...(pilot ? [] : [curtainUnder(path.fixes, veiled)]),
         ...routeLines,
         // What is still to come, or hidden behind a ridge.
         track(
@@ -78,6 +82,11 @@ export const drawFlight = (
         hinted.toS = follows ? nowS + NEARBY_S : endS
         // From close by, a leg is only a stray line across the sky.
         for (const line of routeLines) line.show = !follows
+        if (pilot) {
+            // A whole day of several tracks would hide who is where now.
+            flown.fromS = isWhole ? LONG_AGO_S : nowS - TRAIL_S
+            Object.assign(pilot, path.placeAt(t))
+        }
         wing.show = !isWhole
         placeWing(wing, path, t, scene.camera.positionWC, follows ? 1 : 0.5)
     }

@@ -9,38 +9,68 @@ import {
 } from 'cesium'
 
 const HEIGHT_PX = 20
+const STEM_PX = 14
 /** Just inside the Earth, even at the poles. */
 const EARTH = new BoundingSphere(Cartesian3.ZERO, 6_350_000)
 
-/** Adds the marks' names, and gives a function that moves them with the camera. Of two that collide, the first shows. */
+interface Box {
+    x: number
+    y: number
+    width: number
+}
+
+const collide = (a: Box, b: Box): boolean =>
+    Math.abs(a.x - b.x) < (a.width + b.width) / 2 + 2 &&
+    Math.abs(a.y - b.y) < HEIGHT_PX
+
+/**
+ * Adds the marks' names, and gives a function that moves them with the camera and with their marks.
+ * One that would cover an earlier one stands above it, on a longer stem, or hangs below where the view ends.
+ */
 export const addLabels = (
     scene: Scene,
     layer: HTMLElement,
     marks: readonly Mark[],
 ): (() => void) => {
-    const labels = marks.map(mark => {
+    const labels = marks.map((mark, i) => {
         const element = layer.appendChild(document.createElement('div'))
         element.textContent = mark.name
-        element.classList.toggle('turnpoint', mark.isTurnpoint)
-        return { element, point: pointOf(mark), width: element.offsetWidth }
+        // A long stem passes behind the labels under it.
+        element.style.zIndex = String(marks.length - i)
+        if (mark.color) {
+            element.classList.add('coloured')
+            element.style.background = mark.color
+        }
+        return { element, mark, width: element.offsetWidth }
     })
     return () => {
         const horizon = new Occluder(EARTH, scene.camera.positionWC)
-        const placed: { x: number; y: number; width: number }[] = []
-        for (const { element, point, width } of labels) {
+        const viewWidth = scene.canvas.clientWidth
+        const placed: Box[] = []
+        for (const { element, mark, width } of labels) {
+            const point = pointOf(mark)
             const at = SceneTransforms.worldToWindowCoordinates(scene, point)
-            const isShown =
-                at &&
-                horizon.isPointVisible(point) &&
-                placed.every(
-                    other =>
-                        Math.abs(other.x - at.x) > (other.width + width) / 2 ||
-                        Math.abs(other.y - at.y) > HEIGHT_PX,
-                )
-            element.style.visibility = isShown ? 'visible' : 'hidden'
-            if (!isShown) continue
-            placed.push({ x: at.x, y: at.y, width })
-            element.style.transform = `translate(${at.x - width / 2}px, ${at.y}px)`
+            element.style.visibility = 'hidden'
+            if (!at || at.x < 0 || at.x > viewWidth) continue
+            if (!horizon.isPointVisible(point)) continue
+
+            const x = Math.min(viewWidth - width / 2, Math.max(width / 2, at.x))
+            const box = { x, y: at.y - STEM_PX, width }
+            const blocker = (): Box | undefined =>
+                placed.find(other => collide(box, other))
+            if (mark.isOptional && blocker()) continue
+            for (let other; (other = blocker());)
+                box.y = other.y - HEIGHT_PX - 1
+            if (box.y < HEIGHT_PX) {
+                box.y = at.y + STEM_PX + HEIGHT_PX
+                for (let other; (other = blocker());)
+                    box.y = other.y + HEIGHT_PX + 1
+            }
+            placed.push(box)
+            element.style.visibility = 'visible'
+            element.style.transform = `translate(${x - width / 2}px, ${box.y}px)`
+            element.style.setProperty('--stem', `${at.y - box.y}px`)
+            element.style.setProperty('--foot', `${at.x - x}px`)
         }
     }
 }

@@ -14,7 +14,10 @@ export interface Fix extends Place {
 
 export interface Mark extends Place {
     name: string
-    isTurnpoint: boolean
+    /** Of its label, as `#rrggbb`; otherwise the theme's. */
+    color?: string
+    /** Its label gives way to any other. */
+    isOptional?: boolean
 }
 
 export interface GlobeFlight {
@@ -24,9 +27,12 @@ export interface GlobeFlight {
     route: Place[]
     routeColor: number
     marks: Mark[]
+    /** Among several flights: the label that goes with the wing. */
+    pilot?: Mark
 }
 
 const WHITE = 0xffffffff
+const TURNPOINT = '#ffd600'
 
 const all = (parent: Element | Document | null, tag: string): Element[] => [
     ...(parent?.getElementsByTagName(tag) ?? []),
@@ -81,7 +87,9 @@ export const readKml = (text: string): GlobeFlight => {
             .map(placemark => ({
                 ...placeOf(tuplesOf(placemark)[0]),
                 name: textOf(placemark, 'name'),
-                isTurnpoint: placemark.id.startsWith('turnpoint'),
+                color: placemark.id.startsWith('turnpoint')
+                    ? TURNPOINT
+                    : undefined,
             })),
     }
 }

@@ -16,6 +16,7 @@ const CELLS = 14
 /** Colours are `aabbggrr`. */
 const CLOTH = 0xff00d6ff
 const NOSE = 0xff2b35e8
+const WHITE = 0xffffffff
 const RIGGING = 0xff302820
 /** The wing is drawn larger than life, at this share of its distance, so that it shows from any range. */
 const SCALE_PER_M = 1 / 16
@@ -29,7 +30,7 @@ const canopy = (span: number, chord: number): Point => [
     0.85 * Math.cos(span * 1.05) + 0.08 * Math.sin(Math.PI * chord ** 0.6),
 ]
 
-const shapeOfWing = (): Quad[] => {
+const shapeOfWing = (cloth: number, nose: number): Quad[] => {
     const quads: Quad[] = []
     const chords = [0, 0.22, 0.55, 1]
     for (let cell = 0; cell < CELLS; cell++) {
@@ -40,7 +41,7 @@ const shapeOfWing = (): Quad[] => {
                 canopy(span, chords[i - 1]),
                 canopy(span, chords[i]),
             ])
-            quads.push([corners, isTip || i === 1 ? NOSE : CLOTH])
+            quads.push([corners, isTip || i === 1 ? nose : cloth])
         }
     }
     const strut = (from: Point, to: Point, width: number): void => {
@@ -63,8 +64,9 @@ const shapeOfWing = (): Quad[] => {
     return quads
 }
 
-export const createWing = (): Primitive => {
-    const quads = shapeOfWing()
+/** In a pilot's own colour, or else in yellow and red. */
+export const createWing = (own?: number): Primitive => {
+    const quads = own ? shapeOfWing(own, WHITE) : shapeOfWing(CLOTH, NOSE)
     const colors = quads.flatMap(([corners, color]) => corners.map(() => color))
     return createMesh(
         {

@@ -80,11 +80,11 @@ const drawShadow = (
     context.stroke()
 }
 
-/** The world picture from afar, and shaded relief with the track's shadow from close by. */
+/** The world picture from afar, and shaded relief with the tracks' shadows from close by. */
 export const imageryOf = (
     relief: Relief,
     world: CanvasImageSource & { width: number },
-    fixes: readonly Fix[],
+    tracks: readonly (readonly Fix[])[],
 ): ImageryProvider => {
     // The one provider of Cesium's that draws its tiles itself.
     const provider = new GridImageryProvider({})
@@ -115,7 +115,8 @@ export const imageryOf = (
             Math.min(1, share),
         )
         context.putImageData(image, 0, 0)
-        if (level >= SHADOW_LEVEL) drawShadow(context, bounds, fixes)
+        if (level >= SHADOW_LEVEL)
+            for (const fixes of tracks) drawShadow(context, bounds, fixes)
         return canvas
     }
     return Object.defineProperties(provider, {

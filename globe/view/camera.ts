@@ -1,5 +1,6 @@
 import type { CameraMode } from '@vario/formats/globe/messages'
 import type { FlightPath } from '../flight/path'
+import type { Place } from '../flight/read-kml'
 import type { Relief } from '../land/relief'
 import { pointOf } from '../cesium/mesh'
 import { spreadIndices } from '@vario/engine/analysis/series'
@@ -22,6 +23,9 @@ const COURSE_S = 90
 /** Slower than this over the ground, the pilot is climbing or soaring, and the camera holds its heading. */
 const GLIDE_MS = 4
 const TURN_PER_S = 0.6
+const PLACES_FRAMED = 2000
+/** Zoomed in to this share of the overview's range, the pilot is looking at a detail. */
+const CLOSE_UP = 0.6
 const RADIANS_PER_PX = 0.006
 
 /** The overview and the follow camera: an orbit about the flight, or about the pilot. */
@@ -32,32 +36,52 @@ export class OrbitCamera {
     private offset = 0
     /** How far the ground has lifted the view. */
     private lift = 0
-    isTouched = false
+    private readonly places: Place[]
+    /** The overview's own range, and the shape of the view that it was found for. */
+    private fitted?: { rangeM: number; aspect: number }
 
     constructor(
         private readonly scene: Scene,
-        private readonly path: FlightPath,
+        tracks: readonly (readonly Place[])[],
         private readonly relief: Relief,
-    ) {}
+    ) {
+        this.places = tracks.flatMap(fixes =>
+            spreadIndices(fixes.length, PLACES_FRAMED).map(i => fixes[i]),
+        )
+    }
 
-    reset(mode: CameraMode, t: number): void {
-        const { fixes } = this.path
+    reset(mode: CameraMode, path: FlightPath, t: number): void {
         this.mode = mode
         // A little from the side, where the height of the track shows.
         this.offset = 0.4
-        this.isTouched = false
+        this.fitted = undefined
         this.orbit =
             mode === 'follow'
                 ? {
                       ...FOLLOW,
-                      target: this.path.placeAt(t),
-                      heading:
-                          this.path.courseAt(t, COURSE_S).heading + this.offset,
+                      target: path.placeAt(t),
+                      heading: path.courseAt(t, COURSE_S).heading + this.offset,
                   }
-                : frameAll(
-                      spreadIndices(fixes.length, 2000).map(i => fixes[i]),
-                      viewSpread(this.scene),
-                  )
+                : this.fit()
+    }
+
+    private fit(): Orbit {
+        const spread = viewSpread(this.scene)
+        const orbit = frameAll(this.places, spread)
+        this.fitted = { rangeM: orbit.rangeM, aspect: spread.x / spread.y }
+        return orbit
+    }
+
+    /** After the phone was turned, frames the flights anew, unless the pilot has moved in on a part of them. */
+    private refit(): void {
+        const { orbit, fitted } = this
+        const { x, y } = viewSpread(this.scene)
+        if (
+            fitted &&
+            fitted.aspect !== x / y &&
+            orbit.rangeM > CLOSE_UP * fitted.rangeM
+        )
+            this.orbit = this.fit()
     }
 
     turn(rightPx: number, downPx: number): void {
@@ -92,8 +116,9 @@ export class OrbitCamera {
     }
 
     /** `elapsedS` is the real time since the last frame of a running playback, and 0 while paused. */
-    update(t: number, speed: number, elapsedS: number): void {
-        const { orbit, path } = this
+    update(path: FlightPath, t: number, speed: number, elapsedS: number): void {
+        this.refit()
+        const { orbit } = this
         if (this.mode === 'follow') {
             // Zoomed in close, the camera must stay with the wing round each circle.
             orbit.target = path.meanPlaceAt(t, Math.min(25, orbit.rangeM / 40))

@@ -20,10 +20,6 @@ export const addGestures = (
     onMove: () => void,
 ): void => {
     const pointers = new Map<number, PointerEvent>()
-    const moved = (): void => {
-        camera.isTouched = true
-        onMove()
-    }
     canvas.onpointerdown = event => {
         canvas.setPointerCapture(event.pointerId)
         pointers.set(event.pointerId, event)
@@ -44,17 +40,17 @@ export const addGestures = (
             camera.pan(right / 2, down / 2)
         } else if (event.shiftKey || event.buttons > 1) camera.pan(right, down)
         else camera.turn(right, down)
-        moved()
+        onMove()
     }
     canvas.onwheel = event => {
         event.preventDefault()
         camera.zoom(Math.exp(-event.deltaY / 400))
-        moved()
+        onMove()
     }
     canvas.onkeydown = event => {
         if (!KEYS[event.key]) return
         KEYS[event.key](camera)
-        moved()
+        onMove()
     }
     canvas.oncontextmenu = event => event.preventDefault()
 }

@@ -1,8 +1,11 @@
 import { ElevationStore } from '@vario/engine/terrain/elevation-store'
+import type { GlobeFlights } from '@vario/formats/globe/messages'
+import { PILOT_COLORS } from '@vario/utils/pilot-colors'
 import type { Staged } from './stage'
 import type { Tile } from '@vario/types/terrain'
 import type { Track } from '@vario/types/flight'
 import { buildProfile } from '@vario/engine/analysis/profile'
+import { encodeParty } from '@vario/formats/globe/party'
 import { estimateScore } from '@vario/engine/scoring/solve'
 import { finishJob } from '@vario/engine/job'
 import { openBundle } from '@vario/formats/hgt/bundle'
@@ -28,10 +31,27 @@ export const sceneryOf = async (
     const profile = finishJob(buildProfile(track, () => 48))
     const score = finishJob(estimateScore(track))
     return {
-        kml: finishJob(
-            scoredFlightKml({ name, description: name, profile }, score),
-        ),
+        flights: {
+            format: 'kml',
+            text: finishJob(
+                scoredFlightKml({ name, description: name, profile }, score),
+            ),
+        },
         store,
         surveys: surveysOf(tiles.map(tile => finishJob(describeTile(tile)))),
     }
 }
+
+/** Several clean tracks, as the app hands them to the globe. */
+export const partyOf = (tracks: Record<string, Track>): GlobeFlights => ({
+    format: 'party',
+    text: finishJob(
+        encodeParty(
+            Object.entries(tracks).map(([name, track], i) => ({
+                name,
+                color: PILOT_COLORS[i],
+                profile: finishJob(buildProfile(track, () => 48)),
+            })),
+        ),
+    ),
+})

@@ -6,6 +6,7 @@ import { openingMessages } from '@vario/formats/globe/opening'
 import { pathToFileURL } from 'node:url'
 import type {
     FromGlobe,
+    GlobeFlights,
     GlobeView,
     Survey,
     ToGlobe,
@@ -18,7 +19,7 @@ import {
 import { emptyGrid, sampleGrid } from '@vario/engine/terrain/height-grid'
 
 export interface Staged {
-    kml: string
+    flights: GlobeFlights
     store: ElevationStore
     surveys: Survey[]
 }
@@ -39,7 +40,7 @@ const buildPage = (): string => {
 /** Loads the globe from its file, and plays the app's part as Android's WebView passes it on. */
 export const stageGlobe = async (
     page: Page,
-    { kml, store, surveys }: Staged,
+    { flights, store, surveys }: Staged,
 ): Promise<Stage> => {
     let view: GlobeView = {
         dark: false,
@@ -63,7 +64,7 @@ export const stageGlobe = async (
         const message: FromGlobe = JSON.parse(text)
         heard.push(message)
         if (message.type === 'ready') {
-            for (const each of openingMessages(view, kml, surveys))
+            for (const each of openingMessages(view, flights, surveys))
                 await send(each)
         } else if (message.type === 'heights') {
             const grid = emptyGrid(

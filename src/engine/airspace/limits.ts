@@ -11,6 +11,8 @@ const PRESSURE_ERROR_M = 300
 
 export type Heights = Pick<FlightState, 'altitudeM' | 'baroAltM'>
 
+export type Sighting = Heights & Pick<FlightState, 'clockS'>
+
 const firstKnown = (
     wanted: number | null,
     other: number | null,
@@ -29,9 +31,9 @@ const HEIGHT_LIFETIME_S = 10
 
 /** Bridges a dropped GNSS height on a phone without a barometer, which would alert all that is above and below. */
 export class RecentHeights {
-    private last: FlightState | null = null
+    private last: Sighting | null = null
 
-    at(state: FlightState): Heights {
+    at(state: Sighting): Heights {
         if (state.altitudeM !== null || state.baroAltM !== null)
             this.last = state
         return this.last && state.clockS - this.last.clockS <= HEIGHT_LIFETIME_S

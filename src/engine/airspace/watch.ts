@@ -18,6 +18,7 @@ import type { Ground, GroundSource, LatLon } from '@vario/types/geo'
 import {
     type Heights,
     RecentHeights,
+    type Sighting,
     clearanceFrom,
     heightsByRef,
 } from './limits'
@@ -69,7 +70,7 @@ interface Candidate {
 }
 
 /** A metre of height counts double, as in the alert's own margins. */
-const gapOf = (sidewaysM: number, verticalM: number): number =>
+export const gapOf = (sidewaysM: number, verticalM: number): number =>
     Math.hypot(sidewaysM, 2 * verticalM)
 
 const urgency = (a: AirspaceAlert, b: AirspaceAlert): number =>
@@ -124,7 +125,9 @@ export class AirspaceWatch implements AirspaceRules {
     }
 
     /** The alerts that hold now, the most urgent first. Without a position there are none, and no approach ends. */
-    update(state: FlightState): AirspaceAlert[] {
+    update(
+        state: Sighting & Pick<FlightState, 'position' | 't'>,
+    ): AirspaceAlert[] {
         const { position, clockS } = state
         if (!position) return []
         const recent = this.heights.at(state)

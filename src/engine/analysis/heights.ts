@@ -13,7 +13,7 @@ const JOLT_MS = 15
 const SETTLE_MS = 10_000
 
 /** A barometer that is absent is often logged as one constant value. */
-function* isAlive(heights: Float64Array): Job<boolean> {
+export function* isAlive(heights: Float64Array): Job<boolean> {
     let known = 0
     let first = NaN
     let varies = false

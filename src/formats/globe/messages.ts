@@ -29,13 +29,28 @@ export interface GlobeView {
     speed: number
     /** A new `serial` moves the page's clock to `t`, in epoch milliseconds. */
     seek: { serial: number; t: number }
+    /** For several flights. */
+    lineUp?: LineUp
 }
 
-/** After `ready` come a `view`, the KML in pieces, and `open`. */
+export interface LineUp {
+    /** What is added to the clock to give each flight's own time. */
+    shiftsMs: readonly number[]
+    /** The flight that the camera follows. */
+    leader: number
+}
+
+/** One flight as its KML, or several as `encodeParty` writes them. */
+export interface GlobeFlights {
+    format: 'kml' | 'party'
+    text: string
+}
+
+/** After `ready` come a `view`, the flights in pieces, and `open`. */
 export type ToGlobe =
     | { type: 'view'; view: GlobeView }
-    | { type: 'kml'; piece: string }
-    | { type: 'open'; surveys: Survey[] }
+    | { type: 'piece'; text: string }
+    | { type: 'open'; format: GlobeFlights['format']; surveys: Survey[] }
     | { type: 'heights'; id: number; samples: string }
 
 export type GlobeFault = 'no-webgl' | 'lost' | 'error'

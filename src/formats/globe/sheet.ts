@@ -3,7 +3,7 @@ import type { HeightGrid } from '@vario/types/terrain'
 import type { Job } from '@vario/engine/job'
 import type { SheetAddress } from './messages'
 import { eachIndex } from '@vario/engine/analysis/series'
-import { fromByteArray, toByteArray } from 'base64-js'
+import { decodeBytes, encodeBytes } from './base64'
 
 /** Samples along a sheet's side. At 1200 a degree, a sheet is one block of the elevation store. */
 export const SHEET_SIDE = 120
@@ -20,9 +20,6 @@ export const sheetBounds = ({
     south: 90 - ((row + 1) * SHEET_SIDE - 1) / perDegree,
 })
 
-/** A multiple of three, so that the pieces of base64 join up. */
-const BYTES_PER_STEP = 3000
-
 /** As base64 of 16-bit samples: twice the height, plus one for water. Unknown ground is drawn at sea level. */
 export function* encodeSheet({
     heights,
@@ -34,17 +31,11 @@ export function* encodeSheet({
         i => (samples[i] = Math.round(heights[i] || 0) * 2 + water[i]),
         2000,
     )
-    const bytes = new Uint8Array(samples.buffer)
-    let text = ''
-    for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
-        text += fromByteArray(bytes.subarray(at, at + BYTES_PER_STEP))
-        yield
-    }
-    return text
+    return yield* encodeBytes(samples.buffer)
 }
 
 export const decodeSheet = (text: string): Int16Array =>
-    new Int16Array(toByteArray(text).buffer)
+    new Int16Array(decodeBytes(text))
 
 export const heightOf = (sample: number): number => sample >> 1
 export const waterOf = (sample: number): number => sample & 1

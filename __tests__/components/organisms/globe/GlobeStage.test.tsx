@@ -17,7 +17,7 @@ const { posted } = jest.requireMock<{ posted: string[] }>(
 
 const content = {
     pageUri: 'file:///cache/page.html',
-    kml: '<kml>é𝄞'.repeat(40_000),
+    flights: { format: 'kml', text: '<kml>é𝄞'.repeat(40_000) } as const,
     surveys: [],
     missingTiles: [],
 }
@@ -60,8 +60,8 @@ it('hands the flight over in pieces, and again at the same moment after the WebV
     expect(posted).toEqual([])
     const first = await loadPage()
     expect(
-        first.map(each => (each.type === 'kml' ? each.piece : '')).join(''),
-    ).toBe(content.kml)
+        first.map(each => (each.type === 'piece' ? each.text : '')).join(''),
+    ).toBe(content.flights.text)
     expect(Math.max(...posted.map(text => text.length))).toBeLessThan(256_000)
     expect(screen.queryByText('Raising the terrain…')).toBeNull()
 

@@ -4,12 +4,16 @@ import { importedTiles } from '@vario/services/local/terrain-tiles'
 import { locateGlobePage } from '@vario/services/device/globe-page'
 import { runJob } from '@vario/services/core/jobs'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
+import type {
+    GlobeFlights,
+    SheetAddress,
+    Survey,
+} from '@vario/formats/globe/messages'
 import {
     SHEET_SIDE,
     encodeSheet,
     sheetBounds,
 } from '@vario/formats/globe/sheet'
-import type { SheetAddress, Survey } from '@vario/formats/globe/messages'
 import { bundledTiles, elevation } from '@vario/services/data/terrain/elevation'
 import { positionOf, spreadIndices } from '@vario/engine/analysis/series'
 import { surveysOf, unsurveyedTiles } from '@vario/engine/terrain/surveys'
@@ -19,7 +23,7 @@ const PLACES_CHECKED = 400
 
 export interface GlobeContent {
     pageUri: string
-    kml: string
+    flights: GlobeFlights
     surveys: Survey[]
     /** The tiles under the flight for which there is only coarse terrain. */
     missingTiles: string[]
@@ -41,7 +45,7 @@ export const loadGlobeContent = async (
     )
     return {
         pageUri,
-        kml,
+        flights: { format: 'kml', text: kml },
         surveys,
         missingTiles: unsurveyedTiles(surveys, places),
     }

@@ -61,9 +61,9 @@ export class GlobeSession {
     }
 
     private *open(): Job<void> {
-        const { kml, surveys } = this.content
+        const { flights, surveys } = this.content
         this.isReady = true
-        for (const message of openingMessages(this.view, kml, surveys)) {
+        for (const message of openingMessages(this.view, flights, surveys)) {
             this.send(message)
             yield
         }
