@@ -17,12 +17,21 @@ const look = async (page: Page) => {
     return readPicture(page, await page.screenshot())
 }
 
-const labelGap = async (page: Page) => {
+/** From the foot of one label's stem to that of another. */
+const labelGap = async (page: Page, names = ['Take-off', 'Landing']) => {
     await settles(page)
     const [from, to] = await Promise.all(
-        ['Take-off', 'Landing'].map(name => page.getByText(name).boundingBox()),
+        names.map(name =>
+            page.getByText(name).evaluate(label => {
+                const { x, width, bottom } = label.getBoundingClientRect()
+                const [foot, stem] = ['--foot', '--stem'].map(property =>
+                    parseFloat(label.style.getPropertyValue(property)),
+                )
+                return { x: x + width / 2 + foot, y: bottom + stem }
+            }),
+        ),
     )
-    const [x, y] = [to!.x - from!.x, to!.y - from!.y]
+    const [x, y] = [to.x - from.x, to.y - from.y]
     return { length: Math.hypot(x, y), angle: Math.atan2(y, x) }
 }
 
@@ -150,18 +159,10 @@ test('several pilots fly by the clock or from their take-offs, each with a name'
         flights: partyOf({ Anna: early, '<b>Ben</b>': late }),
     })
     expect(await stage.outcome).toEqual({ type: 'drawn' })
-    const leadPx = async () => {
-        await settles(page)
-        const [anna, ben] = await Promise.all(
-            ['Anna', '<b>Ben</b>'].map(async name => {
-                const { x, width } = (await page.getByText(name).boundingBox())!
-                return x + width / 2
-            }),
-        )
-        return Math.abs(anna - ben)
-    }
+    const leadPx = async () =>
+        (await labelGap(page, ['Anna', '<b>Ben</b>'])).length
     await stage.show({ seek: { serial: 1, t: early.t[0] + 650_000 } })
-    expect(await leadPx()).toBeGreaterThan(10)
+    expect(await leadPx()).toBeGreaterThan(50)
     await stage.show({ lineUp: { shiftsMs: [0, 600_000], leader: 1 } })
     expect(await leadPx()).toBeLessThan(1)
 })
