@@ -4,6 +4,7 @@ import { type Page, expect, test } from '@playwright/test'
 import {
     button,
     numberIn,
+    numbersIn,
     openTab,
     setReplaySpeed,
     startReplay,
@@ -40,10 +41,8 @@ const flyAndReview = async (
     const fields = ['open-distance', 'three-tp-distance', 'triangle-distance']
     const seen = fields.map((): number[] => [])
     while (await button(page, /^Replay of/).isVisible()) {
-        for (const [i, field] of fields.entries()) {
-            const km = await numberIn(page, field)
+        for (const [i, km] of (await numbersIn(page, ...fields)).entries())
             if (km >= 0) seen[i].push(km)
-        }
         await page.waitForTimeout(500)
     }
     for (const kms of seen) {

@@ -1,4 +1,4 @@
-import { button, numberIn, startReplay } from './support/app'
+import { button, numberIn, numbersIn, startReplay } from './support/app'
 import { expect, test } from '@playwright/test'
 
 test('pitfall scoring: the demo flight is guided to close its FAI triangle, under named rules', async ({
@@ -30,7 +30,10 @@ test('pitfall scoring: the demo flight is guided to close its FAI triangle, unde
     await expect
         .poll(() => numberIn(page, 'triangle-distance'))
         .toBeGreaterThan(15)
-    expect(await numberIn(page, 'three-tp-distance')).toBeGreaterThanOrEqual(
-        await numberIn(page, 'open-distance'),
+    const [threeTp, open] = await numbersIn(
+        page,
+        'three-tp-distance',
+        'open-distance',
     )
+    expect(threeTp).toBeGreaterThanOrEqual(open)
 })

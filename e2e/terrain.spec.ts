@@ -57,6 +57,7 @@ const tapMap = async (page: Page, down: number) => {
     await map.click({
         position: { x: width / 2, y: height / 2 + (down * width) / 20 },
     })
+    await button(page, 'Go here').click()
 }
 
 test('coarse terrain leads to the import, and the tile turns a guess into a verdict', async ({

@@ -1,7 +1,7 @@
 import type { Phase } from '@vario/engine/simulator/script'
 import { everySecond, glide, igcText, simulate } from '../fixtures/logs'
 import { expect, test } from '@playwright/test'
-import { numberIn, setReplaySpeed, startReplay } from './support/app'
+import { numberIn, setReplaySpeed, startReplay, turnOf } from './support/app'
 
 const WIND = { dirDeg: 285, speedKmh: 18 }
 
@@ -20,8 +20,7 @@ test('acceptance check 7: one circle gives a full-circle wind within 5°', async
 
     const arrow = page.getByTestId('wind-fullCircle')
     await expect(arrow).toBeVisible()
-    const turn = await arrow.locator('polygon').getAttribute('transform')
-    const pointsToDeg = Number(/[\d.]+/.exec(turn ?? '')?.[0]) % 360
+    const pointsToDeg = await turnOf(arrow)
     expect(Math.abs(pointsToDeg - (WIND.dirDeg - 180))).toBeLessThan(5)
     await expect(
         page.getByText(/^28\d° (full circle|\d+ min ago)$/),

@@ -1,4 +1,4 @@
-import { type Page, expect } from '@playwright/test'
+import { type Locator, type Page, expect } from '@playwright/test'
 
 type Upload = string | { name: string; mimeType: string; buffer: Buffer }
 
@@ -59,10 +59,36 @@ export const setReplaySpeed = async (page: Page, speed: number) => {
 export const replayEnds = (page: Page, timeout = 200_000) =>
     expect(button(page, /^Replay of/)).toBeHidden({ timeout })
 
-/** The number in an instrument, by its test id; NaN for a dash. */
+/** The numbers in instruments, by their test ids; NaN for a dash. They are read in one go, so that no update falls between two. */
+export const numbersIn = (page: Page, ...testIds: string[]) =>
+    page.evaluate(
+        ids =>
+            ids.map(id =>
+                parseFloat(
+                    [
+                        ...document.querySelectorAll<HTMLElement>(
+                            `[data-testid=${id}]`,
+                        ),
+                    ]
+                        .find(value => value.checkVisibility())
+                        ?.innerText.replace('−', '-') ?? '',
+                ),
+            ),
+        testIds,
+    )
+
+/** The number in an instrument, by its test id; NaN for a dash. To compare two, use `numbersIn`. */
 export const numberIn = async (page: Page, testId: string) =>
     parseFloat(
         (
             await page.getByTestId(testId).filter({ visible: true }).innerText()
         ).replace('−', '-'),
     )
+
+/** Where an arrow points, clockwise from the top: 0 to 360. */
+export const turnOf = async (arrow: Locator) =>
+    (Number(
+        /rotate\((.*)deg/.exec((await arrow.getAttribute('style')) ?? '')?.[1],
+    ) +
+        720) %
+    360

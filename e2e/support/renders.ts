@@ -7,7 +7,10 @@ export const tapCommits = (page: Page) =>
         window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
             supportsFiber: true,
             inject: () => 1,
-            onCommitFiberRoot: () => window.commits++,
+            onCommitFiberRoot: () => {
+                window.commits++
+                console.timeStamp('commit')
+            },
         }`)
 
 export const commitsDuring = async (

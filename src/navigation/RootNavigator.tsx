@@ -16,6 +16,16 @@ const RootNavigator: React.FC = () => (
             options={{ headerShown: false }}
         />
         <Stack.Screen
+            name="Map"
+            getComponent={() => require('@vario/screens/fly/MapScreen').default}
+            options={{
+                title: 'Map',
+                headerShown: false,
+                gestureEnabled: false,
+                animation: 'none',
+            }}
+        />
+        <Stack.Screen
             name="Terrain"
             getComponent={() =>
                 require('@vario/screens/fly/TerrainScreen').default

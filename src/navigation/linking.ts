@@ -38,6 +38,7 @@ export const linking: LinkingOptions<RootRoutes> = {
                     },
                 },
             },
+            Map: 'fly/map',
             Terrain: 'fly/terrain',
             Backup: 'fly/backup',
             Replay: 'fly/replay',

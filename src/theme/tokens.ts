@@ -18,3 +18,6 @@ export const labelSizeFor = (side: number): number =>
 
 /** Forms and lists stop growing here on a tablet. */
 export const READABLE_WIDTH = 720
+
+/** The largest value of an instrument, as a share of the window's shorter side. The vario's number stays above both. */
+export const figureShare = { usual: 0.088, leading: 0.13 } as const

@@ -16,6 +16,7 @@ export type MapSymbol =
     | 'target'
     | 'core'
     | 'obstacle'
+    | 'danger'
     | 'none'
 
 /** One thing on a map. A renderer redraws a shape only when the object is a new one. */
@@ -41,12 +42,25 @@ export type MapShape = { id: string } & (
           color: string
           label?: string
           headingDeg?: number
+          /** A finger moves it, on a map with `onDrag`. */
+          draggable?: boolean
       }
     /** A PNG `data:` URI, north row first. */
     | { kind: 'raster'; bounds: Bounds; uri: string }
 )
 
-export type MapCamera = { centre: LatLon; spanM: number } | { fit: Bounds }
+/** Looks at a place, which may move. */
+export interface FollowingCamera {
+    centre: LatLon
+    /** Metres across the map's shorter side. */
+    spanM: number
+    /** The bearing that points up. Without it, north does. */
+    upDeg?: number
+    /** Where `centre` stands: points right of and below the map's middle. */
+    anchor?: [x: number, y: number]
+}
+
+export type MapCamera = FollowingCamera | { fit: Bounds }
 
 /** What a map shows, with a margin. It changes only after a real move or zoom, so layers can cull by it. */
 export interface MapWindow {

@@ -29,6 +29,7 @@ export type TabRoutes = {
 /** These open over the tabs, so any screen can lead to them. */
 export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes>
+    Map: undefined
     Terrain: undefined
     Backup: undefined
     Replay: undefined

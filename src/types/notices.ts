@@ -1,11 +1,16 @@
+import type { LatLon } from './geo'
 import type { RootRoutes } from './navigation'
 
 /** The only thing that may appear over the flight screen unasked. */
 export interface Banner {
+    /** Each danger needs one of its own, since a new id takes the top and a known one keeps its rank. */
     id: string
-    /** The most severe banner is on top. */
     level: 'danger' | 'warning' | 'info'
+    /** A first line that is read in a second, of 22 letters at most: "Cable 300 m ahead". */
+    headline?: string
     text: string
+    /** The nearest point of a danger, or the way out of it. The banner points there, and the map keeps it in view. */
+    place?: LatLon
     /** The button's label, such as "Acknowledge". */
     actionLabel?: string
 }

@@ -8,14 +8,25 @@ export interface RibbonShape {
     points: readonly LatLon[]
     colors: readonly string[]
     width: number
+    /** Colours that the drawn map makes half as wide. */
+    faint?: readonly string[]
     /** The colour of the outline that lifts it off the hills. */
     casing: string
 }
 
-export type SceneShape = MapShape | RibbonShape
+export type SingleShape = MapShape | RibbonShape
+
+/** A layer's shapes. While it is the same object, the drawn map does not look at them again. */
+export interface ShapeGroup {
+    id: string
+    kind: 'group'
+    shapes: readonly SingleShape[]
+}
+
+export type SceneShape = SingleShape | ShapeGroup
 export type MarkerShape = Extract<MapShape, { kind: 'marker' }>
 export type RasterShape = Extract<MapShape, { kind: 'raster' }>
-export type VectorShape = Exclude<SceneShape, MarkerShape | RasterShape>
+export type VectorShape = Exclude<SingleShape, MarkerShape | RasterShape>
 
 /** In points. */
 export interface Size {
@@ -23,14 +34,24 @@ export interface Size {
     height: number
 }
 
-/** Where a map looks. North is always up. */
+/** What lies over a map along each edge, in points. */
+export interface Insets {
+    top: number
+    right: number
+    bottom: number
+    left: number
+}
+
+/** Where a map looks. */
 export interface MapView {
     centre: LatLon
     metresPerPoint: number
+    /** The bearing that points up. Without it, north does. */
+    upDeg?: number
 }
 
-/** A view with the extent that is drawn around it. */
-export interface MapFrame extends MapView, Size {}
+/** The extent that is drawn around a view, north up. */
+export interface MapFrame extends Omit<MapView, 'upDeg'>, Size {}
 
 /** What each of the two renderers is given. */
 export interface MapRendererProps {
@@ -41,4 +62,6 @@ export interface MapRendererProps {
     interactive: boolean
     onMove: (view: MapView) => void
     onPress?: (at: LatLon) => void
+    /** Called as a draggable marker moves, and once more when it is let go. */
+    onDrag?: (id: string, to: LatLon, isDone: boolean) => void
 }

@@ -23,3 +23,7 @@ export const clockText = (time: number | string): string =>
 
 export const dateText = (time: number | string): string =>
     dayjs(time).format('D MMM YYYY')
+
+/** Whole minutes on an instrument: "4:57". */
+export const hoursText = (minutes: number): string =>
+    `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`

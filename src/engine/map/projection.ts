@@ -4,7 +4,7 @@ import type { Bounds, LatLon } from '@vario/types/geo'
 import { METRES_PER_DEGREE, RAD, wrap180 } from '@vario/engine/geo/sphere'
 import type { MapFrame, MapView, Size } from '@vario/types/scene'
 
-/** Points from the centre of a view; y grows southwards. */
+/** Points from the centre of a view; y grows downwards. */
 export type Offset = [x: number, y: number]
 
 /** From a single thermal's circle to a continent. */
@@ -15,8 +15,10 @@ const MAX_LAT = 85
 const FIT_PADDING = 28
 /** A fitted view of one spot, or of a short hop, still shows this much around it. */
 const MIN_FIT_SPAN_M = 400
-/** What is drawn beyond each edge, as a share of the map's size. */
+/** What is drawn beyond each edge, as a share of the map's shorter side. */
 const FRAME_MARGIN = 0.4
+/** How far, in points, a gloved finger may miss. */
+export const FINGER_REACH = 28
 /** Lines grow or shrink with a pinch up to this factor before they are drawn anew. */
 const MAX_STRETCH = 1.2
 
@@ -29,18 +31,33 @@ export const pointsPerDegree = (view: MapView): Offset => {
     return [north * Math.cos(view.centre.lat * RAD), north]
 }
 
-export const offsetOf = (view: MapView, at: LatLon): Offset => {
-    const [east, north] = pointsPerDegree(view)
+/** An offset, turned clockwise about the centre. */
+const turned = (offset: Offset, deg: number): Offset => {
+    if (deg === 0) return offset
+    const sin = Math.sin(deg * RAD)
+    const cos = Math.cos(deg * RAD)
     return [
-        wrap180(at.lon - view.centre.lon) * east,
-        (view.centre.lat - at.lat) * north,
+        offset[0] * cos - offset[1] * sin,
+        offset[0] * sin + offset[1] * cos,
     ]
+}
+
+export const offsetOf = (view: MapView, at: LatLon): Offset => {
+    const scale = pointsPerDegree(view)
+    return turned(
+        [
+            wrap180(at.lon - view.centre.lon) * scale[0],
+            (view.centre.lat - at.lat) * scale[1],
+        ],
+        -(view.upDeg ?? 0),
+    )
 }
 
 const clampLat = (lat: number): number =>
     Math.max(-MAX_LAT, Math.min(MAX_LAT, lat))
 
-export const positionAt = (view: MapView, [x, y]: Offset): LatLon => {
+export const positionAt = (view: MapView, offset: Offset): LatLon => {
+    const [x, y] = turned(offset, view.upDeg ?? 0)
     const [east, north] = pointsPerDegree(view)
     return {
         lat: clampLat(view.centre.lat - y / north),
@@ -67,8 +84,9 @@ export const zoomed = (
     focus?: Offset,
 ): MapView => {
     const metresPerPoint = clampScale(view.metresPerPoint / factor)
-    if (!focus) return { centre: view.centre, metresPerPoint }
-    return panned({ centre: positionAt(view, focus), metresPerPoint }, focus)
+    if (!focus) return { ...view, metresPerPoint }
+    const centre = positionAt(view, focus)
+    return panned({ ...view, centre, metresPerPoint }, focus)
 }
 
 /** The closest view that shows all of `bounds`. */
@@ -87,8 +105,12 @@ const viewFitting = (bounds: Bounds, size: Size, padding: number): MapView => {
     }
 }
 
-/** A camera's `spanM` lies across the shorter side of the map. */
-export const viewOf = (camera: MapCamera, size: Size): MapView => {
+/** What a camera sees, at its own scale unless another is given. */
+export const viewOf = (
+    camera: MapCamera,
+    size: Size,
+    chosenScale?: number,
+): MapView => {
     const { centre, metresPerPoint } =
         'fit' in camera
             ? viewFitting(camera.fit, size, FIT_PADDING)
@@ -97,10 +119,13 @@ export const viewOf = (camera: MapCamera, size: Size): MapView => {
                   metresPerPoint:
                       camera.spanM / Math.min(size.width, size.height),
               }
-    return {
+    const view: MapView = {
         centre: { lat: clampLat(centre.lat), lon: centre.lon },
-        metresPerPoint: clampScale(metresPerPoint),
+        metresPerPoint: clampScale(chosenScale ?? metresPerPoint),
     }
+    if ('fit' in camera) return view
+    if (camera.upDeg !== undefined) view.upDeg = camera.upDeg
+    return camera.anchor ? panned(view, camera.anchor) : view
 }
 
 export const boundsOfView = (view: MapView, size: Size): Bounds => {
@@ -116,13 +141,25 @@ export const boundsOfView = (view: MapView, size: Size): Bounds => {
     }
 }
 
-export const frameAround = (view: MapView, size: Size): MapFrame => ({
-    ...view,
-    width: size.width * (1 + 2 * FRAME_MARGIN),
-    height: size.height * (1 + 2 * FRAME_MARGIN),
-})
+/** What a view covers from west to east and from south to north. One that turns covers its whole circle. */
+const extentOf = ({ upDeg }: MapView, size: Size): Size => {
+    if (upDeg === undefined) return size
+    const diagonal = Math.hypot(size.width, size.height)
+    return { width: diagonal, height: diagonal }
+}
 
-/** Whether what was drawn for `frame` only needs to be moved to show `view`. */
+export const frameAround = (view: MapView, size: Size): MapFrame => {
+    const { width, height } = extentOf(view, size)
+    const margins = 2 * FRAME_MARGIN * Math.min(size.width, size.height)
+    return {
+        centre: view.centre,
+        metresPerPoint: view.metresPerPoint,
+        width: width + margins,
+        height: height + margins,
+    }
+}
+
+/** Whether what was drawn for `frame` only needs to be moved and turned to show `view`. */
 export const frameServes = (
     frame: MapFrame,
     view: MapView,
@@ -130,9 +167,10 @@ export const frameServes = (
 ): boolean => {
     const shrink = view.metresPerPoint / frame.metresPerPoint
     const [x, y] = offsetOf(frame, view.centre)
+    const { width, height } = extentOf(view, size)
     return (
         Math.max(shrink, 1 / shrink) <= MAX_STRETCH &&
-        Math.abs(x) + (size.width / 2) * shrink <= frame.width / 2 &&
-        Math.abs(y) + (size.height / 2) * shrink <= frame.height / 2
+        Math.abs(x) + (width / 2) * shrink <= frame.width / 2 &&
+        Math.abs(y) + (height / 2) * shrink <= frame.height / 2
     )
 }

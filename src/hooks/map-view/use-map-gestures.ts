@@ -1,12 +1,14 @@
+import { markerUnder } from '@vario/engine/map/scene'
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler'
 import type { MapRendererProps, MapView } from '@vario/types/scene'
 import {
     type Offset,
+    offsetOf,
     panned,
     positionAt,
     zoomed,
 } from '@vario/engine/map/projection'
-import { useMemo, useRef } from 'react'
+import { type RefObject, useMemo } from 'react'
 
 /** Zooms in by `factor` about a point measured from the map's top left corner. */
 export type ZoomAt = (factor: number, x: number, y: number) => void
@@ -16,13 +18,10 @@ const TAP_SLOP = 10
 
 /** Drag, pinch and tap for the drawn map. */
 export const useMapGestures = (
-    props: MapRendererProps,
+    latest: RefObject<MapRendererProps>,
+    interactive: boolean,
+    takesTaps: boolean,
 ): { gesture: ComposedGesture; zoomAt: ZoomAt } => {
-    const latest = useRef(props)
-    latest.current = props
-    const { interactive } = props
-    const takesTaps = props.onPress !== undefined
-
     return useMemo(() => {
         const fromCentre = (x: number, y: number): Offset => [
             x - latest.current.size.width / 2,
@@ -36,14 +35,34 @@ export const useMapGestures = (
         const zoomAt: ZoomAt = (factor, x, y) =>
             move(zoomed(latest.current.view, factor, fromCentre(x, y)))
 
+        // A marker keeps its distance from the finger, so that it neither jumps nor hides under it.
+        let held: { id: string; grip: Offset } | null = null
+        const grab = (finger: Offset): void => {
+            const { shapes, view, onDrag } = latest.current
+            const marker = onDrag && markerUnder(shapes, view, finger)
+            held = null
+            if (!marker) return
+            const [x, y] = offsetOf(view, marker.at)
+            held = { id: marker.id, grip: [x - finger[0], y - finger[1]] }
+        }
+        const carry = (x: number, y: number, isDone: boolean): void => {
+            if (!held) return
+            const { view, onDrag } = latest.current
+            const to = fromCentre(x + held.grip[0], y + held.grip[1])
+            onDrag?.(held.id, positionAt(view, to), isDone)
+        }
+
         const drag = Gesture.Pan()
             .runOnJS(true)
             .enabled(interactive)
             .averageTouches(true)
             .minDistance(TAP_SLOP)
-            .onChange(({ changeX, changeY }) =>
-                move(panned(latest.current.view, [changeX, changeY])),
-            )
+            .onBegin(({ x, y }) => grab(fromCentre(x, y)))
+            .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+                if (!held) move(panned(latest.current.view, [changeX, changeY]))
+                else if (numberOfPointers === 1) carry(x, y, false)
+            })
+            .onEnd(({ x, y }) => carry(x, y, true))
         const pinch = Gesture.Pinch()
             .runOnJS(true)
             .enabled(interactive)
@@ -62,5 +81,5 @@ export const useMapGestures = (
             gesture: Gesture.Race(Gesture.Simultaneous(drag, pinch), tap),
             zoomAt,
         }
-    }, [interactive, takesTaps])
+    }, [latest, interactive, takesTaps])
 }

@@ -1,5 +1,5 @@
 import type { MapCamera } from '@vario/types/map'
-import { useState } from 'react'
+import { useSteady } from './use-steady'
 import type { MapFrame, MapView, Size } from '@vario/types/scene'
 import {
     frameAround,
@@ -7,35 +7,76 @@ import {
     viewOf,
     zoomed,
 } from '@vario/engine/map/projection'
+import { useEffect, useMemo, useRef, useState } from 'react'
 
-interface MapViewControl {
-    view: MapView
-    frame: MapFrame
-    /** True while the view is not the camera's. */
-    isMoved: boolean
+export interface MapViewOptions {
+    /** The camera's owner keeps the scale, and is told by what factor to zoom in. */
+    onZoom?: (factor: number) => void
+    /** A glove may drag the map unnoticed, so in flight it goes back to the camera by itself. */
+    inFlight?: boolean
+}
+
+export interface MapActions {
     move: (view: MapView) => void
     /** Changes the scale alone, so that a map that follows the pilot goes on doing so. */
     zoom: (factor: number) => void
     restore: () => void
 }
 
-/** The camera's view, with whatever the pilot has changed about it. */
-export const useMapView = (camera: MapCamera, size: Size): MapViewControl => {
-    const [chosen, setChosen] = useState<Partial<MapView> | null>(null)
-    const view = { ...viewOf(camera, size), ...chosen }
-    const [frame, setFrame] = useState(() => frameAround(view, size))
-    if (!frameServes(frame, view, size)) setFrame(frameAround(view, size))
+const RETURN_MS = 15_000
+
+/** The camera's view, with whatever the pilot has changed about it. `isMoved` is true while there is such a change. */
+export const useMapView = (
+    camera: MapCamera,
+    size: Size,
+    { onZoom, inFlight }: MapViewOptions,
+): {
+    view: MapView
+    frame: MapFrame
+    isMoved: boolean
+    actions: MapActions
+} => {
+    const [moved, setMoved] = useState<MapView | null>(null)
+    const [scale, setScale] = useState<number>()
+    const followed = viewOf(camera, size, scale)
+    const view = moved ?? followed
+    const frame = useSteady(frameAround(view, size), kept =>
+        frameServes(kept, view, size),
+    )
+
+    const latest = useRef({ moved, followed, onZoom })
+    latest.current = { moved, followed, onZoom }
+    const actions = useMemo<MapActions>(
+        () => ({
+            move: setMoved,
+            zoom: factor => {
+                const now = latest.current
+                if (now.moved) setMoved(zoomed(now.moved, factor))
+                else if (now.onZoom) now.onZoom(factor)
+                else setScale(zoomed(now.followed, factor).metresPerPoint)
+            },
+            restore: () => {
+                const now = latest.current
+                if (now.moved)
+                    now.onZoom?.(
+                        now.followed.metresPerPoint / now.moved.metresPerPoint,
+                    )
+                setMoved(null)
+                setScale(undefined)
+            },
+        }),
+        [],
+    )
+    useEffect(() => {
+        if (!moved || !inFlight) return
+        const timer = setTimeout(actions.restore, RETURN_MS)
+        return () => clearTimeout(timer)
+    }, [moved, inFlight, actions])
 
     return {
         view,
         frame,
-        isMoved: chosen !== null,
-        move: setChosen,
-        zoom: factor =>
-            setChosen({
-                ...chosen,
-                metresPerPoint: zoomed(view, factor).metresPerPoint,
-            }),
-        restore: () => setChosen(null),
+        isMoved: moved !== null || scale !== undefined,
+        actions,
     }
 }

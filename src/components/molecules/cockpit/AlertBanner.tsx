@@ -1,16 +1,18 @@
 import type { Banner } from '@vario/types/notices'
+import BannerPointer from './BannerPointer'
 import Copy from '@vario/components/atoms/Copy'
 import Glyph from '@vario/components/atoms/Glyph'
-import React from 'react'
 import Tappable from '@vario/components/atoms/Tappable'
+import React, { useMemo } from 'react'
+import ShownText, { ShownContext } from '@vario/components/atoms/ShownText'
 import { StyleSheet, View } from 'react-native'
 import { corner, space, touch, usePalette } from '@vario/theme'
 
 interface AlertBannerProps {
     banner: Banner
-    /** How many more banners wait behind this one. */
-    waiting: number
-    onAction: () => void
+    /** Those that have no room of their own, which this one names. */
+    behind: readonly Banner[]
+    onAction: (id: string) => void
 }
 
 const LOOKS = {
@@ -23,12 +25,15 @@ const styles = StyleSheet.create({
     banner: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: space.s,
+        gap: space.xs,
         minHeight: touch.flight,
-        paddingLeft: space.s,
+        paddingLeft: space.xs,
         borderRadius: corner.m,
     },
-    text: { flex: 1, minWidth: 0, fontSize: 15, paddingVertical: 2 },
+    texts: { flex: 1, minWidth: 0, paddingVertical: 2 },
+    headline: { fontSize: 21, lineHeight: 25 },
+    detail: { fontSize: 13, lineHeight: 15 },
+    alone: { fontSize: 15, lineHeight: 18 },
     action: {
         alignSelf: 'stretch',
         minWidth: touch.flight,
@@ -39,42 +44,88 @@ const styles = StyleSheet.create({
     },
 })
 
+const nameOf = ({ headline, text }: Banner): string => headline ?? text
+
+/** The first line is read in a second. The small print says what it is about, and what else is waiting. */
 const AlertBanner: React.FC<AlertBannerProps> = ({
     banner,
-    waiting,
+    behind,
     onAction,
 }) => {
     const palette = usePalette()
-    const { tone, icon } = LOOKS[banner.level]
+    const { id, level, headline, text, place, actionLabel } = banner
+    const also =
+        behind.length > 0 ? `Also: ${behind.map(nameOf).join(' · ')}` : ''
+    const hasHeadline = headline !== undefined
+    const hasAlso = also !== ''
+    const { tone, icon } = LOOKS[level]
+
+    const body = useMemo(
+        () => (
+            <>
+                <View style={styles.texts}>
+                    {hasHeadline && (
+                        <Copy
+                            variant="strong"
+                            tone="onFill"
+                            style={styles.headline}
+                            numberOfLines={2}
+                            allowFontScaling={false}>
+                            <ShownText part="value" />
+                        </Copy>
+                    )}
+                    <Copy
+                        variant={hasHeadline ? 'caption' : 'strong'}
+                        tone="onFill"
+                        style={hasHeadline ? styles.detail : styles.alone}
+                        numberOfLines={(hasHeadline ? 2 : 3) - Number(hasAlso)}
+                        maxFontSizeMultiplier={1.2}>
+                        {text}
+                    </Copy>
+                    {hasAlso && (
+                        <Copy
+                            variant="label"
+                            tone="onFill"
+                            style={styles.detail}
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.2}>
+                            <ShownText part="note" />
+                        </Copy>
+                    )}
+                </View>
+                <Tappable
+                    aria-label={actionLabel ?? 'Dismiss'}
+                    style={[styles.action, { borderLeftColor: palette.onFill }]}
+                    onPress={() => onAction(id)}>
+                    {actionLabel && actionLabel !== 'Acknowledge' ? (
+                        <Copy
+                            variant="label"
+                            tone="onFill"
+                            maxFontSizeMultiplier={1.2}>
+                            {actionLabel}
+                        </Copy>
+                    ) : (
+                        <Glyph
+                            name={actionLabel ? 'check-bold' : 'close'}
+                            tone="onFill"
+                            size={28}
+                        />
+                    )}
+                </Tappable>
+            </>
+        ),
+        [id, text, actionLabel, hasHeadline, hasAlso, palette, onAction],
+    )
+
     return (
         <View
             role="alert"
             style={[styles.banner, { backgroundColor: palette[tone] }]}>
-            <Glyph name={icon} tone="onFill" />
-            <Copy
-                variant="strong"
-                tone="onFill"
-                style={styles.text}
-                numberOfLines={3}
-                maxFontSizeMultiplier={1.2}>
-                {banner.text}
-                {waiting > 0 ? ` (+${waiting} more)` : ''}
-            </Copy>
-            <Tappable
-                aria-label={banner.actionLabel ?? 'Dismiss'}
-                style={[styles.action, { borderLeftColor: palette.onFill }]}
-                onPress={onAction}>
-                {banner.actionLabel ? (
-                    <Copy
-                        variant="label"
-                        tone="onFill"
-                        maxFontSizeMultiplier={1.2}>
-                        {banner.actionLabel}
-                    </Copy>
-                ) : (
-                    <Glyph name="close" tone="onFill" />
-                )}
-            </Tappable>
+            <BannerPointer icon={icon} place={place} />
+            <ShownContext.Provider
+                value={{ value: headline ?? '', note: also }}>
+                {body}
+            </ShownContext.Provider>
         </View>
     )
 }

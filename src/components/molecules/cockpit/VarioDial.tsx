@@ -1,3 +1,4 @@
+import { CLIMB_SCALES } from '@vario/utils/climb-scales'
 import type { Quantity } from '@vario/utils/units'
 import { RAD } from '@vario/engine/geo/sphere'
 import React from 'react'
@@ -19,16 +20,6 @@ const SWEEP_DEG = 100
 /** The dial's height in radii: the upper half, and the ends of the scale below it. */
 export const DIAL_HEIGHT = 1.28
 
-/** The scale's end and its numbered step, in the unit shown. Each ends near 5 m/s. */
-const SCALES: Record<
-    string,
-    { end: number; step: number; labelDivisor: number }
-> = {
-    'm/s': { end: 5, step: 1, labelDivisor: 1 },
-    kt: { end: 10, step: 2, labelDivisor: 1 },
-    'ft/min': { end: 1000, step: 200, labelDivisor: 100 },
-}
-
 /** The drawing is 200 wide, around the origin. */
 const at = (deg: number, r: number): { x: number; y: number } => ({
     x: r * Math.sin(deg * RAD),
@@ -47,7 +38,7 @@ const styles = StyleSheet.create({
 const VarioDial: React.FC<VarioDialProps> = ({ radius, climb, known }) => {
     const palette = usePalette()
     const signal = useClimbSignal()
-    const { end, step, labelDivisor } = SCALES[climb.unit]
+    const { end, step, labelDivisor } = CLIMB_SCALES[climb.unit]
     const degPerMs = SWEEP_DEG / climb.toStored(end)
     const turn = useAnimatedStyle(() => ({
         transform: [

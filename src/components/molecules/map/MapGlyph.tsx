@@ -18,6 +18,8 @@ interface MapGlyphProps {
     y: number
     /** Without it, the label is left out. */
     side?: LabelSide
+    /** The bearing that points up on the map. */
+    upDeg?: number
 }
 
 const disc = (r: number): string =>
@@ -25,7 +27,7 @@ const disc = (r: number): string =>
 
 /** Around the position at 0 0. A path inside another cuts a hole. */
 const OUTLINES: Record<MapSymbol, string> = {
-    pilot: 'M0 -13L10 11L0 6L-10 11Z',
+    pilot: 'M0 -16L12 13L0 7L-12 13Z',
     dot: disc(4),
     turnpoint: disc(7) + disc(3),
     start: 'M0 -8L8 6H-8Z',
@@ -33,6 +35,7 @@ const OUTLINES: Record<MapSymbol, string> = {
     target: disc(10) + disc(7) + disc(3),
     core: disc(11) + disc(7.5),
     obstacle: 'M0 -13L7 3H4L0 -5L-4 3H-7Z' + disc(1.5),
+    danger: 'M0 -13L13 10H-13ZM-1.5 -5H1.5V3H-1.5ZM-1.5 5H1.5V8H-1.5Z',
     none: '',
 }
 
@@ -45,7 +48,13 @@ const BESIDE: Partial<
 }
 
 /** A marker's symbol and label, for both renderers. */
-const MapGlyph: React.FC<MapGlyphProps> = ({ shape, x, y, side }) => {
+const MapGlyph: React.FC<MapGlyphProps> = ({
+    shape,
+    x,
+    y,
+    side,
+    upDeg = 0,
+}) => {
     const colors = useMapColors()
     const { symbol, headingDeg, label } = shape
     // An arrow with no heading would claim north.
@@ -58,7 +67,7 @@ const MapGlyph: React.FC<MapGlyphProps> = ({ shape, x, y, side }) => {
             {outline !== '' && (
                 <Path
                     d={outline}
-                    transform={`rotate(${headingDeg ?? 0})`}
+                    transform={`rotate(${(headingDeg ?? 0) - upDeg})`}
                     fill={shape.color}
                     fillRule="evenodd"
                     stroke={colors.ground}

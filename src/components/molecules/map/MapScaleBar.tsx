@@ -41,8 +41,8 @@ const MapScaleBar: React.FC<MapScaleBarProps> = ({ metresPerPoint }) => {
 const styles = StyleSheet.create({
     bar: {
         position: 'absolute',
-        top: 8,
-        left: 8,
+        top: 2,
+        left: 2,
         height: 18,
         borderBottomWidth: 2,
         pointerEvents: 'none',

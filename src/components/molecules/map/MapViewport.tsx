@@ -1,33 +1,34 @@
-import { IconButton } from 'react-native-paper'
 import type { LatLon } from '@vario/types/geo'
+import MapControls from './MapControls'
 import MapRenderer from './MapRenderer'
-import MapScaleBar from './MapScaleBar'
-import { boundsOfView } from '@vario/engine/map/projection'
-import { useMapColors } from '@vario/theme/map-colors'
-import { useMapView } from '@vario/hooks/map-view/use-map-view'
+import {
+    FINGER_REACH,
+    boundsOfView,
+    offsetOf,
+} from '@vario/engine/map/projection'
+import type { Insets, MapRendererProps } from '@vario/types/scene'
 import type { MapCamera, MapWindow } from '@vario/types/map'
+import {
+    type MapViewOptions,
+    useMapView,
+} from '@vario/hooks/map-view/use-map-view'
 import React, { useEffect, useRef } from 'react'
-import type { SceneShape, Size } from '@vario/types/scene'
-import { StyleSheet, View } from 'react-native'
 
-export interface MapViewportProps {
-    shapes: readonly SceneShape[]
+export interface MapViewportProps
+    extends
+        MapViewOptions,
+        Pick<MapRendererProps, 'shapes' | 'size' | 'onDrag'> {
     camera: MapCamera
-    size: Size
     interactive?: boolean
-    /** Buttons for a gloved hand. */
-    inFlight?: boolean
-    onPress?: (at: LatLon) => void
+    covered?: Insets
+    /** `reachM` is what a gloved finger covers at the map's scale; `isLow` tells the map's lower half. */
+    onPress?: (at: LatLon, reachM: number, isLow: boolean) => void
     onWindowChange?: (window: MapWindow) => void
 }
 
 const MapViewport: React.FC<MapViewportProps> = props => {
-    const { shapes, camera, size, interactive = false, onPress } = props
-    const colors = useMapColors()
-    const { view, frame, isMoved, move, zoom, restore } = useMapView(
-        camera,
-        size,
-    )
+    const { camera, size, interactive = false, onPress } = props
+    const { view, frame, isMoved, actions } = useMapView(camera, size, props)
 
     const onWindowChange = useRef(props.onWindowChange)
     onWindowChange.current = props.onWindowChange
@@ -38,54 +39,35 @@ const MapViewport: React.FC<MapViewportProps> = props => {
         })
     }, [frame])
 
-    const button = (
-        icon: string,
-        label: string,
-        act: () => void,
-    ): React.ReactNode => (
-        <IconButton
-            icon={icon}
-            accessibilityLabel={label}
-            onPress={act}
-            mode="outlined"
-            iconColor={colors.ink}
-            containerColor={`${colors.ground}e0`}
-            style={props.inFlight ? styles.largeButton : styles.button}
-        />
-    )
     return (
         <>
             <MapRenderer
-                {...{ shapes, view, frame, size, interactive, onPress }}
-                onMove={move}
+                shapes={props.shapes}
+                view={view}
+                frame={frame}
+                size={size}
+                interactive={interactive}
+                onMove={actions.move}
+                onPress={
+                    onPress &&
+                    (at =>
+                        onPress(
+                            at,
+                            FINGER_REACH * view.metresPerPoint,
+                            offsetOf(view, at)[1] > 0,
+                        ))
+                }
+                onDrag={props.onDrag}
             />
-            <MapScaleBar metresPerPoint={view.metresPerPoint} />
-            {interactive && (
-                <View style={styles.buttons}>
-                    {button('plus', 'Zoom in', () => zoom(2))}
-                    {button('minus', 'Zoom out', () => zoom(0.5))}
-                    {isMoved &&
-                        ('fit' in camera
-                            ? button('fit-to-screen', 'Show all', restore)
-                            : button('crosshairs-gps', 'Recentre', restore))}
-                </View>
-            )}
+            <MapControls
+                metresPerPoint={view.metresPerPoint}
+                actions={interactive ? actions : undefined}
+                restores={isMoved ? ('fit' in camera ? 'all' : 'centre') : null}
+                inFlight={props.inFlight}
+                covered={props.covered}
+            />
         </>
     )
 }
-
-const styles = StyleSheet.create({
-    buttons: {
-        position: 'absolute',
-        top: 6,
-        right: 6,
-        bottom: 6,
-        gap: 6,
-        flexWrap: 'wrap-reverse',
-        pointerEvents: 'box-none',
-    },
-    button: { width: 44, height: 44, margin: 0, borderRadius: 22 },
-    largeButton: { width: 56, height: 56, margin: 0, borderRadius: 28 },
-})
 
 export default MapViewport

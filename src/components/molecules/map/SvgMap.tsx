@@ -1,69 +1,102 @@
-import { GestureDetector } from 'react-native-gesture-handler'
-import MapGlyph from './MapGlyph'
 import type { MapRendererProps } from '@vario/types/scene'
-import SvgShape from './SvgShape'
+import MapTouches from './MapTouches'
+import SvgLayer from './SvgLayer'
+import SvgMarkers from './SvgMarkers'
 import { gridPath } from '@vario/engine/map/grid'
 import { offsetOf } from '@vario/engine/map/projection'
+import { placeLabels } from '@vario/engine/map/labels'
 import { useMapColors } from '@vario/theme/map-colors'
-import { useMapGestures } from '@vario/hooks/map-view/use-map-gestures'
-import { useWheelZoom } from '@vario/hooks/map-view/use-wheel-zoom'
-import React, { useMemo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useSteady } from '@vario/hooks/map-view/use-steady'
+import React, { useMemo, useRef } from 'react'
 import Svg, { G, Path } from 'react-native-svg'
-import { markersInView, splitScene } from '@vario/engine/map/scene'
+import { isSettled, layersOf } from '@vario/engine/map/scene'
 
-/** Draws the shapes once for a frame. While the view stays inside it, only two transforms change. */
+const tenths = (value: number): number => Math.round(value * 10) / 10
+
+/** Draws each layer once for a frame. While the view stays inside it, only two transforms change. */
 const SvgMap: React.FC<MapRendererProps> = props => {
-    const { shapes, view, frame, size, interactive } = props
+    const { shapes, view, frame, size, interactive, onPress } = props
+    const latest = useRef(props)
+    latest.current = props
     const colors = useMapColors()
-    const { gesture, zoomAt } = useMapGestures(props)
-    const surface = useWheelZoom(interactive ? zoomAt : null)
-
-    const { drawn, markers } = useMemo(() => splitScene(shapes), [shapes])
     const grid = useMemo(
         () => <Path d={gridPath(frame)} stroke={colors.grid} fill="none" />,
         [frame, colors],
     )
-    const layers = useMemo(
+    const layers = useMemo(() => layersOf(shapes), [shapes])
+
+    const { metresPerPoint, upDeg = 0 } = view
+    const origin = useMemo(
+        () => ({ centre: frame.centre, metresPerPoint, upDeg }),
+        [frame, metresPerPoint, upDeg],
+    )
+    const settled = useSteady(view, kept => isSettled(kept, view))
+    const lists = layers
+        .map(layer => layer.labelled)
+        .filter(list => list.length > 0)
+    const labelled = useSteady(
+        lists,
+        kept =>
+            kept.length === lists.length &&
+            kept.every((list, i) => list === lists[i]),
+    )
+    const sides = useMemo(
         () =>
-            drawn.map(shape => (
-                <SvgShape key={shape.id} shape={shape} frame={frame} />
-            )),
-        [drawn, frame],
+            placeLabels(
+                labelled
+                    .flat()
+                    .map(shape => ({
+                        shape,
+                        offset: offsetOf(settled, shape.at),
+                    })),
+                size,
+            ),
+        [labelled, settled, size],
     )
 
-    const stretch = frame.metresPerPoint / view.metresPerPoint
-    const [x, y] = offsetOf(frame, view.centre)
-    const shift = `translate(${size.width / 2 - x * stretch} ${size.height / 2 - y * stretch})`
+    const at = offsetOf(origin, view.centre)
+    const shift = `translate(${tenths(size.width / 2 - at[0])} ${tenths(size.height / 2 - at[1])})`
+    const stretch = frame.metresPerPoint / metresPerPoint
     return (
-        <GestureDetector
-            gesture={gesture}
-            touchAction={interactive ? 'none' : 'auto'}>
-            <View
-                ref={surface}
-                collapsable={false}
-                style={StyleSheet.absoluteFill}>
-                <Svg {...size} pointerEvents="none">
-                    <G transform={`${shift} scale(${stretch})`}>
-                        {grid}
-                        {layers}
-                    </G>
-                    <G transform={shift}>
-                        {markersInView(markers, view, size).map(marker => {
-                            const at = offsetOf(frame, marker.shape.at)
-                            return (
-                                <MapGlyph
-                                    key={marker.shape.id}
-                                    {...marker}
-                                    x={at[0] * stretch}
-                                    y={at[1] * stretch}
+        <>
+            <Svg {...size} pointerEvents="none">
+                <G transform={`${shift} rotate(${-upDeg}) scale(${stretch})`}>
+                    {grid}
+                    {layers.map(
+                        ({ id, drawn }) =>
+                            drawn.length > 0 && (
+                                <SvgLayer
+                                    key={id}
+                                    drawn={drawn}
+                                    frame={frame}
                                 />
-                            )
-                        })}
-                    </G>
-                </Svg>
-            </View>
-        </GestureDetector>
+                            ),
+                    )}
+                </G>
+                <G transform={shift}>
+                    {layers.map(
+                        ({ id, markers }) =>
+                            markers.length > 0 && (
+                                <SvgMarkers
+                                    key={id}
+                                    markers={markers}
+                                    origin={origin}
+                                    settled={settled}
+                                    size={size}
+                                    sides={sides}
+                                />
+                            ),
+                    )}
+                </G>
+            </Svg>
+            {interactive || onPress ? (
+                <MapTouches
+                    latest={latest}
+                    interactive={interactive}
+                    takesTaps={onPress !== undefined}
+                />
+            ) : null}
+        </>
     )
 }
 

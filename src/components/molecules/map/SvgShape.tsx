@@ -50,7 +50,11 @@ const SvgShape: React.FC<SvgShapeProps> = ({ shape, frame }) => {
                         key={color}
                         d={path}
                         stroke={color}
-                        strokeWidth={shape.width}
+                        strokeWidth={
+                            shape.faint?.includes(color)
+                                ? shape.width / 2
+                                : shape.width
+                        }
                     />
                 ))}
             </G>

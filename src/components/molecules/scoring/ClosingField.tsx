@@ -2,11 +2,10 @@ import type { ClosingAdvice } from '@vario/types/score'
 import Instrument from '@vario/components/atoms/Instrument'
 import React from 'react'
 import { pointsText } from '@vario/utils/route-names'
-import { usePalette } from '@vario/theme'
+import { useTurn } from '@vario/hooks/map-view/use-turn'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { DASH, bearingText } from '@vario/utils/units'
 import type { StyleProp, ViewStyle } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
 
 interface ClosingFieldProps {
     advice: ClosingAdvice | null
@@ -14,9 +13,9 @@ interface ClosingFieldProps {
     style?: StyleProp<ViewStyle>
 }
 
-/** The triangle in the making: how far it is to the next closing circle, which way (north up), and its worth there. */
+/** The triangle in the making: how far it is to the next closing circle, which way to turn, and its worth there. */
 const ClosingField: React.FC<ClosingFieldProps> = ({ advice, ...rest }) => {
-    const palette = usePalette()
+    const turnDeg = useTurn(advice?.bearingDeg)
     const { distance } = useUnits()
     const cell = { ...rest, testID: 'to-close' }
     if (!advice)
@@ -44,26 +43,14 @@ const ClosingField: React.FC<ClosingFieldProps> = ({ advice, ...rest }) => {
         )
 
     const goal = stage === 'open' ? advice.closed : advice.tight
-    const arrow = (size: number): React.ReactNode => (
-        <Svg width={size} height={size} viewBox="-12 -12 24 24">
-            <Path
-                d="M0 9V-9M-6 -3L0 -9L6 -3"
-                transform={`rotate(${bearingDeg})`}
-                fill="none"
-                stroke={palette.caution}
-                strokeWidth={3.5}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-            />
-        </Svg>
-    )
     return (
         <Instrument
             {...cell}
             label={triangle}
             unit={`${distance.unit} to ${stage === 'open' ? 'go' : '5%'}`}
             value={distance.number(goal.toGoKm)}
-            symbol={arrow}
+            turnDeg={turnDeg}
+            arrowTone="caution"
             note={`${bearingText(bearingDeg)} · ${pointsText(goal.xcontestPoints, goal.xcontestPoints < 100 ? 1 : 0)}`}
         />
     )

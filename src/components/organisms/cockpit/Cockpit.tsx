@@ -1,30 +1,27 @@
-import AltitudeField from './AltitudeField'
-import AverageField from '@vario/components/molecules/cockpit/AverageField'
 import CockpitButton from '@vario/components/atoms/CockpitButton'
 import { DIAL_HEIGHT } from '@vario/components/molecules/cockpit/VarioDial'
-import DemoInvitation from './DemoInvitation'
 import DistanceField from '@vario/components/organisms/scoring/DistanceField'
-import ExtraFields from './ExtraFields'
-import FlightMap from '@vario/components/organisms/map/FlightMap'
+import Field from './Field'
 import LiveTrackButton from '@vario/components/organisms/live/LiveTrackButton'
 import LogButton from './LogButton'
-import MotionFields from './MotionFields'
 import MuteButton from './MuteButton'
-import React from 'react'
 import type { Size } from '@vario/hooks/use-size'
+import SmallMap from './SmallMap'
 import StatusRow from './StatusRow'
+import SwipeArea from '@vario/components/molecules/cockpit/SwipeArea'
 import VarioGauge from './VarioGauge'
 import WaypointField from '@vario/components/organisms/routes/WaypointField'
-import WindField from '@vario/components/molecules/cockpit/WindField'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useCockpitChoices } from '@vario/hooks/reads/cockpit'
+import React, { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { corner, space, touch } from '@vario/theme'
+import { space, touch } from '@vario/theme'
 
 const BUTTONS_HEIGHT = touch.flight + 2
 /** Upright, the dial's share of the height between the status row and the buttons. */
 const DIAL_SHARE = 0.34
 /** Heights of the fields, in points: the least that holds them, and the least that also holds the row of extras. */
-const FIELDS_HEIGHT = { least: 232, withExtras: 295 }
+const FIELDS_HEIGHT = { least: 236, withExtras: 290 }
 /** Sideways, the dial's column: its share of the width, and what four buttons for gloves need. */
 const DIAL_COLUMN = { share: 0.46, least: 262 }
 
@@ -34,14 +31,14 @@ const styles = StyleSheet.create({
     dial: { gap: space.xs },
     fill: { flex: 1 },
     beside: { paddingTop: space.xs },
-    main: { flex: 1.1, minHeight: touch.flight },
-    altitude: { flex: 1.9, flexDirection: 'row' },
+    main: { flex: 1.2, minHeight: touch.flight },
+    altitude: { flex: 1.9 },
+    large: { flex: 1.6 },
     tappable: { minHeight: touch.flight },
-    mapRow: { flex: 3, minHeight: 2 * touch.flight },
-    map: { flex: 1, borderRadius: corner.m, overflow: 'hidden' },
-    besideMap: { flex: 1.15, minWidth: 168 },
+    mapRow: { flex: 2.5, minHeight: 2 * touch.flight + space.xs },
+    besideMap: { flex: 1.05, minWidth: 168 },
     wind: { flex: 1.45 },
-    extras: { flex: 0.75 },
+    extras: { flex: 0.8, minHeight: 44 },
     buttons: { flexDirection: 'row', gap: space.xs, height: BUTTONS_HEIGHT },
     log: { flex: 1.4, flexDirection: 'row' },
 })
@@ -49,6 +46,9 @@ const styles = StyleSheet.create({
 /** Lays the flight screen's instruments out in the given room, without scrolling. */
 const Cockpit: React.FC<Size> = ({ width, height }) => {
     const navigation = useAppNavigation()
+    const openMap = useCallback(() => navigation.navigate('Map'), [navigation])
+    const { first, hasLargeField } = useCockpitChoices().fields
+    const [firstExtra, ...extras] = first
     const sideways = width > height
     const sharedHeight = height - touch.flight - BUTTONS_HEIGHT - 3 * space.xs
     const dialHeight = Math.min(
@@ -80,7 +80,9 @@ const Cockpit: React.FC<Size> = ({ width, height }) => {
 
     // One tree serves both ways of holding the phone, so that a turn keeps the map and any open dialog.
     return (
-        <View style={sideways ? styles.row : styles.column}>
+        <SwipeArea
+            style={sideways ? styles.row : styles.column}
+            onSwipe={openMap}>
             <View style={[styles.dial, dialSize]}>
                 <StatusRow />
                 <VarioGauge style={styles.fill} />
@@ -88,37 +90,44 @@ const Cockpit: React.FC<Size> = ({ width, height }) => {
             </View>
             <View style={[styles.column, sideways && styles.beside]}>
                 <View style={[styles.row, styles.main]}>
-                    <View style={styles.altitude}>
-                        <AltitudeField />
+                    <Field
+                        id="altitude"
+                        leading
+                        style={hasLargeField ? styles.large : styles.altitude}
+                    />
+                    {hasLargeField && (
+                        <Field id={firstExtra} leading style={styles.large} />
+                    )}
+                    <Field id="speed" />
+                    {!hasLargeField && <Field id="heading" />}
+                </View>
+                {fieldsHeight >= FIELDS_HEIGHT.withExtras && (
+                    <View style={[styles.row, styles.extras]}>
+                        {extras.map((id, place) => (
+                            <Field key={place} id={id} />
+                        ))}
                     </View>
-                    <MotionFields />
-                </View>
-                <View style={[styles.row, styles.tappable]}>
-                    <DistanceField />
-                </View>
+                )}
                 <View style={[styles.row, styles.mapRow]}>
-                    <View style={styles.map}>
-                        <FlightMap />
-                        <DemoInvitation />
-                    </View>
+                    <SmallMap onOpen={openMap} />
                     <View style={[styles.column, styles.besideMap]}>
-                        <View style={styles.row}>
-                            <WindField style={styles.wind} />
-                            <AverageField />
+                        <View style={[styles.row, styles.tappable]}>
+                            <Field id="wind" style={styles.wind} />
+                            <Field
+                                id={hasLargeField ? 'heading' : firstExtra}
+                            />
                         </View>
                         <View style={[styles.row, styles.tappable]}>
                             <WaypointField />
                         </View>
-                        {fieldsHeight >= FIELDS_HEIGHT.withExtras && (
-                            <View style={[styles.row, styles.extras]}>
-                                <ExtraFields />
-                            </View>
-                        )}
                     </View>
+                </View>
+                <View style={[styles.row, styles.tappable]}>
+                    <DistanceField />
                 </View>
                 {!sideways && buttons}
             </View>
-        </View>
+        </SwipeArea>
     )
 }
 

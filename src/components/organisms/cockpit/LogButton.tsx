@@ -1,13 +1,11 @@
 import CockpitButton from '@vario/components/atoms/CockpitButton'
 import Confirmation from '@vario/components/molecules/common/Confirmation'
+import { hoursText } from '@vario/utils/time-text'
 import { useLogging } from '@vario/hooks/logging-actions/use-logging'
 import { useOpenSystemSettings } from '@vario/hooks/cockpit-actions/use-open-system-settings'
 import { useStartLogging } from '@vario/hooks/logging-actions/use-start-logging'
 import { useStopLogging } from '@vario/hooks/logging-actions/use-stop-logging'
 import React, { useState } from 'react'
-
-const elapsedText = (minutes: number): string =>
-    `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`
 
 /** Starts and stops the log. A brush of a glove cannot stop it: that takes a long press or a confirmation. */
 const LogButton: React.FC = () => {
@@ -37,7 +35,7 @@ const LogButton: React.FC = () => {
         },
         logging: {
             icon: 'stop-circle-outline',
-            label: minutes === null ? 'Stop' : `Stop ${elapsedText(minutes)}`,
+            label: minutes === null ? 'Stop' : `Stop ${hoursText(minutes)}`,
             spokenLabel: 'Stop logging',
             fill: 'danger' as const,
             onPress: ask,

@@ -1,6 +1,7 @@
 import Instrument from '@vario/components/atoms/Instrument'
 import React from 'react'
 import WaypointDialog from './WaypointDialog'
+import { useTurn } from '@vario/hooks/map-view/use-turn'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { courseText, glideText } from '@vario/utils/aero-text'
 import {
@@ -10,11 +11,12 @@ import {
     useWaypointDialog,
 } from '@vario/hooks/reads/waypoints'
 
-/** The glide needed to reach the target, which the terrain view may also have set. */
+/** Which way to turn, and the glide needed to reach the target, which the terrain view may also have set. */
 const WaypointField: React.FC = () => {
     const { enabled } = useRoutes()
     const target = useTarget()
     const course = useCourse(target)
+    const turnDeg = useTurn(course?.bearingDeg)
     const units = useUnits()
     const [choosing, setChoosing] = useWaypointDialog()
     const hint = enabled ? 'Tap to choose' : 'Waypoints are off'
@@ -24,6 +26,7 @@ const WaypointField: React.FC = () => {
                 testID="required-glide"
                 label={target?.name ?? 'Waypoint'}
                 value={glideText(course)}
+                turnDeg={turnDeg}
                 unit={target ? 'glide needed' : undefined}
                 tone={course?.outOfReach ? 'danger' : 'ink'}
                 note={target ? courseText(course, units) : hint}

@@ -1,19 +1,13 @@
 import Copy from '@vario/components/atoms/Copy'
 import FlightMap from '@vario/components/organisms/map/FlightMap'
-import type { LatLon } from '@vario/types/geo'
 import React from 'react'
 import { View } from 'react-native'
 import { cssColor } from '@vario/theme/land-colors'
-import { distanceM } from '@vario/engine/geo/sphere'
-import { useGlideTarget } from '@vario/hooks/terrain-actions/use-glide-target'
 import { useLandColors } from '@vario/hooks/terrain-view/use-land-colors'
-import { useLandingSites } from '@vario/hooks/reads/terrain'
 import { corner, space, themedStyles } from '@vario/theme'
 
 /** Holds a glide from about 1,200 m above the valley. */
 const SPAN_M = 20_000
-/** A gloved tap this near a landing site means the site. */
-const SNAP_M = 500
 
 const useStyles = themedStyles(palette => ({
     fill: { flex: 1 },
@@ -38,22 +32,10 @@ const useStyles = themedStyles(palette => ({
     },
 }))
 
-/** The map of the terrain view. A tap sets the target. */
+/** The map of the terrain view. A tap offers its place as the target. */
 const ReachMap: React.FC = () => {
     const styles = useStyles()
     const land = useLandColors()
-    const sites = useLandingSites()
-    const [, setTarget] = useGlideTarget()
-    const aimAt = (at: LatLon): void => {
-        const [site] = sites
-            .filter(each => distanceM(each, at) < SNAP_M)
-            .sort((one, other) => distanceM(one, at) - distanceM(other, at))
-        setTarget(
-            site
-                ? { ...site, kind: 'site' }
-                : { ...at, name: 'Map point', elevM: null, kind: 'point' },
-        )
-    }
     const legend = [
         ['Above you', { backgroundColor: cssColor(land.above) }],
         ['In your margin', { backgroundColor: cssColor(land.near) }],
@@ -63,12 +45,7 @@ const ReachMap: React.FC = () => {
 
     return (
         <View style={styles.fill}>
-            <FlightMap
-                interactive
-                spanM={SPAN_M}
-                closesInOnThermals={false}
-                onPress={aimAt}
-            />
+            <FlightMap interactive spanM={SPAN_M} closesInOnThermals={false} />
             <View style={styles.legend}>
                 {legend.map(([label, swatch]) => (
                     <View key={label} style={styles.entry}>

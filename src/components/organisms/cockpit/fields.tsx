@@ -1,0 +1,205 @@
+import type React from 'react'
+import { flightLevel } from '@vario/engine/altimeter/altimeter'
+import { steadyTrack } from '@vario/engine/flight/steady-track'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useHeightAboveGround } from '@vario/hooks/reads/terrain'
+import { useLogging } from '@vario/hooks/logging-actions/use-logging'
+import { useMapUp } from '@vario/hooks/map-view/use-map-up'
+import { useShownAltitude } from '@vario/hooks/reads/altimeter'
+import { useUnits } from '@vario/hooks/reads/preferences'
+import type { CellProps, Readout } from '@vario/components/atoms/Instrument'
+import { DASH, bearingText } from '@vario/utils/units'
+import { clockText, hoursText } from '@vario/utils/time-text'
+import { useClimbReadings, useFlightState } from '@vario/hooks/reads/flight'
+
+export type FieldEntry = {
+    /** For the pilot who chooses it. */
+    name: string
+    about: string
+} & (
+    | { useReadout: () => Readout }
+    /** For a field with a dialog of its own. */
+    | { Cell: React.FC<CellProps> }
+)
+
+/** Every field of the flight screen and the map page. The keys are stored in the pilot's choice, so they never change. */
+export const FIELDS: Record<string, FieldEntry> = {
+    altitude: {
+        name: 'Altitude',
+        about: 'As the altimeter is set: GNSS, QNH, QNE or QFE',
+        useReadout: () => {
+            const navigation = useAppNavigation()
+            const { altitude } = useUnits()
+            const { altitudeM, label, gapM } = useShownAltitude()
+            return {
+                testID: 'altitude',
+                label: `Alt ${label}`,
+                value: altitude.number(altitudeM),
+                unit: altitude.unit,
+                digits: 4,
+                tone: gapM === null ? 'ink' : 'caution',
+                note: gapM === null ? undefined : 'Check QNH',
+                noteTone: 'caution',
+                onPress: () => navigation.navigate('Altimeter'),
+            }
+        },
+    },
+    aboveGround: {
+        name: 'Height above ground',
+        about: 'Needs the terrain tile of the place',
+        useReadout: () => {
+            const { altitude } = useUnits()
+            const ground = useHeightAboveGround()
+            // Coarse terrain can be a mountain's height out, so it gives no number to fly by.
+            const isCoarse = ground !== null && !ground.certain
+            return {
+                testID: 'above-ground',
+                label: 'AGL',
+                unit: altitude.unit,
+                value: altitude.number(isCoarse ? null : ground?.heightM),
+                note: isCoarse ? 'no tile' : undefined,
+                noteTone: 'caution',
+                digits: 4,
+            }
+        },
+    },
+    flightLevel: {
+        name: 'Flight level',
+        about: 'Pressure altitude in hundreds of feet, as airspace uses it',
+        useReadout: () => ({
+            testID: 'flight-level',
+            label: 'FL',
+            value: useFlightState(({ baroAltM }) =>
+                baroAltM === null
+                    ? DASH
+                    : flightLevel(baroAltM).toFixed(1).replace('-', '−'),
+            ),
+            digits: 3.5,
+        }),
+    },
+    average: {
+        name: 'Average climb',
+        about: 'Over the last 20 s',
+        useReadout: () => {
+            const { climb } = useUnits()
+            return {
+                testID: 'average',
+                label: 'Avg',
+                unit: climb.unit,
+                value: climb.number(useClimbReadings().averageMs),
+                digits: 3.5,
+            }
+        },
+    },
+    thermalGain: {
+        name: 'Thermal gain',
+        about: 'Height gained since the first turn of this thermal',
+        useReadout: () => {
+            const { altitude } = useUnits()
+            return {
+                testID: 'thermal-gain',
+                label: 'Gain',
+                unit: altitude.unit,
+                value: altitude.number(useClimbReadings().thermalGainM),
+                digits: 4,
+            }
+        },
+    },
+    glideRatio: {
+        name: 'Glide ratio',
+        about: 'The glide being flown, over the ground',
+        useReadout: () => ({
+            testID: 'glide-ratio',
+            label: 'Glide',
+            unit: ':1',
+            value: useClimbReadings().glideRatio?.toFixed(1) ?? DASH,
+            digits: 3.5,
+        }),
+    },
+    speed: {
+        name: 'Ground speed',
+        about: 'From GNSS',
+        useReadout: () => {
+            const { speed } = useUnits()
+            return {
+                testID: 'speed',
+                label: 'Speed',
+                unit: speed.unit,
+                value: useFlightState(state => speed.number(state.speedKmh)),
+            }
+        },
+    },
+    heading: {
+        name: 'Heading',
+        about: 'The true track over the ground',
+        useReadout: () => ({
+            testID: 'heading',
+            label: 'Heading',
+            value: useFlightState(state => bearingText(steadyTrack(state))),
+            digits: 3.7,
+        }),
+    },
+    wind: {
+        name: 'Wind',
+        about: 'The arrow points downwind, turned like the map',
+        useReadout: () => {
+            const { speed } = useUnits()
+            const upDeg = useMapUp() ?? 0
+            const wind = useFlightState(state => state.wind)
+            const ageMin = useFlightState(({ wind: last, t }) =>
+                last && t ? Math.floor((t - last.t) / 60_000) : 0,
+            )
+            const isFull = wind?.quality === 'fullCircle'
+            const quality =
+                ageMin > 0
+                    ? `${ageMin} min ago`
+                    : isFull
+                      ? 'full circle'
+                      : 'partial'
+            return {
+                testID: 'wind',
+                label: 'Wind',
+                unit: speed.unit,
+                value: speed.number(wind?.speedKmh),
+                digits: 2,
+                note: wind
+                    ? `${bearingText(wind.dirDeg)} ${quality}`
+                    : undefined,
+                turnDeg: wind && wind.dirDeg + 180 - upDeg,
+                arrow: isFull ? 'wind' : 'windGuess',
+                arrowTone: 'second',
+            }
+        },
+    },
+    clock: {
+        name: 'Clock',
+        about: 'The time of day, from GNSS, in the phone’s time zone',
+        useReadout: () => {
+            const minute = useFlightState(({ t }) =>
+                t === null ? null : Math.floor(t / 60_000),
+            )
+            return {
+                testID: 'clock',
+                label: 'Clock',
+                value: minute === null ? DASH : clockText(60_000 * minute),
+            }
+        },
+    },
+    flightTime: {
+        name: 'Flight time',
+        about: 'Hours and minutes since take-off',
+        useReadout: () => {
+            const { state, minutes } = useLogging()
+            return {
+                testID: 'flight-time',
+                label: 'Time',
+                unit: 'h',
+                value:
+                    state === 'logging' && minutes !== null
+                        ? hoursText(minutes)
+                        : DASH,
+                digits: 3.5,
+            }
+        },
+    },
+}

@@ -1,0 +1,34 @@
+import type { MapWindow } from '@vario/types/map'
+import type { SingleShape } from '@vario/types/scene'
+import { useAirspaceLayer } from './use-airspace-layer'
+import { useDangerLayer } from './use-danger-layer'
+import { useObstacleLayer } from './use-obstacle-layer'
+import { usePilotLayer } from './use-pilot-layer'
+import { useRouteLayer } from './use-route-layer'
+import { useScoringLayer } from './use-scoring-layer'
+import { useSiteLayer } from './use-site-layer'
+import { useTerrainLayer } from './use-terrain-layer'
+import { useThermalLayer } from './use-thermal-layer'
+import { useTrackLayer } from './use-track-layer'
+
+export interface FlightLayer {
+    id: string
+    /** Gives the same array for as long as nothing has changed. */
+    useShapes: (window: MapWindow | null) => readonly SingleShape[]
+    /** Left out of a thermal's close-up, whose trail drifts with the air across lines that are fixed to the ground. */
+    cruiseOnly?: boolean
+}
+
+/** The layers of the map in flight, the lowest first. Where labels collide, the higher layer's stays. */
+export const FLIGHT_LAYERS: readonly FlightLayer[] = [
+    { id: 'terrain', useShapes: useTerrainLayer },
+    { id: 'airspace', useShapes: useAirspaceLayer },
+    { id: 'obstacles', useShapes: useObstacleLayer },
+    { id: 'scoring', useShapes: useScoringLayer, cruiseOnly: true },
+    { id: 'sites', useShapes: useSiteLayer },
+    { id: 'route', useShapes: useRouteLayer },
+    { id: 'track', useShapes: useTrackLayer, cruiseOnly: true },
+    { id: 'thermal', useShapes: useThermalLayer },
+    { id: 'dangers', useShapes: useDangerLayer },
+    { id: 'pilot', useShapes: usePilotLayer },
+]
