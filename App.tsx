@@ -8,18 +8,18 @@ import { appStore } from '@vario/store'
 import { feedStore } from '@vario/store/feed'
 import { loadIconFont } from '@vario/services/device/icon-font'
 import { queryClient } from '@vario/store/query-client'
+import { runtime } from '@vario/services/data/instance'
 import React, { useEffect, useState } from 'react'
-import { startServices, warmUp } from '@vario/services/data/start'
 
 // The services start with the bundle, not with a component: they outlive every screen.
 feedStore()
-const started = Promise.allSettled([startServices(), loadIconFont()])
+const started = Promise.allSettled([runtime.start(), loadIconFont()])
 
 const VarioApp: React.FC = () => {
     const [ready, setReady] = useState(false)
     useEffect(() => void started.then(() => setReady(true)), [])
     useEffect(() => {
-        if (ready) void warmUp()
+        if (ready) void runtime.warmUp()
     }, [ready])
     if (!ready) return null
 

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events'
 import type { FixMessage } from '@vario/formats/live/messages'
-import { ServerError } from '@vario/services/network/client'
+import { ServerError } from '@vario/services/network/server-error'
 import type { LiveBatch, LiveFix } from '@vario/types/live'
 
 /** A backend in memory, in place of services/network/live. It can delay, fail or refuse. */

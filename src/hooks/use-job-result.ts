@@ -1,5 +1,5 @@
 import type { Job } from '@vario/engine/job'
-import { reportError } from '@vario/services/device/crash-reports'
+import { reportError } from '@vario/services/core/faults'
 import { JobAborted, runJob } from '@vario/services/core/jobs'
 import { useEffect, useState } from 'react'
 

@@ -1,16 +1,5 @@
-import type { Reading } from '@vario/services/data/cockpit/readings'
 import type { StoreState } from '@vario/store'
 import { useSelector } from 'react-redux'
 
-/** A service's reading, or the part of it that `pick` takes; the component renders only when that changes. */
-export const useReading = <Value, Part = Value>(
-    reading: Reading<Value>,
-    pick: (value: Value) => Part = value => value as unknown as Part,
-): Part =>
-    useSelector(({ readings }: StoreState) =>
-        pick(
-            reading.key in readings
-                ? (readings[reading.key] as Value)
-                : reading.get(),
-        ),
-    )
+/** A part of what the services publish in flight. The component renders when it changes, four times a second at most. */
+export const useReading = useSelector.withTypes<StoreState>()

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native'
+import type { Watchable } from '@vario/services/core/observable'
 import { appStore } from '.'
-import { readingChanges } from '@vario/services/data/cockpit/readings'
-import { readingsArrived } from './slices/readings'
+import { FEATURES, type Feature, readingsArrived } from './slices/readings'
 
 /** Digits that change faster than this cannot be read; the needle and the tone carry the rest. */
 const INTERVAL_MS = 250
@@ -12,28 +12,33 @@ const INTERVAL_MS = 250
  * not draw, which would grow for the whole flight.
  */
 export const feedStore = (): void => {
-    let pending: Record<string, unknown> | null = null
+    const changed = new Set<Feature>()
     let waiting = false
     let flushedAt = -Infinity
 
     const flush = (): void => {
         waiting = false
-        if (!pending || AppState.currentState === 'background') return
-        const arrived = pending
-        pending = null
+        if (changed.size === 0 || AppState.currentState === 'background') return
+        const features = [...changed]
+        changed.clear()
         flushedAt = performance.now()
-        appStore.dispatch(readingsArrived(arrived))
+        appStore.dispatch(readingsArrived(features))
     }
 
-    readingChanges.on('change', (key, value) => {
-        pending ??= {}
-        pending[key] = value
+    const noteChange = (feature: Feature): void => {
+        changed.add(feature)
         if (waiting || AppState.currentState === 'background') return
         waiting = true
         setTimeout(
             flush,
             Math.max(0, flushedAt + INTERVAL_MS - performance.now()),
         )
-    })
+    }
+
+    for (const feature of Object.keys(FEATURES) as Feature[])
+        for (const source of Object.values<Watchable<unknown>>({
+            ...FEATURES[feature],
+        }))
+            source.watch(() => noteChange(feature))
     AppState.addEventListener('change', flush)
 }

@@ -1,9 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit'
-import readings from './slices/readings'
+import { featureReducers } from './slices/readings'
 import snackbar from './slices/snackbar'
 
 export const appStore = configureStore({
-    reducer: { readings, snackbar },
+    reducer: { ...featureReducers, snackbar },
     // The development checks walk every reading on each update, which would hold up samples.
     middleware: defaults =>
         defaults({ immutableCheck: false, serializableCheck: false }),

@@ -3,7 +3,6 @@ import {
     PhoneFlight,
     USUAL_PHONE,
     audio,
-    installFakePhone,
     nativeSensors,
     phoneState,
     setAppState,
@@ -18,7 +17,6 @@ const startApp = async (
     state: Partial<typeof phoneState> = {},
     baroHz = 10,
 ) => {
-    jest.resetModules()
     jest.clearAllMocks()
     jest.useFakeTimers({
         now: START_T,
@@ -26,25 +24,16 @@ const startApp = async (
     })
     Object.assign(phoneState, USUAL_PHONE, state)
     audio.levels = []
-    installFakePhone()
-    const cues = jest.fn()
-    jest.doMock('@vario/services/data/sound/cues', () => ({ playCue: cues }))
-    const app = {
-        ...require('@vario/services/data/start'),
-        ...require('@vario/services/data/cockpit/backup'),
-        ...require('@vario/services/data/cockpit/computer'),
-        ...require('@vario/services/data/cockpit/notices'),
-        ...require('@vario/services/data/cockpit/replay'),
-        ...require('@vario/services/data/cockpit/source'),
-        ...require('@vario/services/data/cockpit/status'),
-        ...require('@vario/services/data/logbook/status'),
-        disk: require('@dr.pogodin/react-native-fs').disk,
-    }
-    await app.startServices()
+    // The devices of the phone app, which read the platform as they load.
+    const { devices, stores } = phoneRuntime()
+    require('@dr.pogodin/react-native-fs').disk.clear()
+    const app = new Runtime(devices, stores)
+    const cues = jest.spyOn(app.cues, 'play')
+    await app.start()
     // The first screen does this.
     if (phoneState.appState === 'active') await app.warmUp()
     await new Promise(setImmediate)
-    stopLastApp = app.switchOff
+    stopLastApp = () => app.source.switchOff()
     const feed = new SimulatedFlight({
         ...demoScript(START_T, geoid),
         phone: { imuHz: 50, baroHz },

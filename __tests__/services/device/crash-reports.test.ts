@@ -1,8 +1,5 @@
 import { startCrashReports } from '@vario/services/device/crashlytics'
-import {
-    reportError,
-    setCrashReporter,
-} from '@vario/services/device/crash-reports'
+import { reportError, setCrashReporter } from '@vario/services/core/faults'
 
 const mockFirebase = {
     linked: false,

@@ -13,11 +13,13 @@ const FIX_LIFETIME_S = 3.5
 const FIX_OVERDUE_S = 1.5
 
 /**
- * Turns raw samples into the state of the flight. The tone, the logger, the
- * alerts and the screen listen to its events. Sample time is its only clock.
+ * Turns raw samples into the state of the flight. The runtime hands its
+ * events to the tone, the log and the rest. Sample time is its only clock.
  */
 export class FlightComputer
-    extends EventEmitter<FlightEvents>
+    extends EventEmitter<
+        Pick<FlightEvents, 'vario' | 'second' | 'tick' | 'reset'>
+    >
     implements SampleSink
 {
     readonly variometer: Variometer = new Variometer(clockS =>

@@ -1,8 +1,8 @@
 import type { ImportedFile } from '@vario/types/aero'
 import { JobAborted } from '@vario/services/core/jobs'
-import { importDataFile } from '@vario/services/data/airspace/imports'
 import { messageOf } from '@vario/utils/errors'
 import { pickFiles } from '@vario/services/device/file-picker'
+import { runtime } from '@vario/services/data/instance'
 import { useMutation } from '@tanstack/react-query'
 import { useRef, useState } from 'react'
 
@@ -31,7 +31,7 @@ export const useImportData = (): DataImport => {
                 onProgress(0)
                 try {
                     outcomes.push({
-                        file: await importDataFile(file, {
+                        file: await runtime.dataFiles.add(file, {
                             replacing,
                             onProgress,
                             signal,

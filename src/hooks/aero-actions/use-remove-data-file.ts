@@ -1,9 +1,9 @@
 import type { ImportedFile } from '@vario/types/aero'
-import { removeDataFile } from '@vario/services/data/airspace/imports'
+import { runtime } from '@vario/services/data/instance'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 export const useRemoveDataFile = (): UseMutationResult<
     void,
     Error,
     ImportedFile
-> => useMutation({ mutationFn: removeDataFile })
+> => useMutation({ mutationFn: runtime.dataFiles.remove })

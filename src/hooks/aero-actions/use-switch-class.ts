@@ -1,3 +1,4 @@
+import { runtime } from '@vario/services/data/instance'
 import { switchClass } from '@vario/services/data/airspace/classes'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
@@ -7,5 +8,6 @@ export const useSwitchClass = (): UseMutationResult<
     { airspaceClass: string; on: boolean }
 > =>
     useMutation({
-        mutationFn: ({ airspaceClass, on }) => switchClass(airspaceClass, on),
+        mutationFn: ({ airspaceClass, on }) =>
+            switchClass(runtime.settings, airspaceClass, on),
     })

@@ -1,11 +1,13 @@
-import { finishFlight } from '@vario/services/data/logbook/book'
+import { runtime } from '@vario/services/data/instance'
+import { setFlightState } from '@vario/services/data/logbook/marks'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 export const useFinishFlight = (): UseMutationResult<void, Error, string> => {
     const confirm = useSnackbar()
     return useMutation({
-        mutationFn: (id: string) => finishFlight(id),
+        mutationFn: (id: string) =>
+            setFlightState(runtime.logging, id, 'finished'),
         onSuccess: () => confirm('Flight finished'),
     })
 }

@@ -1,5 +1,6 @@
 import { importFlights } from '@vario/services/data/logbook/import'
 import { pickFiles } from '@vario/services/device/file-picker'
+import { runtime } from '@vario/services/data/instance'
 import { useFileProgress } from './use-file-progress'
 import { useMutation } from '@tanstack/react-query'
 import { useRef } from 'react'
@@ -24,7 +25,12 @@ export const useImportFlights = (): FlightImport => {
             if (files.length === 0) return null
             running.current = new AbortController()
             setProgress({ done: 0, total: files.length, name: files[0].name })
-            return importFlights(files, setProgress, running.current.signal)
+            return importFlights(
+                runtime.book,
+                files,
+                setProgress,
+                running.current.signal,
+            )
         },
         onSettled: () => setProgress(null),
     })

@@ -1,4 +1,5 @@
-import { makeRideAFlight } from '@vario/services/data/logbook/book'
+import { makeRideAFlight } from '@vario/services/data/logbook/marks'
+import { runtime } from '@vario/services/data/instance'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
@@ -9,7 +10,7 @@ export const useMakeRideAFlight = (): UseMutationResult<
 > => {
     const confirm = useSnackbar()
     return useMutation({
-        mutationFn: (id: string) => makeRideAFlight(id),
+        mutationFn: (id: string) => makeRideAFlight(runtime.book, id),
         onSuccess: () => confirm('Now listed as a flight'),
     })
 }

@@ -1,4 +1,5 @@
-import { saveNotes } from '@vario/services/data/logbook/book'
+import { runtime } from '@vario/services/data/instance'
+import { saveNotes } from '@vario/services/data/logbook/marks'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
@@ -7,7 +8,7 @@ export const useSaveNotes = (
 ): UseMutationResult<void, Error, string> => {
     const confirm = useSnackbar()
     return useMutation({
-        mutationFn: (notes: string) => saveNotes(id, notes),
+        mutationFn: (notes: string) => saveNotes(runtime.book, id, notes),
         onSuccess: () => confirm('Notes saved'),
         meta: { showsError: true },
     })

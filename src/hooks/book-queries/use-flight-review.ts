@@ -1,8 +1,8 @@
 import type { Score } from '@vario/types/score'
-import { bookRevision } from '@vario/services/data/logbook/book'
 import { loadFlight } from '@vario/services/data/logbook/detail'
 import { measureFlight } from '@vario/engine/analysis/statistics'
 import { runJob } from '@vario/services/core/jobs'
+import { runtime } from '@vario/services/data/instance'
 import { useEffect } from 'react'
 import type {
     FlightProfile,
@@ -29,8 +29,8 @@ const review = async (
     id: string,
     signal: AbortSignal,
 ): Promise<FlightReview> => {
-    const revision = bookRevision.get()
-    const { flight, profile, score } = await loadFlight(id)
+    const revision = runtime.book.revision.get()
+    const { flight, profile, score } = await loadFlight(runtime.book, id)
     const thermals = await runJob(findThermals(profile), signal)
     return {
         profile,
@@ -56,8 +56,8 @@ export const useFlightReview = (id: string): UseQueryResult<FlightReview> => {
     useEffect(() => {
         if (!data || data.isFinal) return
         const reload = (): void => void refetch({ cancelRefetch: false })
-        if (data.revision !== bookRevision.get()) reload()
-        return bookRevision.watch(reload)
+        if (data.revision !== runtime.book.revision.get()) reload()
+        return runtime.book.revision.watch(reload)
     }, [data, refetch])
     return query
 }

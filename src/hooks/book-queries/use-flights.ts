@@ -1,9 +1,9 @@
 import type { Flight } from '@vario/types/book'
-import { loggingStatus } from '@vario/services/data/logbook/status'
+import { listFlights } from '@vario/services/data/logbook/flights'
+import { runtime } from '@vario/services/data/instance'
 import { useEffect } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
-import { bookRevision, listFlights } from '@vario/services/data/logbook/book'
 
 /** An import changes the book many times a second. Redrawing the list for each would take longer than the import. */
 const REST_MS = 400
@@ -12,8 +12,8 @@ const readBook = async (): Promise<{
     revision: number
     flights: Flight[]
 }> => ({
-    revision: bookRevision.get(),
-    flights: await listFlights(),
+    revision: runtime.book.revision.get(),
+    flights: await listFlights(runtime.book),
 })
 
 /** The whole book, newest first, kept up to date. */
@@ -35,8 +35,8 @@ export const useFlights = (): Pick<
                 Math.min(REST_MS, dataUpdatedAt + REST_MS - Date.now()),
             )
         }
-        if (data.revision !== bookRevision.get()) refresh()
-        const stop = bookRevision.watch(refresh)
+        if (data.revision !== runtime.book.revision.get()) refresh()
+        const stop = runtime.book.revision.watch(refresh)
         return () => {
             stop()
             clearTimeout(timer)
@@ -46,4 +46,4 @@ export const useFlights = (): Pick<
 }
 
 export const useIsBeingLogged = (id: string): boolean =>
-    useReading(loggingStatus, status => status.flightId === id)
+    useReading(({ flight }) => flight.logging.flightId === id)

@@ -1,6 +1,6 @@
 import type { Ground } from '@vario/types/geo'
-import { elevation } from '@vario/services/data/terrain/elevation'
 import { groundUnder } from '@vario/services/data/map/ground-profile'
+import { runtime } from '@vario/services/data/instance'
 import type { FlightProfile, GroundSample } from '@vario/types/analysis'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
@@ -11,10 +11,10 @@ export const useGroundProfile = (
 ): UseQueryResult<GroundSample[]> =>
     useQuery({
         queryKey: ['ground-profile', profile.t[from], profile.lat[from], to],
-        queryFn: () => groundUnder(profile, from, to),
+        queryFn: () => groundUnder(runtime.elevation, profile, from, to),
         gcTime: 0,
     })
 
 /** The ground at a place that `useGroundProfile` has loaded. */
 export const useGroundAt = (lat: number, lon: number): Ground | null =>
-    elevation.groundAt(lat, lon)
+    runtime.elevation.groundAt(lat, lon)

@@ -1,17 +1,14 @@
-import { toneHeldBack } from '@vario/services/data/sound/silence'
+import { enterBackupMode } from '@vario/services/data/cockpit/backup'
+import { runtime } from '@vario/services/data/instance'
 import { useEffect } from 'react'
-import { useReading } from '@vario/hooks/use-reading'
+import { useWatched } from '@vario/hooks/use-watched'
 import { type Preference, usePreference } from '@vario/hooks/reads/preferences'
-import {
-    enterBackupMode,
-    silentUntilTakeoffSetting,
-} from '@vario/services/data/cockpit/backup'
 
 export const useSilentUntilTakeoff = (): Preference<boolean> =>
-    usePreference(silentUntilTakeoffSetting)
+    usePreference(runtime.settings.silentUntilTakeoff)
 
 /** Backup mode lasts as long as the calling screen. Gives whether the tone still waits for take-off. */
 export const useBackupMode = (): boolean => {
-    useEffect(() => enterBackupMode(), [])
-    return useReading(toneHeldBack)
+    useEffect(() => enterBackupMode(runtime, runtime.tone), [])
+    return useWatched(runtime.tone.heldBack)
 }

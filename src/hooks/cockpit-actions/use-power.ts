@@ -1,19 +1,15 @@
-import { loggingStatus } from '@vario/services/data/logbook/status'
+import { runtime } from '@vario/services/data/instance'
 import { useMutation } from '@tanstack/react-query'
 import { useReading } from '@vario/hooks/use-reading'
-import {
-    switchOff,
-    switchOn,
-    switchedOff,
-} from '@vario/services/data/cockpit/source'
 
 /** Whether the vario is switched off, and the way to switch it. */
 export const usePower = (): { off: boolean; setOn: (on: boolean) => void } => ({
-    off: useReading(switchedOff),
+    off: useReading(({ flight }) => flight.switchedOff),
     setOn: useMutation({
-        mutationFn: (on: boolean) => (on ? switchOn() : switchOff()),
+        mutationFn: (on: boolean) =>
+            on ? runtime.source.switchOn() : runtime.source.switchOff(),
     }).mutate,
 })
 
 export const useIsLogging = (): boolean =>
-    useReading(loggingStatus, ({ flightId }) => flightId !== null)
+    useReading(({ flight }) => flight.logging.flightId !== null)

@@ -1,14 +1,9 @@
+import type { ReplayStatus } from '@vario/services/data/status'
+import { pickFiles } from '@vario/services/device/file-picker'
+import { runtime } from '@vario/services/data/instance'
 import { useReading } from '@vario/hooks/use-reading'
-import {
-    type ReplayStatus,
-    replayStatus,
-} from '@vario/services/data/cockpit/status'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
-import { endReplay, setReplaySpeed } from '@vario/services/data/cockpit/source'
-import {
-    replayDemo,
-    replayPickedFile,
-} from '@vario/services/data/cockpit/replay'
+import { replayDemo, replayFile } from '@vario/services/data/cockpit/replay'
 
 export const REPLAY_SPEEDS = [1, 3, 10, 30, 100].map(value => ({
     value,
@@ -20,9 +15,9 @@ export const useReplay = (): {
     setSpeed: (speed: number) => void
     end: () => void
 } => ({
-    status: useReading(replayStatus),
-    setSpeed: setReplaySpeed,
-    end: endReplay,
+    status: useReading(({ flight }) => flight.replay),
+    setSpeed: runtime.source.setReplaySpeed,
+    end: runtime.source.endReplay,
 })
 
 /** Resolves to whether a replay began. */
@@ -32,9 +27,12 @@ export const useStartReplay = (): UseMutationResult<
     { from: 'demo' | 'file'; speed: number }
 > =>
     useMutation({
-        mutationFn: ({ from, speed }) =>
-            from === 'file'
-                ? replayPickedFile(speed)
-                : replayDemo(speed).then(() => true),
+        mutationFn: async ({ from, speed }) => {
+            if (from === 'demo')
+                return replayDemo(runtime, speed).then(() => true)
+            const [file] = await pickFiles({ multiple: false })
+            if (file) await replayFile(runtime, file, speed)
+            return file !== undefined
+        },
         meta: { showsError: true },
     })

@@ -1,4 +1,4 @@
-import { composeFeedback } from '@vario/services/data/settings/feedback'
+import { composeFeedback } from '@vario/services/device/feedback'
 import { useMutation } from '@tanstack/react-query'
 
 export const useSendFeedback = (): (() => void) =>

@@ -1,9 +1,12 @@
-import { scanFor } from '@vario/services/data/external/scan'
+import { runtime } from '@vario/services/data/instance'
 import type { FoundDevice, VarioTransport } from '@vario/types/external'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState } from 'react'
 
-export { transports } from '@vario/services/data/external/scan'
+const { varioLinks } = runtime.devices
+
+/** The ways to an external vario that this phone or browser has. */
+export const transports = Object.keys(varioLinks) as VarioTransport[]
 
 /** A vario advertises at least once a second, and scanning costs battery. The rest is time to answer the permission question. */
 const SCAN_MS = 20_000
@@ -26,13 +29,13 @@ export const useDeviceScan = (
         )
 
     const scan = useMutation({
-        mutationFn: () => {
+        mutationFn: async () => {
             const controller = (running.current = new AbortController())
             const timer = setTimeout(() => controller.abort(), SCAN_MS)
             setDevices([])
-            return scanFor(transport, add, controller.signal).finally(() =>
-                clearTimeout(timer),
-            )
+            await varioLinks[transport]
+                ?.scan(add, controller.signal)
+                .finally(() => clearTimeout(timer))
         },
     })
     const dismiss = (): void => {

@@ -1,12 +1,10 @@
+import { runtime } from '@vario/services/data/instance'
 import { useReading } from '@vario/hooks/use-reading'
-import { useSetting } from '@vario/hooks/use-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 import type { ExternalDevice, LinkStatus } from '@vario/types/external'
-import {
-    externalDeviceSetting,
-    linkStatus,
-} from '@vario/services/data/external/device'
 
 export const useExternalDevice = (): ExternalDevice | null =>
-    useSetting(externalDeviceSetting)
+    useWatched(runtime.settings.externalDevice)
 
-export const useLinkStatus = (): LinkStatus => useReading(linkStatus)
+export const useLinkStatus = (): LinkStatus =>
+    useReading(({ external }) => external.link)

@@ -1,6 +1,6 @@
 import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
-import { terrainRevision } from '@vario/services/data/terrain/elevation'
-import { useReading } from '@vario/hooks/use-reading'
+import { runtime } from '@vario/services/data/instance'
+import { useWatched } from '@vario/hooks/use-watched'
 import {
     type GlobeContent,
     loadGlobeContent,
@@ -13,8 +13,9 @@ export const useGlobeContent = (
     { profile, score }: FlightReview,
 ): UseQueryResult<GlobeContent> =>
     useQuery({
-        queryKey: ['globe', flightId, useReading(terrainRevision)],
-        queryFn: ({ signal }) => loadGlobeContent(profile, score, signal),
+        queryKey: ['globe', flightId, useWatched(runtime.elevation.revision)],
+        queryFn: ({ signal }) =>
+            loadGlobeContent(runtime.elevation, profile, score, signal),
         structuralSharing: false,
         staleTime: Infinity,
         gcTime: 0,

@@ -1,7 +1,8 @@
 import type { GlobeContent } from '@vario/services/data/globe/content'
 import type { GlobeFault } from '@vario/formats/globe/messages'
 import type { Playback } from './use-playback'
-import { reportError } from '@vario/services/device/crash-reports'
+import { reportError } from '@vario/services/core/faults'
+import { runtime } from '@vario/services/data/instance'
 import { usePalette } from '@vario/theme'
 import {
     type GlobeEvent,
@@ -65,7 +66,7 @@ export const useGlobePage = (
     const { attempt, failure, drawnAt } = state
 
     const onFault: GlobeFrameProps['onFault'] = (fault, message) => {
-        if (fault === 'error') reportError(new Error(`Globe: ${message}`))
+        if (fault === 'error') reportError(new Error(message), 'The globe')
         const at = Date.now()
         setState(now => {
             // A dying page may report its end more than once.
@@ -94,6 +95,7 @@ export const useGlobePage = (
 
     useEffect(() => {
         const opened = new GlobeSession(
+            runtime.elevation,
             content,
             currentView(),
             text => ref.current?.postMessage(text),

@@ -1,6 +1,6 @@
-import { claimShareCode } from '@vario/services/data/live/tracking'
 import { invitation } from '@vario/formats/live/keys'
-import { serverUrl } from '@vario/services/data/live/server-address'
+import { runtime } from '@vario/services/data/instance'
+import { serverUrl } from '@vario/services/data/settings/server-address'
 import { useMutation } from '@tanstack/react-query'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import {
@@ -14,7 +14,7 @@ type HandOut = (shareCode: string) => void
 /** `share` is null where there is no share sheet. */
 export const useHandOutCode = (): { copy: HandOut; share: HandOut | null } => {
     const confirm = useSnackbar()
-    const onMutate = () => void claimShareCode()
+    const onMutate = () => void runtime.live.claimCode()
     const copy = useMutation({
         onMutate,
         mutationFn: copyText,
@@ -22,7 +22,8 @@ export const useHandOutCode = (): { copy: HandOut; share: HandOut | null } => {
     })
     const share = useMutation({
         onMutate,
-        mutationFn: (code: string) => shareText(invitation(code, serverUrl())),
+        mutationFn: (code: string) =>
+            shareText(invitation(code, serverUrl(runtime))),
     })
     return { copy: copy.mutate, share: canShareText ? share.mutate : null }
 }

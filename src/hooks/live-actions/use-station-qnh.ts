@@ -1,5 +1,6 @@
 import type { StationQnh } from '@vario/formats/metar/messages'
 import { lookUpQnh } from '@vario/services/data/altimeter/metar'
+import { runtime } from '@vario/services/data/instance'
 import { useSetQnh } from '@vario/hooks/altimeter-actions/use-set-qnh'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
@@ -11,7 +12,7 @@ export const useStationQnh = (): UseMutationResult<
 > => {
     const setQnh = useSetQnh()
     return useMutation({
-        mutationFn: lookUpQnh,
+        mutationFn: icao => lookUpQnh(runtime, icao),
         meta: { showsError: true },
         onSuccess: ({ icao, qnhHpa }) =>
             setQnh.mutateAsync({ source: 'metar', qnhHpa, metarStation: icao }),

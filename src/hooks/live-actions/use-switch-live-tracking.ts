@@ -1,9 +1,6 @@
+import { runtime } from '@vario/services/data/instance'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
-import {
-    liveSession,
-    setLiveTracking,
-} from '@vario/services/data/live/tracking'
 
 export const useSwitchLiveTracking = (): UseMutationResult<
     void,
@@ -12,9 +9,10 @@ export const useSwitchLiveTracking = (): UseMutationResult<
 > => {
     const confirm = useSnackbar()
     return useMutation({
-        mutationFn: setLiveTracking,
+        mutationFn: runtime.live.setOn,
         onSuccess: () => {
-            const { active, isReplay, shareCode } = liveSession.get()
+            const { active, isReplay, shareCode } =
+                runtime.live.readings.session.get()
             const whose = isReplay ? 'Replay code' : 'Your code'
             confirm(
                 active

@@ -1,10 +1,4 @@
-import { loggingStatus } from '@vario/services/data/logbook/status'
 import { useReading } from '@vario/hooks/use-reading'
-import {
-    flightState,
-    locationAllowed,
-    replayStatus,
-} from '@vario/services/data/cockpit/status'
 
 export interface LoggingView {
     state: 'off' | 'waitingForFix' | 'logging' | 'notAllowed'
@@ -13,13 +7,21 @@ export interface LoggingView {
 }
 
 export const useLogging = (): LoggingView => {
-    const { flightId, since, waitingForFix } = useReading(loggingStatus)
-    const isReplay = useReading(replayStatus, replay => replay !== null)
-    const isAllowed = useReading(locationAllowed) || isReplay
-    const minutes = useReading(flightState, ({ t }) =>
-        t === null || since === null
-            ? null
-            : Math.max(0, Math.floor((t - since) / 60_000)),
+    const { flightId, since, waitingForFix } = useReading(
+        ({ flight }) => flight.logging,
+    )
+    const isReplay = useReading(({ flight }) => flight.replay !== null)
+    const isAllowed =
+        useReading(({ flight }) => flight.locationAllowed) || isReplay
+    const minutes = useReading(
+        ({
+            flight: {
+                state: { t },
+            },
+        }) =>
+            t === null || since === null
+                ? null
+                : Math.max(0, Math.floor((t - since) / 60_000)),
     )
     if (flightId !== null) return { state: 'logging', minutes }
     if (!isAllowed) return { state: 'notAllowed', minutes }

@@ -1,5 +1,5 @@
-import { startLogging } from '@vario/services/data/logbook/logging'
+import { runtime } from '@vario/services/data/instance'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 export const useStartLogging = (): UseMutationResult<void, Error, void> =>
-    useMutation({ mutationFn: startLogging })
+    useMutation({ mutationFn: runtime.logging.startLog })

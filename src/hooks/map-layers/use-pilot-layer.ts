@@ -1,19 +1,18 @@
 import type { LatLon } from '@vario/types/geo'
 import type { MapShape } from '@vario/types/map'
-import { glideTarget } from '@vario/services/data/cockpit/status'
-import { lastPosition } from '@vario/services/data/map/readings'
 import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { useFlightState } from '@vario/hooks/reads/flight'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
 
-export const useLastPosition = (): LatLon | null => useReading(lastPosition)
+export const useLastPosition = (): LatLon | null =>
+    useReading(({ trail }) => trail.lastPosition)
 
 /** The glide target and the pilot, who is drawn only while the position is fresh. */
 export const usePilotLayer = (): readonly MapShape[] => {
     const colors = useMapColors()
-    const target = useReading(glideTarget)
+    const target = useReading(({ flight }) => flight.target)
     const last = useLastPosition()
     const at = useFlightState(state => state.position !== null) ? last : null
     const headingDeg = useFlightState(state => steadyTrack(state) ?? undefined)

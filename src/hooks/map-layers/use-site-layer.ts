@@ -1,11 +1,11 @@
 import type { MapShape } from '@vario/types/map'
-import { sitesSetting } from '@vario/services/data/altimeter/sites'
+import { runtime } from '@vario/services/data/instance'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
-import { useSetting } from '@vario/hooks/use-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 
 export const useSiteLayer = (): readonly MapShape[] => {
-    const sites = useSetting(sitesSetting)
+    const sites = useWatched(runtime.settings.sites)
     const color = useMapColors().site
     return useMemo(
         () =>

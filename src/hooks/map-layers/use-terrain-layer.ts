@@ -1,5 +1,5 @@
 import { runJob } from '@vario/services/core/jobs'
-import { store } from '@vario/services/data/terrain/elevation'
+import { runtime } from '@vario/services/data/instance'
 import { useLiveResult } from '@vario/hooks/terrain-view/use-live-result'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
@@ -66,7 +66,7 @@ export const useTerrainLayer = (
             ? signal =>
                   runJob(
                       findReach(
-                          store,
+                          runtime.elevation.store,
                           situation.pilot,
                           situation.wing,
                           situation.wind,

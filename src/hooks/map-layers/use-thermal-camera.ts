@@ -1,6 +1,5 @@
 import type { LatLon } from '@vario/types/geo'
 import { distanceM } from '@vario/engine/geo/sphere'
-import { thermalPicture } from '@vario/services/data/vario/readings'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
 import { boundsOf, centreOf } from '@vario/engine/geo/bounds'
@@ -17,7 +16,9 @@ const LEAST_SPAN_M = 100
 export const useThermalCamera = (
     wanted: boolean,
 ): { centre: LatLon; spanM: number } | null => {
-    const picture = useReading(thermalPicture, each => (wanted ? each : null))
+    const picture = useReading(({ thermals }) =>
+        wanted ? thermals.picture : null,
+    )
     return useMemo(() => {
         const circle = picture?.trail.slice(-CIRCLE_POINTS) ?? []
         const bounds = boundsOf(circle)

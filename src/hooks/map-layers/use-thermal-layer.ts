@@ -1,7 +1,6 @@
 import type { LatLon } from '@vario/types/geo'
 import type { ThermalPicture } from '@vario/engine/thermal/thermal-assistant'
 import { climbColor } from '@vario/utils/climb-colors'
-import { thermalPicture } from '@vario/services/data/vario/readings'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
@@ -56,7 +55,9 @@ export const useThermalLayer = (
     window: MapWindow | null,
 ): readonly MapShape[] => {
     const close = !!window && window.metresPerPoint <= COARSEST_M_PER_POINT
-    const picture = useReading(thermalPicture, each => (close ? each : null))
+    const picture = useReading(({ thermals }) =>
+        close ? thermals.picture : null,
+    )
     const { ink, ground } = useMapColors()
     return useMemo(
         () => (picture ? shapesOf(picture, ink, ground) : []),

@@ -1,13 +1,12 @@
 import type { LatLon } from '@vario/types/geo'
 import type { MapShape } from '@vario/types/map'
-import { flownTrack } from '@vario/services/data/map/readings'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
 
 /** The flown track. A frozen chunk keeps its shape, so that only the open end is redrawn. */
 export const useTrackLayer = (): readonly MapShape[] => {
-    const { chunks, tail } = useReading(flownTrack)
+    const { chunks, tail } = useReading(({ trail }) => trail.track)
     const color = useMapColors().track
     const lineOf = useMemo(() => {
         const lines = new WeakMap<readonly LatLon[], MapShape>()

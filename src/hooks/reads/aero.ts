@@ -1,30 +1,23 @@
+import type { AeroLibrary } from '@vario/services/data/imports/library'
 import type { ImportedFile } from '@vario/types/aero'
 import type { ParseProblem } from '@vario/types/files'
-import { hiddenClasses } from '@vario/services/data/airspace/classes'
-import { useSetting } from '@vario/hooks/use-setting'
-import { useSyncExternalStore } from 'react'
-import {
-    type AeroLibrary,
-    aeroLibrary,
-    libraryRevision,
-} from '@vario/services/data/airspace/library'
+import { runtime } from '@vario/services/data/instance'
+import { useWatched } from '@vario/hooks/use-watched'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
-import {
-    importedFiles,
-    problemsOf,
-} from '@vario/services/data/airspace/imports'
 
 export const useAeroLibrary = (): AeroLibrary =>
-    useSyncExternalStore(libraryRevision.watch, aeroLibrary)
+    useWatched(runtime.library.contents)
 
-export const useImportedFiles = (): ImportedFile[] => useSetting(importedFiles)
+export const useImportedFiles = (): ImportedFile[] =>
+    useWatched(runtime.settings.importedFiles)
 
-export const useHiddenClasses = (): string[] => useSetting(hiddenClasses)
+export const useHiddenClasses = (): string[] =>
+    useWatched(runtime.settings.hiddenAirspaceClasses)
 
 export const useImportProblems = (
     file: ImportedFile,
 ): UseQueryResult<ParseProblem[]> =>
     useQuery({
         queryKey: ['importProblems', file.copy],
-        queryFn: () => problemsOf(file),
+        queryFn: () => runtime.dataFiles.copies.readProblems(file.copy),
     })

@@ -1,16 +1,15 @@
 import type { Site } from '@vario/types/geo'
-import { altimeterSetting } from '@vario/services/data/altimeter/setting'
-import { shownAltitudeReading } from '@vario/services/data/altimeter/shown'
-import { sitesSetting } from '@vario/services/data/altimeter/sites'
+import { runtime } from '@vario/services/data/instance'
 import { useReading } from '@vario/hooks/use-reading'
-import { useSetting } from '@vario/hooks/use-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 import type { AltimeterSetting, ShownAltitude } from '@vario/types/altimeter'
 
 /** The altitude in the pilot's chosen mode. */
 export const useShownAltitude = (): ShownAltitude =>
-    useReading(shownAltitudeReading)
+    useReading(({ altimeter }) => altimeter.shown)
 
 /** In order of name. */
-export const useSites = (): Site[] => useSetting(sitesSetting)
+export const useSites = (): Site[] => useWatched(runtime.settings.sites)
 
-export const useAltimeter = (): AltimeterSetting => useSetting(altimeterSetting)
+export const useAltimeter = (): AltimeterSetting =>
+    useWatched(runtime.settings.altimeter)

@@ -1,19 +1,19 @@
 import type { ClimbReadings } from '@vario/engine/thermal/thermal-assistant'
 import type { FlightState } from '@vario/types/flight'
-import { climbReadings } from '@vario/services/data/vario/readings'
+import { runtime } from '@vario/services/data/instance'
 import { useEffect } from 'react'
 import { useOnScreen } from '@vario/hooks/use-on-screen'
 import { useReading } from '@vario/hooks/use-reading'
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
-import { climbRate, flightState } from '@vario/services/data/cockpit/status'
 
 /** One part of the flight computer's state. */
 export const useFlightState = <Part>(
     pick: (state: FlightState) => Part,
-): Part => useReading(flightState, pick)
+): Part => useReading(({ flight }) => pick(flight.state))
 
 /** The climb rate for a number: a few updates a second. */
-export const useClimbRate = (): number | null => useReading(climbRate)
+export const useClimbRate = (): number | null =>
+    useReading(({ flight }) => flight.climbMs)
 
 /** A smaller move of the needle cannot be seen. */
 const VISIBLE_MS = 0.01
@@ -31,10 +31,11 @@ export const useClimbSignal = (): SharedValue<number> => {
             shown = climbMs
             signal.set(climbMs)
         }
-        show(climbRate.get())
-        return climbRate.watch(show)
+        show(runtime.status.climbMs.get())
+        return runtime.status.climbMs.watch(show)
     }, [seen, signal])
     return signal
 }
 
-export const useClimbReadings = (): ClimbReadings => useReading(climbReadings)
+export const useClimbReadings = (): ClimbReadings =>
+    useReading(({ thermals }) => thermals.climb)

@@ -2,35 +2,38 @@ import type { LiveSettings } from '@vario/formats/live/settings'
 import type { UseMutationResult } from '@tanstack/react-query'
 import { Viewer } from '@vario/services/data/live/viewer'
 import { builtInServerUrl } from '@vario/services/device/connectivity'
-import { liveSession } from '@vario/services/data/live/tracking'
 import { noteFix } from '@vario/services/data/live/followed'
-import { reportError } from '@vario/services/device/crash-reports'
-import { serverUrl } from '@vario/services/data/live/server-address'
+import { reportError } from '@vario/services/core/faults'
+import { runtime } from '@vario/services/data/instance'
+import { serverUrl } from '@vario/services/data/settings/server-address'
 import { useReading } from '@vario/hooks/use-reading'
+import { useSaveSetting } from '@vario/hooks/use-save-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 import type { FollowedPilot, LiveSession, ReadOutcome } from '@vario/types/live'
-import { followedPilots, liveSettings } from '@vario/services/local/live'
 import { useEffect, useState, useSyncExternalStore } from 'react'
-import { useSaveSetting, useSetting } from '@vario/hooks/use-setting'
 
-export const useLiveSession = (): LiveSession => useReading(liveSession)
+export const useLiveSession = (): LiveSession =>
+    useReading(({ live }) => live.session)
 
 /** The server in use. Null on a phone that has none yet. */
 export const useServerUrl = (): string | null =>
-    useSyncExternalStore(liveSettings.watch, serverUrl)
+    useSyncExternalStore(runtime.settings.liveTracking.watch, () =>
+        serverUrl(runtime),
+    )
 
 export const useLiveSettings = (): {
     settings: LiveSettings
     builtInUrl: string | null
     save: UseMutationResult<void, Error, LiveSettings>
 } => ({
-    settings: useSetting(liveSettings),
+    settings: useWatched(runtime.settings.liveTracking),
     builtInUrl: builtInServerUrl(),
-    save: useSaveSetting(liveSettings),
+    save: useSaveSetting(runtime.settings.liveTracking),
 })
 
 /** The followed pilots with their last known fixes. The socket is open only while `watching`. */
 export const useFollowedPilots = (watching: boolean): FollowedPilot[] => {
-    const pilots = useSetting(followedPilots)
+    const pilots = useWatched(runtime.settings.followedPilots)
     const serverUrl = useServerUrl()
     const [outcomes, setOutcomes] = useState<Record<string, ReadOutcome>>({})
     const wanted = watching && pilots.length > 0
@@ -38,14 +41,19 @@ export const useFollowedPilots = (watching: boolean): FollowedPilot[] => {
     useEffect(() => {
         if (!wanted || !serverUrl) return
         const viewer = new Viewer(serverUrl, {
-            onFix: message => void noteFix(message).catch(reportError),
+            onFix: message =>
+                void noteFix(runtime.settings, message).catch(reportError),
             onOutcome: (code, outcome) =>
                 setOutcomes(all => ({ ...all, [code]: outcome })),
         })
         const follow = () =>
-            viewer.follow(followedPilots.get().map(pilot => pilot.shareCode))
+            viewer.follow(
+                runtime.settings.followedPilots
+                    .get()
+                    .map(pilot => pilot.shareCode),
+            )
         follow()
-        const unwatch = followedPilots.watch(follow)
+        const unwatch = runtime.settings.followedPilots.watch(follow)
         return () => {
             unwatch()
             viewer.close()

@@ -1,17 +1,13 @@
+import { runtime } from '@vario/services/data/instance'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
 import type { Banner, PreflightItem } from '@vario/types/notices'
-import {
-    actOnBanner,
-    banners,
-    preflightItems,
-} from '@vario/services/data/cockpit/notices'
 
 const SEVERITY = { danger: 0, warning: 1, info: 2 } as const
 
 /** The banners, the most severe first, and the way to press one's button. */
 export const useBanners = (): [readonly Banner[], (id: string) => void] => {
-    const raised = useReading(banners)
+    const raised = useReading(({ notices }) => notices.banners)
     return [
         useMemo(
             () =>
@@ -20,9 +16,9 @@ export const useBanners = (): [readonly Banner[], (id: string) => void] => {
                 ),
             [raised],
         ),
-        actOnBanner,
+        runtime.notices.act,
     ]
 }
 
 export const usePreflightItems = (): readonly PreflightItem[] =>
-    useReading(preflightItems)
+    useReading(({ notices }) => notices.preflight)

@@ -1,14 +1,10 @@
 import type { Setting } from '@vario/services/local/settings'
 import type { UnitChoice } from '@vario/types/units'
+import { runtime } from '@vario/services/data/instance'
 import { useMemo } from 'react'
+import { useSaveSetting } from '@vario/hooks/use-save-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 import { type Units, unitsFor } from '@vario/utils/units'
-import {
-    autoStartSetting,
-    pilotSetting,
-    themeSetting,
-    unitsSetting,
-} from '@vario/services/data/settings/general'
-import { useSaveSetting, useSetting } from '@vario/hooks/use-setting'
 
 export type Preference<Value> = [
     value: Value,
@@ -18,18 +14,18 @@ export type Preference<Value> = [
 /** A setting, and the way to change it. */
 export const usePreference = <Value>(
     setting: Setting<Value>,
-): Preference<Value> => [useSetting(setting), useSaveSetting(setting).mutate]
+): Preference<Value> => [useWatched(setting), useSaveSetting(setting).mutate]
 
 export const useThemeChoice = (): Preference<'dark' | 'light' | 'system'> =>
-    usePreference(themeSetting)
+    usePreference(runtime.settings.theme)
 export const useUnitChoice = (): Preference<UnitChoice> =>
-    usePreference(unitsSetting)
+    usePreference(runtime.settings.units)
 export const useAutoStart = (): Preference<boolean> =>
-    usePreference(autoStartSetting)
+    usePreference(runtime.settings.autoStart)
 export const usePilot = (): Preference<{ name: string; glider: string }> =>
-    usePreference(pilotSetting)
+    usePreference(runtime.settings.pilot)
 
 export const useUnits = (): Units => {
-    const choice = useSetting(unitsSetting)
+    const choice = useWatched(runtime.settings.units)
     return useMemo(() => unitsFor(choice), [choice])
 }

@@ -1,10 +1,11 @@
-import { elevation } from '@vario/services/data/terrain/elevation'
-import { glideTarget } from '@vario/services/data/cockpit/status'
+import { aimAtWaypoint } from '@vario/services/data/waypoints/routes'
+import { observable } from '@vario/services/core/observable'
+import { runtime } from '@vario/services/data/instance'
 import { useAeroLibrary } from './aero'
 import { useFlightState } from './flight'
 import { useJobResult } from '@vario/hooks/use-job-result'
 import { useReading } from '@vario/hooks/use-reading'
-import { useSetting } from '@vario/hooks/use-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 import { type Course, courseTo } from '@vario/engine/navigation/course'
 import type { LatLon, Target } from '@vario/types/geo'
 import type { Route, Waypoint } from '@vario/types/aero'
@@ -12,14 +13,13 @@ import {
     type WaypointMatches,
     searchWaypoints,
 } from '@vario/engine/navigation/search'
-import {
-    navigationSetting,
-    ownRoutes,
-    waypointDialogOpen,
-} from '@vario/services/data/waypoints/routes'
-import { useCallback, useMemo, useSyncExternalStore } from 'react'
+import { useCallback, useMemo } from 'react'
 
-export { aimAt } from '@vario/services/data/waypoints/routes'
+export const aimAt = (waypoint: Waypoint | null): void =>
+    aimAtWaypoint(runtime.status, waypoint)
+
+/** Kept outside the field, which is mounted anew when the phone is turned. */
+const dialogOpen = observable(false)
 
 /** More than anyone scrolls through; a search finds the rest. */
 const MAX_LISTED = 100
@@ -33,8 +33,10 @@ export interface Routes {
 }
 
 export const useRoutes = (): Routes => {
-    const { enabled, activeRouteId } = useSetting(navigationSetting)
-    const own = useSetting(ownRoutes)
+    const { enabled, activeRouteId } = useWatched(
+        runtime.settings.waypointNavigation,
+    )
+    const own = useWatched(runtime.settings.routes)
     const { routes } = useAeroLibrary()
     return useMemo(() => {
         const all = [...own, ...routes]
@@ -50,12 +52,10 @@ export const useRoutes = (): Routes => {
 export const useWaypointDialog = (): [
     isOpen: boolean,
     setOpen: (open: boolean) => void,
-] => [
-    useSyncExternalStore(waypointDialogOpen.watch, waypointDialogOpen.get),
-    waypointDialogOpen.set,
-]
+] => [useWatched(dialogOpen), dialogOpen.set]
 
-export const useTarget = (): Target | null => useReading(glideTarget)
+export const useTarget = (): Target | null =>
+    useReading(({ flight }) => flight.target)
 
 export const useWaypointSearch = (
     waypoints: readonly Waypoint[],
@@ -76,7 +76,8 @@ export const useCourse = (
     const position = useFlightState(state => state.position)
     const altitudeM = useFlightState(state => state.altitudeM)
     if (!position || !to) return null
-    const ground = to.elevM === null ? elevation.groundAt(to.lat, to.lon) : null
+    const ground =
+        to.elevM === null ? runtime.elevation.groundAt(to.lat, to.lon) : null
     return courseTo(
         position,
         altitudeM,

@@ -1,8 +1,9 @@
+import { shareFile } from '@vario/services/device/file-share'
 import {
     type ToneExport,
-    exportToneFile,
+    toneFile,
 } from '@vario/services/data/sound/tone-files'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 export const useExportTones = (): UseMutationResult<void, Error, ToneExport> =>
-    useMutation({ mutationFn: exportToneFile })
+    useMutation({ mutationFn: wanted => shareFile(toneFile(wanted)) })

@@ -1,3 +1,5 @@
+import { pickFiles } from '@vario/services/device/file-picker'
+import { runtime } from '@vario/services/data/instance'
 import {
     type ToneImport,
     importToneFile,
@@ -8,4 +10,10 @@ export const useImportTones = (): UseMutationResult<
     ToneImport | null,
     Error,
     void
-> => useMutation({ mutationFn: importToneFile })
+> =>
+    useMutation({
+        mutationFn: async () => {
+            const [file] = await pickFiles({ multiple: false })
+            return file ? importToneFile(runtime.settings, file) : null
+        },
+    })

@@ -1,8 +1,8 @@
-import { muted } from '@vario/services/data/sound/silence'
-import { useSyncExternalStore } from 'react'
+import { runtime } from '@vario/services/data/instance'
+import { useWatched } from '@vario/hooks/use-watched'
 
 /** Not through the store, which lags a little: the button must answer at once. */
 export const useMute = (): [
     isMuted: boolean,
     setMuted: (isMuted: boolean) => void,
-] => [useSyncExternalStore(muted.watch, muted.get), muted.set]
+] => [useWatched(runtime.tone.speaker.muted), runtime.tone.speaker.muted.set]

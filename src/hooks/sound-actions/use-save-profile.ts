@@ -1,4 +1,5 @@
-import { saveProfile } from '@vario/services/data/sound/settings'
+import { runtime } from '@vario/services/data/instance'
+import { saveProfile } from '@vario/services/data/sound/profiles'
 import type { ProfileDraft, SoundProfile } from '@vario/types/sound'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
@@ -6,4 +7,4 @@ export const useSaveProfile = (): UseMutationResult<
     SoundProfile,
     Error,
     ProfileDraft
-> => useMutation({ mutationFn: saveProfile })
+> => useMutation({ mutationFn: draft => saveProfile(runtime.settings, draft) })

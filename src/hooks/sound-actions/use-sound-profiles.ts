@@ -1,15 +1,15 @@
 import type { SoundProfile } from '@vario/types/sound'
-import { useSetting } from '@vario/hooks/use-setting'
+import { runtime } from '@vario/services/data/instance'
+import { useWatched } from '@vario/hooks/use-watched'
 import {
     activeProfileOf,
     profilesOf,
-    soundSetting,
-} from '@vario/services/data/sound/settings'
+} from '@vario/services/data/sound/profiles'
 
 export const useSoundProfiles = (): {
     profiles: SoundProfile[]
     active: SoundProfile
 } => {
-    const library = useSetting(soundSetting)
+    const library = useWatched(runtime.settings.sound)
     return { profiles: profilesOf(library), active: activeProfileOf(library) }
 }

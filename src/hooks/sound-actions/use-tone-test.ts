@@ -1,11 +1,8 @@
 import { AppState } from 'react-native'
+import { TEST_REPEAT_MS } from '@vario/services/data/sound/vario-tone'
 import type { ToneRule } from '@vario/types/sound'
+import { runtime } from '@vario/services/data/instance'
 import { useFocusEffect } from '@react-navigation/native'
-import {
-    TEST_REPEAT_MS,
-    endToneTest,
-    testTone,
-} from '@vario/services/data/sound/vario-tone'
 import { useCallback, useEffect, useState } from 'react'
 
 /** Plays a climb rate in place of the real one. It stops when the screen is left or the app is put away. */
@@ -17,12 +14,15 @@ export const useToneTest = (
 
     useEffect(() => {
         if (!playing) return
-        testTone(rule, climbMs)
-        const timer = setInterval(() => testTone(rule, climbMs), TEST_REPEAT_MS)
+        runtime.tone.test(rule, climbMs)
+        const timer = setInterval(
+            () => runtime.tone.test(rule, climbMs),
+            TEST_REPEAT_MS,
+        )
         return () => clearInterval(timer)
     }, [playing, rule, climbMs])
 
-    useEffect(() => (playing ? endToneTest : undefined), [playing])
+    useEffect(() => (playing ? runtime.tone.endTest : undefined), [playing])
 
     useFocusEffect(
         useCallback(() => {

@@ -1,18 +1,19 @@
 import type { Volumes } from '@vario/types/sound'
-import { playCue } from '@vario/services/data/sound/cues'
-import { volumesSetting } from '@vario/services/data/sound/settings'
-import { useSaveSetting, useSetting } from '@vario/hooks/use-setting'
+import { runtime } from '@vario/services/data/instance'
+import { useSaveSetting } from '@vario/hooks/use-save-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 
 export const useVolumes = (): {
     volumes: Volumes
     change: (part: Partial<Volumes>) => void
     playAlert: () => void
 } => {
-    const volumes = useSetting(volumesSetting)
-    const save = useSaveSetting(volumesSetting)
+    const volumes = useWatched(runtime.settings.volumes)
+    const save = useSaveSetting(runtime.settings.volumes)
     return {
         volumes,
-        change: part => save.mutate({ ...volumesSetting.get(), ...part }),
-        playAlert: () => playCue('airspaceNear'),
+        change: part =>
+            save.mutate({ ...runtime.settings.volumes.get(), ...part }),
+        playAlert: () => runtime.cues.play('airspaceNear'),
     }
 }

@@ -1,8 +1,8 @@
 import type { Target } from '@vario/types/geo'
-import { glideTarget } from '@vario/services/data/cockpit/status'
+import { runtime } from '@vario/services/data/instance'
 import { useReading } from '@vario/hooks/use-reading'
 
 export const useGlideTarget = (): [
     Target | null,
     (target: Target | null) => void,
-] => [useReading(glideTarget), glideTarget.set]
+] => [useReading(({ flight }) => flight.target), runtime.status.target.set]

@@ -1,4 +1,5 @@
 import { pickFiles } from '@vario/services/device/file-picker'
+import { runtime } from '@vario/services/data/instance'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { useState } from 'react'
 import {
@@ -19,7 +20,9 @@ export const useImportTiles = (): UseMutationResult<
     const mutation = useMutation({
         mutationFn: async () => {
             const files = await pickFiles({ multiple: true })
-            return files.length > 0 ? importTiles(files, setProgress) : null
+            return files.length > 0
+                ? importTiles(runtime.elevation, files, setProgress)
+                : null
         },
         onSuccess: report => {
             // The causes are listed at the top of the screen, which may be scrolled away.

@@ -1,13 +1,10 @@
 import type { LatLon } from '@vario/types/geo'
 import type { TileInfo } from '@vario/types/terrain'
-import { bundledTiles } from '@vario/services/data/terrain/elevation'
-import { importedTiles } from '@vario/services/local/terrain-tiles'
-import { lastPosition } from '@vario/services/data/map/readings'
-import { sitesSetting } from '@vario/services/data/altimeter/sites'
+import { runtime } from '@vario/services/data/instance'
 import { useMemo } from 'react'
 import { useQuery } from '@tanstack/react-query'
 import { useReading } from '@vario/hooks/use-reading'
-import { useSetting } from '@vario/hooks/use-setting'
+import { useWatched } from '@vario/hooks/use-watched'
 import {
     type MissingTile,
     findMissingTiles,
@@ -27,19 +24,19 @@ export interface Coverage {
 const roughly = (deg: number): number => (Math.floor(deg * 100) + 0.5) / 100
 
 export const useCoverage = (): Coverage => {
-    const own = useSetting(importedTiles)
-    const sites = useSetting(sitesSetting)
+    const own = useWatched(runtime.settings.terrainTiles)
+    const sites = useWatched(runtime.settings.sites)
     const lat = useReading(
-        lastPosition,
-        position => position && roughly(position.lat),
+        ({ trail: { lastPosition } }) =>
+            lastPosition && roughly(lastPosition.lat),
     )
     const lon = useReading(
-        lastPosition,
-        position => position && roughly(position.lon),
+        ({ trail: { lastPosition } }) =>
+            lastPosition && roughly(lastPosition.lon),
     )
     const { data, error } = useQuery({
         queryKey: ['bundledTiles'],
-        queryFn: bundledTiles,
+        queryFn: () => runtime.elevation.bundledTiles(),
         staleTime: Infinity,
     })
     return useMemo(() => {

@@ -1,5 +1,4 @@
-import { messageOf } from '@vario/utils/errors'
-import { reportError } from '@vario/services/device/crash-reports'
+import { reportError } from '@vario/services/core/faults'
 import { useOnScreen } from '@vario/hooks/use-on-screen'
 import { useEffect, useRef, useState } from 'react'
 
@@ -44,7 +43,7 @@ export const useLiveResult = <Result>(
             } catch (error) {
                 if (stop.signal.aborted) return
                 setDone((last = null))
-                reportError(new Error(`Terrain view: ${messageOf(error)}`))
+                reportError(error, 'The terrain view')
             }
             if (everyMs) timer = setTimeout(round, everyMs)
         }

@@ -1,5 +1,5 @@
 import { runJob } from '@vario/services/core/jobs'
-import { store } from '@vario/services/data/terrain/elevation'
+import { runtime } from '@vario/services/data/instance'
 import { useLiveResult } from './use-live-result'
 import {
     type Outlook,
@@ -12,7 +12,12 @@ export const REFRESH_MS = 500
 
 export const useOutlook = (situation: Situation | null): Outlook | null =>
     useLiveResult<Outlook>(
-        situation && (signal => runJob(findOutlook(store, situation), signal)),
+        situation &&
+            (signal =>
+                runJob(
+                    findOutlook(runtime.elevation.store, situation),
+                    signal,
+                )),
         {
             subject: situation?.target,
             everyMs: REFRESH_MS,

@@ -2,11 +2,11 @@ import { outerBounds } from '@vario/engine/terrain/height-grid'
 import { pngUri } from '@vario/formats/png'
 import { reliefOf } from '@vario/services/data/terrain/relief'
 import { runJob } from '@vario/services/core/jobs'
-import { terrainRevision } from '@vario/services/data/terrain/elevation'
+import { runtime } from '@vario/services/data/instance'
 import { useLandColors } from './use-land-colors'
 import { useLiveResult } from './use-live-result'
 import { useMemo } from 'react'
-import { useReading } from '@vario/hooks/use-reading'
+import { useWatched } from '@vario/hooks/use-watched'
 import type { MapShape, MapWindow } from '@vario/types/map'
 import {
     type Relief,
@@ -23,10 +23,10 @@ export const useReliefRaster = (
     pilot: { altitudeM: number; marginM: number } | null,
 ): MapShape | null => {
     const colors = useLandColors()
-    const revision = useReading(terrainRevision)
+    const revision = useWatched(runtime.elevation.revision)
     const area = useMemo(() => ({ window, revision }), [window, revision])
     const relief = useLiveResult<Relief>(
-        window && (signal => reliefOf(window, signal)),
+        window && (signal => reliefOf(runtime.elevation, window, signal)),
         { subject: area, keepOld: true },
     )
 

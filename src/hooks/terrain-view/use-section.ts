@@ -1,7 +1,7 @@
 import type { Job } from '@vario/engine/job'
 import { REFRESH_MS } from './use-outlook'
 import { runJob } from '@vario/services/core/jobs'
-import { store } from '@vario/services/data/terrain/elevation'
+import { runtime } from '@vario/services/data/instance'
 import { useLiveResult } from './use-live-result'
 import {
     type AirspaceSlab,
@@ -21,6 +21,7 @@ function* withAirspace(cut: Job<GlideSection | null>): Job<FullSection | null> {
         section && {
             ...section,
             airspaces: yield* airspaceSection(
+                runtime,
                 section.pilot,
                 section.bearingDeg,
                 section.lengthM,
@@ -35,7 +36,12 @@ export const useSection = (
 ): FullSection | null =>
     useLiveResult<FullSection | null>(
         signal =>
-            runJob(withAirspace(cutSection(store, situation, along)), signal),
+            runJob(
+                withAirspace(
+                    cutSection(runtime.elevation.store, situation, along),
+                ),
+                signal,
+            ),
         {
             subject: along === 'target' ? situation.target : along,
             everyMs: REFRESH_MS,

@@ -1,9 +1,8 @@
 import type { Situation } from '@vario/engine/terrain/outlook'
-import { glideTarget } from '@vario/services/data/cockpit/status'
+import { runtime } from '@vario/services/data/instance'
 import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { useReading } from '@vario/hooks/use-reading'
-import { useSetting } from '@vario/hooks/use-setting'
-import { wingSetting } from '@vario/services/data/terrain/wing'
+import { useWatched } from '@vario/hooks/use-watched'
 import { useClimbReadings, useFlightState } from '@vario/hooks/reads/flight'
 
 export interface Motion {
@@ -17,8 +16,8 @@ export const useSituation = (): (Situation & Motion) | null => {
     const state = useFlightState(all => all)
     const { position, altitudeM, speedKmh, wind } = state
     const { glideRatio, averageMs, circling } = useClimbReadings()
-    const wing = useSetting(wingSetting)
-    const target = useReading(glideTarget)
+    const wing = useWatched(runtime.settings.wing)
+    const target = useReading(({ flight }) => flight.target)
     if (!position || altitudeM === null) return null
 
     const trackDeg = steadyTrack(state)

@@ -5,7 +5,7 @@ import type { Size } from '@vario/types/scene'
 import { bearingDeg } from '@vario/engine/geo/sphere'
 import { pngUri } from '@vario/formats/png'
 import { runJob } from '@vario/services/core/jobs'
-import { store } from '@vario/services/data/terrain/elevation'
+import { runtime } from '@vario/services/data/instance'
 import { useLandColors } from './use-land-colors'
 import { useLiveResult } from './use-live-result'
 import { useUnits } from '@vario/hooks/reads/preferences'
@@ -48,7 +48,7 @@ function* frameOf(
         (target ? bearingDeg(pilot, target) : (last?.facingDeg ?? 0))
     const before = last?.images.slice(-1) ?? []
     const { picture, top, ...view } = yield* renderAhead(
-        store,
+        runtime.elevation.store,
         pilot,
         facingDeg,
         lens,
@@ -57,7 +57,7 @@ function* frameOf(
     )
     return {
         ...view,
-        ...(yield* findOutlook(store, situation)),
+        ...(yield* findOutlook(runtime.elevation.store, situation)),
         images: [
             ...before,
             {
@@ -71,7 +71,10 @@ function* frameOf(
         facingDeg,
         situation,
         targetGroundM:
-            (target && store.groundAt(target.lat, target.lon)?.elevM) ?? null,
+            (target &&
+                runtime.elevation.store.groundAt(target.lat, target.lon)
+                    ?.elevM) ??
+            null,
     }
 }
 

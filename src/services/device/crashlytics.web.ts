@@ -1,2 +1,2 @@
 /** The browser app reports nothing. */
-export const startCrashReports = async (): Promise<void> => {}
+export const openCrashReports = async (): Promise<null> => null

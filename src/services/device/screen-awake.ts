@@ -1,4 +1,4 @@
-import { reportError } from './crash-reports'
+import { reportError } from '@vario/services/core/faults'
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 
 /** Keeps the screen from sleeping, until the returned function is called. */

@@ -1,7 +1,7 @@
 import { AudioContext } from 'react-native-audio-api'
 import { HORIZON_S } from '@vario/engine/tone/beep-planner'
 import { ToneGraph } from './tone-graph'
-import { reportError } from './crash-reports'
+import { reportError } from '@vario/services/core/faults'
 import type { Note, ToneEngine, Voice } from '@vario/types/sound'
 import {
     claimAudioSession,

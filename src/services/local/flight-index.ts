@@ -1,6 +1,7 @@
 import type { FlightRecord } from '@vario/models/flight-record'
 import { INDEX_MIGRATIONS } from '@vario/models/migrations'
-import { reportError } from '@vario/services/device/crash-reports'
+import { reportError } from '@vario/services/core/faults'
+import { takeTurns } from '@vario/services/core/promises'
 import {
     type SQLiteDatabase,
     deleteDatabaseAsync,
@@ -66,12 +67,12 @@ const readEntries = async (db: SQLiteDatabase): Promise<IndexEntry[]> => {
 
 const open = async (): Promise<FlightIndex> => {
     const db = await openDatabaseAsync(NAME)
-    let writing: Promise<unknown> = Promise.resolve()
+    const inTurn = takeTurns()
     const run = (sql: string, items: readonly unknown[]): void => {
         if (items.length > 0)
-            writing = writing
-                .then(() => db.runAsync(sql, JSON.stringify(items)))
-                .catch(reportError)
+            inTurn(() => db.runAsync(sql, JSON.stringify(items))).catch(
+                reportError,
+            )
     }
     try {
         return {

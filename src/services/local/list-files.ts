@@ -1,5 +1,5 @@
+import type { FileStore } from '@vario/types/files'
 import type { Job } from '@vario/engine/job'
-import { files } from '@vario/services/device/files'
 import { runJob } from '@vario/services/core/jobs'
 import { decodeText, encodeTextInSteps } from '@vario/formats/text'
 
@@ -47,6 +47,7 @@ function* encodeSome(lines: Iterator<string>): Job<Uint8Array> {
 
 /** `path` must be a new one. */
 export const writeLists = async <Shape extends Lists<Shape>>(
+    files: FileStore,
     path: string,
     lists: Shape,
 ): Promise<void> => {
@@ -86,9 +87,14 @@ function* parseLists(bytes: Uint8Array): Job<Record<string, unknown[]>> {
 
 /** Rejects for a file that is missing, damaged or incomplete. */
 export const readLists = async <Shape extends Lists<Shape>>(
+    files: FileStore,
     path: string,
 ): Promise<Shape> => {
     const bytes = await files.read(path)
     if (!bytes) throw new Error('its stored copy is missing')
-    return (await runJob(parseLists(bytes))) as Shape
+    return (await runJob(parseLists(bytes)).catch((error: unknown) => {
+        throw error instanceof SyntaxError || error instanceof TypeError
+            ? new Error('its stored copy is damaged')
+            : error
+    })) as Shape
 }

@@ -1,18 +1,9 @@
+import { ServerError } from './server-error'
 import { z } from 'zod'
 import axios, { type AxiosRequestConfig, isAxiosError } from 'axios'
 
 /** Enough for a weak mobile link. Android sets no time-out of its own. */
 const TIMEOUT_MS = 15_000
-
-export class ServerError extends Error {
-    constructor(
-        message: string,
-        /** Null where no answer came, or none from our server. */
-        readonly status: number | null = null,
-    ) {
-        super(message)
-    }
-}
 
 const refusalSchema = z.object({ error: z.string().max(200) })
 

@@ -1,17 +1,14 @@
-import { AirspaceWatch } from '@vario/engine/airspace/watch'
-import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { Desk } from '../../desk/desk'
 import { ElevationStore } from '@vario/engine/terrain/elevation-store'
-import type { GroundSource } from '@vario/types/geo'
-import type { LogRecord } from '@vario/engine/logging/flight-logger'
-import { ObstacleWatch } from '@vario/engine/obstacles/watch'
+import type { Flight } from '@vario/types/book'
+import type { Runtime } from '@vario/services/data/runtime'
+import type { Track } from '@vario/types/flight'
 import { addCoarseLayer } from '../../terrain/coarse'
 import { boundsOf } from '@vario/engine/geo/bounds'
 import { doubtText } from '@vario/utils/aero-text'
 import { finishJob } from '@vario/engine/job'
-import { indexAirspaces } from '@vario/engine/airspace/airspace-index'
-import { indexObstacles } from '@vario/engine/obstacles/obstacle-index'
 import { join } from 'node:path'
-import { loadGeoid } from '@vario/engine/geo/geoid'
+import { listFlights } from '@vario/services/data/logbook/flights'
 import { loadTerrainFolder } from '../../terrain/folder'
 import { messageOf } from '@vario/utils/errors'
 import { mkdirSync } from 'node:fs'
@@ -19,9 +16,8 @@ import { openInputFile } from '../input-file'
 import { readDataFile } from '@vario/formats/data-file/read'
 import { readWithinLimit } from '@vario/formats/limits'
 import { trackFeed } from '@vario/engine/replay/track-feed'
-import type { FlightState, Track } from '@vario/types/flight'
+import { writeFlight } from '../replay-logs'
 import { type IgcFile, readIgc } from '@vario/formats/igc/read'
-import { flightIn, writeLog } from '../replay-logs'
 
 interface Options {
     out: string
@@ -31,8 +27,7 @@ interface Options {
 }
 
 type Event = { event: string } & Record<string, unknown>
-/** Gives the events of one second. */
-type Watcher = (state: FlightState) => Event[]
+type Note = (events: Event[]) => void
 
 /** Beyond the reach of any alert. */
 const TERRAIN_MARGIN_DEG = 0.05
@@ -52,13 +47,13 @@ const readFlight = async (path: string): Promise<IgcFile> => {
 const groundUnder = async (
     { lat, lon, valid }: Track,
     folder?: string,
-): Promise<GroundSource> => {
+): Promise<ElevationStore> => {
     const box = boundsOf(
         Array.from(lat, (north, i) => ({ lat: north, lon: lon[i] })).filter(
             (_, i) => valid[i],
         ),
     )
-    if (!box) return { groundAt: () => null }
+    if (!box) return new ElevationStore()
     const bounds = {
         south: box.south - TERRAIN_MARGIN_DEG,
         north: box.north + TERRAIN_MARGIN_DEG,
@@ -72,123 +67,114 @@ const groundUnder = async (
     return store
 }
 
-const readData = async (path: string): ReturnType<typeof readDataFile> => {
+const loadData = async (
+    { library }: Runtime,
+    kind: 'airspace' | 'obstacles',
+    path?: string,
+): Promise<void> => {
+    if (!path) return
     const data = await readDataFile(await openInputFile(path))
     for (const { line, message } of data.problems)
         console.error(`warning: ${path}, line ${line}: ${message}`)
-    return data
+    if (data.kind !== kind)
+        throw new Error(
+            `${path}: not an ${kind === 'airspace' ? kind : 'obstacle'} file`,
+        )
+    await library.publish(kind, [data])
 }
 
-const airspaceWatcher = async (
-    path: string,
-    ground: GroundSource,
-): Promise<Watcher> => {
-    const data = await readData(path)
-    if (data.kind !== 'airspace')
-        throw new Error(`${path}: not an airspace file`)
-    const watch = new AirspaceWatch(
-        ground,
-        finishJob(indexAirspaces(data.airspaces)),
+const noteAlerts = (runtime: Runtime, note: Note): void => {
+    runtime.airspaceAlerts.alerts.watch(alerts =>
+        note(
+            alerts
+                .filter(alert => alert.rises)
+                .map(({ airspace, level, doubt }) => ({
+                    event: 'airspace',
+                    name: airspace.name,
+                    level,
+                    approximate: doubt !== null,
+                    ...(doubt && { why: doubtText(doubt) }),
+                })),
+        ),
     )
-    return state =>
-        watch
-            .update(state)
-            .filter(alert => alert.rises)
-            .map(({ airspace, level, doubt }) => ({
-                event: 'airspace',
-                name: airspace.name,
-                level,
-                approximate: doubt !== null,
-                ...(doubt && { why: doubtText(doubt) }),
-            }))
-}
-
-const obstacleWatcher = async (
-    path: string,
-    ground: GroundSource,
-): Promise<Watcher> => {
-    const data = await readData(path)
-    if (data.kind !== 'obstacles')
-        throw new Error(`${path}: not an obstacle file`)
-    const watch = new ObstacleWatch(
-        ground,
-        finishJob(indexObstacles(data.obstacles)),
+    runtime.obstacleAlerts.alerts.watch(alerts =>
+        note(
+            alerts
+                .filter(alert => alert.began)
+                .map(({ obstacle, approximate }) => ({
+                    event: 'obstacle',
+                    id: obstacle.id,
+                    approximate,
+                })),
+        ),
     )
-    return state =>
-        watch
-            .update(state)
-            .filter(alert => alert.began)
-            .map(({ obstacle, approximate }) => ({
-                event: 'obstacle',
-                id: obstacle.id,
-                approximate,
-            }))
 }
 
 /** Reports the wind whenever it changes by as much as the flight screen would show. */
-const windWatcher = (): Watcher => {
+const noteWind = ({ status }: Runtime, note: Note): void => {
     let last = ''
-    return ({ wind }) => {
-        if (!wind) return []
+    status.state.watch(({ wind }) => {
+        if (!wind) return
         const shown = `${Math.round(wind.dirDeg)} ${Math.round(wind.speedKmh)} ${wind.quality}`
-        if (shown === last) return []
+        if (shown === last) return
         last = shown
-        const dirDeg = (Math.round(wind.dirDeg * 10) % 3600) / 10
-        return [
+        note([
             {
                 event: 'wind',
-                dirDeg,
+                dirDeg: (Math.round(wind.dirDeg * 10) % 3600) / 10,
                 speedKmh: Math.round(wind.speedKmh * 10) / 10,
                 quality: wind.quality,
             },
-        ]
-    }
+        ])
+    })
 }
 
 export const replay = async (path: string, options: Options): Promise<void> => {
     const { track, header } = await readFlight(path)
-    const geoid = await loadGeoid()
-    const ground = await groundUnder(track, options.terrain)
-    const watchers = [windWatcher()]
-    if (options.airspace)
-        watchers.push(await airspaceWatcher(options.airspace, ground))
-    if (options.obstacles)
-        watchers.push(await obstacleWatcher(options.obstacles, ground))
+    const desk = new Desk({ ground: await groundUnder(track, options.terrain) })
+    const runtime = await desk.start()
+    const { book, logging, status } = runtime
+    await loadData(runtime, 'airspace', options.airspace)
+    await loadData(runtime, 'obstacles', options.obstacles)
+    await runtime.settings.pilot.set({
+        name: header.pilot,
+        glider: header.glider,
+    })
     mkdirSync(options.out, { recursive: true })
 
     const events: (Event & { t: number })[] = []
-    const desk = new DeskFlight(geoid, ground)
-    const landed = new Set<LogRecord[] | undefined>()
-    desk.logger.on('landing', () => landed.add(desk.logs.at(-1)))
-    desk.computer.on('second', state => {
-        const { t } = state
-        if (t !== null)
-            for (const watcher of watchers)
-                events.push(...watcher(state).map(event => ({ t, ...event })))
+    let lastFixT = -Infinity
+    const note: Note = found => {
+        const { t } = status.state.get()
+        if (t !== null) events.push(...found.map(event => ({ t, ...event })))
+    }
+    status.state.watch(({ t, position }) => {
+        if (position && t !== null) lastFixT = t
     })
-    desk.fly(trackFeed(track, geoid))
+    noteWind(runtime, note)
+    noteAlerts(runtime, note)
+    const landed = new Set<string | null>()
+    logging.logger.on('landing', () => landed.add(logging.recorder.openId))
+    await desk.replay(trackFeed(track, await runtime.loadGeoid()))
 
-    const logs = desk.logs.map(records => ({
-        records,
-        flight: flightIn(records),
-    }))
-    const hasFlight = logs.some(({ flight }) => flight?.looksLikeRide === false)
-    for (const { records, flight } of logs) {
-        const isApart = hasFlight && flight?.looksLikeRide !== false
-        const folder = isApart ? join(options.out, 'rides') : options.out
-        writeLog(folder, records, flight, header, geoid)
-        if (isApart || !flight) continue
-        const { t } = flight.track
-        events.push({ t: t[0], event: 'takeoff' })
-        const endT = t[t.length - 1]
-        // A ride home may last to the end of the file.
-        const goesOn = records.some(
-            each => each.valid && each.t > endT + 10_000,
+    const flights = (await listFlights(book)).reverse()
+    const isFlight = ({ takeoff, isRide }: Flight): boolean =>
+        takeoff !== null && !isRide
+    for (const flight of flights) {
+        const isApart = !isFlight(flight) && flights.some(isFlight)
+        await writeFlight(
+            book,
+            flight,
+            isApart ? join(options.out, 'rides') : options.out,
         )
-        if (landed.has(records) || goesOn)
+        if (isApart || !flight.endedAt) continue
+        events.push({ t: Date.parse(flight.startedAt), event: 'takeoff' })
+        const endT = Date.parse(flight.endedAt)
+        // A ride home may last to the end of the file.
+        if (landed.has(flight.id) || lastFixT > endT + 10_000)
             events.push({ t: endT, event: 'landing' })
     }
-    if (desk.logs.length === 0)
+    if (flights.length === 0)
         console.error(`warning: ${path} never takes off, so no log was written`)
     events.sort((a, b) => a.t - b.t)
     process.stdout.write(

@@ -1,64 +1,35 @@
-import type { FakeBackend } from '../../../support/live-stand-ins'
+import { FakeBackend } from '../../../support/live-stand-ins'
 import type { FlightState } from '@vario/types/flight'
+import type { Network } from '@vario/types/runtime'
+import { Phone, REPLAY } from '../../../support/phone'
 
-const mockPhone = {
-    backend: undefined as unknown as FakeBackend,
-    storage: new Map<string, string>(),
-    secrets: new Map<string, string>(),
-    locked: false,
-    server: null as string | null,
-    backOnline: () => {},
-}
-
-jest.mock('@react-native-async-storage/async-storage', () => ({
-    getAllKeys: async () => [...mockPhone.storage.keys()],
-    multiGet: async () => [...mockPhone.storage],
-    setItem: async (key: string, text: string) =>
-        mockPhone.storage.set(key, text),
-}))
-jest.mock('@vario/services/device/secrets', () => ({
-    randomBytes: require('node:crypto').randomBytes,
-    readSecret: async (name: string) => {
-        if (mockPhone.locked) throw new Error('The phone is locked')
-        return mockPhone.secrets.get(name) ?? null
-    },
-    writeSecret: async (name: string, text: string) =>
-        mockPhone.secrets.set(name, text),
-}))
-jest.mock('@vario/services/device/connectivity', () => ({
-    builtInServerUrl: () => mockPhone.server,
-    watchBackOnline: (listener: () => void) =>
-        (mockPhone.backOnline = listener),
-}))
-jest.mock('@vario/services/network/live', () => ({
-    postBatch: (_: string, batch: never) => mockPhone.backend.postBatch(batch),
-}))
+let phone: Phone
+let server: string | null
+let backOnline = () => {}
 
 const settle = () => jest.advanceTimersByTimeAsync(0)
 
 /** Starts the app anew on the same phone. */
 const launch = async () => {
-    jest.resetModules()
-    const { FakeBackend } = await import('../../../support/live-stand-ins')
-    const backend = (mockPhone.backend = new FakeBackend())
-    await (await import('@vario/services/local/settings')).loadSettings()
-    await (await import('@vario/services/data/live/start')).startLiveTracking()
-    const tracking = await import('@vario/services/data/live/tracking')
-    const { computer } = await import('@vario/services/data/cockpit/computer')
-    const { banners } = await import('@vario/services/data/cockpit/notices')
-    const { replayStatus } = await import('@vario/services/data/cockpit/status')
-    const { liveSettings } = await import('@vario/services/local/live')
-    const session = tracking.liveSession.get
+    const backend = new FakeBackend()
+    const app = await phone.launch({
+        network: {
+            builtInServerUrl: () => server,
+            watchBackOnline: listener => (backOnline = listener),
+            postBatch: (_url, batch) => backend.postBatch(batch),
+        } as Network,
+    })
+    await app.settings.autoStart.set(false)
+    const session = app.live.readings.session.get
     let clockS = 0
     return {
-        ...tracking,
-        ...{ backend, computer, banners, liveSettings, session },
+        ...app,
+        backend,
+        session,
         sent: () => backend.track(session().shareCode),
         replay: (on: boolean) => {
-            computer.reset()
-            replayStatus.set(
-                on ? { name: 'old.igc', speed: 1, progress: 0 } : null,
-            )
+            app.computer.reset()
+            app.status.replay.set(on ? REPLAY : null)
         },
         /** No timer runs: only the wall clock and the computer's events move. */
         fly: async (
@@ -68,8 +39,7 @@ const launch = async () => {
         ) => {
             for (let i = 0; i < seconds; i++) {
                 jest.setSystemTime(Date.now() + 1000 / speed)
-                computer.emit('second', {
-                    ...computer.state,
+                app.second({
                     clockS: ++clockS,
                     t: Date.now(),
                     position: { lat: 46, lon: 8 },
@@ -85,17 +55,18 @@ const launch = async () => {
 
 const launchTracking = async () => {
     const app = await launch()
-    await app.setLiveTracking(true)
+    await app.live.setOn(true)
     await settle()
     return app
 }
 
 beforeEach(() => {
-    jest.useFakeTimers({ now: Date.UTC(2026, 5, 1, 12) })
-    mockPhone.storage.clear()
-    mockPhone.secrets.clear()
-    mockPhone.locked = false
-    mockPhone.server = 'https://track.test'
+    jest.useFakeTimers({
+        doNotFake: ['nextTick', 'setImmediate'],
+        now: Date.UTC(2026, 5, 1, 12),
+    })
+    phone = new Phone()
+    server = 'https://track.test'
 })
 
 it('sends nothing until it is turned on, nor after it is turned off', async () => {
@@ -103,12 +74,12 @@ it('sends nothing until it is turned on, nor after it is turned off', async () =
     await app.fly(60)
     expect(app.backend.attempts).toEqual([])
 
-    await app.setLiveTracking(true)
+    await app.live.setOn(true)
     app.backend.failure = 'offline'
     await app.fly(60)
-    await app.setLiveTracking(false)
+    await app.live.setOn(false)
     const { length } = app.backend.attempts
-    mockPhone.backOnline()
+    backOnline()
     await app.fly(60)
     expect(app.backend.attempts).toHaveLength(length)
 })
@@ -116,9 +87,9 @@ it('sends nothing until it is turned on, nor after it is turned off', async () =
 it('sends a fix at once, one each interval, and one on landing', async () => {
     const app = await launchTracking()
     await app.fly(61)
-    await app.liveSettings.set({ intervalS: 10, serverUrl: null })
+    await app.settings.liveTracking.set({ intervalS: 10, serverUrl: null })
     await app.fly(12)
-    app.computer.emit('flightEnded')
+    app.logging.logger.emit('flightEnded')
     await app.fly(1)
     expect(app.sent().map(fix => fix.altM)).toEqual([
         1001, 1031, 1061, 1071, 1074,
@@ -137,7 +108,7 @@ it('sends no stale position, and no wild altitude', async () => {
 
 it('keeps the latest 200 fixes over a restart, and sends the latest first', async () => {
     const before = await launchTracking()
-    await before.liveSettings.set({ intervalS: 10, serverUrl: null })
+    await before.settings.liveTracking.set({ intervalS: 10, serverUrl: null })
     before.backend.failure = 'offline'
     await before.fly(2050)
     expect(before.session()).toMatchObject({
@@ -147,7 +118,7 @@ it('keeps the latest 200 fixes over a restart, and sends the latest first', asyn
     expect(before.backend.attempts.length).toBeLessThan(2050 / 25)
 
     const app = await launch()
-    mockPhone.backOnline()
+    backOnline()
     await settle()
     expect(app.session()).toMatchObject({
         shareCode: before.session().shareCode,
@@ -158,7 +129,7 @@ it('keeps the latest 200 fixes over a restart, and sends the latest first', asyn
         Array.from({ length: 200 }, (_, index) => 3041 - index * 10),
     )
     const { writeSecret } = app.backend.attempts[0]
-    expect([...mockPhone.storage.values()].join()).not.toContain(writeSecret)
+    expect([...phone.settings.texts.values()].join()).not.toContain(writeSecret)
 })
 
 it('keeps one request in flight to a slow server, and loses nothing meanwhile', async () => {
@@ -200,13 +171,15 @@ it.each([401, 403])(
         app.backend.failure = status
         await app.fly(120)
         expect(app.backend.attempts).toHaveLength(2)
-        expect(app.banners.get()[0].text).toMatch(/^Live tracking stopped: /)
+        expect(app.notices.banners.get()[0].text).toMatch(
+            /^Live tracking stopped: /,
+        )
         expect(app.session().active).toBe(false)
 
         const next = await launch()
         expect(next.session().active).toBe(false)
-        await next.renewShareCode()
-        await next.setLiveTracking(true)
+        await next.live.renewCode()
+        await next.live.setOn(true)
         await next.fly(1)
         expect(next.session().shareCode).not.toBe(shareCode)
         expect(next.sent()).toHaveLength(1)
@@ -234,7 +207,7 @@ it('tracks a fast replay of an old flight as happening now, under a throwaway co
 it('does not start the real code when it is turned on for a replay', async () => {
     const app = await launch()
     app.replay(true)
-    await app.setLiveTracking(true)
+    await app.live.setOn(true)
     await app.fly(1)
     expect(app.sent()).toHaveLength(1)
     app.replay(false)
@@ -245,18 +218,19 @@ it('does not start the real code when it is turned on for a replay', async () =>
 
 it('never replaces keys that cannot be read for the moment', async () => {
     const { shareCode } = (await launchTracking()).session()
-    mockPhone.locked = true
+    jest.spyOn(phone.secrets, 'getItem').mockRejectedValueOnce(
+        new Error('The phone is locked'),
+    )
     const app = await launch()
-    expect(app.banners.get()).toHaveLength(1)
-    mockPhone.locked = false
-    await app.setLiveTracking(true)
+    expect(app.notices.banners.get()).toHaveLength(1)
+    await app.live.setOn(true)
     expect(app.session()).toMatchObject({ shareCode, active: true })
-    expect(app.banners.get()).toEqual([])
+    expect(app.notices.banners.get()).toEqual([])
 })
 
 it('says what is missing on a phone without a server', async () => {
-    mockPhone.server = null
+    server = null
     const app = await launch()
-    await expect(app.setLiveTracking(true)).rejects.toThrow('No server is set')
+    await expect(app.live.setOn(true)).rejects.toThrow('No server is set')
     expect(app.session().active).toBe(false)
 })

@@ -1,5 +1,6 @@
+import { Phone } from '../../../support/phone'
 import type { ReadOutcome } from '@vario/types/live'
-import { followedPilots } from '@vario/services/local/live'
+import type { Settings } from '@vario/services/local/settings'
 import { liveFixFactory } from '../../../../fixtures/live'
 import {
     FakeBackend,
@@ -12,7 +13,6 @@ import { followCodes, noteFix } from '@vario/services/data/live/followed'
 let mockBackend: FakeBackend
 let mockSocket: FakeSocket
 
-jest.mock('@vario/services/device/secrets', () => ({}))
 jest.mock('@vario/services/network/live', () => ({
     getLatestFix: (_: string, code: string) => mockBackend.getLatestFix(code),
     openViewerSocket: () => mockSocket,
@@ -20,21 +20,23 @@ jest.mock('@vario/services/network/live', () => ({
 
 const CODE = 'ABCD2345'
 const [first, second, third] = liveFixFactory.buildList(3)
-const lastKnown = () => followedPilots.get()[0].fix
+const lastKnown = () => settings.followedPilots.get()[0].fix
 const wait = (polls: number) => jest.advanceTimersByTimeAsync(polls * POLL_MS)
 
+let settings: Settings
 let viewer: Viewer
 let outcome: ReadOutcome | null
 
 beforeEach(async () => {
+    jest.useRealTimers()
+    ;({ settings } = await new Phone().launch())
     jest.useFakeTimers()
     mockBackend = new FakeBackend()
     mockSocket = new FakeSocket()
     outcome = null
-    await followedPilots.set([])
-    await followCodes([CODE])
+    await followCodes(settings, [CODE])
     viewer = new Viewer('https://track.test', {
-        onFix: noteFix,
+        onFix: message => noteFix(settings, message),
         onOutcome: (_, latest) => (outcome = latest),
     })
 })

@@ -1,5 +1,10 @@
-import { Phone } from '../../../support/logbook-app'
+import { Phone } from '../../../support/phone'
 import type { StreamedFile } from '@vario/types/files'
+import { bookArchive } from '@vario/services/data/logbook/archive'
+import { flightFile } from '@vario/services/data/logbook/exports'
+import { importFlights } from '@vario/services/data/logbook/import'
+import { listFlights } from '@vario/services/data/logbook/flights'
+import { loadFlight } from '@vario/services/data/logbook/detail'
 import { namedFile } from '../../../../fixtures/files'
 import {
     NOON,
@@ -9,6 +14,12 @@ import {
     simulatedIgc,
     stand,
 } from '../../../../fixtures/logs'
+import {
+    deleteFlight,
+    makeRideAFlight,
+    saveNotes,
+    setFlightState,
+} from '@vario/services/data/logbook/marks'
 import { unzipSync, zipSync } from 'fflate'
 
 const flightOn = (day: number) =>
@@ -27,16 +38,20 @@ const RIDE = simulatedIgc([overGround(200, 20)], { startT: NOON - 86_400_000 })
 const filledBook = async () => {
     const phone = new Phone()
     const app = await phone.launch()
-    const { added } = await app.importFlights([
+    const { added } = await importFlights(app.book, [
         namedFile('a.igc', FIRST),
         namedFile('b.igc', SECOND),
         namedFile('c.igc', RIDE),
     ])
-    await app.saveNotes(added[0], 'Föhn,\n"rough" 🪂 \'); DROP TABLE flights')
-    await app.markCorrupt(added[1])
-    await app.makeRideAFlight(added[2])
+    await saveNotes(
+        app.book,
+        added[0],
+        'Föhn,\n"rough" 🪂 \'); DROP TABLE flights',
+    )
+    await setFlightState(app.logging, added[1], 'corrupt')
+    await makeRideAFlight(app.book, added[2])
     await app.idle()
-    return { phone, app, added, flights: await app.listFlights() }
+    return { phone, app, added, flights: await listFlights(app.book) }
 }
 
 const collected = async ({ name, writeTo }: StreamedFile) => {
@@ -55,7 +70,8 @@ describe('import', () => {
         )
         const huge = { name: 'huge.igc', size: 50_000_001, read: jest.fn() }
         const progress: string[] = []
-        const report = await app.importFlights(
+        const report = await importFlights(
+            app.book,
             [
                 namedFile('a.IGC', original),
                 namedFile('copy.igc', FIRST.replaceAll('\r', '')),
@@ -75,10 +91,10 @@ describe('import', () => {
             { name: 'huge.igc', message: expect.stringContaining('50 MB') },
         ])
         expect(huge.read).not.toHaveBeenCalled()
-        expect((await app.listFlights()).map(({ id }) => id)).toEqual(
+        expect((await listFlights(app.book)).map(({ id }) => id)).toEqual(
             [...report.added].reverse(),
         )
-        const exported = await app.flightFile(report.added[0], 'igc')
+        const exported = await flightFile(app.book, report.added[0], 'igc')
         expect([exported.name, original.equals(exported.bytes)]).toEqual([
             'a.igc',
             true,
@@ -87,11 +103,13 @@ describe('import', () => {
 
     it('makes an entry of each flight in a file', async () => {
         const app = await new Phone().launch()
-        const { added } = await app.importFlights([
+        const { added } = await importFlights(app.book, [
             namedFile('day.igc', TWO_IN_ONE),
         ])
         await app.idle()
-        const loaded = await Promise.all(added.map(app.loadFlight))
+        const loaded = await Promise.all(
+            added.map(id => loadFlight(app.book, id)),
+        )
         expect(
             loaded.map(({ track }) => [
                 (track.t[0] - NOON) / 1000 - 2 * 86_400,
@@ -108,9 +126,9 @@ describe('import', () => {
     it('keeps a long ride beside a flight, since it may be misjudged', async () => {
         const app = await new Phone().launch()
         const day = [overGround(400, 20), stand(200), ...SHORT_FLIGHT]
-        await app.importFlights([namedFile('day.igc', simulatedIgc(day))])
+        await importFlights(app.book, [namedFile('day.igc', simulatedIgc(day))])
         await app.idle()
-        expect(await app.listFlights()).toMatchObject([
+        expect(await listFlights(app.book)).toMatchObject([
             { isRide: false, durationS: expect.closeTo(300, -1.3) },
             { isRide: true, durationS: expect.closeTo(400, -1.3) },
         ])
@@ -119,12 +137,15 @@ describe('import', () => {
     it('brings back the one flight of a file that the book lacks', async () => {
         const app = await new Phone().launch()
         const file = namedFile('day.igc', TWO_IN_ONE)
-        await app.deleteFlight((await app.importFlights([file])).added[1])
-        expect((await app.importFlights([file])).added).toHaveLength(1)
-        expect((await app.importFlights([file])).duplicates).toEqual([
+        await deleteFlight(
+            app.logging,
+            (await importFlights(app.book, [file])).added[1],
+        )
+        expect((await importFlights(app.book, [file])).added).toHaveLength(1)
+        expect((await importFlights(app.book, [file])).duplicates).toEqual([
             'day.igc',
         ])
-        expect(await app.listFlights()).toHaveLength(2)
+        expect(await listFlights(app.book)).toHaveLength(2)
     })
 
     it('keeps a day of many hops as one entry', async () => {
@@ -133,7 +154,7 @@ describe('import', () => {
             glide(40),
             stand(120),
         ]).flat()
-        const { added } = await app.importFlights([
+        const { added } = await importFlights(app.book, [
             namedFile('hill.igc', simulatedIgc(hops)),
         ])
         expect(added).toHaveLength(1)
@@ -146,12 +167,12 @@ describe('import', () => {
             const app = await phone.launch()
             let writes = 0
             phone.files.fault = () => (writes++ >= failing ? 10 : null)
-            const report = await app.importFlights([
+            const report = await importFlights(app.book, [
                 namedFile('day.igc', TWO_IN_ONE),
             ])
             expect(report.failed).toHaveLength(1)
             expect([
-                await app.listFlights(),
+                await listFlights(app.book),
                 await phone.files.list('flights'),
             ]).toEqual([[], []])
         },
@@ -160,7 +181,8 @@ describe('import', () => {
     it('stops when cancelled', async () => {
         const app = await new Phone().launch()
         const stop = new AbortController()
-        const { added } = await app.importFlights(
+        const { added } = await importFlights(
+            app.book,
             [namedFile('a.igc', FIRST), namedFile('b.igc', SECOND)],
             () => stop.abort(),
             stop.signal,
@@ -177,38 +199,40 @@ describe('the flight book', () => {
             lat: number,
             kind: 'start' | 'landing',
         ) => ({ id: name, name, lat, lon: 8.1, elevM: 2000, kind })
-        const revision = app.bookRevision.get()
-        await app.sitesSetting.set([
+        const revision = app.book.revision.get()
+        await app.settings.sites.set([
             site('Field', 46.5, 'landing'),
             site('Upper', 46.506, 'start'),
             site('Lower', 46.502, 'start'),
         ])
-        expect(app.bookRevision.get()).toBeGreaterThan(revision)
-        expect((await app.listFlights())[0]).toMatchObject({
+        expect(app.book.revision.get()).toBeGreaterThan(revision)
+        expect((await listFlights(app.book))[0]).toMatchObject({
             siteId: 'Lower',
             siteName: 'Lower',
         })
-        await app.sitesSetting.set([site('Far', 46.52, 'start')])
-        expect((await app.listFlights())[0].siteName).toBeNull()
+        await app.settings.sites.set([site('Far', 46.52, 'start')])
+        expect((await listFlights(app.book))[0].siteName).toBeNull()
     })
 
     it('keeps the old notes when saving fails, and takes the next', async () => {
         const { phone, app, added, flights } = await filledBook()
         phone.files.fault = () => 20
-        await expect(app.saveNotes(added[0], 'lost')).rejects.toThrow(
+        await expect(saveNotes(app.book, added[0], 'lost')).rejects.toThrow(
             'No space',
         )
         phone.files.fault = () => null
         const again = await phone.launch()
-        expect(await again.listFlights()).toEqual(flights)
-        await again.saveNotes(added[0], 'kept')
-        expect((await again.loadFlight(added[0])).flight.notes).toBe('kept')
+        expect(await listFlights(again.book)).toEqual(flights)
+        await saveNotes(again.book, added[0], 'kept')
+        expect((await loadFlight(again.book, added[0])).flight.notes).toBe(
+            'kept',
+        )
     })
 
     it('opens from the index, without reading the flights’ files', async () => {
         const { phone, flights } = await filledBook()
         const read = jest.spyOn(phone.files, 'read')
-        expect(await (await phone.launch()).listFlights()).toEqual(flights)
+        expect(await listFlights((await phone.launch()).book)).toEqual(flights)
         expect(read).not.toHaveBeenCalled()
     })
 
@@ -253,7 +277,7 @@ describe('the flight book', () => {
     ])('is whole when the index is %s', async (_name, damage) => {
         const { phone, flights } = await filledBook()
         await damage(phone)
-        expect(await (await phone.launch()).listFlights()).toEqual(flights)
+        expect(await listFlights((await phone.launch()).book)).toEqual(flights)
     })
 
     it('restores the figures from the IGC files alone', async () => {
@@ -265,7 +289,7 @@ describe('the flight book', () => {
             startedAt,
             scoredKm,
         }))
-        expect(await (await phone.launch()).listFlights()).toMatchObject(
+        expect(await listFlights((await phone.launch()).book)).toMatchObject(
             figures,
         )
     })
@@ -274,17 +298,17 @@ describe('the flight book', () => {
 describe('the archive', () => {
     it('restores the whole book on another phone, and only once', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await collected(app.bookArchive())
+        const { name, bytes } = await collected(bookArchive(app.book))
         expect(
             Buffer.from(unzipSync(bytes)[flights[0].igcPath]).toString(),
         ).toBe(SECOND)
 
         const other = await new Phone().launch()
-        await other.importFlights([namedFile(name, bytes)])
+        await importFlights(other.book, [namedFile(name, bytes)])
         await other.idle()
-        expect(await other.listFlights()).toEqual(flights)
+        expect(await listFlights(other.book)).toEqual(flights)
         expect(
-            await other.importFlights([namedFile(name, bytes)]),
+            await importFlights(other.book, [namedFile(name, bytes)]),
         ).toMatchObject({ added: [], failed: [] })
     })
 
@@ -292,38 +316,38 @@ describe('the archive', () => {
         const { app } = await filledBook()
         let bytes = 0
         const written: number[] = []
-        await app
-            .bookArchive(() => written.push(bytes))
-            .writeTo(async piece => void (bytes += piece.length))
+        await bookArchive(app.book, () => written.push(bytes)).writeTo(
+            async piece => void (bytes += piece.length),
+        )
         expect(written[0]).toBe(0)
         expect(written[2]).toBeGreaterThan(bytes / 2)
     })
 
     it('mends a flight that a killed restore left cut short', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await collected(app.bookArchive())
+        const { name, bytes } = await collected(bookArchive(app.book))
         const phone = new Phone()
         await phone.files.write(
             flights[0].igcPath,
             Buffer.from(SECOND.slice(0, 5000)),
         )
         const other = await phone.launch()
-        await other.importFlights([namedFile(name, bytes)])
+        await importFlights(other.book, [namedFile(name, bytes)])
         await other.idle()
-        expect(await other.listFlights()).toEqual(flights)
+        expect(await listFlights(other.book)).toEqual(flights)
     })
 
     it('brings the notes to a flight that was imported on its own', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await collected(app.bookArchive())
+        const { name, bytes } = await collected(bookArchive(app.book))
         const other = await new Phone().launch()
-        await other.importFlights([
+        await importFlights(other.book, [
             namedFile('a.igc', FIRST),
             namedFile(name, bytes),
         ])
-        expect((await other.listFlights()).map(({ notes }) => notes)).toEqual(
-            flights.map(({ notes }) => notes),
-        )
+        expect(
+            (await listFlights(other.book)).map(({ notes }) => notes),
+        ).toEqual(flights.map(({ notes }) => notes))
     })
 
     it('takes any zip of IGC files, and refuses a damaged one', async () => {
@@ -334,7 +358,7 @@ describe('the archive', () => {
             'b.txt': Buffer.from('x'),
         })
         const flipped = zip.map((byte, at) => (at === 500 ? ~byte : byte))
-        const report = await app.importFlights([
+        const report = await importFlights(app.book, [
             namedFile('cut.zip', zip.subarray(0, 900)),
             namedFile('bad.zip', flipped),
             namedFile('good.zip', zip),

@@ -1,7 +1,8 @@
 import { DeskFlight } from '@vario/engine/replay/desk-flight'
-import { Phone } from '../../../support/logbook-app'
+import { Phone } from '../../../support/phone'
 import { expectValidIgc } from '../../../support/igc-conformance'
 import { finishJob } from '@vario/engine/job'
+import { importFlights } from '@vario/services/data/logbook/import'
 import { namedFile } from '../../../../fixtures/files'
 import { readFileSync } from 'node:fs'
 import { readIgc } from '@vario/formats/igc/read'
@@ -10,6 +11,10 @@ import { trackFeed } from '@vario/engine/replay/track-feed'
 import { describeWithData, sharedData } from '../../../support/shared-data'
 import { flatGeoid, igcText } from '../../../../fixtures/logs'
 import { gpsBabel, itWithGpsBabel } from '../../../support/gpsbabel'
+
+jest.mock('@vario/services/data/logbook/refine', () => ({
+    refineFlights: async () => {},
+}))
 
 /** Every other file holds one flight. The first of these never leaves the ground. */
 const FLIGHTS_IN: Record<string, number> = {
@@ -86,8 +91,9 @@ describeWithData('real flights', () => {
     })
 
     it('all import', async () => {
-        const app = await new Phone().launch({ refining: false })
-        const report = await app.importFlights(
+        const app = await new Phone().launch()
+        const report = await importFlights(
+            app.book,
             rows.map(([name]) => namedFile(name, bytesOf(name))),
         )
         expect([report.added.length, report.duplicates, report.failed]).toEqual(

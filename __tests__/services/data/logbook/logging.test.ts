@@ -1,5 +1,8 @@
-import { Phone } from '../../../support/logbook-app'
 import { expectValidIgc } from '../../../support/igc-conformance'
+import { flightFile } from '@vario/services/data/logbook/exports'
+import { importFlights } from '@vario/services/data/logbook/import'
+import { listFlights } from '@vario/services/data/logbook/flights'
+import { loadFlight } from '@vario/services/data/logbook/detail'
 import { namedFile } from '../../../../fixtures/files'
 import {
     NOON,
@@ -8,36 +11,44 @@ import {
     simulate,
     stand,
 } from '../../../../fixtures/logs'
+import { Phone, REPLAY, phoneWith } from '../../../support/phone'
+import {
+    deleteFlight,
+    makeRideAFlight,
+    setFlightState,
+} from '@vario/services/data/logbook/marks'
 
 const dayOut = () => simulate([stand(30), ...SHORT_FLIGHT, stand(150)])
-const REPLAY = { name: 'demo', speed: 100, progress: 0 }
 const DEAF = { imu() {}, pressure() {}, fix() {}, tick() {} }
 
 describe('logging in the app', () => {
     it('logs a flight, tells the other features, and puts it in the book', async () => {
         const phone = new Phone()
         const app = await phone.launch()
-        await app.pilotSetting.set({ name: 'Test Pilot', glider: 'Test Wing' })
+        await app.settings.pilot.set({
+            name: 'Test Pilot',
+            glider: 'Test Wing',
+        })
         const heard: string[] = []
-        app.computer.on('flightBegan', () =>
-            heard.push(`began ${app.loggingStatus.get().airborne}`),
+        app.logging.logger.on('flightBegan', () =>
+            heard.push(`began ${app.status.logging.get().airborne}`),
         )
-        app.computer.on('flightEnded', () =>
-            heard.push(`ended ${app.loggingStatus.get().airborne}`),
+        app.logging.logger.on('flightEnded', () =>
+            heard.push(`ended ${app.status.logging.get().airborne}`),
         )
 
         const flight = dayOut()
         await app.fly(flight, 100)
-        expect(await app.listFlights()).toMatchObject([
+        expect(await listFlights(app.book)).toMatchObject([
             {
-                id: app.loggingStatus.get().flightId,
+                id: app.status.logging.get().flightId,
                 state: 'recording',
                 endedAt: null,
             },
         ])
         await app.fly(flight)
 
-        const [entry] = await app.listFlights()
+        const [entry] = await listFlights(app.book)
         expect(entry).toMatchObject({
             state: 'finished',
             origin: 'logged',
@@ -45,8 +56,8 @@ describe('logging in the app', () => {
             durationS: expect.closeTo(300, -1.3),
             openKm: expect.closeTo(2.2, 0),
         })
-        expect((await app.loadFlight(entry.id)).score?.exact).toBe(true)
-        const igc = await app.flightFile(entry.id, 'igc')
+        expect((await loadFlight(app.book, entry.id)).score?.exact).toBe(true)
+        const igc = await flightFile(app.book, entry.id, 'igc')
         expect(igc.name).toBe('2026-06-20-XXX-VFL-01.igc')
         expect(expectValidIgc(igc.bytes)).toMatchObject({
             pilot: 'Test Pilot',
@@ -55,55 +66,61 @@ describe('logging in the app', () => {
         expect(
             Buffer.from(phone.files.peek(entry.kmlPath!)!).toString(),
         ).toContain('<gx:Track>')
-        expect([heard, app.errors]).toEqual([['began true', 'ended false'], []])
+        expect([heard, app.faults()]).toEqual([
+            ['began true', 'ended false'],
+            [],
+        ])
         expect(
-            (await app.importFlights([namedFile(igc.name, igc.bytes)]))
+            (await importFlights(app.book, [namedFile(igc.name, igc.bytes)]))
                 .duplicates,
         ).toEqual([igc.name])
     })
 
-    it('is not upset by a listener that throws', async () => {
+    it('is not upset by a unit that throws', async () => {
         const app = await new Phone().launch()
-        app.computer.on('flightPoint', () => {
+        jest.spyOn(app.trail, 'flightPoint').mockImplementation(() => {
             throw new Error('a bug elsewhere')
         })
         await app.fly(dayOut())
-        expect(await app.listFlights()).toMatchObject([
+        expect(await listFlights(app.book)).toMatchObject([
             { state: 'finished', durationS: expect.closeTo(300, -1.3) },
         ])
     })
 
     it('logs a replay whatever the settings, marks it, and finishes it at the reset', async () => {
         const app = await new Phone().launch()
-        await app.autoStartSetting.set(false)
-        app.locationAllowed.set(false)
-        app.replayStatus.set(REPLAY)
+        await app.settings.autoStart.set(false)
+        app.status.locationAllowed.set(false)
+        app.status.replay.set(REPLAY)
         await app.fly(dayOut(), 200)
         app.computer.reset()
-        app.replayStatus.set(null)
+        app.status.replay.set(null)
         await app.idle()
-        const [entry] = await app.listFlights()
+        const [entry] = await listFlights(app.book)
         expect(entry).toMatchObject({ origin: 'replay', state: 'finished' })
 
-        const { name, bytes } = await app.flightFile(entry.id, 'igc')
-        await app.deleteFlight(entry.id)
-        await app.importFlights([namedFile(name, bytes)])
-        expect(await app.listFlights()).toMatchObject([{ origin: 'replay' }])
+        const { name, bytes } = await flightFile(app.book, entry.id, 'igc')
+        await deleteFlight(app.logging, entry.id)
+        await importFlights(app.book, [namedFile(name, bytes)])
+        expect(await listFlights(app.book)).toMatchObject([
+            { origin: 'replay' },
+        ])
     })
 
     it('logs nothing without the location permission', async () => {
-        const app = await new Phone().launch()
-        app.locationAllowed.set(false)
+        const app = await new Phone().launch({
+            phone: phoneWith({ location: 'denied' }),
+        })
         await app.fly(dayOut())
-        expect(await app.listFlights()).toEqual([])
+        expect(await listFlights(app.book)).toEqual([])
     })
 
     it('keeps a ride apart until the pilot makes it a flight', async () => {
         const app = await new Phone().launch()
         await app.fly(simulate([stand(30), overGround(200, 20), stand(150)]))
-        const [ride] = await app.listFlights()
-        await app.makeRideAFlight(ride.id)
-        expect([ride.isRide, (await app.listFlights())[0].isRide]).toEqual([
+        const [ride] = await listFlights(app.book)
+        await makeRideAFlight(app.book, ride.id)
+        expect([ride.isRide, (await listFlights(app.book))[0].isRide]).toEqual([
             true,
             false,
         ])
@@ -115,19 +132,22 @@ describe('logging in the app', () => {
         const flight = dayOut()
         phone.files.fault = (_path, length) => length >> 1
         flight.advance(200, app.computer)
-        await expect(app.stopLogging()).rejects.toThrow('No space')
-        expect([app.banners.get(), app.cues]).toMatchObject([
+        await expect(app.logging.stopLog()).rejects.toThrow('No space')
+        expect([app.notices.banners.get(), app.heard()]).toMatchObject([
             [{ level: 'danger' }],
             ['logFailed'],
         ])
 
         phone.files.fault = () => null
         await app.fly(flight, 202)
-        const [entry] = await app.listFlights()
-        expect([app.banners.get(), entry.state]).toEqual([[], 'finished'])
+        const [entry] = await listFlights(app.book)
+        expect([app.notices.banners.get(), entry.state]).toEqual([
+            [],
+            'finished',
+        ])
         expect(
             expectValidIgc(
-                (await app.flightFile(entry.id, 'igc')).bytes,
+                (await flightFile(app.book, entry.id, 'igc')).bytes,
             ).fixes.at(-1)?.timestamp,
         ).toBe(NOON + 200_000)
     })
@@ -137,10 +157,10 @@ describe('logging in the app', () => {
         const app = await phone.launch()
         const flight = dayOut()
         await app.fly(flight, 100)
-        await app.deleteFlight(app.loggingStatus.get().flightId!)
+        await deleteFlight(app.logging, app.status.logging.get().flightId!)
         await app.fly(flight)
         expect([
-            await app.listFlights(),
+            await listFlights(app.book),
             await phone.files.list('flights'),
         ]).toEqual([[], []])
     })
@@ -151,9 +171,9 @@ describe('after a kill', () => {
         const phone = new Phone()
         const flight = dayOut()
         const before = await phone.launch()
-        before.replayStatus.set(replay)
+        before.status.replay.set(replay)
         await before.fly(flight, 150)
-        const [{ id, igcPath }] = await before.listFlights()
+        const [{ id, igcPath }] = await listFlights(before.book)
         await phone.files.append(igcPath, Buffer.from('B1202314'))
         flight.advance(170, DEAF)
         return { phone, flight, id, app: await phone.launch() }
@@ -161,32 +181,32 @@ describe('after a kill', () => {
 
     it('acceptance check 6: the flight reopens as recording, and can be finished', async () => {
         const { app, id } = await killed()
-        expect(await app.listFlights()).toMatchObject([
+        expect(await listFlights(app.book)).toMatchObject([
             { state: 'recording', durationS: expect.closeTo(120, -1) },
         ])
-        await app.finishFlight(id)
-        expect(await app.listFlights()).toMatchObject([
+        await setFlightState(app.logging, id, 'finished')
+        expect(await listFlights(app.book)).toMatchObject([
             { state: 'finished', endedAt: '2026-06-20T12:02:30.000Z' },
         ])
     })
 
     it('a flight marked corrupt does not resume, and can still be exported', async () => {
         const { app, id, flight } = await killed()
-        await app.markCorrupt(id)
+        await setFlightState(app.logging, id, 'corrupt')
         await app.fly(flight)
-        expect((await app.listFlights()).map(each => each.state)).toEqual([
+        expect((await listFlights(app.book)).map(each => each.state)).toEqual([
             'finished',
             'corrupt',
         ])
-        expectValidIgc((await app.flightFile(id, 'igc')).bytes)
-        const { bytes } = await app.flightFile(id, 'kml')
+        expectValidIgc((await flightFile(app.book, id, 'igc')).bytes)
+        const { bytes } = await flightFile(app.book, id, 'kml')
         expect(Buffer.from(bytes).toString()).toContain('<gx:Track>')
     })
 
     it('pitfall crash-resume: the flight goes on in the same file', async () => {
         const { app, id, flight, phone } = await killed()
         await app.fly(flight)
-        const flights = await app.listFlights()
+        const flights = await listFlights(app.book)
         expect(flights).toMatchObject([
             { id, state: 'finished', durationS: expect.closeTo(300, -1.3) },
         ])
@@ -198,9 +218,9 @@ describe('after a kill', () => {
         ['a real flight is never resumed by a replay', null, REPLAY],
     ])('%s', async (_name, first, second) => {
         const { app, flight } = await killed(first)
-        app.replayStatus.set(second)
+        app.status.replay.set(second)
         await app.fly(flight)
-        expect((await app.listFlights()).map(each => each.state)).toEqual([
+        expect((await listFlights(app.book)).map(each => each.state)).toEqual([
             'finished',
             'recording',
         ])
@@ -214,12 +234,12 @@ describe('after a kill', () => {
             Buffer.from('AXXXVFL\r\nHFDT'),
         )
         const app = await phone.launch()
-        await app.finishFlight(id)
+        await setFlightState(app.logging, id, 'finished')
         await app.idle()
-        expect(await app.loadFlight(id)).toMatchObject({
+        expect(await loadFlight(app.book, id)).toMatchObject({
             flight: { state: 'finished', durationS: 0 },
             score: null,
         })
-        expect(app.errors).toEqual([])
+        expect(app.faults()).toEqual([])
     })
 })

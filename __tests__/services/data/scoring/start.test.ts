@@ -1,20 +1,11 @@
 import type { TrackPoint } from '@vario/types/flight'
-import { computer } from '@vario/services/data/cockpit/computer'
-import { playCue } from '@vario/services/data/sound/cues'
-import { startScoring } from '@vario/services/data/scoring/start'
+import { type App, Phone } from '../../../support/phone'
 import {
     type EastNorth,
     drawTrack,
     glides,
 } from '../../../../fixtures/scoring/drawn-tracks'
-import {
-    closingAdvice,
-    distanceFlownKm,
-    liveScore,
-    prospect,
-} from '@vario/services/data/scoring/readings'
 
-jest.mock('@vario/services/data/sound/cues', () => ({ playCue: jest.fn() }))
 jest.mock('@vario/services/core/jobs', () => ({
     ...jest.requireActual('@vario/services/core/jobs'),
     runJob: async (job: never) =>
@@ -38,25 +29,22 @@ const pointsAlong = (corners: EastNorth[]): TrackPoint[] => {
 
 const flyOn = async (points: TrackPoint[]): Promise<void> => {
     for (const point of points) {
-        computer.emit('flightPoint', point)
+        app.logging.logger.emit('flightPoint', point)
         await Promise.resolve()
     }
 }
 
 const flyAlong = (...corners: EastNorth[]): Promise<void> => {
-    computer.emit('flightBegan', [])
+    app.logging.logger.emit('flightBegan', [])
     return flyOn(pointsAlong(corners))
 }
 
-beforeAll(startScoring)
-beforeEach(() => {
-    computer.reset()
-    jest.mocked(playCue).mockClear()
-})
+let app: App
+beforeEach(async () => void (app = await new Phone().launch()))
 
 it('pitfall scoring: a triangle 20 m short of closing shows its gap, the limit and the way left', async () => {
     await flyAlong(...OUT, homeward(2420))
-    const advice = closingAdvice.get()
+    const advice = app.scoring.readings.advice.get()
     expect(advice).toMatchObject({
         stage: 'open',
         isFai: true,
@@ -65,12 +53,12 @@ it('pitfall scoring: a triangle 20 m short of closing shows its gap, the limit a
     })
     expect(advice?.closed.toGoKm).toBeGreaterThan(0)
     expect(advice?.closed.toGoKm).toBeLessThan(0.05)
-    expect(playCue).not.toHaveBeenCalled()
+    expect(app.heard()).toEqual([])
 })
 
 it('points the way home, and says what closing is worth', async () => {
     await flyAlong(...OUT, homeward(3500))
-    const advice = closingAdvice.get()
+    const advice = app.scoring.readings.advice.get()
     expect(advice?.closed.xcontestPoints).toBeCloseTo(12 * 0.8 * 1.4, 0)
     expect(advice?.tight.xcontestPoints).toBeCloseTo(12 * 0.95 * 1.6, 0)
     expect(Math.abs((advice?.bearingDeg ?? 0) - 210)).toBeLessThan(2)
@@ -78,26 +66,29 @@ it('points the way home, and says what closing is worth', async () => {
 
 it('sounds once at 20 % and once at 5 %, however often a circle is crossed', async () => {
     await flyAlong(...OUT, ...[2300, 2500, 2300, 2500, 2300].map(homeward))
-    expect(jest.mocked(playCue).mock.calls).toEqual([['triangleClosed']])
+    expect(app.heard()).toEqual(['triangleClosed'])
     await flyAlong(...OUT, homeward(0))
-    expect(playCue).toHaveBeenCalledTimes(3)
-    expect(closingAdvice.get()?.stage).toBe('tight')
+    expect(app.heard()).toHaveLength(3)
+    expect(app.scoring.readings.advice.get()?.stage).toBe('tight')
 })
 
 it('takes up a resumed flight without announcing its old closing', async () => {
     const points = pointsAlong([...OUT, homeward(1500)])
-    computer.emit('flightBegan', points.slice(0, -20))
+    app.logging.logger.emit('flightBegan', points.slice(0, -20))
     await flyOn(points.slice(-20))
-    expect(liveScore.get()?.triangleType).toBe('fai')
-    expect(playCue).not.toHaveBeenCalled()
+    expect(app.scoring.readings.score.get()?.triangleType).toBe('fai')
+    expect(app.heard()).toEqual([])
 })
 
 it('keeps the distances after landing, and forgets them with a new source', async () => {
     await flyAlong(...OUT)
-    computer.emit('flightEnded')
+    app.logging.logger.emit('flightEnded')
     await new Promise(setImmediate)
-    expect(distanceFlownKm.get()).toBeCloseTo(8, 1)
-    expect([prospect.get(), closingAdvice.get()]).toEqual([null, null])
-    computer.reset()
-    expect([liveScore.get(), distanceFlownKm.get()]).toEqual([null, null])
+    expect(app.scoring.readings.score.get()?.openKm).toBeCloseTo(8, 1)
+    expect([
+        app.scoring.readings.prospect.get(),
+        app.scoring.readings.advice.get(),
+    ]).toEqual([null, null])
+    app.computer.reset()
+    expect(app.scoring.readings.score.get()).toBeNull()
 })

@@ -1,6 +1,10 @@
 import { CUE_NOTES } from '@vario/engine/tone/cue-notes'
 import type { Cue } from '@vario/types/notices'
 import { PRESETS } from '@vario/engine/tone/presets'
+import { Phone } from '../../../support/phone'
+import { chooseProfile } from '@vario/services/data/sound/profiles'
+import { openToneEngine } from '@vario/services/device/tone-engine'
+import { RATE, RenderedContext } from '../../../support/rendered-audio'
 import { findBeeps, peakOf, pitchOf, roughnessOf } from '../../../support/beeps'
 
 const mockSession = {
@@ -8,39 +12,18 @@ const mockSession = {
     addSystemEventListener: jest.fn(),
     setAudioSessionActivity: jest.fn(),
 }
-// The native renderer can be loaded only once.
-const mockAudio: typeof import('../../../support/rendered-audio') = require('../../../support/rendered-audio')
-const { RATE, RenderedContext } = mockAudio
-
-jest.mock('@vario/services/data/cockpit/source', () => ({
-    switchedOff: require('@vario/services/data/cockpit/readings').defineReading(
-        'switchedOff',
-        false,
-    ),
-}))
 jest.mock('react-native-audio-api', () => ({
-    AudioContext: mockAudio.RenderedContext,
-    AudioManager: mockSession,
-}))
-jest.mock('@vario/services/device/crash-reports', () => ({
-    reportError: jest.fn(),
+    AudioContext: require('../../../support/rendered-audio').RenderedContext,
+    get AudioManager() {
+        return mockSession
+    },
 }))
 
 /** The whole sound service, newly started, with no screen. Timers are fake and never run. */
 const start = async (volumes = { varioVol: 100, generalVol: 100 }) => {
-    jest.resetModules()
     RenderedContext.made = []
-    const app = {
-        ...require('@vario/services/data/cockpit/computer'),
-        ...require('@vario/services/data/cockpit/notices'),
-        ...require('@vario/services/data/cockpit/source'),
-        ...require('@vario/services/data/sound/cues'),
-        ...require('@vario/services/data/sound/settings'),
-        ...require('@vario/services/data/sound/silence'),
-        ...require('@vario/services/data/sound/vario-tone'),
-    }
-    await app.volumesSetting.set(volumes)
-    await require('@vario/services/data/sound/start').startSound()
+    const app = await new Phone().launch({ openToneEngine })
+    await app.settings.volumes.set(volumes)
     app.computer.emit('tick', 0)
     const context = RenderedContext.made[0]
     const fly = (
@@ -55,9 +38,15 @@ const start = async (volumes = { varioVol: 100, generalVol: 100 }) => {
             )
     }
     const beeps = async () => findBeeps(await context.render(), RATE)
-    const preflight = () =>
-        app.preflightItems.get().map(({ label }: { label: string }) => label)
-    return { ...app, context, fly, beeps, preflight }
+    return {
+        ...app,
+        context,
+        fly,
+        beeps,
+        muted: app.tone.speaker.muted,
+        heldBack: app.tone.heldBack,
+        playCue: (cue: Cue) => app.cues.play(cue),
+    }
 }
 
 const between = (samples: Float32Array, fromS: number, toS: number) =>
@@ -102,8 +91,8 @@ describe('the rendered tone', () => {
     )
 
     test('the duty follows the curve', async () => {
-        const { fly, beeps, chooseProfile } = await start()
-        await chooseProfile('crisp')
+        const { fly, beeps, settings } = await start()
+        await chooseProfile(settings, 'crisp')
         fly(2, () => 2)
         const [first, second] = await beeps()
         expect(
@@ -186,11 +175,11 @@ describe('the rendered tone', () => {
     })
 
     test('the test slider plays over Mute with no hysteresis, and the real tone returns by itself', async () => {
-        const { fly, beeps, muted, testTone } = await start()
+        const { fly, beeps, muted, tone } = await start()
         const rule = { ...PRESETS[0], liftMs: 0.3, preLiftMs: 0.29 }
         muted.set(true)
         fly(2, clockS => {
-            testTone(rule, clockS < 1 ? 0.3 : 0.28)
+            tone.test(rule, clockS < 1 ? 0.3 : 0.28)
             return 6
         })
         muted.set(false)
@@ -220,7 +209,7 @@ describe('volumes and cues', () => {
         expect(cue.peak).toBeCloseTo(0.75 * 0.64, 1)
     })
 
-    test.each(['muted', 'toneHeldBack'])(
+    test.each(['muted', 'heldBack'])(
         '%s silences the tone but never an alert',
         async name => {
             const app = await start()
@@ -264,12 +253,12 @@ describe('volumes and cues', () => {
     })
 
     test('the pre-flight line tells of a silent vario', async () => {
-        const { muted, volumesSetting, preflight } = await start()
+        const { muted, settings, preflight } = await start()
         expect(preflight()).toEqual([])
         muted.set(true)
         expect(preflight()).toEqual(['Muted'])
         muted.set(false)
-        await volumesSetting.set({ varioVol: 0, generalVol: 0 })
+        await settings.volumes.set({ varioVol: 0, generalVol: 0 })
         expect(preflight()).toEqual(['Vario volume 0', 'Alert volume 0'])
     })
 })
@@ -339,24 +328,25 @@ describe('pitfall audio-call', () => {
     })
 
     test('a vario that is switched off lets go of the sound until it is switched on', async () => {
-        const { context, wait, switchedOff } = await startWithClock()
-        switchedOff.set(true)
+        const { context, wait, status } = await startWithClock()
+        status.switchedOff.set(true)
         await wait(5)
         expect(context.suspend).toHaveBeenCalledTimes(1)
         expect(context.resume).not.toHaveBeenCalled()
-        switchedOff.set(false)
+        status.switchedOff.set(false)
         await wait(0.1)
         expect(context.resume).toHaveBeenCalledTimes(1)
     })
 
     test('a failing audio call never reaches the flight computer', async () => {
-        const { context, playCue } = await start()
+        const { context, playCue, faults, bannerTexts } = await start()
         context.createOscillator = () => {
             throw new Error('no output')
         }
         expect(() => playCue('obstacle')).not.toThrow()
-        expect(
-            require('@vario/services/device/crash-reports').reportError,
-        ).toHaveBeenCalledTimes(1)
+        expect(faults()).toHaveLength(1)
+        expect(bannerTexts()).toEqual([
+            expect.stringMatching(/^The sound failed/),
+        ])
     })
 })

@@ -1,63 +1,41 @@
-import type { FlightState } from '@vario/types/flight'
 import type { MemoryFiles } from '../../../support/memory-files'
 import { boundsAround } from '@vario/engine/geo/sphere'
-import { computer } from '@vario/services/data/cockpit/computer'
-import { files } from '@vario/services/device/files'
-import { importedTiles } from '@vario/services/local/terrain-tiles'
 import { namedFile } from '../../../../fixtures/files'
-import { preflightItems } from '@vario/services/data/cockpit/notices'
+import { type App, BUNDLED_TERRAIN, Phone } from '../../../support/phone'
 import { DEMO_LANDING, DEMO_LAUNCH } from '@vario/engine/simulator/demo-flight'
 import { deleteTile, importTiles } from '@vario/services/data/terrain/tiles'
-import { elevation, store } from '@vario/services/data/terrain/elevation'
-import {
-    heightAboveGround,
-    startTerrain,
-} from '@vario/services/data/terrain/start'
 import { hgtBytes, makeTile } from '../../../../fixtures/terrain'
 
-jest.mock('@vario/services/device/files', () => ({
-    files: new (require('../../../support/memory-files').MemoryFiles)(),
-}))
-jest.mock('@vario/services/device/bundled-terrain', () => ({
-    openBundledTerrain: () =>
-        Promise.all(
-            ['region', 'base'].map(name =>
-                require('../../../../tools/cli/input-file').openInputFile(
-                    `assets/terrain/${name}.bin`,
-                ),
-            ),
-        ),
-}))
-
-const disk = files as unknown as MemoryFiles
+let app: App
+let disk: MemoryFiles
 const HERE = { lat: 45.55, lon: 6.55 }
 const level = (heightM: number, size?: number) =>
     namedFile(
         'N45E006.hgt',
         hgtBytes(makeTile('N45E006', column => heightM + (column % 2), size)),
     )
-const groundHere = async () => (await elevation.along([HERE]))[0]
+const groundHere = async () => (await app.elevation.along([HERE]))[0]
+
+const terrainItems = () =>
+    app.notices.preflight.get().filter(({ id }) => id === 'terrain')
 
 /** Gives fixes until `isDone`, as loading goes on between them. */
 const hoverUntil = async (isDone: () => boolean) => {
     do {
-        computer.emit('second', {
-            ...computer.state,
-            position: HERE,
-            altitudeM: 3000,
-        } satisfies FlightState)
+        app.second({ position: HERE, altitudeM: 3000 })
         await new Promise(setImmediate)
     } while (!isDone())
 }
 
-afterEach(async () => {
-    disk.fault = () => null
-    await deleteTile('N45E006')
+beforeEach(async () => {
+    const phone = new Phone()
+    disk = phone.files
+    app = await phone.launch({}, BUNDLED_TERRAIN)
 })
 
 describe('bundled terrain', () => {
     it('holds the demo flight in detail', async () => {
-        const [launch, landing] = await elevation.along([
+        const [launch, landing] = await app.elevation.along([
             DEMO_LAUNCH,
             DEMO_LANDING,
         ])
@@ -71,10 +49,10 @@ describe('bundled terrain', () => {
         ['Johannesburg', -26.2, 28.05, 1720],
         ['the date line', 0, 180, 0],
     ])('has %s, as a guess', async (_, lat, lon, elevM) => {
-        await elevation.load(boundsAround({ lat, lon }, 1))
-        expect(elevation.groundAt(lat, lon)?.certain).toBe(false)
+        await app.elevation.load(boundsAround({ lat, lon }, 1))
+        expect(app.elevation.groundAt(lat, lon)?.certain).toBe(false)
         expect(
-            Math.abs(elevation.groundAt(lat, lon)!.elevM - elevM),
+            Math.abs(app.elevation.groundAt(lat, lon)!.elevM - elevM),
         ).toBeLessThan(150)
     })
 })
@@ -83,6 +61,7 @@ describe('importing tiles', () => {
     it('takes the good ones, names the bad ones, and reports progress', async () => {
         const shares: number[] = []
         const report = await importTiles(
+            app.elevation,
             [namedFile('holiday.jpg', new Uint8Array(50)), level(700)],
             ({ share }) => shares.push(share),
         )
@@ -92,7 +71,7 @@ describe('importing tiles', () => {
         })
         expect(shares).toEqual([...shares].sort((a, b) => a - b))
         expect(shares.at(-1)).toBe(1)
-        const grid = await elevation.grid(
+        const grid = await app.elevation.grid(
             { south: 45.5, north: 46.5, west: 6.2, east: 6.4 },
             3,
             101,
@@ -102,54 +81,61 @@ describe('importing tiles', () => {
     })
 
     it('replaces a tile, also by a finer one, and removes it whole', async () => {
-        await importTiles([level(700)], () => {})
+        await importTiles(app.elevation, [level(700)], () => {})
         expect((await groundHere())?.elevM).toBeCloseTo(700)
-        await importTiles([level(900, 3601)], () => {})
+        await importTiles(app.elevation, [level(900, 3601)], () => {})
         expect((await groundHere())?.elevM).toBeCloseTo(900)
         expect((await groundHere())?.resolutionM).toBeCloseTo(31, 0)
         expect(await disk.list('terrain/v1/N45E006-a')).toEqual([])
-        await deleteTile('N45E006')
+        await deleteTile(app.elevation, 'N45E006')
         expect((await groundHere())?.certain).toBe(false)
         expect(await disk.list('terrain/v1/N45E006-b')).toEqual([])
     })
 
     it('keeps the old tile when the disk fills', async () => {
-        await importTiles([level(700)], () => {})
-        const before = importedTiles.get()
+        await importTiles(app.elevation, [level(700)], () => {})
+        const before = app.settings.terrainTiles.get()
         let writes = 0
         disk.fault = () => (++writes > 50 ? 0 : null)
-        const { refusals } = await importTiles([level(900)], () => {})
+        const { refusals } = await importTiles(
+            app.elevation,
+            [level(900)],
+            () => {},
+        )
         expect(refusals).toEqual([
             'N45E006 could not be stored: No space left on device',
         ])
-        expect(importedTiles.get()).toEqual(before)
+        expect(app.settings.terrainTiles.get()).toEqual(before)
         expect((await groundHere())?.elevM).toBeCloseTo(700)
         expect(await disk.list('terrain/v1/N45E006-b')).toEqual([])
     })
 
     it('treats a damaged block as coarse', async () => {
-        await importTiles([level(700)], () => {})
+        await importTiles(app.elevation, [level(700)], () => {})
         await disk.write('terrain/v1/N45E006-a/45-0', new Uint8Array(10))
         expect((await groundHere())?.certain).toBe(false)
     })
 })
 
 it('names the missing tile before flight, until it is imported', async () => {
-    await startTerrain()
-    await hoverUntil(() => preflightItems.get().length > 0)
-    expect(preflightItems.get()).toMatchObject([
+    await hoverUntil(() => terrainItems().length > 0)
+    expect(terrainItems()).toMatchObject([
         { label: 'Coarse terrain (N45E006)', screen: 'TerrainData' },
     ])
-    expect(heightAboveGround.get()?.certain).toBe(false)
+    expect(app.groundBelow.readings.heightAboveGround.get()?.certain).toBe(
+        false,
+    )
 
-    await importTiles([level(700)], () => {})
+    await importTiles(app.elevation, [level(700)], () => {})
     await hoverUntil(
         () =>
-            store.bytes > 2_000_000 &&
-            heightAboveGround.get()?.certain === true,
+            app.elevation.store.bytes > 2_000_000 &&
+            app.groundBelow.readings.heightAboveGround.get()?.certain === true,
     )
-    expect(heightAboveGround.get()?.heightM).toBeCloseTo(2300)
-    expect(preflightItems.get()).toEqual([])
-    computer.reset()
-    expect(heightAboveGround.get()).toBeNull()
+    expect(
+        app.groundBelow.readings.heightAboveGround.get()?.heightM,
+    ).toBeCloseTo(2300)
+    expect(terrainItems()).toEqual([])
+    app.computer.reset()
+    expect(app.groundBelow.readings.heightAboveGround.get()).toBeNull()
 })

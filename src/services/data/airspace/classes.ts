@@ -1,17 +1,10 @@
-import { defineSetting } from '@vario/services/local/settings'
-import { z } from 'zod'
-
-/** Classes that are neither drawn nor alerted. A class that is new to the app starts switched on. */
-export const hiddenClasses = defineSetting(
-    'hiddenAirspaceClasses',
-    z.array(z.string()),
-    [],
-)
+import type { Settings } from '@vario/services/local/settings'
 
 export const switchClass = (
+    { hiddenAirspaceClasses: hidden }: Settings,
     airspaceClass: string,
     on: boolean,
 ): Promise<void> => {
-    const others = hiddenClasses.get().filter(each => each !== airspaceClass)
-    return hiddenClasses.set(on ? others : [...others, airspaceClass])
+    const others = hidden.get().filter(each => each !== airspaceClass)
+    return hidden.set(on ? others : [...others, airspaceClass])
 }

@@ -1,10 +1,9 @@
+import type { Base } from '@vario/services/data/base'
+import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { Job } from '@vario/engine/job'
 import { LOWEST_GROUND_M } from '@vario/engine/terrain/ground'
 import type { LatLon } from '@vario/types/geo'
-import { aeroLibrary } from './library'
-import { computer } from '@vario/services/data/cockpit/computer'
-import { elevation } from '@vario/services/data/terrain/elevation'
-import { hiddenClasses } from './classes'
+import type { Library } from '@vario/services/data/imports/library'
 import { travel } from '@vario/engine/geo/sphere'
 import { airspacesAlong, limitsAboveSea } from '@vario/engine/airspace/section'
 
@@ -24,6 +23,12 @@ const GROUND_STEP_M = 100
 
 /** The switched-on airspaces along a bearing. An AGL floor is taken at its lowest, and an AGL ceiling at its highest. */
 export function* airspaceSection(
+    {
+        computer,
+        settings,
+        library,
+        elevation,
+    }: Base & { library: Library; elevation: Elevation },
     from: LatLon,
     bearingDeg: number,
     lengthM: number,
@@ -33,11 +38,12 @@ export function* airspaceSection(
         altitudeM === null || baroAltM === null ? 0 : altitudeM - baroAltM
     const slabs: AirspaceSlab[] = []
     for (const { airspace, fromM, toM } of yield* airspacesAlong(
-        aeroLibrary().airspaces,
+        library.contents.get().airspaces,
         from,
         travel(from, bearingDeg, lengthM),
     )) {
-        if (hiddenClasses.get().includes(airspace.class)) continue
+        if (settings.hiddenAirspaceClasses.get().includes(airspace.class))
+            continue
         const followsGround =
             airspace.ceilingRef === 'AGL' ||
             (airspace.floorRef === 'AGL' && airspace.floorM > 0)

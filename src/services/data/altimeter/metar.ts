@@ -1,9 +1,8 @@
-import { ServerError } from '@vario/services/network/client'
-import { computer } from '@vario/services/data/cockpit/computer'
+import type { Base } from '@vario/services/data/base'
+import { ServerError } from '@vario/services/network/server-error'
 import { messageOf } from '@vario/utils/errors'
-import { requireServerUrl } from '@vario/services/data/live/server-address'
+import { requireServerUrl } from '@vario/services/data/settings/server-address'
 import type { NearbyStation, StationQnh } from '@vario/formats/metar/messages'
-import { getNearbyStations, getStationQnh } from '@vario/services/network/metar'
 
 /** Says why there is no station data, where the server only says that there is none. */
 const explain =
@@ -13,19 +12,24 @@ const explain =
         throw new Error(`${isNone ? whenNone : messageOf(error)}.`)
     }
 
-export const findNearbyStations = async (): Promise<NearbyStation[]> => {
-    const server = requireServerUrl()
-    const { position } = computer.state
+export const findNearbyStations = async (
+    base: Base,
+): Promise<NearbyStation[]> => {
+    const server = requireServerUrl(base)
+    const { position } = base.computer.state
     if (!position)
         throw new Error(
             'No position yet. Wait for a fix, or enter a station’s code.',
         )
-    return getNearbyStations(server, position).catch(
-        explain('The server has no current report from near here'),
-    )
+    return base.devices.network
+        .getNearbyStations(server, position)
+        .catch(explain('The server has no current report from near here'))
 }
 
-export const lookUpQnh = async (icao: string): Promise<StationQnh> =>
-    getStationQnh(requireServerUrl(), icao).catch(
-        explain(`The server has no current report from ${icao}`),
-    )
+export const lookUpQnh = async (
+    base: Base,
+    icao: string,
+): Promise<StationQnh> =>
+    base.devices.network
+        .getStationQnh(requireServerUrl(base), icao)
+        .catch(explain(`The server has no current report from ${icao}`))

@@ -1,9 +1,7 @@
+import type { Base } from '@vario/services/data/base'
+import type { Settings } from '@vario/services/local/settings'
 import type { Site } from '@vario/types/geo'
-import { computer } from '@vario/services/data/cockpit/computer'
 import dayjs from 'dayjs'
-import { defineSetting } from '@vario/services/local/settings'
-import { replayStatus } from '@vario/services/data/cockpit/status'
-import { z } from 'zod'
 import type {
     AltimeterMode,
     AltimeterSetting,
@@ -15,24 +13,6 @@ import {
     qnhForAltitude,
 } from '@vario/engine/altimeter/altimeter'
 
-export const altimeterSetting = defineSetting<AltimeterSetting>(
-    'altimeter',
-    z.object({
-        mode: z.enum(['QNH', 'QNE', 'QFE']),
-        qfeSiteId: z.string().nullable(),
-        qnh: z
-            .object({
-                qnhHpa: z.number().min(MIN_QNH_HPA).max(MAX_QNH_HPA),
-                source: z.enum(['manual', 'knownAlt', 'site', 'metar']),
-                metarStation: z.string().nullable(),
-                setAt: z.iso.datetime(),
-                fromReplay: z.boolean(),
-            })
-            .nullable(),
-    }),
-    { mode: 'QNH', qfeSiteId: null, qnh: null },
-)
-
 /** What a QNH can be set from. */
 export type QnhInput =
     | { source: 'manual'; qnhHpa: number }
@@ -40,11 +20,12 @@ export type QnhInput =
     | { source: 'knownAlt'; altitudeM: number }
     | { source: 'site'; site: Site }
 
-const change = (part: Partial<AltimeterSetting>): Promise<void> =>
-    altimeterSetting.set({ ...altimeterSetting.get(), ...part })
+const change = (
+    { altimeter }: Settings,
+    part: Partial<AltimeterSetting>,
+): Promise<void> => altimeter.set({ ...altimeter.get(), ...part })
 
-const measureQnh = (knownM: number): number => {
-    const { baroAltM } = computer.state
+const measureQnh = (baroAltM: number | null, knownM: number): number => {
     if (baroAltM === null)
         throw new Error(
             'There is no pressure reading, so the altimeter cannot be set from a height',
@@ -53,11 +34,15 @@ const measureQnh = (knownM: number): number => {
 }
 
 /** A site also becomes the zero of QFE. Resolves to the new QNH; a refusal keeps the old one. */
-export const setQnh = async (input: QnhInput): Promise<number> => {
+export const setQnh = async (
+    { settings, status, computer }: Base,
+    input: QnhInput,
+): Promise<number> => {
     const given = 'qnhHpa' in input
     const qnhHpa = given
         ? input.qnhHpa
         : measureQnh(
+              computer.state.baroAltM,
               input.source === 'site' ? input.site.elevM : input.altitudeM,
           )
     if (!(qnhHpa >= MIN_QNH_HPA && qnhHpa <= MAX_QNH_HPA))
@@ -69,18 +54,24 @@ export const setQnh = async (input: QnhInput): Promise<number> => {
         source: input.source,
         metarStation: input.source === 'metar' ? input.metarStation : null,
         setAt: dayjs().toISOString(),
-        fromReplay: !given && replayStatus.get() !== null,
+        fromReplay: !given && status.replay.get() !== null,
     }
     await change(
+        settings,
         input.source === 'site' ? { qnh, qfeSiteId: input.site.id } : { qnh },
     )
     return qnhHpa
 }
 
-export const clearQnh = (): Promise<void> => change({ qnh: null })
+export const clearQnh = (settings: Settings): Promise<void> =>
+    change(settings, { qnh: null })
 
-export const setAltimeterMode = (mode: AltimeterMode): Promise<void> =>
-    change({ mode })
+export const setAltimeterMode = (
+    settings: Settings,
+    mode: AltimeterMode,
+): Promise<void> => change(settings, { mode })
 
-export const chooseQfeSite = (qfeSiteId: string): Promise<void> =>
-    change({ mode: 'QFE', qfeSiteId })
+export const chooseQfeSite = (
+    settings: Settings,
+    qfeSiteId: string,
+): Promise<void> => change(settings, { mode: 'QFE', qfeSiteId })

@@ -1,24 +1,19 @@
-import { defineSetting } from '@vario/services/local/settings'
-import { loggingStatus } from '@vario/services/data/logbook/status'
-import { toneHeldBack } from '@vario/services/data/sound/silence'
-import { z } from 'zod'
-
-export const silentUntilTakeoffSetting = defineSetting(
-    'silentUntilTakeoff',
-    z.boolean(),
-    false,
-)
+import type { Base } from '@vario/services/data/base'
+import type { VarioTone } from '@vario/services/data/sound/vario-tone'
 
 /** Enters backup mode, and returns the way to leave it. Once released, the tone is never held back again by a landing. */
-export const enterBackupMode = (): (() => void) => {
-    toneHeldBack.set(
-        silentUntilTakeoffSetting.get() && !loggingStatus.get().airborne,
+export const enterBackupMode = (
+    { settings, status }: Base,
+    { heldBack }: VarioTone,
+): (() => void) => {
+    heldBack.set(
+        settings.silentUntilTakeoff.get() && !status.logging.get().airborne,
     )
-    const stopWatching = loggingStatus.watch(({ airborne }) => {
-        if (airborne) toneHeldBack.set(false)
+    const stopWatching = status.logging.watch(({ airborne }) => {
+        if (airborne) heldBack.set(false)
     })
     return () => {
         stopWatching()
-        toneHeldBack.set(false)
+        heldBack.set(false)
     }
 }

@@ -1,104 +1,118 @@
-import { AppState } from 'react-native'
+import type { Base } from '@vario/services/data/base'
+import type { Cues } from '@vario/services/data/sound/cues'
+import type { FlightState } from '@vario/types/flight'
 import type { PhoneStatus } from '@vario/types/devices'
-import { computer } from './computer'
-import { defineSetting } from '@vario/services/local/settings'
-import { phone } from '@vario/services/device/phone'
-import { playCue } from '@vario/services/data/sound/cues'
-import { reportError } from '@vario/services/device/crash-reports'
-import { z } from 'zod'
+import type { Source } from './source'
+import type { Unit } from '@vario/services/data/unit'
+import { reportError } from '@vario/services/core/faults'
 import {
     LOW_BATTERY,
     percent,
     phoneFindings,
     sensorFindings,
 } from './preflight'
-import { clearBanner, raiseBanner, setPreflightItem } from './notices'
-import { flightState, locationAllowed, replayStatus } from './status'
-import { isUnseen, nextOpening } from './visibility'
-import { restartSensors, sensorInventory } from './source'
 
 const POLL_EVERY_S = 5
 /** The pilot is warned once at each of these levels. */
 const BATTERY_WARNINGS = [LOW_BATTERY, 0.1, 0.05]
 
-let warningsGiven = 0
-let lastPermissions: string | null = null
+/** Starts the sensors with what the pilot allows, and keeps the pre-flight line and the battery warning up to date. */
+export class Readiness implements Unit {
+    readonly name = 'The check of the phone'
+    private warningsGiven = 0
+    private lastPermissions: string | null = null
+    private polledS = -Infinity
 
-const publish = (findings: ReturnType<typeof phoneFindings>): void =>
-    Object.entries(findings).forEach(([id, finding]) =>
-        setPreflightItem(id, finding),
-    )
+    constructor(
+        private readonly base: Base,
+        private readonly source: Source,
+        private readonly cues: Cues,
+    ) {}
 
-const warnOfBattery = ({ batteryLevel, charging }: PhoneStatus): void => {
-    if (batteryLevel === null) return
-    const due = BATTERY_WARNINGS.filter(level => batteryLevel <= level).length
-    // A weak power bank charges on and off, so only a risen level arms a warning again.
-    if (charging) clearBanner('battery')
-    else if (due > warningsGiven) {
-        raiseBanner({
-            id: 'battery',
-            level: 'warning',
-            text: `Battery low: ${percent(batteryLevel)}`,
-        })
-        playCue('batteryLow')
-    }
-    warningsGiven = charging ? Math.min(warningsGiven, due) : due
-}
-
-/** Reads the phone's state, and restarts the sensors if the pilot has changed what they may use. */
-export const checkPhone = async (): Promise<void> => {
-    const status = await phone.status()
-    publish(phoneFindings(status))
-    warnOfBattery(status)
-    locationAllowed.set(
-        status.location !== 'denied' && status.location !== 'approximate',
-    )
-
-    // Neither system lets location start in the background.
-    const permissions = `${status.location} ${status.motionDenied}`
-    if (isUnseen()) lastPermissions ??= 'started unseen'
-    else {
-        const changed = (lastPermissions ?? permissions) !== permissions
-        lastPermissions = permissions
-        if (changed) await restartSensors()
-    }
-}
-
-/** Keeps the pre-flight line and the battery warning up to date. */
-export const watchReadiness = (): void => {
-    let polledS = -Infinity
-    const poll = (): void => void checkPhone().catch(reportError)
-
-    flightState.watch(state =>
-        publish(sensorFindings(state, sensorInventory.get())),
-    )
-    computer.on('second', ({ clockS }) => {
-        if (
-            Math.abs(clockS - polledS) <
-            POLL_EVERY_S * (replayStatus.get()?.speed ?? 1)
+    async start(): Promise<void> {
+        const { status, devices, guard } = this.base
+        status.state.watch(state =>
+            this.publish(sensorFindings(state, status.sensors.get())),
         )
+        devices.visibility.watch(this.poll)
+        // The vario runs at once; it starts again with what the pilot then allows.
+        await guard.attempt(
+            { name: 'Starting the sensors', isVital: true },
+            () => this.source.switchOn(),
+        )
+        await this.checkPhone()
+        await this.askPermissionsOnce()
+    }
+
+    update({ clockS }: FlightState): void {
+        const speed = this.base.status.replay.get()?.speed ?? 1
+        if (Math.abs(clockS - this.polledS) < POLL_EVERY_S * speed) return
+        this.polledS = clockS
+        this.poll()
+    }
+
+    private readonly poll = (): void =>
+        void this.checkPhone().catch(reportError)
+
+    /** Reads the phone's state, and restarts the sensors if the pilot has changed what they may use. */
+    private async checkPhone(): Promise<void> {
+        const { status, devices } = this.base
+        const phone = await devices.phone.status()
+        this.publish(phoneFindings(phone))
+        this.warnOfBattery(phone)
+        status.locationAllowed.set(
+            phone.location !== 'denied' && phone.location !== 'approximate',
+        )
+
+        // Neither system lets location start in the background.
+        const permissions = `${phone.location} ${phone.motionDenied}`
+        if (devices.visibility.isUnseen())
+            this.lastPermissions ??= 'started unseen'
+        else {
+            const changed =
+                (this.lastPermissions ?? permissions) !== permissions
+            this.lastPermissions = permissions
+            if (changed) await this.source.restartSensors()
+        }
+    }
+
+    /**
+     * Asks at the first start, and later only when a permission that flying needs is missing
+     * (such as after "only this time"). The system itself stops asking once it is refused for good.
+     */
+    private async askPermissionsOnce(): Promise<void> {
+        const { settings, status, devices } = this.base
+        if (devices.visibility.isUnseen())
+            await devices.visibility.nextOpening()
+        if (settings.permissionsAsked.get() && status.locationAllowed.get())
             return
-        polledS = clockS
-        poll()
-    })
-    AppState.addEventListener('change', poll)
-}
+        await devices.phone.askPermissions()
+        await settings.permissionsAsked.set(true).catch(reportError)
+        await this.source.restartSensors()
+        await this.checkPhone()
+    }
 
-const permissionsAskedSetting = defineSetting(
-    'permissionsAsked',
-    z.boolean(),
-    false,
-)
+    private publish(findings: ReturnType<typeof phoneFindings>): void {
+        for (const [id, finding] of Object.entries(findings))
+            this.base.notices.setPreflight(id, finding)
+    }
 
-/**
- * Asks at the first start, and later only when a permission that flying needs is missing
- * (such as after "only this time"). The system itself stops asking once it is refused for good.
- */
-export const askPermissionsOnce = async (): Promise<void> => {
-    if (isUnseen()) await nextOpening()
-    if (permissionsAskedSetting.get() && locationAllowed.get()) return
-    await phone.askPermissions()
-    await permissionsAskedSetting.set(true)
-    await restartSensors()
-    await checkPhone()
+    private warnOfBattery({ batteryLevel, charging }: PhoneStatus): void {
+        if (batteryLevel === null) return
+        const { notices } = this.base
+        const due = BATTERY_WARNINGS.filter(
+            level => batteryLevel <= level,
+        ).length
+        // A weak power bank charges on and off, so only a risen level arms a warning again.
+        if (charging) notices.clear('battery')
+        else if (due > this.warningsGiven) {
+            notices.raise({
+                id: 'battery',
+                level: 'warning',
+                text: `Battery low: ${percent(batteryLevel)}`,
+            })
+            this.cues.play('batteryLow')
+        }
+        this.warningsGiven = charging ? Math.min(this.warningsGiven, due) : due
+    }
 }

@@ -1,120 +1,124 @@
+import type { Base } from '@vario/services/data/base'
 import { ReplayPacer } from '@vario/engine/flight/replay-pacer'
-import type { SensorInventory } from '@vario/types/devices'
-import { computer } from './computer'
-import { defineReading } from './readings'
-import { loggingStatus } from '@vario/services/data/logbook/status'
-import { nextOpening } from './visibility'
-import { replayStatus } from './status'
-import { reportError } from '@vario/services/device/crash-reports'
-import { sensorSource } from '@vario/services/device/sensor-source'
+import { reportError } from '@vario/services/core/faults'
+import { takeTurns } from '@vario/services/core/promises'
 import type { SampleFeed, SampleSink } from '@vario/types/samples'
 
 /** A fast replay may take this much of each tick; the rest is left to the screen. */
 const REPLAY_BUDGET_MS = 8
 
-/** Null while the vario is switched off. */
-export const sensorInventory = defineReading<SensorInventory | null>(
-    'sensorInventory',
-    null,
-)
-export const switchedOff = defineReading('switchedOff', false)
+/** Decides what feeds the flight computer: the phone's sensors, a replay, or nothing. */
+export class Source {
+    private pacer: ReplayPacer | null = null
+    /** So that a slow start cannot undo the switching off that followed it. */
+    private readonly inTurn = takeTurns()
+    private readonly phoneSink: SampleSink
 
-let pacer: ReplayPacer | null = null
+    constructor(private readonly base: Base) {
+        const { computer } = base
+        // During a replay the phone's samples are dropped, and its ticks pace the replay, so that needs no timer either.
+        this.phoneSink = {
+            imu: (clockS, ax, ay, az, qx, qy, qz, qw) => {
+                if (!this.pacer)
+                    computer.imu(clockS, ax, ay, az, qx, qy, qz, qw)
+            },
+            pressure: (clockS, hPa) => {
+                if (!this.pacer) computer.pressure(clockS, hPa)
+            },
+            fix: (clockS, fix) => {
+                if (!this.pacer) computer.fix(clockS, fix)
+            },
+            tick: clockS =>
+                this.pacer
+                    ? this.play(this.pacer, clockS)
+                    : computer.tick(clockS),
+        }
+    }
 
-const play = (replay: ReplayPacer, realS: number): void => {
-    const deadline = performance.now() + REPLAY_BUDGET_MS
-    replay.play(realS, computer, () => performance.now() < deadline)
-    const status = replayStatus.get()
-    const progress = Math.floor(replay.progress * 200) / 200
-    if (progress === 1) endReplay()
-    else if (status && status.progress !== progress)
-        replayStatus.set({ ...status, progress })
-}
+    switchOn(): Promise<void> {
+        return this.inTurn(() => this.startSensors())
+    }
 
-/** During a replay the phone's samples are dropped, and its ticks pace the replay, so that needs no timer either. */
-const phoneSink: SampleSink = {
-    imu: (clockS, ax, ay, az, qx, qy, qz, qw) => {
-        if (!pacer) computer.imu(clockS, ax, ay, az, qx, qy, qz, qw)
-    },
-    pressure: (clockS, hPa) => {
-        if (!pacer) computer.pressure(clockS, hPa)
-    },
-    fix: (clockS, fix) => {
-        if (!pacer) computer.fix(clockS, fix)
-    },
-    tick: clockS => (pacer ? play(pacer, clockS) : computer.tick(clockS)),
-}
+    /** Takes up changed permissions, unless the vario is switched off. */
+    restartSensors(): Promise<void> {
+        return this.inTurn(async () => {
+            if (!this.base.status.switchedOff.get()) await this.startSensors()
+        })
+    }
 
-const isLoggingRealFlight = (): boolean =>
-    !pacer && loggingStatus.get().flightId !== null
+    /** Stops the sensors, GNSS and tone to spare the battery. An open log is finished. */
+    switchOff(): Promise<void> {
+        const { status, devices } = this.base
+        return this.inTurn(async () => {
+            status.switchedOff.set(true)
+            status.sensors.set(null)
+            await devices.sensors.stop()
+            this.returnToPhone()
+        })
+    }
 
-/** Switched off from outside the app, the vario comes back when the app is opened, as at a fresh start. */
-const switchOffUntilOpened = (): void => {
-    switchOff().catch(reportError)
-    nextOpening().then(switchOn).catch(reportError)
-}
+    async beginReplay(
+        name: string,
+        feed: SampleFeed,
+        speed: number,
+    ): Promise<void> {
+        const { status, computer } = this.base
+        if (status.switchedOff.get()) await this.switchOn()
+        if (!this.pacer && status.logging.get().flightId !== null)
+            throw new Error(
+                'A flight is being logged. Stop it before you start a replay.',
+            )
+        computer.reset()
+        this.pacer = new ReplayPacer(feed, speed)
+        status.replay.set({ name, speed, progress: 0 })
+    }
 
-let lastSwitch: Promise<unknown> = Promise.resolve()
+    readonly setReplaySpeed = (speed: number): void => {
+        const { replay } = this.base.status
+        const shown = replay.get()
+        if (!this.pacer || !shown) return
+        this.pacer.speed = speed
+        replay.set({ ...shown, speed })
+    }
 
-/** One at a time, so that a slow start cannot undo the switching off that followed it. */
-const inTurn = (step: () => Promise<void>): Promise<void> => {
-    const done = lastSwitch.then(step)
-    lastSwitch = Promise.allSettled([done])
-    return done
-}
+    readonly endReplay = (): void => {
+        if (this.pacer) this.returnToPhone()
+    }
 
-const start = async (): Promise<void> => {
-    sensorInventory.set(
-        await sensorSource.start(phoneSink, switchOffUntilOpened),
-    )
-    switchedOff.set(false)
-}
-
-export const switchOn = (): Promise<void> => inTurn(start)
-
-/** Takes up changed permissions, unless the vario is switched off. */
-export const restartSensors = (): Promise<void> =>
-    inTurn(async () => {
-        if (!switchedOff.get()) await start()
-    })
-
-/** Stops the sensors, GNSS and tone to spare the battery. An open log is finished. */
-export const switchOff = (): Promise<void> =>
-    inTurn(async () => {
-        switchedOff.set(true)
-        sensorInventory.set(null)
-        await sensorSource.stop()
-        returnToPhone()
-    })
-
-const returnToPhone = (): void => {
-    pacer = null
-    computer.reset()
-    replayStatus.set(null)
-}
-
-export const beginReplay = async (
-    name: string,
-    feed: SampleFeed,
-    speed: number,
-): Promise<void> => {
-    if (switchedOff.get()) await switchOn()
-    if (isLoggingRealFlight())
-        throw new Error(
-            'A flight is being logged. Stop it before you start a replay.',
+    private async startSensors(): Promise<void> {
+        const { status, devices } = this.base
+        status.sensors.set(
+            await devices.sensors.start(
+                this.phoneSink,
+                this.switchOffUntilOpened,
+            ),
         )
-    computer.reset()
-    pacer = new ReplayPacer(feed, speed)
-    replayStatus.set({ name, speed, progress: 0 })
-}
+        status.switchedOff.set(false)
+    }
 
-export const setReplaySpeed = (speed: number): void => {
-    const status = replayStatus.get()
-    if (!pacer || !status) return
-    pacer.speed = speed
-    replayStatus.set({ ...status, speed })
-}
+    /** Switched off from outside the app, the vario comes back when the app is opened, as at a fresh start. */
+    private readonly switchOffUntilOpened = (): void => {
+        this.switchOff().catch(reportError)
+        this.base.devices.visibility
+            .nextOpening()
+            .then(() => this.switchOn())
+            .catch(reportError)
+    }
 
-export const endReplay = (): void => {
-    if (pacer) returnToPhone()
+    private play(pacer: ReplayPacer, realS: number): void {
+        const { computer, status } = this.base
+        const deadline = performance.now() + REPLAY_BUDGET_MS
+        pacer.play(realS, computer, () => performance.now() < deadline)
+        const shown = status.replay.get()
+        const progress = Math.floor(pacer.progress * 200) / 200
+        if (progress === 1) this.endReplay()
+        else if (shown && shown.progress !== progress)
+            status.replay.set({ ...shown, progress })
+    }
+
+    private returnToPhone(): void {
+        this.pacer = null
+        this.base.computer.reset()
+        this.base.status.replay.set(null)
+    }
 }

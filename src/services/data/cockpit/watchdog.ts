@@ -1,15 +1,12 @@
 import type { Banner } from '@vario/types/notices'
-import { computer } from './computer'
-import { loggingStatus } from '@vario/services/data/logbook/status'
-import { playCue } from '@vario/services/data/sound/cues'
-import { replayStatus } from './status'
-import { sensorInventory } from './source'
-import { sensorSource } from '@vario/services/device/sensor-source'
+import type { Base } from '@vario/services/data/base'
+import type { Cues } from '@vario/services/data/sound/cues'
+import type { FlightState } from '@vario/types/flight'
+import type { Unit } from '@vario/services/data/unit'
 import {
     type SensorFault,
     SensorWatchdog,
 } from '@vario/engine/flight/sensor-watchdog'
-import { clearBanner, raiseBanner } from './notices'
 
 const ID = 'sensors'
 
@@ -32,40 +29,52 @@ const BANNERS: Record<SensorFault, Banner> = {
 }
 
 /** Sounds an alarm when sensors are lost, and restarts them. */
-export const watchSensors = (): void => {
-    const watchdog = new SensorWatchdog()
-    let shown: SensorFault | null = null
-    let silenced = false
+export class SensorAlarm implements Unit {
+    readonly name = 'The watch on the sensors'
+    readonly isVital = true
+    private readonly watchdog = new SensorWatchdog()
+    private shown: SensorFault | null = null
+    private isSilenced = false
 
-    const show = (fault: SensorFault | null): void => {
-        if (fault === shown) return
-        shown = fault
-        silenced = false
-        if (!fault) return clearBanner(ID)
-        raiseBanner(BANNERS[fault], () => {
-            silenced = true
-            clearBanner(ID)
-        })
+    constructor(
+        private readonly base: Base,
+        private readonly cues: Cues,
+    ) {}
+
+    /** A barometer that has just been allowed needs its time to start, too. */
+    start(): void {
+        this.base.status.sensors.watch(() => this.reset())
     }
 
-    computer.on('second', ({ clockS, varioSource }) => {
-        const inventory = sensorInventory.get()
-        if (!inventory || replayStatus.get()) return
-        const { fault, alarm, revive } = watchdog.update(
+    update({ clockS, varioSource }: FlightState): void {
+        const { status, devices } = this.base
+        const inventory = status.sensors.get()
+        if (!inventory || status.replay.get()) return
+        const { fault, alarm, revive } = this.watchdog.update(
             clockS,
             varioSource,
             inventory,
-            loggingStatus.get().airborne,
+            status.logging.get().airborne,
         )
-        show(fault)
-        if (alarm && !silenced) playCue('sensorLost')
-        if (revive) sensorSource.revive()
-    })
-    const startAfresh = (): void => {
-        watchdog.reset()
-        show(null)
+        this.show(fault)
+        if (alarm && !this.isSilenced) this.cues.play('sensorLost')
+        if (revive) devices.sensors.revive()
     }
-    computer.on('reset', startAfresh)
-    // A barometer that has just been allowed needs its time to start, too.
-    sensorInventory.watch(startAfresh)
+
+    reset(): void {
+        this.watchdog.reset()
+        this.show(null)
+    }
+
+    private show(fault: SensorFault | null): void {
+        const { notices } = this.base
+        if (fault === this.shown) return
+        this.shown = fault
+        this.isSilenced = false
+        if (!fault) return notices.clear(ID)
+        notices.raise(BANNERS[fault], () => {
+            this.isSilenced = true
+            notices.clear(ID)
+        })
+    }
 }

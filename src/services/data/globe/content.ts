@@ -1,6 +1,6 @@
+import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { FlightProfile } from '@vario/types/analysis'
 import type { Score } from '@vario/types/score'
-import { importedTiles } from '@vario/services/local/terrain-tiles'
 import { locateGlobePage } from '@vario/services/device/globe-page'
 import { runJob } from '@vario/services/core/jobs'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
@@ -14,7 +14,6 @@ import {
     encodeSheet,
     sheetBounds,
 } from '@vario/formats/globe/sheet'
-import { bundledTiles, elevation } from '@vario/services/data/terrain/elevation'
 import { positionOf, spreadIndices } from '@vario/engine/analysis/series'
 import { surveysOf, unsurveyedTiles } from '@vario/engine/terrain/surveys'
 
@@ -30,6 +29,7 @@ export interface GlobeContent {
 }
 
 export const loadGlobeContent = async (
+    elevation: Elevation,
     profile: FlightProfile,
     score: Score | null,
     signal: AbortSignal,
@@ -37,9 +37,9 @@ export const loadGlobeContent = async (
     const [pageUri, kml, bundled] = await Promise.all([
         locateGlobePage(),
         runJob(scoredFlightKml({ name: 'Flight', profile }, score), signal),
-        bundledTiles(),
+        elevation.bundledTiles(),
     ])
-    const surveys = surveysOf([...importedTiles.get(), ...bundled])
+    const surveys = surveysOf([...elevation.imported.list.get(), ...bundled])
     const places = spreadIndices(profile.t.length, PLACES_CHECKED).map(fix =>
         positionOf(profile, fix),
     )
@@ -52,6 +52,7 @@ export const loadGlobeContent = async (
 }
 
 export const readSheet = async (
+    elevation: Elevation,
     sheet: SheetAddress,
     signal: AbortSignal,
 ): Promise<string> => {

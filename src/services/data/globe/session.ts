@@ -1,7 +1,9 @@
+import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { Job } from '@vario/engine/job'
 import { messageOf } from '@vario/utils/errors'
 import { openingMessages } from '@vario/formats/globe/opening'
 import { runJob } from '@vario/services/core/jobs'
+import { takeTurns } from '@vario/services/core/promises'
 import type {
     FromGlobe,
     GlobeView,
@@ -18,7 +20,7 @@ export type GlobeEvent = Exclude<FromGlobe, { type: 'ready' | 'heights' }>
 export class GlobeSession {
     private readonly closing = new AbortController()
     /** One thing at a time, so that the first sheets arrive early and the store is not churned. */
-    private queue: Promise<void> = Promise.resolve()
+    private readonly inTurn = takeTurns()
     private isReady = false
     private readonly patience = setTimeout(
         () => this.fail('Its page did not load.'),
@@ -26,6 +28,7 @@ export class GlobeSession {
     )
 
     constructor(
+        private readonly elevation: Elevation,
         private readonly content: GlobeContent,
         private view: GlobeView,
         private readonly post: (text: string) => void,
@@ -45,7 +48,11 @@ export class GlobeSession {
             this.enqueue(() => runJob(this.open(), signal))
         else if (message.type === 'heights')
             this.enqueue(async () => {
-                const samples = await readSheet(message.sheet, signal)
+                const samples = await readSheet(
+                    this.elevation,
+                    message.sheet,
+                    signal,
+                )
                 this.send({ type: 'heights', id: message.id, samples })
             })
         else this.onEvent(message)
@@ -75,10 +82,10 @@ export class GlobeSession {
 
     private enqueue(work: () => Promise<void>): void {
         const { signal } = this.closing
-        this.queue = this.queue
-            .then(() => (signal.aborted ? undefined : work()))
-            .catch(error => {
+        this.inTurn(async () => (signal.aborted ? undefined : work())).catch(
+            error => {
                 if (!signal.aborted) this.fail(messageOf(error))
-            })
+            },
+        )
     }
 }

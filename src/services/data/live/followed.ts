@@ -1,7 +1,10 @@
-import { followedPilots } from '@vario/services/local/live'
+import type { Settings } from '@vario/services/local/settings'
 import { type FixMessage, MAX_FOLLOWED } from '@vario/formats/live/messages'
 
-export const followCodes = async (codes: readonly string[]): Promise<void> => {
+export const followCodes = async (
+    { followedPilots }: Settings,
+    codes: readonly string[],
+): Promise<void> => {
     const pilots = followedPilots.get()
     const added = codes
         .filter(code => !pilots.some(pilot => pilot.shareCode === code))
@@ -11,13 +14,19 @@ export const followCodes = async (codes: readonly string[]): Promise<void> => {
     await followedPilots.set([...pilots, ...added])
 }
 
-export const unfollowCode = (code: string): Promise<void> =>
+export const unfollowCode = (
+    { followedPilots }: Settings,
+    code: string,
+): Promise<void> =>
     followedPilots.set(
         followedPilots.get().filter(pilot => pilot.shareCode !== code),
     )
 
 /** Keeps a fix as its pilot's last known one, unless it is a late arrival from an offline queue. */
-export const noteFix = async (message: FixMessage): Promise<void> => {
+export const noteFix = async (
+    { followedPilots }: Settings,
+    message: FixMessage,
+): Promise<void> => {
     const { shareCode, ageS, t: time, ...place } = message
     const t = Date.parse(time)
     const pilots = followedPilots.get()

@@ -1,4 +1,4 @@
-import { ServerError } from '@vario/services/network/client'
+import { ServerError } from '@vario/services/network/server-error'
 import { messageOf } from '@vario/utils/errors'
 import type { LiveBatch, LiveFix, LiveKeys } from '@vario/types/live'
 

@@ -1,186 +1,220 @@
+import type { Base } from '@vario/services/data/base'
 import { FixPacer } from '@vario/engine/live/fix-pacer'
 import type { FlightState } from '@vario/types/flight'
-import { defineReading } from '@vario/services/data/cockpit/readings'
+import type { LiveScoring } from '@vario/services/data/scoring/live-scoring'
+import type { Unit } from '@vario/services/data/unit'
 import { makeKeys } from '@vario/formats/live/keys'
-import { postBatch } from '@vario/services/network/live'
-import { randomBytes } from '@vario/services/device/secrets'
-import { reportError } from '@vario/services/device/crash-reports'
-import { requireServerUrl } from './server-address'
+import { observable } from '@vario/services/core/observable'
+import { reportError } from '@vario/services/core/faults'
+import { requireServerUrl } from '@vario/services/data/settings/server-address'
 import type { LiveKeys, LiveSession } from '@vario/types/live'
 import { LiveSender, type SenderLinks } from './sender'
-import { clearBanner, raiseBanner } from '@vario/services/data/cockpit/notices'
-import {
-    liveQueue,
-    liveSettings,
-    liveSwitch,
-    readKeys,
-    saveKeys,
-} from '@vario/services/local/live'
+import { readKeys, saveKeys } from '@vario/services/local/live-keys'
 
 const BANNER_ID = 'liveStopped'
 
-const sayStopped = (why: string): void =>
-    raiseBanner({
-        id: BANNER_ID,
-        level: 'warning',
-        text: `Live tracking stopped: ${why}`,
-        actionLabel: 'Dismiss',
-    })
-
-export const liveSession = defineReading<LiveSession>('liveSession', {
-    shareCode: null,
-    active: false,
-    isReplay: false,
-    lastSentAt: null,
-    pendingCount: 0,
-    problem: null,
-})
-
-const pacer = new FixPacer()
-/** The pilot's real code. Null until its keys are read. */
-let own: LiveSender | null = null
-/** The last replay's code, in memory only. It outlives the replay, to empty its queue. */
-let throwaway: LiveSender | null = null
-let isReplay = false
-
-const current = () => (isReplay ? throwaway : own)
-
-const publish = (): void => {
-    const sender = current()
-    liveSession.set({
-        shareCode: sender?.keys.shareCode ?? null,
-        active: sender?.active ?? false,
-        isReplay,
-        lastSentAt: sender?.state.lastSentAt ?? null,
-        pendingCount: sender?.state.pending.length ?? 0,
-        problem: sender?.state.problem ?? null,
-    })
-}
-
-const links: SenderLinks = {
-    post: async batch => postBatch(requireServerUrl(), batch),
-    now: () => Date.now(),
-    onChange: publish,
-    onRefused: status =>
-        sayStopped(
-            status === 403
-                ? 'the server refused your share code. Get a new code in Settings.'
-                : 'the server refused access. Check its address in Settings.',
-        ),
-}
-
-const adopt = (keys: LiveKeys): void => {
-    const { shareCode } = keys
-    const saved = liveQueue.get()
-    const sender = new LiveSender(
-        keys,
-        {
-            ...links,
-            // An answer for an old code may still arrive after the pilot has taken a new one.
-            onChange: ({ pending, lastSentAt }) => {
-                if (own !== sender) return
-                liveQueue
-                    .set({ shareCode, pending, lastSentAt })
-                    .catch(reportError)
-                publish()
-            },
-            onRefused: status => {
-                if (own !== sender) return
-                liveSwitch.set(false).catch(reportError)
-                links.onRefused(status)
-            },
-        },
-        saved?.shareCode === shareCode ? saved : undefined,
-    )
-    if (own) own.active = false
-    own = sender
-    sender.active = liveSwitch.get()
-    pacer.reset()
-    publish()
-}
-
-const startThrowaway = (active: boolean): void => {
-    if (throwaway) throwaway.active = false
-    throwaway = new LiveSender(makeKeys(randomBytes), links)
-    throwaway.active = active
-    pacer.reset()
-}
-
-const renewOwnKeys = async (): Promise<void> => {
-    const keys = makeKeys(randomBytes)
-    await saveKeys(keys)
-    adopt(keys)
-}
-
-/** Reads the pilot's keys, or makes them on the first run. */
-const openOwnCode = async (): Promise<void> => {
-    const keys = await readKeys()
-    if (keys) adopt(keys)
-    else await renewOwnKeys()
-}
-
-/** At start-up. Tracking that was on goes on. */
-export const resumeTracking = (): Promise<void> =>
-    openOwnCode().catch(error => {
-        reportError(error)
-        if (liveSwitch.get())
-            sayStopped('your share code could not be read. Turn it on again.')
-    })
-
-export const retryNow = (): void => {
-    own?.retryNow()
-    throwaway?.retryNow()
-}
-
-/** Off always stops everything. On during a replay starts only the replay's code. */
-export const setLiveTracking = async (on: boolean): Promise<void> => {
-    if (on) {
-        requireServerUrl()
-        if (!current()) await openOwnCode()
-        clearBanner(BANNER_ID)
+/** Shares the pilot's position under their code, or a replay's under a throwaway one. */
+export class LiveTracking implements Unit {
+    readonly name = 'Live tracking'
+    readonly readings = {
+        session: observable<LiveSession>({
+            shareCode: null,
+            active: false,
+            isReplay: false,
+            lastSentAt: null,
+            pendingCount: 0,
+            problem: null,
+        }),
     }
-    for (const sender of on ? [current()] : [own, throwaway])
-        if (sender) sender.active = on
-    pacer.reset()
-    publish()
-    retryNow()
-    if (!on || !isReplay) await liveSwitch.set(on)
-}
+    private readonly pacer = new FixPacer()
+    /** The pilot's real code. Null until its keys are read. */
+    private own: LiveSender | null = null
+    /** The last replay's code, in memory only. It outlives the replay, to empty its queue. */
+    private throwaway: LiveSender | null = null
+    private isReplay = false
 
-/** Whoever holds the old code sees no more fixes. Those that wait are dropped with it. */
-export const renewShareCode = async (): Promise<void> => {
-    if (isReplay) startThrowaway(throwaway?.active ?? false)
-    else await renewOwnKeys()
-    clearBanner(BANNER_ID)
-    publish()
-    retryNow()
-}
-
-/** Claims the code before it is handed out, so that no viewer can. Without a network, the first fix does. */
-export const claimShareCode = async (): Promise<void> => {
-    const sender = current()
-    if (sender)
-        await links.post({ ...sender.keys, fixes: [] }).catch(reportError)
-}
-
-export const setReplaying = (replaying: boolean): void => {
-    if (replaying === isReplay) return
-    isReplay = replaying
-    if (replaying) startThrowaway(own?.active ?? false)
-    publish()
-}
-
-export const shareNextFix = (): void => pacer.reset()
-
-/** Called once a second of sample time. */
-export const track = (state: FlightState, distKm: number | null): void => {
-    const sender = current()
-    if (sender?.active && state.t !== null) {
-        // A replay's own times may be years old; to a viewer it happens now.
-        const t = isReplay ? Date.now() : state.t
-        const fix = pacer.take(state, t, liveSettings.get().intervalS, distKm)
-        if (fix) sender.add(fix)
+    private readonly links: SenderLinks = {
+        post: async batch =>
+            this.base.devices.network.postBatch(
+                requireServerUrl(this.base),
+                batch,
+            ),
+        now: () => Date.now(),
+        onChange: () => this.publish(),
+        onRefused: status =>
+            this.sayStopped(
+                status === 403
+                    ? 'the server refused your share code. Get a new code in Settings.'
+                    : 'the server refused access. Check its address in Settings.',
+            ),
     }
-    void own?.pump()
-    void throwaway?.pump()
+
+    constructor(
+        private readonly base: Base,
+        private readonly scoring: LiveScoring,
+    ) {}
+
+    /** Tracking that was on goes on. */
+    async start(): Promise<void> {
+        const { settings, status, devices } = this.base
+        status.replay.watch(replay => this.setReplaying(replay !== null))
+        settings.liveTracking.watch(this.retryNow)
+        devices.network.watchBackOnline(this.retryNow)
+        await this.openOwnCode().catch((error: unknown) => {
+            reportError(error, this.name)
+            if (settings.liveSwitch.get())
+                this.sayStopped(
+                    'your share code could not be read. Turn it on again.',
+                )
+        })
+    }
+
+    update(state: FlightState): void {
+        const sender = this.current
+        if (sender?.active && state.t !== null) {
+            const fix = this.pacer.take(
+                state,
+                // A replay's own times may be years old; to a viewer it happens now.
+                this.isReplay ? Date.now() : state.t,
+                this.base.settings.liveTracking.get().intervalS,
+                this.scoring.readings.score.get()?.openKm ?? null,
+            )
+            if (fix) sender.add(fix)
+        }
+        void this.own?.pump()
+        void this.throwaway?.pump()
+    }
+
+    reset(): void {
+        this.pacer.reset()
+    }
+
+    /** Where the pilot landed is the fix that a retrieve needs most. */
+    flightEnded(): void {
+        this.pacer.reset()
+    }
+
+    /** Off always stops everything. On during a replay starts only the replay's code. */
+    readonly setOn = async (on: boolean): Promise<void> => {
+        if (on) {
+            requireServerUrl(this.base)
+            if (!this.current) await this.openOwnCode()
+            this.base.notices.clear(BANNER_ID)
+        }
+        for (const sender of on ? [this.current] : [this.own, this.throwaway])
+            if (sender) sender.active = on
+        this.pacer.reset()
+        this.publish()
+        this.retryNow()
+        if (!on || !this.isReplay) await this.base.settings.liveSwitch.set(on)
+    }
+
+    /** Whoever holds the old code sees no more fixes. Those that wait are dropped with it. */
+    readonly renewCode = async (): Promise<void> => {
+        if (this.isReplay) this.startThrowaway(this.throwaway?.active ?? false)
+        else await this.renewOwnKeys()
+        this.base.notices.clear(BANNER_ID)
+        this.publish()
+        this.retryNow()
+    }
+
+    /** Claims the code before it is handed out, so that no viewer can. Without a network, the first fix does. */
+    async claimCode(): Promise<void> {
+        const sender = this.current
+        if (sender)
+            await this.links
+                .post({ ...sender.keys, fixes: [] })
+                .catch(reportError)
+    }
+
+    private get current(): LiveSender | null {
+        return this.isReplay ? this.throwaway : this.own
+    }
+
+    private readonly retryNow = (): void => {
+        this.own?.retryNow()
+        this.throwaway?.retryNow()
+    }
+
+    private publish(): void {
+        const sender = this.current
+        this.readings.session.set({
+            shareCode: sender?.keys.shareCode ?? null,
+            active: sender?.active ?? false,
+            isReplay: this.isReplay,
+            lastSentAt: sender?.state.lastSentAt ?? null,
+            pendingCount: sender?.state.pending.length ?? 0,
+            problem: sender?.state.problem ?? null,
+        })
+    }
+
+    private sayStopped(why: string): void {
+        this.base.notices.raise({
+            id: BANNER_ID,
+            level: 'warning',
+            text: `Live tracking stopped: ${why}`,
+            actionLabel: 'Dismiss',
+        })
+    }
+
+    /** Reads the pilot's keys, or makes them on the first run. */
+    private async openOwnCode(): Promise<void> {
+        const keys = await readKeys(this.base.stores.secrets)
+        if (keys) this.adopt(keys)
+        else await this.renewOwnKeys()
+    }
+
+    private async renewOwnKeys(): Promise<void> {
+        const keys = makeKeys(this.base.devices.randomBytes)
+        await saveKeys(this.base.stores.secrets, keys)
+        this.adopt(keys)
+    }
+
+    private adopt(keys: LiveKeys): void {
+        const { liveQueue, liveSwitch } = this.base.settings
+        const { shareCode } = keys
+        const saved = liveQueue.get()
+        const sender = new LiveSender(
+            keys,
+            {
+                ...this.links,
+                // An answer for an old code may still arrive after the pilot has taken a new one.
+                onChange: ({ pending, lastSentAt }) => {
+                    if (this.own !== sender) return
+                    liveQueue
+                        .set({ shareCode, pending, lastSentAt })
+                        .catch(reportError)
+                    this.publish()
+                },
+                onRefused: status => {
+                    if (this.own !== sender) return
+                    liveSwitch.set(false).catch(reportError)
+                    this.links.onRefused(status)
+                },
+            },
+            saved?.shareCode === shareCode ? saved : undefined,
+        )
+        if (this.own) this.own.active = false
+        this.own = sender
+        sender.active = liveSwitch.get()
+        this.pacer.reset()
+        this.publish()
+    }
+
+    private setReplaying(isReplay: boolean): void {
+        if (isReplay === this.isReplay) return
+        this.isReplay = isReplay
+        if (isReplay) this.startThrowaway(this.own?.active ?? false)
+        this.publish()
+    }
+
+    private startThrowaway(active: boolean): void {
+        if (this.throwaway) this.throwaway.active = false
+        this.throwaway = new LiveSender(
+            makeKeys(this.base.devices.randomBytes),
+            this.links,
+        )
+        this.throwaway.active = active
+        this.pacer.reset()
+    }
 }

@@ -1,5 +1,5 @@
 import type { ReadOutcome } from '@vario/types/live'
-import { ServerError } from '@vario/services/network/client'
+import { ServerError } from '@vario/services/network/server-error'
 import { type FixMessage, fixMessageSchema } from '@vario/formats/live/messages'
 import { getLatestFix, openViewerSocket } from '@vario/services/network/live'
 
@@ -79,7 +79,7 @@ export class Viewer {
             if (!this.outcomes.has(code)) return
             if (status === 200 || status === 404) this.joined.add(code)
             if (status === 200) this.found(body)
-            else this.settle(code, outcomeOf(status))
+            else this.noteOutcome(code, outcomeOf(status))
         })
     }
 
@@ -91,7 +91,8 @@ export class Viewer {
         } catch (error) {
             const status = error instanceof ServerError ? error.status : null
             // The socket may have answered in the meantime.
-            if (!this.joined.has(code)) this.settle(code, outcomeOf(status))
+            if (!this.joined.has(code))
+                this.noteOutcome(code, outcomeOf(status))
         } finally {
             this.reading.delete(code)
         }
@@ -101,10 +102,10 @@ export class Viewer {
         const { data: message } = fixMessageSchema.safeParse(sent)
         if (!message || !this.outcomes.has(message.shareCode)) return
         this.listener.onFix(message)
-        this.settle(message.shareCode, 'found')
+        this.noteOutcome(message.shareCode, 'found')
     }
 
-    private settle(code: string, outcome: ReadOutcome): void {
+    private noteOutcome(code: string, outcome: ReadOutcome): void {
         if (!this.outcomes.has(code) || this.outcomes.get(code) === outcome)
             return
         this.outcomes.set(code, outcome)

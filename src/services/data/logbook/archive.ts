@@ -1,6 +1,6 @@
+import type { Book } from './book'
 import type { ImportProgress } from '@vario/types/book'
 import { ZipPacker } from '@vario/formats/zip/packer'
-import { allEntries } from './entries'
 import dayjs from 'dayjs'
 import { igcForExport } from './exports'
 import { isFlightId } from '@vario/models/flight-id'
@@ -37,12 +37,13 @@ const marksOf = ({
 
 /** The whole book as one zip: each flight's IGC file, and its notes and marks. */
 export const bookArchive = (
+    book: Book,
     onProgress: (progress: ImportProgress) => void = () => {},
 ): StreamedFile => ({
     name: `flight-book-${dayjs().format('YYYY-MM-DD')}.zip`,
     mimeType: 'application/zip',
     writeTo: async write => {
-        const entries = await allEntries()
+        const entries = await book.all()
         const zip = new ZipPacker()
         const add = async (path: string, bytes: Uint8Array): Promise<void> => {
             for (const piece of await runJob(zip.add(path, bytes)))
@@ -55,7 +56,7 @@ export const bookArchive = (
                 total: entries.length,
                 name: record.fileName ?? id,
             })
-            await add(igcPathOf(id), await igcForExport(entry))
+            await add(igcPathOf(id), await igcForExport(book, entry))
             await add(recordPathOf(id), encodeChange(marksOf(record)))
         }
         for (const piece of zip.finish()) await write(piece)

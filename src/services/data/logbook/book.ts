@@ -1,42 +1,164 @@
-import { prepareResume } from './recovery'
-import { changeEntry, removeEntry, requireEntry } from './entries'
-import { closeFlight, publishLogging, recorder } from './logging'
+import type { Base } from '@vario/services/data/base'
+import type { Flight } from '@vario/types/book'
+import type { Site } from '@vario/types/geo'
+import { observable } from '@vario/services/core/observable'
+import type {
+    FlightIndex,
+    IndexEntry,
+} from '@vario/services/local/flight-index'
+import {
+    type FlightRecord,
+    type RecordChange,
+    blankRecord,
+    decodeRecord,
+    encodeChange,
+} from '@vario/models/flight-record'
+import {
+    igcPathOf,
+    listFlightFiles,
+    recordPathOf,
+    removeFlightFiles,
+} from '@vario/services/local/flight-files'
+import { loadOnce, takeTurns } from '@vario/services/core/promises'
 
-export { bookRevision } from './entries'
-export { listFlights } from './flights'
-
-/** Ends the logging of a flight with `end`, and shows that at once, while its last lines are still being written. */
-const endLogging = async (end: () => Promise<void>): Promise<void> => {
-    // A failure of that is reported at start-up, and leaves nothing to resume.
-    await Promise.allSettled([prepareResume()])
-    const ending = end()
-    publishLogging()
-    await ending
+interface Opened {
+    index: FlightIndex
+    entries: Map<string, IndexEntry>
 }
 
-const close = async (
+/** Enough to keep the disk busy, and few enough to let samples through in between. */
+const READS_AT_ONCE = 16
+
+const entryOf = (
     id: string,
-    state: 'finished' | 'corrupt',
-): Promise<void> => {
-    await endLogging(() => recorder.release(id))
-    const { record } = await requireEntry(id)
-    if (record.state === 'recording') await closeFlight(id, state)
-    else if (record.state !== state) await changeEntry(id, { state })
-}
+    recordBytes: number,
+    { score, ...record }: IndexEntry['record'] & RecordChange,
+): IndexEntry => ({ id, recordBytes, record })
 
-export const finishFlight = (id: string): Promise<void> => close(id, 'finished')
+/** The flight book's entries. The functions beside it import, study and export them. */
+export class Book {
+    /** Changes whenever the flight book does. */
+    readonly revision = observable(0)
+    /** An unchanged flight stays the same object, so that its row is not drawn again. */
+    readonly listed = new WeakMap<
+        IndexEntry,
+        { sites: Site[]; flight: Flight }
+    >()
+    /** For scoring in the background, one flight at a time. */
+    readonly refineInTurn = takeTurns()
+    private readonly open = loadOnce(() => this.readEntries())
+    /** So that no change comes between another's file and its entry. */
+    private readonly inTurn = takeTurns()
 
-export const markCorrupt = (id: string): Promise<void> => close(id, 'corrupt')
+    constructor(readonly base: Base) {
+        base.settings.sites.watch(this.noteChange)
+    }
 
-export const saveNotes = async (id: string, notes: string): Promise<void> => {
-    const { record } = await requireEntry(id)
-    if (notes !== record.notes) await changeEntry(id, { notes })
-}
+    async all(): Promise<IndexEntry[]> {
+        return [...(await this.open()).entries.values()]
+    }
 
-export const makeRideAFlight = (id: string): Promise<void> =>
-    changeEntry(id, { isConfirmedFlight: true })
+    async find(id: string): Promise<IndexEntry | undefined> {
+        return (await this.open()).entries.get(id)
+    }
 
-export const deleteFlight = async (id: string): Promise<void> => {
-    await endLogging(() => recorder.discard(id))
-    await removeEntry(id)
+    async require(id: string): Promise<IndexEntry> {
+        const entry = await this.find(id)
+        if (!entry)
+            throw new Error('This flight is no longer in the flight book.')
+        return entry
+    }
+
+    async readRecord(id: string): Promise<FlightRecord> {
+        return decodeRecord(
+            id,
+            await this.base.stores.files.read(recordPathOf(id)),
+        )
+    }
+
+    async readIgc(id: string): Promise<Uint8Array> {
+        return (
+            (await this.base.stores.files.read(igcPathOf(id))) ??
+            new Uint8Array()
+        )
+    }
+
+    /** Saves a change, and enters the flight if it is new. */
+    put(id: string, change: RecordChange): Promise<void> {
+        return this.inTurn(async () =>
+            this.save(
+                (await this.find(id)) ?? entryOf(id, 0, blankRecord(id)),
+                change,
+            ),
+        )
+    }
+
+    /** Saves a change, after `prepare` has written what goes with it. Does nothing if the flight has been deleted meanwhile. */
+    change(
+        id: string,
+        change: RecordChange,
+        prepare?: () => Promise<void>,
+    ): Promise<void> {
+        return this.inTurn(async () => {
+            const entry = await this.find(id)
+            if (!entry) return
+            await prepare?.()
+            await this.save(entry, change)
+        })
+    }
+
+    remove(id: string): Promise<void> {
+        return this.inTurn(async () => {
+            const { index, entries } = await this.open()
+            await removeFlightFiles(this.base.stores.files, id)
+            entries.delete(id)
+            index.remove([id])
+            this.noteChange()
+        })
+    }
+
+    private readonly noteChange = (): void =>
+        this.revision.set(this.revision.get() + 1)
+
+    private async save(old: IndexEntry, change: RecordChange): Promise<void> {
+        const { index, entries } = await this.open()
+        const line = encodeChange(change)
+        await this.base.stores.files.append(recordPathOf(old.id), line)
+        const entry = entryOf(old.id, old.recordBytes + line.length, {
+            ...old.record,
+            ...change,
+        })
+        entries.set(entry.id, entry)
+        index.put([entry])
+        this.noteChange()
+    }
+
+    /** The files are the truth. A record only ever grows, so its size tells whether the index is up to date. */
+    private async readEntries(): Promise<Opened> {
+        const { stores } = this.base
+        const [index, onDisk] = await Promise.all([
+            stores.openFlightIndex(),
+            listFlightFiles(stores.files),
+        ])
+        const indexed = new Map(index.entries.map(entry => [entry.id, entry]))
+        const entries = new Map<string, IndexEntry>()
+        const stale = onDisk.filter(({ id, recordBytes }) => {
+            const entry = indexed.get(id)
+            if (entry?.recordBytes === recordBytes) entries.set(id, entry)
+            return !entries.has(id)
+        })
+        for (let at = 0; at < stale.length; at += READS_AT_ONCE) {
+            const fresh = await Promise.all(
+                stale
+                    .slice(at, at + READS_AT_ONCE)
+                    .map(async ({ id, recordBytes }) =>
+                        entryOf(id, recordBytes, await this.readRecord(id)),
+                    ),
+            )
+            fresh.forEach(entry => entries.set(entry.id, entry))
+            index.put(fresh)
+        }
+        index.remove([...indexed.keys()].filter(id => !entries.has(id)))
+        return { index, entries }
+    }
 }

@@ -1,16 +1,15 @@
+import type { Book } from './book'
 import type { Flight } from '@vario/types/book'
 import type { FlightProfile } from '@vario/types/analysis'
 import type { Score } from '@vario/types/score'
 import type { Track } from '@vario/types/flight'
 import { buildProfile } from '@vario/engine/analysis/profile'
-import { ensureGeoid } from '@vario/services/data/cockpit/geoid'
 import { flightOf } from './flights'
 import { runJob } from '@vario/services/core/jobs'
+import { studyFlight } from './study'
 import { trackBetween } from '@vario/engine/logging/find-flights'
 import { blankTrack, cleanTrack } from '@vario/engine/logging/clean-track'
 import { nullIfNoFlight, readIgc } from '@vario/formats/igc/read'
-import { readIgcOf, studyFlight } from './study'
-import { readRecord, requireEntry } from './entries'
 
 export interface LoadedFlight {
     flight: Flight
@@ -21,18 +20,21 @@ export interface LoadedFlight {
     score: Score | null
 }
 
-export const loadFlight = async (id: string): Promise<LoadedFlight> => {
-    const entry = await requireEntry(id)
+export const loadFlight = async (
+    book: Book,
+    id: string,
+): Promise<LoadedFlight> => {
+    const entry = await book.require(id)
     const [stored, bytes, geoid] = await Promise.all([
-        readRecord(id),
-        readIgcOf(id),
-        ensureGeoid(),
+        book.readRecord(id),
+        book.readIgc(id),
+        book.base.loadGeoid(),
     ])
     // The figures of a log that may still be growing are out of date.
-    const isSettled = stored.state !== 'recording' && stored.stage !== 'unread'
-    const record = isSettled
+    const isClosed = stored.state !== 'recording' && stored.stage !== 'unread'
+    const record = isClosed
         ? stored
-        : { ...stored, ...(await studyFlight(id)) }
+        : { ...stored, ...(await studyFlight(book, id)) }
     const { startedAt, endedAt } = record.summary
 
     const file = await runJob(readIgc(bytes)).catch(nullIfNoFlight)
@@ -45,7 +47,7 @@ export const loadFlight = async (id: string): Promise<LoadedFlight> => {
               )
             : blankTrack(0, 'unknown')
     return {
-        flight: flightOf({ ...entry, record }),
+        flight: flightOf(book, { ...entry, record }),
         track,
         profile: await runJob(buildProfile(track, geoid)),
         score: record.score,

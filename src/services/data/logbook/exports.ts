@@ -1,13 +1,12 @@
+import type { Book } from './book'
 import type { Flight } from '@vario/types/book'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { OutputFile } from '@vario/types/files'
 import dayjs from 'dayjs'
 import { encodeTextInSteps } from '@vario/formats/text'
-import { readIgcOf } from './study'
 import { runJob } from '@vario/services/core/jobs'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
 import { type LoadedFlight, loadFlight } from './detail'
-import { allEntries, requireEntry } from './entries'
 import { flightOfDay, originOf, startTOf } from '@vario/models/flight-id'
 import { igcBaseName, wholeLines } from '@vario/formats/igc/write'
 
@@ -43,26 +42,27 @@ export const kmlOf = ({
         ),
     )
 
-const flightKml = async (id: string): Promise<string> =>
-    kmlOf(await loadFlight(id))
+const flightKml = async (book: Book, id: string): Promise<string> =>
+    kmlOf(await loadFlight(book, id))
 
 /** An imported file comes back byte for byte, so that its signature holds. */
-export const igcForExport = async ({
-    id,
-    record,
-}: IndexEntry): Promise<Uint8Array> => {
-    const bytes = await readIgcOf(id)
+export const igcForExport = async (
+    book: Book,
+    { id, record }: IndexEntry,
+): Promise<Uint8Array> => {
+    const bytes = await book.readIgc(id)
     return record.fileName === null && originOf(id) !== 'imported'
         ? wholeLines(bytes)
         : bytes
 }
 
 export const flightFile = async (
+    book: Book,
     id: string,
     format: 'igc' | 'kml',
 ): Promise<OutputFile> => {
-    const entry = await requireEntry(id)
-    const ids = (await allEntries()).map(each => each.id)
+    const entry = await book.require(id)
+    const ids = (await book.all()).map(each => each.id)
     const baseName =
         entry.record.fileName?.replace(/\.\w+$/, '') ??
         igcBaseName(startTOf(id), flightOfDay(id, ids))
@@ -71,7 +71,7 @@ export const flightFile = async (
         mimeType: MIME_TYPES[format],
         bytes:
             format === 'igc'
-                ? await igcForExport(entry)
-                : await runJob(encodeTextInSteps(await flightKml(id))),
+                ? await igcForExport(book, entry)
+                : await runJob(encodeTextInSteps(await flightKml(book, id))),
     }
 }

@@ -1,19 +1,14 @@
+import type { Book } from './book'
 import type { Flight } from '@vario/types/book'
 import type { IndexEntry } from '@vario/services/local/flight-index'
-import type { Site } from '@vario/types/geo'
-import { allEntries } from './entries'
 import { originOf } from '@vario/models/flight-id'
 import { siteAt } from '@vario/engine/book/sites'
-import { sitesSetting } from '@vario/services/data/altimeter/sites'
 import { igcPathOf, kmlPathOf } from '@vario/services/local/flight-files'
 
-/** An unchanged flight stays the same object, so that its row is not drawn again. */
-const made = new WeakMap<IndexEntry, { sites: Site[]; flight: Flight }>()
-
 /** The site is matched each time, so that one added later names the older flights too. */
-export const flightOf = (entry: IndexEntry): Flight => {
-    const sites = sitesSetting.get()
-    const known = made.get(entry)
+export const flightOf = (book: Book, entry: IndexEntry): Flight => {
+    const sites = book.base.settings.sites.get()
+    const known = book.listed.get(entry)
     if (known?.sites === sites) return known.flight
 
     const { id, record } = entry
@@ -36,14 +31,14 @@ export const flightOf = (entry: IndexEntry): Flight => {
         igcPath: igcPathOf(id),
         kmlPath: record.hasKml ? kmlPathOf(id) : null,
     }
-    made.set(entry, { sites, flight })
+    book.listed.set(entry, { sites, flight })
     return flight
 }
 
 /** Newest first, with replays, rides and unfinished logs. */
-export const listFlights = async (): Promise<Flight[]> =>
-    (await allEntries())
-        .map(flightOf)
+export const listFlights = async (book: Book): Promise<Flight[]> =>
+    (await book.all())
+        .map(entry => flightOf(book, entry))
         .sort(
             (a, b) =>
                 Number(a.startedAt < b.startedAt) -

@@ -1,27 +1,20 @@
+import type { Book } from './book'
 import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { InputFile } from '@vario/types/files'
 import type { RecordChange } from '@vario/models/flight-record'
-import { files } from '@vario/services/device/files'
 import { igcPathOf } from '@vario/services/local/flight-files'
 import { messageOf } from '@vario/utils/errors'
 import { nullIfNoFlight } from '@vario/formats/igc/read'
 import { readWithinLimit } from '@vario/formats/limits'
 import { refineFlights } from './refine'
-import { reportError } from '@vario/services/device/crash-reports'
+import { reportError } from '@vario/services/core/faults'
 import { runJob } from '@vario/services/core/jobs'
 import { type ArchivedLog, logsIn } from './archive'
 import type { ImportProgress, ImportReport } from '@vario/types/book'
 import { type LogContents, readLog } from '@vario/engine/book/log-contents'
-import {
-    allEntries,
-    changeEntry,
-    findEntry,
-    putEntry,
-    removeEntry,
-} from './entries'
 import { newFlightId, originOf } from '@vario/models/flight-id'
-import { partFor, readIgcOf, studyPart } from './study'
+import { partFor, studyPart } from './study'
 
 interface NewEntry {
     id: string
@@ -30,17 +23,18 @@ interface NewEntry {
 
 /** All of a file's entries, or none. */
 const store = async (
+    book: Book,
     bytes: Uint8Array,
     entries: NewEntry[],
     marks: RecordChange,
 ): Promise<string[]> => {
     try {
         for (const { id, figures } of entries) {
-            await files.write(igcPathOf(id), bytes)
-            await putEntry(id, { ...figures, ...marks })
+            await book.base.stores.files.write(igcPathOf(id), bytes)
+            await book.put(id, { ...figures, ...marks })
         }
     } catch (error) {
-        for (const { id } of entries) await removeEntry(id).catch(reportError)
+        for (const { id } of entries) await book.remove(id).catch(reportError)
         throw error
     }
     return entries.map(({ id }) => id)
@@ -48,11 +42,12 @@ const store = async (
 
 /** The entry that holds this flight of this log already. A replay is not the flight that it replays. */
 const twinOf = async (
+    book: Book,
     log: LogContents,
     { track: { t } }: FoundFlight,
     isReplay: boolean,
 ): Promise<IndexEntry | undefined> =>
-    (await allEntries()).find(
+    (await book.all()).find(
         ({ id, record: { summary } }) =>
             summary.fingerprint === log.fingerprint &&
             (originOf(id) === 'replay') === isReplay &&
@@ -60,46 +55,50 @@ const twinOf = async (
             Date.parse(summary.endedAt ?? summary.startedAt) >= t[0],
     )
 
-const importLog = async (file: InputFile): Promise<string[]> => {
+const importLog = async (book: Book, file: InputFile): Promise<string[]> => {
     const bytes = await readWithinLimit(file, 'an IGC file')
     const log = await runJob(readLog(bytes))
     const { isReplay } = log.header
     const entries: NewEntry[] = []
     for (const flight of isReplay ? [log.main] : log.flights)
-        if (!(await twinOf(log, flight, isReplay)))
+        if (!(await twinOf(book, log, flight, isReplay)))
             entries.push({
                 id: newFlightId(
                     isReplay ? 'replay' : 'imported',
                     flight.track.t[0],
                 ),
-                figures: await studyPart(log, flight),
+                figures: await studyPart(book, log, flight),
             })
-    return store(bytes, entries, { state: 'finished', fileName: file.name })
+    return store(book, bytes, entries, {
+        state: 'finished',
+        fileName: file.name,
+    })
 }
 
 /** Only the pilot's own marks are taken from the archive; the figures are worked out anew. */
 const restoreLog = async (
+    book: Book,
     file: InputFile,
     id: string,
     marks: RecordChange,
 ): Promise<string[]> => {
     // A restore that was killed may have left the file cut short.
-    let twin = await findEntry(id)
-    if (twin && (await readIgcOf(id)).length < file.size) twin = undefined
+    let twin = await book.find(id)
+    if (twin && (await book.readIgc(id)).length < file.size) twin = undefined
     if (!twin) {
         const bytes = await readWithinLimit(file, 'an IGC file')
         const log = await runJob(readLog(bytes)).catch(nullIfNoFlight)
         const flight = log && partFor(id, log)
         // The same flight may have come in under another id, as a plain IGC file.
         if (flight && originOf(id) !== 'replay')
-            twin = await twinOf(log, flight, false)
+            twin = await twinOf(book, log, flight, false)
         if (!twin) {
-            const figures = flight ? await studyPart(log, flight) : {}
-            return store(bytes, [{ id, figures }], marks)
+            const figures = flight ? await studyPart(book, log, flight) : {}
+            return store(book, bytes, [{ id, figures }], marks)
         }
     }
     if (marks.notes && !twin.record.notes)
-        await changeEntry(twin.id, { notes: marks.notes })
+        await book.change(twin.id, { notes: marks.notes })
     return []
 }
 
@@ -108,6 +107,7 @@ const restoreLog = async (
  * is taken whole or not at all. After `signal`, the rest is left out.
  */
 export const importFlights = async (
+    book: Book,
     picked: readonly InputFile[],
     onProgress: (progress: ImportProgress) => void = () => {},
     signal?: AbortSignal,
@@ -130,14 +130,19 @@ export const importFlights = async (
         onProgress({ done, total: logs.length, name: file.name })
         try {
             const added = saved
-                ? await restoreLog(file, saved.id, await saved.readMarks())
-                : await importLog(file)
+                ? await restoreLog(
+                      book,
+                      file,
+                      saved.id,
+                      await saved.readMarks(),
+                  )
+                : await importLog(book, file)
             report.added.push(...added)
             if (added.length === 0) report.duplicates.push(file.name)
         } catch (error) {
             fail(file, error)
         }
     }
-    void refineFlights()
+    void refineFlights(book)
     return report
 }

@@ -1,18 +1,13 @@
+import type { Book } from './book'
 import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { RecordChange } from '@vario/models/flight-record'
 import { buildProfile } from '@vario/engine/analysis/profile'
-import { ensureGeoid } from '@vario/services/data/cockpit/geoid'
 import { estimateScore } from '@vario/engine/scoring/solve'
-import { files } from '@vario/services/device/files'
-import { igcPathOf } from '@vario/services/local/flight-files'
 import { nullIfNoFlight } from '@vario/formats/igc/read'
 import { runJob } from '@vario/services/core/jobs'
 import { summarise } from '@vario/engine/book/summary'
 import { type LogContents, readLog } from '@vario/engine/book/log-contents'
 import { originOf, startTOf } from '@vario/models/flight-id'
-
-export const readIgcOf = async (id: string): Promise<Uint8Array> =>
-    (await files.read(igcPathOf(id))) ?? new Uint8Array()
 
 /** The flight of a log that an entry stands for. An imported file has an entry for each, named after its take-off. */
 export const partFor = (id: string, log: LogContents): FoundFlight => {
@@ -26,11 +21,12 @@ export const partFor = (id: string, log: LogContents): FoundFlight => {
 
 /** The figures of a flight, with a provisional score. */
 export const studyPart = async (
+    book: Book,
     log: LogContents,
     flight: FoundFlight,
 ): Promise<RecordChange> => {
     const profile = await runJob(
-        buildProfile(flight.track, await ensureGeoid()),
+        buildProfile(flight.track, await book.base.loadGeoid()),
     )
     const score = await runJob(estimateScore(flight.track))
     const summary = await runJob(summarise(log, flight, profile, score))
@@ -38,7 +34,14 @@ export const studyPart = async (
 }
 
 /** The same, from an entry's IGC file as it is now. */
-export const studyFlight = async (id: string): Promise<RecordChange> => {
-    const log = await runJob(readLog(await readIgcOf(id))).catch(nullIfNoFlight)
-    return log ? studyPart(log, partFor(id, log)) : { stage: 'provisional' }
+export const studyFlight = async (
+    book: Book,
+    id: string,
+): Promise<RecordChange> => {
+    const log = await runJob(readLog(await book.readIgc(id))).catch(
+        nullIfNoFlight,
+    )
+    return log
+        ? studyPart(book, log, partFor(id, log))
+        : { stage: 'provisional' }
 }

@@ -1,5 +1,5 @@
+import type { Elevation } from '@vario/services/data/terrain/elevation'
 import { boundsOf } from '@vario/engine/geo/bounds'
-import { elevation } from '@vario/services/data/terrain/elevation'
 import type { FlightProfile, GroundSample } from '@vario/types/analysis'
 import { positionOf, spreadIndices } from '@vario/engine/analysis/series'
 
@@ -10,6 +10,7 @@ const SAMPLES_PER_PIECE = 20
 
 /** The ground under the fixes from `from` to `to`. */
 export const groundUnder = async (
+    elevation: Elevation,
     profile: FlightProfile,
     from: number,
     to: number,

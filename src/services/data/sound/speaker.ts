@@ -1,9 +1,10 @@
+import type { Base } from '@vario/services/data/base'
 import { BeepPlanner } from '@vario/engine/tone/beep-planner'
+import type { Part } from '@vario/services/core/guard'
 import type { ToneEngine } from '@vario/types/sound'
-import { openToneEngine } from '@vario/services/device/tone-engine'
-import { reportError } from '@vario/services/device/crash-reports'
+import { observable } from '@vario/services/core/observable'
 
-export interface Speaker {
+export interface Output {
     engine: ToneEngine
     planner: BeepPlanner
 }
@@ -11,25 +12,31 @@ export interface Speaker {
 /** Opening the audio output takes a phone some milliseconds, so a failure is not retried at 50 Hz. */
 const RETRY_MS = 5000
 
-let speaker: Speaker | null = null
-let failedMs = -Infinity
+/** The app's one audio output, which the tone and the cues share. */
+export class Speaker implements Part {
+    readonly name = 'The sound'
+    readonly isVital = true
+    /** The Mute button. It is not stored: a vario that starts muted would be taken for still air. */
+    readonly muted = observable(false)
+    private output: Output | null = null
+    private failedMs = -Infinity
 
-/** Runs `play` on the app's one speaker. A failure of the sound never reaches the caller, who may be the flight computer. */
-export const withSpeaker = <Result>(
-    play: (speaker: Speaker) => Result,
-): Result | null => {
-    if (!speaker && performance.now() - failedMs < RETRY_MS) return null
-    try {
-        if (!speaker) {
-            const engine = openToneEngine()
-            speaker = { engine, planner: new BeepPlanner(engine.voice) }
+    constructor(private readonly base: Base) {}
+
+    /** A failure of the sound never reaches the caller, who may have a banner still to raise. */
+    use<Result>(play: (output: Output) => Result): Result | null {
+        if (!this.output && performance.now() - this.failedMs < RETRY_MS)
+            return null
+        try {
+            if (!this.output) {
+                const engine = this.base.devices.openToneEngine()
+                this.output = { engine, planner: new BeepPlanner(engine.voice) }
+            }
+            return play(this.output)
+        } catch (error) {
+            this.failedMs = performance.now()
+            this.base.guard.fail(this, error)
+            return null
         }
-        return play(speaker)
-    } catch (error) {
-        if (performance.now() - failedMs >= RETRY_MS) {
-            failedMs = performance.now()
-            reportError(error)
-        }
-        return null
     }
 }

@@ -1,13 +1,13 @@
+import type { Settings } from '@vario/services/local/settings'
 import { mergeThresholds } from '@vario/formats/tones/imported'
-import { pickFiles } from '@vario/services/device/file-picker'
 import { readTones } from '@vario/formats/tones/read'
 import { readWithinLimit } from '@vario/formats/limits'
-import { shareFile } from '@vario/services/device/file-share'
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
 import { writeSkyDrop } from '@vario/formats/tones/skydrop'
 import { writeXcTracer } from '@vario/formats/tones/xctracer'
+import type { InputFile, OutputFile } from '@vario/types/files'
 import type { SoundProfile, ToneFormat, ToneRule } from '@vario/types/sound'
-import { activeProfileOf, saveProfile, soundSetting } from './settings'
+import { activeProfileOf, saveProfile } from './profiles'
 
 export interface ToneImport {
     profile: SoundProfile
@@ -33,17 +33,18 @@ const EXPORTS = {
     },
 }
 
-/** Adds a picked file as a profile of the pilot's own, and plays it. Null when the pilot cancels. */
-export const importToneFile = async (): Promise<ToneImport | null> => {
-    const [file] = await pickFiles({ multiple: false })
-    if (!file) return null
+/** Adds a file as a profile of the pilot's own, and plays it. */
+export const importToneFile = async (
+    settings: Settings,
+    file: InputFile,
+): Promise<ToneImport> => {
     const tones = readTones(await readWithinLimit(file, 'a tone file'))
     const thresholds = mergeThresholds(
         tones,
-        activeProfileOf(soundSetting.get()),
+        activeProfileOf(settings.sound.get()),
     )
     const moved = tones.sinkMs !== null && tones.sinkMs !== thresholds.sinkMs
-    const profile = await saveProfile({
+    const profile = await saveProfile(settings, {
         name: file.name.replace(/\.\w+$/, '') || 'Imported',
         points: tones.points,
         ...thresholds,
@@ -59,11 +60,11 @@ export const importToneFile = async (): Promise<ToneImport | null> => {
     }
 }
 
-export const exportToneFile = ({ rule, format }: ToneExport): Promise<void> => {
+export const toneFile = ({ rule, format }: ToneExport): OutputFile => {
     const { name, mimeType, write } = EXPORTS[format]
-    return shareFile({
+    return {
         name,
         mimeType,
         bytes: utf8fromStringLoose(write(rule)),
-    })
+    }
 }

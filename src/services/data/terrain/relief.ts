@@ -1,5 +1,5 @@
+import type { Elevation } from './elevation'
 import type { MapWindow } from '@vario/types/map'
-import { elevation } from './elevation'
 import { runJob } from '@vario/services/core/jobs'
 import { METRES_PER_DEGREE, RAD } from '@vario/engine/geo/sphere'
 import { type Relief, shadeRelief } from '@vario/engine/terrain/relief'
@@ -11,6 +11,7 @@ const FINEST_M = 15
 
 /** The hill shading under a map. */
 export const reliefOf = async (
+    elevation: Elevation,
     { bounds, metresPerPoint }: MapWindow,
     signal?: AbortSignal,
 ): Promise<Relief> => {

@@ -1,10 +1,9 @@
+import type { Elevation } from './elevation'
 import type { InputFile } from '@vario/types/files'
 import { describeTile } from '@vario/engine/terrain/tile-blocks'
-import { forgetTile } from './elevation'
 import { messageOf } from '@vario/utils/errors'
 import { runJob } from '@vario/services/core/jobs'
 import { type PackedTile, findTiles } from '@vario/formats/hgt/read'
-import { removeTile, saveTile } from '@vario/services/local/terrain-tiles'
 
 export interface TileProgress {
     name: string
@@ -26,6 +25,7 @@ const READ_SHARE = 0.6
 
 /** Imports each tile whole or not at all. One that is refused does not stop the others. */
 export const importTiles = async (
+    elevation: Elevation,
     files: readonly InputFile[],
     onProgress: (progress: TileProgress) => void,
 ): Promise<TileReport> => {
@@ -50,14 +50,16 @@ export const importTiles = async (
                 advance(READ_SHARE * share),
             )
             const info = await runJob(describeTile(tile))
-            await saveTile(tile, info, share =>
-                advance(READ_SHARE + (1 - READ_SHARE) * share),
-            ).catch(error => {
-                throw new Error(
-                    `${name} could not be stored: ${messageOf(error)}`,
+            await elevation.imported
+                .save(tile, info, share =>
+                    advance(READ_SHARE + (1 - READ_SHARE) * share),
                 )
-            })
-            forgetTile(name)
+                .catch(error => {
+                    throw new Error(
+                        `${name} could not be stored: ${messageOf(error)}`,
+                    )
+                })
+            elevation.forgetTile(name)
             report.imported.push(name)
         } catch (error) {
             refuse(error)
@@ -66,5 +68,5 @@ export const importTiles = async (
     return report
 }
 
-export const deleteTile = (name: string): Promise<void> =>
-    removeTile(name).finally(() => forgetTile(name))
+export const deleteTile = (elevation: Elevation, name: string): Promise<void> =>
+    elevation.imported.remove(name).finally(() => elevation.forgetTile(name))

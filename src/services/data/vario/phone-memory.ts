@@ -1,37 +1,34 @@
-import type { PhoneTraits } from '@vario/engine/vario/phone-traits'
-import { computer } from '@vario/services/data/cockpit/computer'
-import { defineSetting } from '@vario/services/local/settings'
-import { replayStatus } from '@vario/services/data/cockpit/status'
-import { reportError } from '@vario/services/device/crash-reports'
-import { z } from 'zod'
+import type { Base } from '@vario/services/data/base'
+import type { Unit } from '@vario/services/data/unit'
+import { reportError } from '@vario/services/core/faults'
 
 /** Often enough that a crash loses little, and seldom enough to cost nothing. */
 const SAVE_EVERY_S = 120
 
-export const phoneTraits = defineSetting<PhoneTraits | null>(
-    'phoneTraits',
-    z
-        .object({
-            baroDelayS: z.number(),
-            baroSmoothingS: z.number(),
-            turnError: z.number(),
-        })
-        .nullable(),
-    null,
-)
-
 /** Keeps what the filter learns from the phone's own sensors, and starts it from there. Replays do neither. */
-export const rememberPhone = (): void => {
-    let saveAtS: number | null = null
-    computer.on('reset', () => (saveAtS = null))
+export class PhoneMemory implements Unit {
+    readonly name = 'The memory of the barometer’s timing'
+    private saveAtS: number | null = null
+
+    constructor(private readonly base: Base) {}
+
     // Whether the new source is a replay is known only after the reset.
-    computer.on('tick', clockS => {
-        if (replayStatus.get() || (saveAtS !== null && clockS < saveAtS)) return
-        const { variometer } = computer
-        const remembered = phoneTraits.get()
-        if (saveAtS === null && remembered) variometer.recall(remembered)
-        saveAtS = clockS + SAVE_EVERY_S
-        const learned = variometer.traits
-        if (learned) phoneTraits.set(learned).catch(reportError)
-    })
+    tick(clockS: number): void {
+        const { status, settings, computer } = this.base
+        if (
+            status.replay.get() ||
+            (this.saveAtS !== null && clockS < this.saveAtS)
+        )
+            return
+        const remembered = settings.phoneTraits.get()
+        if (this.saveAtS === null && remembered)
+            computer.variometer.recall(remembered)
+        this.saveAtS = clockS + SAVE_EVERY_S
+        const learned = computer.variometer.traits
+        if (learned) settings.phoneTraits.set(learned).catch(reportError)
+    }
+
+    reset(): void {
+        this.saveAtS = null
+    }
 }

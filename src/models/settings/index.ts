@@ -1,0 +1,10 @@
+// Every setting that the app has. An export's name is its key in the store, so it can never change.
+export * from './airspace'
+export * from './altimeter'
+export * from './general'
+export * from './imports'
+export * from './live'
+export * from './routes'
+export * from './sensors'
+export * from './sound'
+export * from './terrain'

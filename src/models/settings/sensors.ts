@@ -1,0 +1,33 @@
+import type { ExternalDevice } from '@vario/types/external'
+import type { PhoneTraits } from '@vario/engine/vario/phone-traits'
+import { setting } from './spec'
+import { z } from 'zod'
+
+export const phoneTraits = setting<PhoneTraits | null>({
+    title: 'barometer timing',
+    owner: 'phone',
+    schema: z
+        .object({
+            baroDelayS: z.number(),
+            baroSmoothingS: z.number(),
+            turnError: z.number(),
+        })
+        .nullable(),
+    initial: null,
+})
+
+/** Null while the phone's own sensors are the source. */
+export const externalDevice = setting<ExternalDevice | null>({
+    title: 'choice of external vario',
+    owner: 'phone',
+    schema: z
+        .object({
+            id: z.string(),
+            transport: z.enum(['ble', 'usb', 'standIn']),
+            name: z.string(),
+            protocol: z.enum(['LK8EX1', 'PRS']).nullable(),
+            lastSeenAt: z.iso.datetime().nullable(),
+        })
+        .nullable(),
+    initial: null,
+})

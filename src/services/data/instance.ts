@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { ElevationStore } from '@vario/engine/terrain/elevation-store'
+import { NO_SOUND_ADVICE } from '@vario/services/device/audio-session'
+import { Runtime } from './runtime'
+import { files } from '@vario/services/device/files'
+import { geoidOfGrid } from '@vario/engine/geo/geoid-grid'
+import { openBundledTerrain } from '@vario/services/device/bundled-terrain'
+import { openCrashReports } from '@vario/services/device/crashlytics'
+import { openFlightIndex } from '@vario/services/local/flight-index'
+import { openToneEngine } from '@vario/services/device/tone-engine'
+import { phone } from '@vario/services/device/phone'
+import { postBatch } from '@vario/services/network/live'
+import { readGeoidGrid } from '@vario/services/device/bundled-geoid'
+import { sensorSource } from '@vario/services/device/sensor-source'
+import { varioLinks } from '@vario/services/device/vario-links'
+import { visibility } from '@vario/services/device/visibility'
+import {
+    builtInServerUrl,
+    watchBackOnline,
+} from '@vario/services/device/connectivity'
+import { getNearbyStations, getStationQnh } from '@vario/services/network/metar'
+import {
+    randomBytes,
+    readSecret,
+    writeSecret,
+} from '@vario/services/device/secrets'
+
+/** The app's one runtime, on the phone's or the browser's devices. It runs whether or not a screen is mounted. */
+export const runtime = new Runtime(
+    {
+        sensors: sensorSource,
+        phone,
+        visibility,
+        network: {
+            builtInServerUrl,
+            watchBackOnline,
+            postBatch,
+            getNearbyStations,
+            getStationQnh,
+        },
+        varioLinks,
+        openToneEngine,
+        noSoundAdvice: NO_SOUND_ADVICE,
+        randomBytes,
+        openCrashReports,
+    },
+    {
+        files,
+        settings: AsyncStorage,
+        secrets: { getItem: readSecret, setItem: writeSecret },
+        ground: new ElevationStore(),
+        openFlightIndex,
+        loadGeoid: async () => geoidOfGrid(await readGeoidGrid()),
+        openBundledTerrain,
+    },
+)
