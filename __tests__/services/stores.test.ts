@@ -1,10 +1,16 @@
+import * as SPECS from '@vario/models/settings'
 import { APP_VERSION } from '@vario/utils/version'
-import { Phone } from '../support/logbook-app'
-import type { Setting } from '@vario/services/local/settings'
+import { PIECE_BYTES } from '@vario/services/local/terrain-tiles'
+import { Phone } from '../support/phone'
 import { VOID } from '@vario/engine/terrain/block'
+import { everySetting } from '@vario/services/local/settings'
 import { expectValidIgc } from '../support/igc-conformance'
+import { flightFile } from '@vario/services/data/logbook/exports'
+import { importFlights } from '@vario/services/data/logbook/import'
+import { importTiles } from '@vario/services/data/terrain/tiles'
+import { listFlights } from '@vario/services/data/logbook/flights'
+import { loadFlight } from '@vario/services/data/logbook/detail'
 import { namedFile } from '../../fixtures/files'
-import { z } from 'zod'
 import { CUP_SAMPLE, OBSTACLE_CSV, OPENAIR_SAMPLE } from '../../fixtures/aero'
 import {
     NOON,
@@ -15,7 +21,13 @@ import {
     stand,
 } from '../../fixtures/logs'
 import { hgtBytes, makeTile } from '../../fixtures/terrain'
+import {
+    makeRideAFlight,
+    saveNotes,
+    setFlightState,
+} from '@vario/services/data/logbook/marks'
 import { readFileSync, readdirSync, writeFileSync } from 'node:fs'
+import { readKeys, saveKeys } from '@vario/services/local/live-keys'
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 
 const FOLDER = 'fixtures/stores'
@@ -105,71 +117,8 @@ const SETTINGS = {
 /** These are written by the imports. */
 const LISTS = ['importedFiles', 'terrainTiles']
 
-/** A phone that also keeps its settings and its keychain from one run to the next. */
+/** A phone whose whole store can be packed and unpacked. */
 class WholePhone extends Phone {
-    readonly values = new Map<string, string>()
-
-    async start() {
-        const { values } = this
-        const storage = {
-            getAllKeys: async () => [...values.keys()],
-            multiGet: async (keys: string[]) =>
-                keys.map(key => [key, values.get(key)]),
-            getItem: async (key: string) => values.get(key),
-            setItem: async (key: string, text: string) =>
-                void values.set(key, text),
-        }
-        jest.doMock('@react-native-async-storage/async-storage', () => storage)
-        jest.doMock('@vario/services/device/secrets', () => ({
-            readSecret: storage.getItem,
-            writeSecret: storage.setItem,
-        }))
-        const app = {
-            ...(await this.launch()),
-            ...(await import('@vario/services/data/airspace/classes')),
-            ...(await import('@vario/services/data/imports/data-files')),
-            ...(await import('@vario/services/data/imports/library')),
-            ...(await import('@vario/services/data/altimeter/setting')),
-            ...(await import('@vario/services/data/cockpit/backup')),
-            ...(await import('@vario/services/data/external/device')),
-            ...(await import('@vario/services/data/sound/profiles')),
-            ...(await import('@vario/services/data/terrain/tiles')),
-            ...(await import('@vario/services/data/terrain/wing')),
-            ...(await import('@vario/services/data/vario/phone-memory')),
-            ...(await import('@vario/services/data/waypoints/routes')),
-            ...(await import('@vario/services/local/live-keys')),
-            ...(await import('@vario/services/local/settings')),
-            ...(await import('@vario/services/local/terrain-tiles')),
-        }
-        const settings: Record<keyof typeof SETTINGS, Setting<unknown>> = {
-            altimeter: app.altimeterSetting,
-            autoStart: app.autoStartSetting,
-            externalDevice: app.externalDeviceSetting,
-            followedPilots: app.followedPilots,
-            hiddenAirspaceClasses: app.hiddenClasses,
-            liveQueue: app.liveQueue,
-            liveSwitch: app.liveSwitch,
-            liveTracking: app.liveSettings,
-            permissionsAsked: app.defineSetting(
-                'permissionsAsked',
-                z.boolean(),
-                false,
-            ),
-            phoneTraits: app.phoneTraits,
-            pilot: app.pilotSetting,
-            routes: app.ownRoutes,
-            silentUntilTakeoff: app.silentUntilTakeoffSetting,
-            sites: app.sitesSetting,
-            sound: app.soundSetting,
-            theme: app.themeSetting,
-            units: app.unitsSetting,
-            volumes: app.volumesSetting,
-            waypointNavigation: app.navigationSetting,
-            wing: app.wingSetting,
-        }
-        return { ...app, settings: Object.entries(settings) }
-    }
-
     pack(): Uint8Array {
         const index = this.sqlite.databases.get(INDEX)!
         return zipSync({
@@ -180,7 +129,9 @@ class WholePhone extends Phone {
                 ]),
             ),
             [INDEX]: 'export' in index ? index.export() : index,
-            'values.json': strToU8(JSON.stringify([...this.values])),
+            'values.json': strToU8(
+                JSON.stringify([...this.settings.texts, ...this.secrets.texts]),
+            ),
         })
     }
 
@@ -192,7 +143,10 @@ class WholePhone extends Phone {
         } = unzipSync(store)
         this.sqlite.databases.set(INDEX, index)
         for (const [key, text] of JSON.parse(strFromU8(values)))
-            this.values.set(key, text)
+            (key.includes('setting/') ? this.settings : this.secrets).texts.set(
+                key,
+                text,
+            )
         for (const [path, bytes] of Object.entries(files))
             await this.files.write(path.slice('files/'.length), bytes)
     }
@@ -201,38 +155,40 @@ class WholePhone extends Phone {
 /** Uses the app as a pilot would, and ends with a kill in the air. */
 const writeStore = async (): Promise<Uint8Array> => {
     const phone = new WholePhone()
-    const app = await phone.start()
-    for (const [name, setting] of app.settings)
-        await setting.set(SETTINGS[name as keyof typeof SETTINGS])
-    await app.saveKeys(KEYS)
-    await app.importDataFile(
+    const app = await phone.launch()
+    for (const [name, setting] of everySetting(app.settings))
+        if (name in SETTINGS)
+            await setting.set(SETTINGS[name as keyof typeof SETTINGS])
+    await saveKeys(phone.secrets, KEYS)
+    await app.dataFiles.add(
         namedFile('valley.txt', `${OPENAIR_SAMPLE}\nAC D\nAN Broken\n`),
     )
-    await app.importDataFile(namedFile('valley.cup', CUP_SAMPLE))
-    await app.importDataFile(namedFile('masts.csv', OBSTACLE_CSV))
+    await app.dataFiles.add(namedFile('valley.cup', CUP_SAMPLE))
+    await app.dataFiles.add(namedFile('masts.csv', OBSTACLE_CSV))
     const corner = makeTile('N45E006', (column, row) =>
         column < 120 && row < 120 ? 900 + column : VOID,
     )
-    await app.importTiles(
+    await importTiles(
+        app.elevation,
         [namedFile('N45E006.hgt', hgtBytes(corner))],
         () => {},
     )
 
     const daysAgo = (days: number) => ({ startT: NOON - days * DAY_MS })
-    const { added } = await app.importFlights([
+    const { added } = await importFlights(app.book, [
         namedFile('flight.igc', simulatedIgc(SHORT_FLIGHT, daysAgo(2))),
         namedFile('drive.igc', simulatedIgc([overGround(100, 20)], daysAgo(3))),
         namedFile('odd.igc', simulatedIgc([overGround(100, 20)], daysAgo(4))),
     ])
-    await app.saveNotes(added[0], NOTES)
-    await app.makeRideAFlight(added[2])
-    await app.markCorrupt(added[2])
-    await app.startLogging()
+    await saveNotes(app.book, added[0], NOTES)
+    await makeRideAFlight(app.book, added[2])
+    await setFlightState(app.logging, added[2], 'corrupt')
+    await app.logging.startLog()
     await app.fly(
         simulate([stand(10), ...SHORT_FLIGHT, stand(120)], daysAgo(1)),
     )
     app.computer.reset()
-    await app.startLogging()
+    await app.logging.startLog()
     await app.fly(simulate(SHORT_FLIGHT), 100)
     return phone.pack()
 }
@@ -240,15 +196,18 @@ const writeStore = async (): Promise<Uint8Array> => {
 const expectToOpenWhole = async (store: Uint8Array) => {
     const phone = new WholePhone()
     await phone.unpack(store)
-    const app = await phone.start()
+    const app = await phone.launch()
     expect(
         Object.fromEntries(
-            app.settings.map(([name, each]) => [name, each.get()]),
+            everySetting(app.settings).map(([name, each]) => [
+                name,
+                each.get(),
+            ]),
         ),
     ).toMatchObject(SETTINGS)
-    expect(await app.readKeys()).toEqual(KEYS)
+    expect(await readKeys(phone.secrets)).toEqual(KEYS)
 
-    const flights = await app.listFlights()
+    const flights = await listFlights(app.book)
     const flown = {
         state: 'finished',
         siteName: 'Upper',
@@ -264,7 +223,7 @@ const expectToOpenWhole = async (store: Uint8Array) => {
         { state: 'finished', isRide: true },
         { state: 'corrupt', isRide: false },
     ])
-    const { score, track } = await app.loadFlight(flights[1].id)
+    const { score, track } = await loadFlight(app.book, flights[1].id)
     expect([score?.exact, score?.openKm, track.t.length]).toEqual([
         true,
         flights[1].openKm,
@@ -273,14 +232,13 @@ const expectToOpenWhole = async (store: Uint8Array) => {
     expect(strFromU8(phone.files.peek(flights[1].kmlPath!)!)).toContain(
         '<gx:Track>',
     )
-    await app.finishFlight(flights[0].id)
+    await setFlightState(app.logging, flights[0].id, 'finished')
     expect(
-        expectValidIgc((await app.flightFile(flights[0].id, 'igc')).bytes).fixes
-            .length,
+        expectValidIgc((await flightFile(app.book, flights[0].id, 'igc')).bytes)
+            .fixes.length,
     ).toBeGreaterThan(98)
 
-    await app.loadImports()
-    const library = app.aeroLibrary()
+    const library = app.library.contents.get()
     expect(library).toMatchObject({
         obstacleCount: 2,
         routes: [{ name: 'Valley run' }],
@@ -293,25 +251,37 @@ const expectToOpenWhole = async (store: Uint8Array) => {
         name: 'Col, upper',
         elevM: 1450,
     })
-    expect(await app.problemsOf(app.importedFiles.get()[2])).toEqual([
+    expect(
+        await app.dataFiles.copies.readProblems(
+            app.settings.importedFiles.get()[2].copy,
+        ),
+    ).toEqual([
         {
             line: expect.any(Number),
             message: expect.stringContaining('Broken'),
         },
     ])
 
-    const [tile] = app.openImportedTiles()
-    const block = await tile.readBlock(0, 0, app.PIECE_BYTES)
+    const [tile] = app.elevation.imported.open()
+    const block = await tile.readBlock(0, 0, PIECE_BYTES)
     expect([tile.name, tile.blocks, new Int16Array(block.buffer)[50]]).toEqual([
         'N45E006',
         [0],
         950,
     ])
     await app.idle()
-    expect(app.errors).toEqual([])
+    expect(app.faults()).toEqual([])
 }
 
 describe('a whole store', () => {
+    // On the day that it was written, when its QNH has not lapsed.
+    beforeEach(() =>
+        jest.useFakeTimers({
+            now: NOON,
+            doNotFake: ['nextTick', 'setImmediate', 'performance'],
+        }),
+    )
+
     it.each(readdirSync(FOLDER))('opens as release %s left it', name =>
         expectToOpenWhole(readFileSync(`${FOLDER}/${name}`)),
     )
@@ -324,17 +294,7 @@ describe('a whole store', () => {
     })
 
     it('holds every setting that the app has', () => {
-        const names = readdirSync('src/services', {
-            recursive: true,
-            encoding: 'utf8',
-        })
-            .filter(path => path.endsWith('.ts'))
-            .flatMap(path => [
-                ...readFileSync(`src/services/${path}`, 'utf8').matchAll(
-                    /= defineSetting\b[^(]*\(\s*'(\w+)'/g,
-                ),
-            ])
-            .map(([, name]) => name)
+        const names = Object.keys(SPECS)
         expect(names.sort()).toEqual(
             [...Object.keys(SETTINGS), ...LISTS].sort(),
         )

@@ -1,4 +1,9 @@
+import { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import { GRAVITY } from '@vario/engine/geo/atmosphere'
+import { MemoryFiles } from './memory-files'
+import { MemoryTexts } from '../../tools/desk/memory'
+import { Runtime } from '@vario/services/data/runtime'
+import type { Stores } from '@vario/types/runtime'
 import type { Fix, SampleFeed } from '@vario/types/samples'
 
 const emitter = () => {
@@ -96,13 +101,12 @@ class FakeAudioContext {
 export const installFakePhone = () => {
     const { AppState, Platform } = require('react-native')
     Object.defineProperties(Platform, {
-        OS: { value: phoneState.platform },
+        OS: { get: () => phoneState.platform },
         Version: { value: 36 },
     })
     Object.defineProperty(AppState, 'currentState', {
         get: () => phoneState.appState,
     })
-    appStateChanges.clear()
     AppState.addEventListener = (_name: string, listener: () => void) =>
         appStateChanges(listener)
     jest.doMock('@vario/specs/NativeFlightSensors', () => ({
@@ -158,6 +162,19 @@ export const installFakePhone = () => {
         default: 'WebView',
         WebView: 'WebView',
     }))
+}
+
+/** A new run of the phone app's runtime, on its real devices over the fake native side. Give it the stores of an earlier run to follow a kill. */
+export const newRun = (kept: Partial<Stores> = {}): Runtime => {
+    const { devices, stores } = require('@vario/services/data/instance').runtime
+    appStateChanges.clear()
+    return new Runtime(devices, {
+        ...stores,
+        files: new MemoryFiles(),
+        settings: new MemoryTexts(),
+        ground: new ElevationStore(),
+        ...kept,
+    })
 }
 
 const BATCH_S = 0.02

@@ -1,13 +1,9 @@
-import LiveTrackingScreen from '@vario/screens/settings/LiveTrackingScreen'
 import { PaperProvider } from 'react-native-paper'
 import { Provider } from 'react-redux'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { Share } from 'react-native'
-import { appStore } from '@vario/store'
-import { liveSession } from '@vario/services/data/live/tracking'
+import { installFakePhone } from '../../support/fake-phone'
 import { postBatch } from '@vario/services/network/live'
-import { queryClient } from '@vario/store/query-client'
-import { startLiveTracking } from '@vario/services/data/live/start'
 import { render, screen, userEvent } from '@testing-library/react-native'
 
 jest.mock('@vario/services/network/live', () => ({
@@ -15,6 +11,13 @@ jest.mock('@vario/services/network/live', () => ({
 }))
 jest.mock('@vario/components/molecules/common/UnsavedGuard', () => () => null)
 jest.mock('@vario/components/atoms/SnackbarHost', () => () => null)
+installFakePhone()
+const LiveTrackingScreen =
+    require('@vario/screens/settings/LiveTrackingScreen').default
+const { appStore } = require('@vario/store')
+const { queryClient } = require('@vario/store/query-client')
+const { readingsArrived } = require('@vario/store/slices/readings')
+const { runtime } = require('@vario/services/data/instance')
 jest.useFakeTimers()
 
 // The long limit is for a first run, which compiles React Native as it renders.
@@ -22,7 +25,10 @@ it('on a phone, needs a server first, then claims the code as it is shared', asy
     const share = jest
         .spyOn(Share, 'share')
         .mockResolvedValue({ action: 'sharedAction' })
-    await startLiveTracking()
+    await (
+        await runtime.start()
+    ).started
+    appStore.dispatch(readingsArrived(['live']))
     render(
         <Provider store={appStore}>
             <QueryClientProvider client={queryClient}>
@@ -41,7 +47,7 @@ it('on a phone, needs a server first, then claims the code as it is shared', asy
     await user.paste(screen.getByLabelText('Server address'), 'track.test')
     await user.press(screen.getByLabelText('Save'))
     await user.press(screen.getByLabelText('Share'))
-    const { shareCode } = liveSession.get()
+    const { shareCode } = runtime.live.readings.session.get()
     expect(share).toHaveBeenCalledWith({
         message: expect.stringContaining(
             `${shareCode}\nServer: https://track.test`,

@@ -1,5 +1,6 @@
-import { startCrashReports } from '@vario/services/device/crashlytics'
-import { reportError, setCrashReporter } from '@vario/services/core/faults'
+import { Phone } from '../../support/phone'
+import { openCrashReports } from '@vario/services/device/crashlytics'
+import { reportError, setFaultSink } from '@vario/services/core/faults'
 
 const mockFirebase = {
     linked: false,
@@ -39,7 +40,7 @@ it.each([
     undefined,
 ])('reports no position, name or file content (%#)', thrown => {
     const record = jest.fn()
-    setCrashReporter({ record })
+    setFaultSink(record)
     reportError(thrown)
     const [[report]] = record.mock.calls
     expect(textOf(report)).not.toMatch(/Anna|46\.68|B1101/)
@@ -57,15 +58,15 @@ it('uses Crashlytics only where the build has Firebase, and strips crashes too',
     }
     Object.assign(globalThis, { ErrorUtils, __DEV__: false })
 
-    await startCrashReports()
+    expect(await openCrashReports()).toBeNull()
     mockFirebase.linked = true
-    await startCrashReports()
-    reportError(new Error(LINE))
-    expect(mockFirebase.recordError).not.toHaveBeenCalled()
+    expect(await openCrashReports()).toBeNull()
 
     mockFirebase.apps = ['default']
-    await startCrashReports()
+    const app = await new Phone().launch({ openCrashReports })
     reportError(new Error(LINE))
+    await app.idle()
+    await new Promise(setImmediate)
     ErrorUtils.setGlobalHandler.mock.calls[0][0](new Error(LINE), true)
     expect(mockFirebase.recordError).toHaveBeenCalledWith(
         'crashlytics',

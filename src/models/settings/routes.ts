@@ -1,5 +1,5 @@
-import type { Route } from '@vario/types/aero'
 import { z } from 'zod'
+import { type Route, WAYPOINT_KINDS } from '@vario/types/aero'
 import { joinById, setting } from './spec'
 
 export const waypointNavigation = setting({
@@ -28,6 +28,8 @@ export const routes = setting<Route[]>({
                     lon: z.number(),
                     elevM: z.number().nullable(),
                     description: z.string(),
+                    kind: z.enum(WAYPOINT_KINDS).optional(),
+                    radiusM: z.number().optional(),
                 }),
             ),
         }),

@@ -61,7 +61,7 @@ export class Runtime implements Base {
     readonly live
     readonly externalVario
     readonly readiness
-    private readonly units: readonly Unit[]
+    readonly units: readonly Unit[]
 
     constructor(
         readonly devices: Devices,

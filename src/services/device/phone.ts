@@ -57,7 +57,7 @@ export const phone: Phone = {
             motionDenied: !motionAllowed,
         }
     },
-    askPermissions: Platform.OS === 'ios' ? askOnIos : askOnAndroid,
+    askPermissions: () => (Platform.OS === 'ios' ? askOnIos() : askOnAndroid()),
     openSystemSettings: () => openSettings('application'),
     describe: () => ({
         appVersion: `${DeviceInfo.getVersion()} (${DeviceInfo.getBuildNumber()})`,

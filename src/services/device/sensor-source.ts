@@ -4,13 +4,11 @@ import { batchReader } from './sample-batches'
 import { fixReader } from './receiver-fixes'
 import { AppRegistry, type EventSubscription, Platform } from 'react-native'
 
-const platform = Platform.OS === 'ios' ? 'ios' : 'android'
-
 let subscriptions: EventSubscription[] = []
 let endServiceTask = (): void => {}
 
 // Android's FlightService runs this task, and JS timers keep firing for as long as it is unfinished.
-if (platform === 'android') {
+if (Platform.OS === 'android') {
     AppRegistry.registerHeadlessTask(
         'FlightService',
         () => () => new Promise(resolve => (endServiceTask = resolve)),
@@ -22,7 +20,10 @@ const unsubscribe = (): void =>
 
 export const sensorSource: SensorSource = {
     start: async (sink, onSwitchOff) => {
-        const readBatch = batchReader(platform, sink)
+        const readBatch = batchReader(
+            Platform.OS === 'ios' ? 'ios' : 'android',
+            sink,
+        )
         const readFix = fixReader(sink)
         let nowS: number | null = null
 

@@ -1,25 +1,28 @@
-import LogButton from '@vario/components/organisms/cockpit/LogButton'
 import { PaperProvider } from 'react-native-paper'
 import { Provider } from 'react-redux'
 import { QueryClientProvider } from '@tanstack/react-query'
-import { appStore } from '@vario/store'
-import { locationAllowed } from '@vario/services/data/status'
-import { phone } from '@vario/services/device/phone'
-import { queryClient } from '@vario/store/query-client'
-import { startLogging } from '@vario/services/data/logbook/logging'
+import { installFakePhone } from '../../../support/fake-phone'
 import { render, screen, userEvent } from '@testing-library/react-native'
 
-jest.mock('@vario/services/data/logbook/logging', () => ({
-    startLogging: jest.fn(),
-}))
-jest.mock('@vario/services/device/phone', () => ({
-    phone: { openSystemSettings: jest.fn() },
-}))
+installFakePhone()
+const LogButton =
+    require('@vario/components/organisms/cockpit/LogButton').default
+const { appStore } = require('@vario/store')
+const { queryClient } = require('@vario/store/query-client')
+const { readingsArrived } = require('@vario/store/slices/readings')
+const {
+    status,
+    logging,
+    devices: { phone },
+} = require('@vario/services/data/instance').runtime
+jest.spyOn(phone, 'openSystemSettings')
+jest.spyOn(logging, 'startLog')
 jest.useFakeTimers()
 
 // The long limit is for a first run, which compiles React Native as it renders.
 it('without the location permission, explains instead of starting, and leads to the phone’s settings', async () => {
-    locationAllowed.set(false)
+    status.locationAllowed.set(false)
+    appStore.dispatch(readingsArrived(['flight']))
     render(
         <Provider store={appStore}>
             <QueryClientProvider client={queryClient}>
@@ -34,5 +37,5 @@ it('without the location permission, explains instead of starting, and leads to 
     expect(screen.getByText(/needs your precise location/)).toBeTruthy()
     await user.press(screen.getByLabelText('Open settings'))
     expect(phone.openSystemSettings).toHaveBeenCalled()
-    expect(startLogging).not.toHaveBeenCalled()
+    expect(logging.startLog).not.toHaveBeenCalled()
 }, 180_000)

@@ -233,7 +233,7 @@ describe('the flight book', () => {
         const { phone, flights } = await filledBook()
         const read = jest.spyOn(phone.files, 'read')
         expect(await listFlights((await phone.launch()).book)).toEqual(flights)
-        expect(read).not.toHaveBeenCalled()
+        expect(read.mock.calls).toEqual([['faults.json']])
     })
 
     const sql = (phone: Phone, text: string) =>

@@ -91,6 +91,49 @@ it('says so when a stored file is damaged, and loads the others', async () => {
     ]).toEqual([[expect.stringContaining('alps.txt')], 4])
 })
 
+it.each<[string, (text: string) => string, string]>([
+    ['a byte short', text => text.slice(0, -1), 'alps.txt'],
+    ['empty', () => '', 'Recovered airspace'],
+    ['garbage', () => '\0\x07{]', 'Recovered airspace'],
+])(
+    'keeps the airspace when the list of imports is %s',
+    async (_name, damage, name) => {
+        await (await launch()).dataFiles.add(fileOf(OPENAIR_SAMPLE, 'alps.txt'))
+        const key = 'setting/importedFiles'
+        await phone.settings.setItem(
+            key,
+            damage(phone.settings.texts.get(key)!),
+        )
+        const app = await launch()
+        expect(app.bannerTexts()).toEqual([
+            expect.stringContaining('list of imported files'),
+        ])
+        await app.dataFiles.add(fileOf(CUP_SAMPLE))
+        const again = await launch()
+        expect(again.classes()).toEqual(['D', 'R'])
+        expect(again.settings.importedFiles.get()[1]).toMatchObject({
+            name,
+            count: 2,
+        })
+    },
+)
+
+it('sweeps nothing while the list of imports cannot be read, and loads once it can', async () => {
+    await (await launch()).dataFiles.add(fileOf(OPENAIR_SAMPLE))
+    const read = jest
+        .spyOn(phone.settings, 'getItem')
+        .mockRejectedValue(new Error('busy'))
+    const app = await launch()
+    await expect(app.dataFiles.add(fileOf(CUP_SAMPLE))).rejects.toThrow(
+        'could not be read',
+    )
+    read.mockRestore()
+    app.notices.act('settings unread')
+    await new Promise(setImmediate)
+    await app.dataFiles.add(fileOf(CUP_SAMPLE))
+    expect(app.classes()).toEqual(['D', 'R'])
+})
+
 it('reports parse failures without the name or content of the file', async () => {
     const app = await launch()
     await expect(
