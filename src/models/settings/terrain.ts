@@ -16,8 +16,12 @@ export const wing = setting<Wing>({
     initial: WING_PRESETS.paraglider,
 })
 
-/** A tile is written to the slot that is not in use, so a failed import leaves the old one whole. */
-const importedTileSchema = tileInfoSchema.extend({ slot: z.enum(['a', 'b']) })
+const importedTileSchema = tileInfoSchema.extend({
+    /** A tile is written to the slot that is not in use, so a failed import leaves the old one whole. */
+    slot: z.enum(['a', 'b']),
+    /** Of its pieces. Those of version 1 have no checksum. */
+    version: z.literal([1, 2]),
+})
 export type ImportedTile = z.infer<typeof importedTileSchema>
 
 export const terrainTiles = setting({
@@ -25,4 +29,7 @@ export const terrainTiles = setting({
     owner: 'phone',
     schema: z.array(importedTileSchema),
     initial: [],
+    migrations: [
+        tiles => (tiles as object[]).map(tile => ({ ...tile, version: 1 })),
+    ],
 })

@@ -1,11 +1,11 @@
 import Choice from '@vario/components/atoms/Choice'
+import FeedbackRow from '@vario/components/organisms/common/FeedbackRow'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
-import { useSendFeedback } from '@vario/hooks/cockpit-actions/use-send-feedback'
 import { useSilentUntilTakeoff } from '@vario/hooks/cockpit-actions/use-backup-mode'
 import {
     useAutoStart,
@@ -27,7 +27,6 @@ const SettingsMenuScreen: React.FC = () => {
     const [silent, setSilent] = useSilentUntilTakeoff()
     const [pilot] = usePilot()
     const units = useUnits()
-    const sendFeedback = useSendFeedback()
 
     return (
         <Page>
@@ -146,12 +145,7 @@ const SettingsMenuScreen: React.FC = () => {
                         .join(', ')}
                     onPress={() => navigate('Units')}
                 />
-                <ListRow
-                    icon="email"
-                    title="Send feedback"
-                    detail="A mail with the app version and device model"
-                    onPress={sendFeedback}
-                />
+                <FeedbackRow />
                 <ListRow
                     icon="information"
                     title="About"

@@ -86,10 +86,10 @@ describe('importing tiles', () => {
         await importTiles(app.elevation, [level(900, 3601)], () => {})
         expect((await groundHere())?.elevM).toBeCloseTo(900)
         expect((await groundHere())?.resolutionM).toBeCloseTo(31, 0)
-        expect(await disk.list('terrain/v1/N45E006-a')).toEqual([])
+        expect(await disk.list('terrain/v2/N45E006-a')).toEqual([])
         await deleteTile(app.elevation, 'N45E006')
         expect((await groundHere())?.certain).toBe(false)
-        expect(await disk.list('terrain/v1/N45E006-b')).toEqual([])
+        expect(await disk.list('terrain/v2/N45E006-b')).toEqual([])
     })
 
     it('keeps the old tile when the disk fills', async () => {
@@ -107,13 +107,21 @@ describe('importing tiles', () => {
         ])
         expect(app.settings.terrainTiles.get()).toEqual(before)
         expect((await groundHere())?.elevM).toBeCloseTo(700)
-        expect(await disk.list('terrain/v1/N45E006-b')).toEqual([])
+        expect(await disk.list('terrain/v2/N45E006-b')).toEqual([])
     })
 
-    it('treats a damaged block as coarse', async () => {
+    it('treats a block with one wrong bit as coarse, says so, and mends it on import', async () => {
         await importTiles(app.elevation, [level(700)], () => {})
-        await disk.write('terrain/v1/N45E006-a/45-0', new Uint8Array(10))
+        disk.peek('terrain/v2/N45E006-a/45-0')![5000] ^= 1
         expect((await groundHere())?.certain).toBe(false)
+        expect(app.bannerTexts()).toEqual([
+            expect.stringMatching(/^Damaged terrain.*N45E006/),
+        ])
+        await importTiles(app.elevation, [level(700)], () => {})
+        expect([(await groundHere())?.certain, app.bannerTexts()]).toEqual([
+            true,
+            [],
+        ])
     })
 })
 

@@ -35,6 +35,16 @@ export class GroundBelow implements Unit {
 
     start(): void {
         this.elevation.revision.watch(() => this.forget())
+        this.elevation.imported.damaged.watch(names => {
+            const id = 'terrain damaged'
+            if (names.length === 0) return this.base.notices.clear(id)
+            this.base.notices.raise({
+                id,
+                level: 'warning',
+                text: `Damaged terrain, so it is coarse in places: ${names.join(', ')}. Import it again.`,
+                actionLabel: 'OK',
+            })
+        })
         this.readings.missingTile.watch(name =>
             this.base.notices.setPreflight(
                 'terrain',

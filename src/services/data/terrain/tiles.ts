@@ -1,9 +1,9 @@
 import type { Elevation } from './elevation'
 import type { InputFile } from '@vario/types/files'
-import { describeTile } from '@vario/engine/terrain/tile-blocks'
 import { messageOf } from '@vario/utils/errors'
 import { runJob } from '@vario/services/core/jobs'
 import { type PackedTile, findTiles } from '@vario/formats/hgt/read'
+import { cutBlock, describeTile } from '@vario/engine/terrain/tile-blocks'
 
 export interface TileProgress {
     name: string
@@ -51,8 +51,10 @@ export const importTiles = async (
             )
             const info = await runJob(describeTile(tile))
             await elevation.imported
-                .save(tile, info, share =>
-                    advance(READ_SHARE + (1 - READ_SHARE) * share),
+                .save(
+                    info,
+                    index => new Uint8Array(cutBlock(tile, index).buffer),
+                    share => advance(READ_SHARE + (1 - READ_SHARE) * share),
                 )
                 .catch(error => {
                     throw new Error(
