@@ -114,6 +114,11 @@ const SETTINGS = {
     waypointNavigation: { enabled: true, activeRouteId: 'own' },
     wing: { kind: 'hangGlider', glideRatio: 12, trimKmh: 45, marginM: 120 },
 }
+/** Release 0.1.0's store has none of these. */
+const NEWER_SETTINGS = {
+    scoringRules: 'ffvl',
+}
+const ALL_SETTINGS = { ...SETTINGS, ...NEWER_SETTINGS }
 /** These are written by the imports. */
 const LISTS = ['importedFiles', 'terrainTiles']
 
@@ -157,8 +162,8 @@ const writeStore = async (): Promise<Uint8Array> => {
     const phone = new WholePhone()
     const app = await phone.launch()
     for (const [name, setting] of everySetting(app.settings))
-        if (name in SETTINGS)
-            await setting.set(SETTINGS[name as keyof typeof SETTINGS])
+        if (name in ALL_SETTINGS)
+            await setting.set(ALL_SETTINGS[name as keyof typeof ALL_SETTINGS])
     await saveKeys(phone.secrets, KEYS)
     await app.dataFiles.add(
         namedFile('valley.txt', `${OPENAIR_SAMPLE}\nAC D\nAN Broken\n`),
@@ -193,7 +198,10 @@ const writeStore = async (): Promise<Uint8Array> => {
     return phone.pack()
 }
 
-const expectToOpenWhole = async (store: Uint8Array) => {
+const expectToOpenWhole = async (
+    store: Uint8Array,
+    settings: object = ALL_SETTINGS,
+) => {
     const phone = new WholePhone()
     await phone.unpack(store)
     const app = await phone.launch()
@@ -204,7 +212,7 @@ const expectToOpenWhole = async (store: Uint8Array) => {
                 each.get(),
             ]),
         ),
-    ).toMatchObject(SETTINGS)
+    ).toMatchObject(settings)
     expect(await readKeys(phone.secrets)).toEqual(KEYS)
 
     const flights = await listFlights(app.book)
@@ -229,6 +237,8 @@ const expectToOpenWhole = async (store: Uint8Array) => {
         flights[1].openKm,
         flights[1].durationS + 1,
     ])
+    expect(score?.routes[score.best!]?.worth).toBe(score?.points)
+    expect(score?.points).toBeGreaterThan(2)
     expect(strFromU8(phone.files.peek(flights[1].kmlPath!)!)).toContain(
         '<gx:Track>',
     )
@@ -283,7 +293,10 @@ describe('a whole store', () => {
     )
 
     it.each(readdirSync(FOLDER))('opens as release %s left it', name =>
-        expectToOpenWhole(readFileSync(`${FOLDER}/${name}`)),
+        expectToOpenWhole(
+            readFileSync(`${FOLDER}/${name}`),
+            name === '0.1.0.zip' ? SETTINGS : ALL_SETTINGS,
+        ),
     )
 
     it('opens as today’s code writes it', async () => {
@@ -296,7 +309,7 @@ describe('a whole store', () => {
     it('holds every setting that the app has', () => {
         const names = Object.keys(SPECS)
         expect(names.sort()).toEqual(
-            [...Object.keys(SETTINGS), ...LISTS].sort(),
+            [...Object.keys(ALL_SETTINGS), ...LISTS].sort(),
         )
     })
 })

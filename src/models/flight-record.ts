@@ -1,6 +1,6 @@
 import type { FlightSummary } from '@vario/types/book'
-import type { Score } from '@vario/types/score'
 import { blankSummary } from '@vario/engine/book/summary'
+import { storedScoreSchema } from './stored-score'
 import { z } from 'zod'
 import { originOf, startTOf } from './flight-id'
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js'
@@ -42,11 +42,7 @@ const recordSchema = z.object({
     // The rest is worked out from the IGC file, and kept only to save time.
     stage: z.enum(['unread', 'provisional', 'exact']),
     summary: summarySchema,
-    score: z
-        .custom<Score>(
-            value => typeof value === 'object' && !!value && 'routes' in value,
-        )
-        .nullable(),
+    score: storedScoreSchema.nullable(),
     hasKml: z.boolean(),
 })
 

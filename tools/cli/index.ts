@@ -1,6 +1,7 @@
-import { Command } from 'commander'
 import { messageOf } from '@vario/utils/errors'
 import { version } from '../../package.json'
+import { Command, Option } from 'commander'
+import { RULE_SET_IDS, XCONTEST } from '@vario/engine/scoring/rules'
 
 // Each command is loaded only when it is called, which keeps start-up short.
 const program = new Command('vario')
@@ -13,6 +14,11 @@ program
     .description('print the distances of IGC files, a JSON line each')
     .argument('<files...>', 'IGC files')
     .option('--whole', 'score every valid fix, not only the airborne part')
+    .addOption(
+        new Option('--rules <name>', 'the rule set that gives "points"')
+            .choices(RULE_SET_IDS)
+            .default(XCONTEST.id),
+    )
     .action(async (files, options) =>
         (await import('./commands/score')).score(files, options),
     )

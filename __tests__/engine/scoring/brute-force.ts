@@ -41,15 +41,30 @@ export const bruteForcePaths = (fixes: FixColumns) => {
     }
 }
 
+/** Each league's rules, as it words them: a triangle's distance and its points per km. */
+const LEAGUES = {
+    xcontest: (perimeter: number, gap: number, isFai: boolean) => [
+        gap <= 0.2 * perimeter ? perimeter - gap : 0,
+        1.2 + (isFai ? 0.2 : 0) + (gap <= 0.05 * perimeter ? 0.2 : 0),
+    ],
+    ffvl: (perimeter: number, gap: number, isFai: boolean) => [
+        gap <= 3 ? perimeter : gap <= 0.05 * perimeter ? perimeter - gap : 0,
+        isFai ? 1.4 : 1.2,
+    ],
+}
+
 /** Every definition, by trying every triangle. It shares nothing with the solver. */
-export const bruteForce = (fixes: FixColumns) => {
+export const bruteForce = (
+    fixes: FixColumns,
+    league: keyof typeof LEAGUES = 'xcontest',
+) => {
     const km = kmTable(fixes)
     const paths = bruteForcePaths(fixes)
     const best = {
         ...paths,
         freeTriangleKm: 0,
         faiTriangleKm: 0,
-        xcontestPoints: paths.threeTpKm,
+        points: paths.threeTpKm,
     }
     const gaps = km.map(() => Infinity)
     for (let a = 0; a < km.length; a++) {
@@ -60,27 +75,20 @@ export const bruteForce = (fixes: FixColumns) => {
                 km[a][c],
             ))
             for (let b = a + 1; b < c; b++) {
+                // Standing still makes no second turnpoint.
+                if (km[a][b] === 0 || km[b][c] === 0) continue
                 const perimeter = km[a][b] + km[b][c] + km[c][a]
-                if (gap > 0.2 * perimeter) continue
                 const isFai =
                     Math.min(km[a][b], km[b][c], km[c][a]) >= 0.28 * perimeter
-                const multiplier =
-                    1.2 +
-                    (isFai ? 0.2 : 0) +
-                    (gap <= 0.05 * perimeter ? 0.2 : 0)
-                best.freeTriangleKm = Math.max(
-                    best.freeTriangleKm,
-                    perimeter - gap,
+                const [distance, multiplier] = LEAGUES[league](
+                    perimeter,
+                    gap,
+                    isFai,
                 )
+                best.freeTriangleKm = Math.max(best.freeTriangleKm, distance)
                 if (isFai)
-                    best.faiTriangleKm = Math.max(
-                        best.faiTriangleKm,
-                        perimeter - gap,
-                    )
-                best.xcontestPoints = Math.max(
-                    best.xcontestPoints,
-                    multiplier * (perimeter - gap),
-                )
+                    best.faiTriangleKm = Math.max(best.faiTriangleKm, distance)
+                best.points = Math.max(best.points, multiplier * distance)
             }
         }
     }

@@ -5,6 +5,7 @@ import { finishJob } from '@vario/engine/job'
 import { fixesOf } from '../../../fixtures/scoring/corpus'
 import { fly } from '../../../fixtures/scoring/fly'
 import { wanderings } from './wanderings'
+import { FFVL, XCONTEST } from '@vario/engine/scoring/rules'
 import { type LiveError, liveError } from '../../../fixtures/scoring/live-error'
 import {
     TIE_FIGURES,
@@ -20,14 +21,17 @@ const expectInBounds = ({ ofAllowance, excessM }: LiveError): void => {
 }
 
 describe('LiveScorer', () => {
-    it('stays just under the exact score at every update', () => {
-        fc.assert(
-            fc.property(wanderings(150, [100, 1000, 20_000]), fixes =>
-                expectInBounds(liveError(fixes, 1)),
-            ),
-            { seed: 5, numRuns: 80 },
-        )
-    })
+    it.each([XCONTEST, FFVL])(
+        "stays just under $name's exact score at every update",
+        rules => {
+            fc.assert(
+                fc.property(wanderings(150, [100, 1000, 20_000]), fixes =>
+                    expectInBounds(liveError(fixes, 1, rules)),
+                ),
+                { seed: 5, numRuns: 80 },
+            )
+        },
+    )
 
     it.each(Object.entries(TIE_FIGURES))(
         'keeps an update cheap after an hour of %s',

@@ -1,4 +1,4 @@
-import type { FixColumns } from '@vario/types/score'
+import { FFVL } from '@vario/engine/scoring/rules'
 import { bruteForce } from './brute-force'
 import { describeWithData } from '../../support/shared-data'
 import { distanceM } from '@vario/engine/geo/sphere'
@@ -10,6 +10,7 @@ import {
     expectedScores,
     fixesOf,
 } from '../../../fixtures/scoring/corpus'
+import type { FixColumns, RuleSet } from '@vario/types/score'
 import {
     TIE_FIGURES,
     drawFigure,
@@ -18,7 +19,8 @@ import {
 } from '../../../fixtures/scoring/drawn-tracks'
 import { estimateScore, scoreFlight } from '@vario/engine/scoring/solve'
 
-const scored = (fixes: FixColumns) => finishJob(scoreFlight(fixes))
+const scored = (fixes: FixColumns, rules?: RuleSet) =>
+    finishJob(scoreFlight(fixes, rules))
 
 /** Each figure to 5 cm. */
 const near = (figures: Record<string, number>) =>
@@ -39,6 +41,38 @@ describe('scoreFlight', () => {
         )
     })
 
+    it("agrees with brute force under FFVL's rules, either side of their 3 km and 60 km", () => {
+        fc.assert(
+            fc.property(wanderings(70, [100, 1500, 6000, 20_000]), fixes => {
+                expect(scored(fixes, FFVL)).toMatchObject(
+                    near(bruteForce(fixes, 'ffvl')),
+                )
+            }),
+            { seed: 5, numRuns: 600 },
+        )
+    })
+
+    it.each([
+        { sideM: 10_000, gapM: 2990, points: 42 },
+        { sideM: 30_000, gapM: 2990, points: 126 },
+        { sideM: 30_000, gapM: 4000, points: 120.4 },
+    ])(
+        'gives $points FFVL points for three sides of $sideM m with a gap of $gapM m',
+        ({ sideM, gapM, points }) => {
+            const { t, lat, lon } = drawTrack([
+                [0, 0],
+                [sideM, 0],
+                [sideM / 2, sideM * 0.866],
+                [gapM / 2, gapM * 0.866],
+            ])
+            expect(scored({ t, lat, lon }, FFVL)).toMatchObject({
+                rules: 'ffvl',
+                best: 'faiTriangle',
+                points: expect.closeTo(points, 1),
+            })
+        },
+    )
+
     it('agrees with brute force on tracks of 0 to 3 fixes', () => {
         fc.assert(
             fc.property(wanderings(3, [300]), fixes => {
@@ -49,7 +83,7 @@ describe('scoreFlight', () => {
         expect(scored(drawTrack([]))).toMatchObject({
             best: null,
             triangleType: 'none',
-            xcontestPoints: 0,
+            points: 0,
         })
     })
 
@@ -179,7 +213,7 @@ describeWithData('scoring real flights', () => {
         expect(published).toHaveLength(10)
         for (const { file, points } of published)
             expect(
-                Math.abs(scored(fixesOf(file)).xcontestPoints - points),
+                Math.abs(scored(fixesOf(file)).points - points),
             ).toBeLessThan(0.02)
     })
 })

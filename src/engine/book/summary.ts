@@ -6,6 +6,7 @@ import type { Job } from '@vario/engine/job'
 import type { Score } from '@vario/types/score'
 import type { Track } from '@vario/types/flight'
 import { measureFlight } from '@vario/engine/analysis/statistics'
+import { scoredRoute } from '@vario/engine/scoring/score-of'
 import { thumbnailOf } from './thumbnail'
 
 /** For a log that has not been read yet, or holds no fix. */
@@ -44,26 +45,14 @@ export const scoreSummary = (
     | 'scoredAs'
     | 'xcontestPoints'
 > => {
-    const {
-        best,
-        openKm,
-        threeTpKm,
-        triangleKm,
-        triangleType,
-        xcontestPoints,
-    } = score
-    const route = best && score.routes[best]
+    const { openKm, threeTpKm, triangleKm, triangleType } = score
     return {
         openKm,
         threeTpKm,
         triangleKm,
         triangleType,
-        xcontestPoints,
-        scoredKm: route?.distanceKm ?? 0,
-        scoredAs:
-            route?.closing && triangleType !== 'none'
-                ? triangleType
-                : 'threeTp',
+        xcontestPoints: score.points,
+        ...scoredRoute(score),
     }
 }
 

@@ -1,30 +1,19 @@
 import type { LatLon } from '@vario/types/geo'
-import { CLOSING_SHARE, TIGHT_CLOSING_SHARE, triangleMultiplier } from './rules'
-import type {
-    ClosingAdvice,
-    ClosingGoal,
-    ClosingStage,
-    Prospect,
-} from '@vario/types/score'
+import type { ClosingAdvice, ClosingGoal, Prospect } from '@vario/types/score'
+import { RULE_SETS, closingCircles, trianglePoints } from './rules'
 import { bearingDeg, distanceM } from '@vario/engine/geo/sphere'
 
 /** A thermal on the edge of a closing circle must not sound at every turn. */
 const REARM_KM = 0.3
-
-const STAGES: readonly ClosingStage[] = ['open', 'closed', 'tight']
-
-/** How many of the two limits a gap is within. */
-const limitsMet = (gapKm: number, perimeterKm: number): number =>
-    [CLOSING_SHARE, TIGHT_CLOSING_SHARE].filter(
-        share => gapKm <= share * perimeterKm,
-    ).length
+/** On the very edge of a circle, rounding would decide its points. */
+const INSIDE_KM = 1e-6
 
 /** Follows the pilot towards the closing, fix by fix, between the scorer's updates. */
 export class ClosingGuide {
     private prospect: Prospect | null = null
     private gapKm = Infinity
-    /** Starts at the top, so that what was closed before we looked is not announced. */
-    private announced = STAGES.length - 1
+    /** The circles still to be announced. None at first, so that what was closed before we looked is not. */
+    private unannounced = 0
 
     aimAt(prospect: Prospect | null): void {
         const isSame = prospect?.perimeterKm === this.prospect?.perimeterKm
@@ -35,39 +24,46 @@ export class ClosingGuide {
         this.prospect = prospect
     }
 
-    /** `justClosed` is true once for each limit that the pilot reaches. */
+    /** `justClosed` is true once for each circle that the pilot reaches. */
     follow(
         position: LatLon,
     ): { advice: ClosingAdvice; justClosed: boolean } | null {
         if (!this.prospect) return null
-        const { closeAt, isFai, perimeterKm } = this.prospect
+        const { closeAt, faiTurn, isFai, perimeterKm } = this.prospect
+        const rules = RULE_SETS[this.prospect.rules]
         const awayKm = distanceM(position, closeAt) / 1000
         const gapKm = (this.gapKm = Math.min(this.gapKm, awayKm))
+        const circles = closingCircles(rules, perimeterKm)
 
-        const met = limitsMet(gapKm, perimeterKm)
-        const justClosed = met > this.announced
-        const nearlyMet = limitsMet(gapKm - REARM_KM, perimeterKm)
-        this.announced = Math.min(Math.max(this.announced, met), nearlyMet)
+        const outside = (km: number): number =>
+            circles.filter(({ radiusKm }) => km > radiusKm).length
+        const justClosed = outside(gapKm) < this.unannounced
+        this.unannounced = Math.max(
+            Math.min(this.unannounced, outside(gapKm)),
+            outside(gapKm - REARM_KM),
+        )
 
-        const goal = (share: number, isTight: boolean): ClosingGoal => {
-            const limitKm = share * perimeterKm
-            return {
-                limitKm,
-                toGoKm: gapKm <= limitKm ? 0 : awayKm - limitKm,
-                xcontestPoints:
-                    (perimeterKm - Math.min(gapKm, limitKm)) *
-                    triangleMultiplier(isFai, isTight || met === 2),
-            }
-        }
+        const pointsAt = (km: number): number =>
+            trianglePoints(rules, isFai, 1000 * perimeterKm, 1000 * km)
+        const goals = circles.map((circle): ClosingGoal => ({
+            ...circle,
+            toGoKm: gapKm <= circle.radiusKm ? 0 : awayKm - circle.radiusKm,
+            points: pointsAt(Math.min(gapKm, circle.radiusKm - INSIDE_KM)),
+        }))
         const advice = {
-            stage: STAGES[met],
             isFai,
             perimeterKm,
             gapKm,
             bearingDeg: bearingDeg(position, closeAt),
-            closed: goal(CLOSING_SHARE, false),
-            tight: goal(TIGHT_CLOSING_SHARE, true),
-            fullPoints: perimeterKm * triangleMultiplier(isFai, true),
+            goals,
+            next: goals.find(({ toGoKm }) => toGoKm > 0) ?? null,
+            points: pointsAt(gapKm),
+            fullPoints: pointsAt(0),
+            toFai: faiTurn && {
+                toGoKm: distanceM(position, faiTurn.at) / 1000,
+                bearingDeg: bearingDeg(position, faiTurn.at),
+                points: faiTurn.points,
+            },
         }
         return { advice, justClosed }
     }

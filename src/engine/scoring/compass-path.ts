@@ -65,21 +65,34 @@ export class CompassPath {
         return { fixes, metres: this.longest?.metres ?? 0 }
     }
 
+    /** The length that the path would have after some later fixes, which are not taken in. */
+    metresAfter(fixes: readonly number[]): number {
+        const roses = this.roses.map(({ ways, leadsM }) => ({
+            ways: ways.slice(),
+            leadsM: leadsM.slice(),
+        }))
+        return Math.max(
+            this.longest?.metres ?? 0,
+            ...fixes.map(fix => this.longestTo(fix, roses).metres),
+        )
+    }
+
     /** Takes in the fixes from `first` to `last`, which follow all earlier ones. */
     *add(first: number, last: number): Job<void> {
         for (let fix = first; fix <= last; fix++) {
-            this.project(fix)
-            const isBarred = this.isFromTakeOff && fix > 0
-            let way: Way = {
-                fix,
-                metres: isBarred ? -Infinity : 0,
-                before: null,
-            }
-            for (const rose of this.roses) way = this.goOn(rose, way)
+            const way = this.longestTo(fix, this.roses)
             if (!this.longest || way.metres > this.longest.metres)
                 this.longest = way
             if (this.space.pace.spend(2 * this.alongM.length)) yield
         }
+    }
+
+    private longestTo(fix: number, roses: readonly Rose[]): Way {
+        this.project(fix)
+        const isBarred = this.isFromTakeOff && fix > 0
+        let way: Way = { fix, metres: isBarred ? -Infinity : 0, before: null }
+        for (const rose of roses) way = this.goOn(rose, way)
+        return way
     }
 
     /** Each direction leads to a point a quarter of the earth from take-off, so that distances towards it are true. */

@@ -75,6 +75,13 @@ export class FixSpace {
         }
     }
 
+    /** Returns a way to forget the fixes that are taken in from now on. The columns must lose their rows too. */
+    mark(): () => void {
+        const { count, farthest, farthestSquare, arcGrowth, rowsRead } = this
+        const kept = { count, farthest, farthestSquare, arcGrowth, rowsRead }
+        return () => void Object.assign(this, kept)
+    }
+
     metres(from: number, to: number): number {
         return arcOver(this.chord(from, to))
     }

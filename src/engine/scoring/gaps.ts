@@ -10,6 +10,10 @@ const KEY_BASE = 2 ** 24
 /** Lengths that differ by less than this differ by rounding. */
 const ROUNDING_M = 1e-6
 
+/** A search through more pairs than this is dear. So many of the latest are kept. */
+const DEAR_PAIRS = 40
+const DEAR_LIMIT = 16
+
 /** Two fixes that close a triangle. */
 export class Gap {
     /** Where a search starts: it closes no triangle, and takes nothing off one. */
@@ -23,9 +27,20 @@ export class Gap {
         readonly leastM: number,
     ) {}
 
+    get isExact(): boolean {
+        return this.metres - this.leastM <= 2 * ROUNDING_M
+    }
+
     closes(firstTurnpoint: number, thirdTurnpoint: number): boolean {
         return this.start <= firstTurnpoint && this.finish >= thirdTurnpoint
     }
+}
+
+/** A question, with its answer. */
+interface Finding {
+    until: number
+    since: number
+    gap: Gap
 }
 
 /**
@@ -37,6 +52,9 @@ export class GapFinder {
     answer = Gap.NONE
 
     private readonly answers = new Map<number, Gap>()
+    /** Where a flight comes back to where it soared, the same gap answers many questions, and is dear to prove. */
+    private readonly dear: Finding[] = []
+    private pairs = 0
     /** The pairs still to look at, with the least chord between them. */
     private readonly starts: Cluster[]
     private readonly finishes: Cluster[]
@@ -46,7 +64,6 @@ export class GapFinder {
 
     private until = 0
     private since = 0
-    private toleranceM = NaN
     private limitM = NaN
     private start = 0
     private finish = 0
@@ -63,40 +80,43 @@ export class GapFinder {
     }
 
     *find(until: number, since: number): Job<Gap> {
-        this.ask(until, since, 0, ROUNDING_M, Infinity)
+        this.ask(until, since, 0, Infinity)
         while (!this.advance()) yield* this.unblock()
         return this.answer
     }
 
-    /** The gap is at least `leastM`. It need be known only to `toleranceM`, or to be over `limitM`. */
-    ask(
-        until: number,
-        since: number,
-        leastM: number,
-        toleranceM: number,
-        limitM: number,
-    ): void {
-        const { space } = this
+    /** The gap is at least `leastM`. Over `limitM`, it need not be known exactly. */
+    ask(until: number, since: number, leastM: number, limitM: number): void {
+        const { dear, space } = this
         this.waiting = 0
         if (until >= since) {
             this.answer = new Gap(since, since, 0, 0)
             return
         }
-        const old = this.answers.get(until * KEY_BASE + since)
-        this.start = old ? old.start : until
-        this.finish = old ? old.finish : since
-        this.shortestM = space.chord(this.start, this.finish)
-        const metres = arcOver(this.shortestM)
-        const knownM = old && old.leastM > leastM ? old.leastM : leastM
-        this.answer = new Gap(this.start, this.finish, metres, knownM)
-        if (metres - knownM <= toleranceM || knownM > limitM) return
+        let best = this.answers.get(until * KEY_BASE + since)
+        let knownM = best && best.leastM > leastM ? best.leastM : leastM
+        for (let at = dear.length - 1; at >= 0; at--) {
+            const { until: last, since: first, gap } = dear[at]
+            if (last >= until && first <= since && gap.leastM > knownM)
+                knownM = gap.leastM
+            if (gap.start > until || gap.finish < since) continue
+            if (!best || gap.metres < best.metres) best = gap
+        }
+        const directM = space.metres(until, since)
+        this.answer =
+            best && best.metres < directM
+                ? new Gap(best.start, best.finish, best.metres, knownM)
+                : new Gap(until, since, directM, knownM)
+        if (this.answer.isExact || knownM > limitM) return
 
+        this.start = this.answer.start
+        this.finish = this.answer.finish
+        this.shortestM = space.chord(this.start, this.finish)
         this.until = until
         this.since = since
-        // Finer than asked, so that the answer also serves the branches that inherit it.
-        this.toleranceM = toleranceM / 2
         this.limitM = limitM
         this.passedM = Infinity
+        this.pairs = 0
         this.push(this.root, this.root, 0)
     }
 
@@ -118,6 +138,7 @@ export class GapFinder {
             if (!isSpot && !low) this.unsplit = wider
             if (this.unsplit || space.pace.spend(6)) return false
             this.waiting = top
+            this.pairs++
             this.tryPair(start, finish)
             if (isSpot || !low || !high) continue
 
@@ -151,7 +172,7 @@ export class GapFinder {
     }
 
     private passesOver(chordM: number): boolean {
-        if (chordM < this.shortestM - this.toleranceM && chordM <= this.limitM)
+        if (chordM < this.shortestM - ROUNDING_M && chordM <= this.limitM)
             return false
         if (chordM < this.passedM) this.passedM = chordM
         return true
@@ -177,14 +198,17 @@ export class GapFinder {
     }
 
     private conclude(): void {
+        const { answers, dear, until, since } = this
         const leastM = arcOver(Math.min(this.passedM, this.shortestM))
-        this.answer = new Gap(
+        const gap = (this.answer = new Gap(
             this.start,
             this.finish,
             arcOver(this.shortestM),
             Math.max(this.answer.leastM, leastM),
-        )
-        if (this.answers.size >= ANSWER_LIMIT) this.answers.clear()
-        this.answers.set(this.until * KEY_BASE + this.since, this.answer)
+        ))
+        if (answers.size >= ANSWER_LIMIT) answers.clear()
+        answers.set(until * KEY_BASE + since, gap)
+        if (this.pairs > DEAR_PAIRS) dear.push({ until, since, gap })
+        if (dear.length > DEAR_LIMIT) dear.shift()
     }
 }

@@ -1,21 +1,24 @@
 import type { FixSpace } from './fix-space'
 import type { Paths } from './longest-path'
 import type { Triangle } from './triangle-search'
+import type { Triangles } from './triangle-optimiser'
+import { triangleMultiplier } from './rules'
 import type {
     PathKind,
     RouteKind,
+    RuleSet,
     Score,
     ScoreFigures,
     ScoredRoute,
     TriangleKind,
 } from '@vario/types/score'
-import { type Triangles, multiplierOf } from './triangle-optimiser'
 
 const legsKmOf = (space: FixSpace, fixes: readonly number[]): number[] =>
     fixes.slice(1).map((fix, at) => space.metres(fixes[at], fix) / 1000)
 
 const pathRoute = (
     space: FixSpace,
+    rules: RuleSet,
     kind: PathKind,
     stops: readonly number[],
 ): ScoredRoute | null => {
@@ -30,19 +33,20 @@ const pathRoute = (
         closing: null,
         isFai: false,
         distanceKm,
-        multiplier: 1,
-        xcontestPoints: kind === 'threeTp' ? distanceKm : null,
+        multiplier: rules.path,
+        worth: kind === 'threeTp' ? distanceKm * rules.path : null,
     }
 }
 
 const triangleRoute = (
     space: FixSpace,
+    rules: RuleSet,
     kind: TriangleKind,
     triangle: Triangle | null,
 ): ScoredRoute | null => {
     if (!triangle) return null
-    const { fixes, gap, isFai, metres } = triangle
-    const multiplier = multiplierOf(triangle)
+    const { fixes, gap, isFai, perimeterM, metres } = triangle
+    const multiplier = triangleMultiplier(rules, isFai, perimeterM, gap.metres)
     return {
         kind,
         points: fixes.map(fix => space.pointAt(fix)),
@@ -55,7 +59,7 @@ const triangleRoute = (
         isFai,
         distanceKm: metres / 1000,
         multiplier,
-        xcontestPoints: (metres / 1000) * multiplier,
+        worth: (metres / 1000) * multiplier,
     }
 }
 
@@ -70,33 +74,35 @@ const CONTENDERS: readonly RouteKind[] = [
 /** Turns the fixes of the best routes into plain data. */
 export const scoreOf = (
     space: FixSpace,
+    rules: RuleSet,
     { open, threeTp }: Paths,
     { free, fai, richest }: Triangles,
     exact: boolean,
 ): Score => {
     const closed = richest === free || richest === fai ? null : richest
     const routes = {
-        open: pathRoute(space, 'open', open.fixes),
-        straight: pathRoute(space, 'straight', [0, space.farthest]),
-        threeTp: pathRoute(space, 'threeTp', threeTp.fixes),
-        freeTriangle: triangleRoute(space, 'freeTriangle', free),
-        faiTriangle: triangleRoute(space, 'faiTriangle', fai),
-        closedTriangle: triangleRoute(space, 'closedTriangle', closed),
+        open: pathRoute(space, rules, 'open', open.fixes),
+        straight: pathRoute(space, rules, 'straight', [0, space.farthest]),
+        threeTp: pathRoute(space, rules, 'threeTp', threeTp.fixes),
+        freeTriangle: triangleRoute(space, rules, 'freeTriangle', free),
+        faiTriangle: triangleRoute(space, rules, 'faiTriangle', fai),
+        closedTriangle: triangleRoute(space, rules, 'closedTriangle', closed),
     }
     const km = (kind: RouteKind): number => routes[kind]?.distanceKm ?? 0
 
     let best: RouteKind | null = null
-    let xcontestPoints = 0
+    let points = 0
     for (const kind of CONTENDERS) {
-        const points = routes[kind]?.xcontestPoints ?? 0
-        if (points <= xcontestPoints) continue
+        const worth = routes[kind]?.worth ?? 0
+        if (worth <= points) continue
         best = kind
-        xcontestPoints = points
+        points = worth
     }
 
     let triangleType: ScoreFigures['triangleType'] = 'none'
     if (richest) triangleType = richest.isFai ? 'fai' : 'flat'
     return {
+        rules: rules.id,
         openKm: km('open'),
         straightKm: km('straight'),
         threeTpKm: km('threeTp'),
@@ -104,9 +110,22 @@ export const scoreOf = (
         faiTriangleKm: km('faiTriangle'),
         triangleKm: km(richest?.isFai ? 'faiTriangle' : 'freeTriangle'),
         triangleType,
-        xcontestPoints,
+        points,
         routes,
         best,
         exact,
+    }
+}
+
+/** The kind and the distance of the route that earns a flight's points. */
+export const scoredRoute = ({
+    best,
+    routes,
+}: Score): { scoredAs: 'threeTp' | 'flat' | 'fai'; scoredKm: number } => {
+    const route = best && routes[best]
+    const shape = route?.isFai ? 'fai' : 'flat'
+    return {
+        scoredAs: route?.closing ? shape : 'threeTp',
+        scoredKm: route?.distanceKm ?? 0,
     }
 }

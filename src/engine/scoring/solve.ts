@@ -1,11 +1,11 @@
 import { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
-import { TIE_M } from './rules'
 import type { Tolerance } from './pace'
 import { TriangleOptimiser } from './triangle-optimiser'
 import { longestPaths } from './longest-path'
 import { scoreOf } from './score-of'
-import type { FixColumns, Score } from '@vario/types/score'
+import type { FixColumns, RuleSet, Score } from '@vario/types/score'
+import { TIE_M, XCONTEST } from './rules'
 
 /** Real flights need under half as many steps for any one search. */
 const PATIENCE_STEPS = 5000
@@ -25,22 +25,28 @@ const tieM: Tolerance = (metres, steps) => {
 /** A provisional score rests on so many fixes: within a few per cent, in a few frames. */
 const ESTIMATE_FIXES = 400
 
-function* solve(fixes: FixColumns, exact: boolean): Job<Score> {
+function* solve(fixes: FixColumns, rules: RuleSet, exact: boolean): Job<Score> {
     const space = new FixSpace(fixes)
     yield* space.catchUp()
     const paths = yield* longestPaths(space)
-    const triangles = new TriangleOptimiser(space, tieM)
+    const triangles = new TriangleOptimiser(space, rules, tieM)
     yield* triangles.update()
-    return scoreOf(space, paths, triangles.best, exact)
+    return scoreOf(space, rules, paths, triangles.best, exact)
 }
 
 /** Every distance of a flight, optimal over all its fixes. */
-export const scoreFlight = (fixes: FixColumns): Job<Score> => solve(fixes, true)
+export const scoreFlight = (
+    fixes: FixColumns,
+    rules: RuleSet = XCONTEST,
+): Job<Score> => solve(fixes, rules, true)
 
 /** A score to show at once. It is made of real fixes, so it never exceeds the exact one. */
-export const estimateScore = (fixes: FixColumns): Job<Score> => {
+export const estimateScore = (
+    fixes: FixColumns,
+    rules: RuleSet = XCONTEST,
+): Job<Score> => {
     const last = fixes.t.length - 1
-    if (last < ESTIMATE_FIXES) return scoreFlight(fixes)
+    if (last < ESTIMATE_FIXES) return scoreFlight(fixes, rules)
     const thin = (column: ArrayLike<number>): number[] =>
         Array.from(
             { length: ESTIMATE_FIXES },
@@ -48,6 +54,7 @@ export const estimateScore = (fixes: FixColumns): Job<Score> => {
         )
     return solve(
         { t: thin(fixes.t), lat: thin(fixes.lat), lon: thin(fixes.lon) },
+        rules,
         false,
     )
 }

@@ -2,10 +2,11 @@ import { Cluster } from './cluster'
 import type { FixSpace } from './fix-space'
 import type { Job } from '@vario/engine/job'
 import { PerimeterMemory } from './perimeter-memory'
+import type { RuleSet } from '@vario/types/score'
 import type { Tolerance } from './pace'
-import { CLOSING_SHARE, TIGHT_CLOSING_SHARE, triangleMultiplier } from './rules'
 import { Gap, GapFinder } from './gaps'
 import { type Triangle, longestTriangle } from './triangle-search'
+import { multiplierUnder, trianglePoints } from './rules'
 
 /** The best triangles of a track, as fixes of its `FixSpace`. */
 export interface Triangles {
@@ -28,12 +29,6 @@ const MERGE_SHARE = 1 / 8
 /** Half a turn in a flight of 400 km is more than this. Without it, a ruler-straight track is searched fix by fix. */
 const SMALLEST_TRIANGLE_SHARE = 1e-4
 
-export const multiplierOf = ({ isFai, gap, perimeterM }: Triangle): number =>
-    triangleMultiplier(isFai, gap.metres <= TIGHT_CLOSING_SHARE * perimeterM)
-
-const worthOf = (triangle: Triangle | null): number =>
-    triangle ? triangle.metres * multiplierOf(triangle) : 0
-
 /** Keeps the best triangles of a growing track. Each update searches only those that use a new fix. */
 export class TriangleOptimiser {
     best: Triangles = { free: null, fai: null, richest: null }
@@ -43,12 +38,13 @@ export class TriangleOptimiser {
 
     private readonly parts: Part[] = []
     /** For free and for FAI triangles. A track that is searched only once needs none. */
-    private readonly memories: PerimeterMemory[] = []
+    private memories: PerimeterMemory[] = []
     private searched = 0
     private index: { root: Cluster; gaps: GapFinder } | null = null
 
     constructor(
         private readonly space: FixSpace,
+        private readonly rules: RuleSet,
         private readonly tolerance: Tolerance,
     ) {}
 
@@ -83,6 +79,7 @@ export class TriangleOptimiser {
             {
                 isFai,
                 closingShare,
+                freeGapM: this.rules.freeGapM,
                 floorM,
                 tolerance: this.tolerance,
                 known,
@@ -90,6 +87,39 @@ export class TriangleOptimiser {
                 firstNew: this.firstNew,
             },
         )
+    }
+
+    /**
+     * The triangle worth most, and over `points`, if the fixes that the space
+     * has gained were flown. They are not taken in, so the space may lose them again.
+     */
+    *supposing(points: number, tolerance: Tolerance): Job<Triangle | null> {
+        const { space, searched } = this
+        if (!this.index || space.count === searched) return null
+        const root = Cluster.join(
+            this.index.root,
+            yield* Cluster.of(space, searched, space.count - 1),
+        )
+        const trial = new TriangleOptimiser(space, this.rules, tolerance)
+        trial.index = { root, gaps: new GapFinder(space, root) }
+        trial.firstNew = searched
+        trial.memories = this.memories
+        let richest: Triangle | null = null
+        for (const closing of [...this.rules.closings].reverse())
+            for (const isFai of [true, false]) {
+                const toBeat = Math.max(points, this.worthOf(richest))
+                const floorM = (1000 * toBeat) / multiplierUnder(closing, isFai)
+                richest =
+                    (yield* trial.newTriangle(isFai, closing.share, floorM)) ??
+                    richest
+            }
+        return richest
+    }
+
+    worthOf(triangle: Triangle | null): number {
+        if (!triangle) return 0
+        const { isFai, perimeterM, gap } = triangle
+        return trianglePoints(this.rules, isFai, perimeterM, gap.metres)
     }
 
     /** The shortest gap between a fix up to `until` and one from `since` on. */
@@ -127,11 +157,12 @@ export class TriangleOptimiser {
     }
 
     private *triangles(smallestM: number): Job<Triangles> {
+        const [widest, ...tighter] = this.rules.closings
         let { free, fai, richest } = this.best
         free =
             (yield* this.newTriangle(
                 false,
-                CLOSING_SHARE,
+                widest.share,
                 free?.metres ?? smallestM,
                 free,
             )) ?? free
@@ -140,26 +171,29 @@ export class TriangleOptimiser {
             fai =
                 (yield* this.newTriangle(
                     true,
-                    CLOSING_SHARE,
+                    widest.share,
                     fai?.metres ?? smallestM,
                     fai,
                 )) ?? fai
         if (fai && free && fai.metres > free.metres) free = fai
 
         for (const longest of [fai, free])
-            if (worthOf(longest) > worthOf(richest)) richest = longest
-        for (const isFai of [true, false]) {
-            const floorM = worthOf(richest) / triangleMultiplier(isFai, true)
-            const longestM = (isFai ? fai : free)?.metres ?? 0
-            if (longestM <= floorM + 1e-6) continue
-            richest =
-                (yield* this.newTriangle(
-                    isFai,
-                    TIGHT_CLOSING_SHARE,
-                    floorM,
-                    richest,
-                )) ?? richest
-        }
+            if (this.worthOf(longest) > this.worthOf(richest)) richest = longest
+        for (const closing of tighter)
+            for (const isFai of [true, false]) {
+                const floorM =
+                    (1000 * this.worthOf(richest)) /
+                    multiplierUnder(closing, isFai)
+                const longestM = (isFai ? fai : free)?.metres ?? 0
+                if (longestM <= floorM + 1e-6) continue
+                richest =
+                    (yield* this.newTriangle(
+                        isFai,
+                        closing.share,
+                        floorM,
+                        richest,
+                    )) ?? richest
+            }
         return { free, fai, richest }
     }
 }

@@ -15,7 +15,7 @@ export interface Triangle {
     isFai: boolean
     perimeterM: number
     gap: Gap
-    /** The perimeter less the gap. */
+    /** The perimeter, less the gap unless that is free. */
     metres: number
 }
 
@@ -23,6 +23,8 @@ export interface TriangleQuest {
     isFai: boolean
     /** The greatest gap, as a share of the perimeter. Null asks for the greatest perimeter, closed or not. */
     closingShare: number | null
+    /** A gap up to this closes any triangle, and costs nothing. */
+    freeGapM: number
     /** Only longer triangles are of interest. */
     floorM: number
     tolerance: Tolerance
@@ -32,9 +34,6 @@ export interface TriangleQuest {
     /** Triangles that were complete before this fix have been searched already. */
     firstNew: number
 }
-
-/** A branch's gap is worth knowing only to this share of its size, since its perimeter is no better known. */
-const GAP_PRECISION = 0.1
 
 /** Trying a real triangle of each branch costs more than it saves. */
 const TRIAL_INTERVAL = 4
@@ -48,7 +47,6 @@ const { max, min } = Math
 class TriangleSearch {
     private best: Triangle | null = null
     private bestM = NaN
-    private toleranceM = NaN
     /** What a branch has to promise. */
     private floorM = NaN
     private branches = 0
@@ -116,24 +114,18 @@ class TriangleSearch {
     }
 
     /** Puts the question to the gap finder, unless the gap that the branch inherited still does. */
-    private asksForGap({ a, b, c, gap, perimeterM, boundM }: Branch): boolean {
-        const { closingShare, firstNew } = this.quest
+    private asksForGap({ a, b, c, gap, perimeterM }: Branch): boolean {
+        const { closingShare, freeGapM, firstNew } = this.quest
         if (closingShare === null) return false
         const until = min(a.last, b.last, c.last)
         const since = max(a.first, b.first, c.first, firstNew)
-        const toleranceM =
-            GAP_PRECISION *
-            max(
-                1e-4,
-                min(
-                    max(a.sizeM, b.sizeM, c.sizeM),
-                    boundM - this.floorM + this.toleranceM,
-                ),
-            )
-        if (gap.closes(until, since) && gap.metres - gap.leastM <= toleranceM)
+        if (gap.closes(until, since) && (gap.isExact || gap.metres <= freeGapM))
             return false
-        const limitM = min(closingShare * perimeterM, perimeterM - this.floorM)
-        this.gaps.ask(until, since, gap.leastM, toleranceM, limitM)
+        const limitM = max(
+            freeGapM,
+            min(closingShare * perimeterM, perimeterM - this.floorM),
+        )
+        this.gaps.ask(until, since, gap.leastM, limitM)
         return true
     }
 
@@ -147,8 +139,7 @@ class TriangleSearch {
 
     private raiseFloor(): void {
         const steps = this.space.pace.steps - this.firstStep
-        this.toleranceM = this.quest.tolerance(this.bestM, steps)
-        this.floorM = this.bestM + this.toleranceM
+        this.floorM = this.bestM + this.quest.tolerance(this.bestM, steps)
     }
 
     /** Gives a branch its own gap, and says whether it is still the one to work on. */
@@ -159,6 +150,7 @@ class TriangleSearch {
     }
 
     private closedLength(perimeterM: number, gapM: number): number {
+        if (gapM <= this.quest.freeGapM) return perimeterM
         const share = this.quest.closingShare ?? 1
         return gapM <= share * perimeterM ? perimeterM - gapM : 0
     }
@@ -194,7 +186,7 @@ class TriangleSearch {
         c: Cluster,
         parent: Branch | null,
     ): void {
-        const { isFai, closingShare, firstNew, memory } = this.quest
+        const { isFai, closingShare, freeGapM, firstNew, memory } = this.quest
         if (closingShare === null && max(a.last, b.last, c.last) < firstNew)
             return
         const gap = parent ? parent.gap : Gap.NONE
@@ -205,7 +197,7 @@ class TriangleSearch {
                 b,
                 c,
                 isFai,
-                this.floorM + gap.leastM,
+                this.floorM + (gap.leastM <= freeGapM ? 0 : gap.leastM),
             )
         const boundM = this.closedLength(perimeterM, gap.leastM)
         if (boundM > this.floorM) {
@@ -240,7 +232,7 @@ class TriangleSearch {
         const back = space.metres(third, first)
         const perimeterM = out + across + back
         const { bestM } = this
-        if (perimeterM - near.leastM <= bestM) return
+        if (this.closedLength(perimeterM, near.leastM) <= bestM) return
         const isFai = hasFaiShape(out, across, back)
         if (quest.isFai && !isFai) return
 
@@ -276,5 +268,6 @@ export function* longestTriangle(
     const best = yield* new TriangleSearch(space, gaps, quest).run(root)
     if (!best || quest.closingShare === null) return best
     const gap = yield* gaps.find(best.fixes[0], best.fixes[2])
-    return { ...best, gap, metres: best.perimeterM - gap.metres }
+    const costM = gap.metres <= quest.freeGapM ? 0 : gap.metres
+    return { ...best, gap, metres: best.perimeterM - costM }
 }

@@ -2,14 +2,15 @@ import type { Prospect } from '@vario/types/score'
 import { routeShapes } from '@vario/utils/route-shapes'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
-import { CLOSING_SHARE, TIGHT_CLOSING_SHARE } from '@vario/engine/scoring/rules'
 import type { MapShape, MapWindow } from '@vario/types/map'
 import { type Palette, usePalette } from '@vario/theme'
+import { RULE_SETS, closingCircles } from '@vario/engine/scoring/rules'
 import { faiSectors, sectorLeg } from '@vario/engine/scoring/fai-sectors'
 import { useLiveScore, useProspect } from '@vario/hooks/reads/scoring'
 
 const prospectShapes = (prospect: Prospect, palette: Palette): MapShape[] => {
-    const { turnpoints, closeAt, perimeterKm } = prospect
+    const { turnpoints, closeAt, perimeterKm, faiTurn } = prospect
+    const circles = closingCircles(RULE_SETS[prospect.rules], perimeterKm)
     return [
         ...faiSectors(...sectorLeg(prospect)).map((ring, side): MapShape => ({
             id: `score-sector-${side}`,
@@ -24,16 +25,24 @@ const prospectShapes = (prospect: Prospect, palette: Palette): MapShape[] => {
             points: [...turnpoints, turnpoints[0]],
             stroke: { color: palette.caution, width: 1, dash: [2, 4] },
         },
-        ...[CLOSING_SHARE, TIGHT_CLOSING_SHARE].map((share): MapShape => ({
+        ...circles.map(({ share, radiusKm }, at): MapShape => ({
             id: `score-circle-${share}`,
             kind: 'circle',
             centre: closeAt,
-            radiusM: share * perimeterKm * 1000,
+            radiusM: radiusKm * 1000,
             stroke: {
                 color: palette.caution,
                 width: 2,
-                dash: share === CLOSING_SHARE ? [8, 5] : undefined,
+                dash: at < circles.length - 1 ? [8, 5] : undefined,
             },
+        })),
+        ...(faiTurn ? [faiTurn.at] : []).map((at): MapShape => ({
+            id: 'score-fai-turn',
+            kind: 'marker',
+            at,
+            symbol: 'turnpoint',
+            color: palette.lift,
+            label: 'FAI',
         })),
     ]
 }

@@ -1,5 +1,16 @@
+import { RULE_SETS } from '@vario/engine/scoring/rules'
+import { runtime } from '@vario/services/data/instance'
 import { useReading } from '@vario/hooks/use-reading'
-import type { ClosingAdvice, Prospect, Score } from '@vario/types/score'
+import { useWatched } from '@vario/hooks/use-watched'
+import type {
+    ClosingAdvice,
+    Prospect,
+    RuleSet,
+    Score,
+} from '@vario/types/score'
+
+export const useRules = (): RuleSet =>
+    RULE_SETS[useWatched(runtime.settings.scoringRules)]
 
 export const useLiveScore = (): Score | null =>
     useReading(({ scoring }) => scoring.score)

@@ -46,21 +46,20 @@ it('pitfall scoring: a triangle 20 m short of closing shows its gap, the limit a
     await flyAlong(...OUT, homeward(2420))
     const advice = app.scoring.readings.advice.get()
     expect(advice).toMatchObject({
-        stage: 'open',
         isFai: true,
         gapKm: expect.closeTo(2.42, 1),
-        closed: { limitKm: expect.closeTo(2.4, 1) },
+        next: { share: 0.2, radiusKm: expect.closeTo(2.4, 1) },
     })
-    expect(advice?.closed.toGoKm).toBeGreaterThan(0)
-    expect(advice?.closed.toGoKm).toBeLessThan(0.05)
+    expect(advice?.next?.toGoKm).toBeGreaterThan(0)
+    expect(advice?.next?.toGoKm).toBeLessThan(0.05)
     expect(app.heard()).toEqual([])
 })
 
 it('points the way home, and says what closing is worth', async () => {
     await flyAlong(...OUT, homeward(3500))
     const advice = app.scoring.readings.advice.get()
-    expect(advice?.closed.xcontestPoints).toBeCloseTo(12 * 0.8 * 1.4, 0)
-    expect(advice?.tight.xcontestPoints).toBeCloseTo(12 * 0.95 * 1.6, 0)
+    expect(advice?.goals[0].points).toBeCloseTo(12 * 0.8 * 1.4, 0)
+    expect(advice?.goals[1].points).toBeCloseTo(12 * 0.95 * 1.6, 0)
     expect(Math.abs((advice?.bearingDeg ?? 0) - 210)).toBeLessThan(2)
 })
 
@@ -69,7 +68,7 @@ it('sounds once at 20 % and once at 5 %, however often a circle is crossed', asy
     expect(app.heard()).toEqual(['triangleClosed'])
     await flyAlong(...OUT, homeward(0))
     expect(app.heard()).toHaveLength(3)
-    expect(app.scoring.readings.advice.get()?.stage).toBe('tight')
+    expect(app.scoring.readings.advice.get()?.next).toBeNull()
 })
 
 it('takes up a resumed flight without announcing its old closing', async () => {
@@ -91,4 +90,18 @@ it('keeps the distances after landing, and forgets them with a new source', asyn
     ]).toEqual([null, null])
     app.computer.reset()
     expect(app.scoring.readings.score.get()).toBeNull()
+})
+
+it('scores the flight so far anew when the rules are changed in the air', async () => {
+    await flyAlong(...OUT, homeward(2900))
+    expect(app.scoring.readings.score.get()?.best).toBe('threeTp')
+    await app.settings.scoringRules.set('ffvl')
+    await new Promise(setImmediate)
+    // Within 3 km, the gap is free.
+    expect(app.scoring.readings.score.get()).toMatchObject({
+        rules: 'ffvl',
+        best: 'faiTriangle',
+        points: expect.closeTo(12 * 1.4, 0),
+    })
+    expect(app.heard()).toEqual([])
 })

@@ -1,15 +1,21 @@
 import React from 'react'
 import ScoreLine from './ScoreLine'
-import type { ScoredRoute } from '@vario/types/score'
 import { View } from 'react-native'
+import { closingCircles } from '@vario/engine/scoring/rules'
 import { routeSpeedKmh } from '@vario/engine/scoring/route-speed'
 import { useUnits } from '@vario/hooks/reads/preferences'
-import { CLOSING_SHARE, TIGHT_CLOSING_SHARE } from '@vario/engine/scoring/rules'
-import { pointName, pointsText, shareText } from '@vario/utils/route-names'
+import type { RuleSet, ScoredRoute } from '@vario/types/score'
+import {
+    circleName,
+    pointName,
+    pointsText,
+    shareText,
+} from '@vario/utils/route-names'
 import { space, themedStyles } from '@vario/theme'
 
 interface RouteLegsProps {
     route: ScoredRoute
+    rules: RuleSet
 }
 
 const useStyles = themedStyles(palette => ({
@@ -22,10 +28,10 @@ const useStyles = themedStyles(palette => ({
 }))
 
 /** How a route adds up: its legs and their shares, the gap and its limits, the speed and the points. */
-const RouteLegs: React.FC<RouteLegsProps> = ({ route }) => {
+const RouteLegs: React.FC<RouteLegsProps> = ({ route, rules }) => {
     const styles = useStyles()
     const { distance, speed } = useUnits()
-    const { points, legsKm, closing, multiplier, xcontestPoints } = route
+    const { points, legsKm, closing, multiplier, worth } = route
     const totalKm = legsKm.reduce((sum, km) => sum + km, 0)
     return (
         <View style={styles.lines}>
@@ -45,25 +51,24 @@ const RouteLegs: React.FC<RouteLegsProps> = ({ route }) => {
                         aside={shareText(closing.gapKm / totalKm)}
                         value={distance.text(closing.gapKm, 2)}
                     />
-                    <ScoreLine
-                        label="20 % limit"
-                        value={distance.text(CLOSING_SHARE * totalKm, 2)}
-                    />
-                    <ScoreLine
-                        label="5 % limit"
-                        value={distance.text(TIGHT_CLOSING_SHARE * totalKm, 2)}
-                    />
+                    {closingCircles(rules, totalKm).map(circle => (
+                        <ScoreLine
+                            key={circleName(circle)}
+                            label={circleName(circle)}
+                            value={distance.text(circle.radiusKm, 2)}
+                        />
+                    ))}
                 </>
             ) : null}
             <ScoreLine
                 label="Speed"
                 value={speed.text(routeSpeedKmh(route), 1)}
             />
-            {xcontestPoints === null ? null : (
+            {worth === null ? null : (
                 <ScoreLine
-                    label="XContest"
+                    label={rules.name}
                     aside={`× ${multiplier.toFixed(1)} per km`}
-                    value={pointsText(xcontestPoints)}
+                    value={pointsText(worth)}
                 />
             )}
         </View>

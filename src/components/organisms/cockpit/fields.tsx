@@ -11,6 +11,10 @@ import type { CellProps, Readout } from '@vario/components/atoms/Instrument'
 import { DASH, bearingText } from '@vario/utils/units'
 import { clockText, hoursText } from '@vario/utils/time-text'
 import { useClimbReadings, useFlightState } from '@vario/hooks/reads/flight'
+import {
+    useClosingReadout,
+    useFaiReadout,
+} from '@vario/components/organisms/scoring/guide-readouts'
 
 export type FieldEntry = {
     /** For the pilot who chooses it. */
@@ -170,6 +174,16 @@ export const FIELDS: Record<string, FieldEntry> = {
                 arrowTone: 'second',
             }
         },
+    },
+    toClose: {
+        name: 'Way to close',
+        about: 'To the next closing circle of the triangle in the making',
+        useReadout: useClosingReadout,
+    },
+    toFai: {
+        name: 'Way to FAI',
+        about: 'To the nearest turn that makes the triangle FAI',
+        useReadout: useFaiReadout,
     },
     clock: {
         name: 'Clock',

@@ -1,35 +1,40 @@
-import ClosingField from '@vario/components/molecules/scoring/ClosingField'
 import DistanceDialog from './DistanceDialog'
-import Instrument from '@vario/components/atoms/Instrument'
-import { pointsText } from '@vario/utils/route-names'
 import { space } from '@vario/theme'
+import { useLiveScore } from '@vario/hooks/reads/scoring'
 import { useUnits } from '@vario/hooks/reads/preferences'
+import Instrument, { type Readout } from '@vario/components/atoms/Instrument'
 import React, { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useClosingAdvice, useLiveScore } from '@vario/hooks/reads/scoring'
-
-const TRIANGLE_LABELS = { none: 'Tri', flat: 'Flat', fai: 'FAI' }
+import { shapeName, shortPointsText } from '@vario/utils/route-names'
+import { useClosingReadout, useFaiReadout } from './guide-readouts'
 
 const styles = StyleSheet.create({
     strip: { flex: 1, flexDirection: 'row', gap: space.xs },
-    closing: { flex: 1.7 },
+    guide: { flex: 1.3 },
 })
 
-/** The distances so far, and the way to close the triangle in the making. A tap explains them. */
+/** It changes with each fix, and the distances beside it every 10 s. */
+const GuideCell: React.FC<{
+    useReadout: () => Readout
+    onPress: () => void
+}> = ({ useReadout, onPress }) => (
+    <Instrument {...useReadout()} style={styles.guide} onPress={onPress} />
+)
+
+/** The distances so far, and the ways to more points. A tap explains them. */
 const DistanceField: React.FC = () => {
     const { distance } = useUnits()
     const score = useLiveScore()
-    const advice = useClosingAdvice()
     const [isExplained, setExplained] = useState(false)
     const explain = (): void => setExplained(true)
     const cell = { unit: distance.unit, digits: 3.5, onPress: explain }
 
-    const type = score?.triangleType ?? 'none'
+    const isFai = score?.triangleType === 'fai'
     const triangle =
         score?.routes.closedTriangle ??
-        score?.routes[type === 'fai' ? 'faiTriangle' : 'freeTriangle']
+        score?.routes[isFai ? 'faiTriangle' : 'freeTriangle']
     const worth = (points: number | null | undefined): string | undefined =>
-        points ? pointsText(points, points < 100 ? 1 : 0) : undefined
+        points ? shortPointsText(points) : undefined
 
     return (
         <View style={styles.strip}>
@@ -40,7 +45,7 @@ const DistanceField: React.FC = () => {
                 value={distance.number(score?.openKm)}
                 note={
                     score
-                        ? `line ${distance.number(score.straightKm, score.straightKm < 100 ? 1 : 0)}`
+                        ? `line ${distance.number(score.straightKm)}`
                         : undefined
                 }
             />
@@ -49,26 +54,22 @@ const DistanceField: React.FC = () => {
                 testID="three-tp-distance"
                 label="3 TP"
                 value={distance.number(score?.threeTpKm)}
-                note={worth(score?.threeTpKm)}
+                note={worth(score?.routes.threeTp?.worth)}
                 noteTone={score?.best === 'threeTp' ? 'accent' : 'inkSoft'}
             />
             <Instrument
                 {...cell}
                 testID="triangle-distance"
-                label={TRIANGLE_LABELS[type]}
+                label={triangle ? shapeName(isFai) : 'Tri'}
                 value={distance.number(triangle && score?.triangleKm)}
-                note={worth(triangle?.xcontestPoints)}
+                note={worth(triangle?.worth)}
                 noteTone={score?.best === triangle?.kind ? 'accent' : 'inkSoft'}
             />
-            <ClosingField
-                advice={advice}
-                onPress={explain}
-                style={styles.closing}
-            />
+            <GuideCell useReadout={useClosingReadout} onPress={explain} />
+            <GuideCell useReadout={useFaiReadout} onPress={explain} />
             {isExplained ? (
                 <DistanceDialog
                     score={score}
-                    advice={advice}
                     onClose={() => setExplained(false)}
                 />
             ) : null}

@@ -1,5 +1,6 @@
 import Copy from '@vario/components/atoms/Copy'
 import Glyph from '@vario/components/atoms/Glyph'
+import { RULE_SETS } from '@vario/engine/scoring/rules'
 import React from 'react'
 import RouteLegs from '@vario/components/molecules/scoring/RouteLegs'
 import Tag from '@vario/components/atoms/Tag'
@@ -8,9 +9,9 @@ import { View } from 'react-native'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import {
     KIND_NAMES,
-    RULES_TEXT,
     pointsText,
     routeName,
+    rulesText,
 } from '@vario/utils/route-names'
 import type { RouteKind, Score } from '@vario/types/score'
 import { corner, space, themedStyles, touch } from '@vario/theme'
@@ -66,8 +67,13 @@ const ScoreBreakdown: React.FC<ScoreBreakdownProps> = ({
     const styles = useStyles()
     const { distance } = useUnits()
     const { routes, best, exact } = score
+    const rules = RULE_SETS[score.rules]
     const others = KINDS.filter(
-        kind => kind !== best && (kind !== 'closedTriangle' || routes[kind]),
+        kind =>
+            kind !== best &&
+            (kind !== 'closedTriangle' || routes[kind]) &&
+            // Where the longest triangle is FAI, it is listed once.
+            (kind !== 'freeTriangle' || !routes[kind]?.isFai),
     )
 
     return (
@@ -114,19 +120,21 @@ const ScoreBreakdown: React.FC<ScoreBreakdownProps> = ({
                                     <Copy variant="strong">
                                         {distance.text(route?.distanceKm, 2)}
                                     </Copy>
-                                    {route?.xcontestPoints ? (
+                                    {route?.worth ? (
                                         <Copy variant="caption">
-                                            {pointsText(route.xcontestPoints)}
+                                            {pointsText(route.worth)}
                                         </Copy>
                                     ) : null}
                                 </View>
                             </Tappable>
-                            {isChosen ? <RouteLegs route={route} /> : null}
+                            {isChosen ? (
+                                <RouteLegs route={route} rules={rules} />
+                            ) : null}
                         </View>
                     )
                 })}
             </View>
-            <Copy variant="caption">{RULES_TEXT}</Copy>
+            <Copy variant="caption">{rulesText(rules)}</Copy>
         </View>
     )
 }

@@ -1,6 +1,7 @@
 import type { Base } from '@vario/services/data/base'
 import { ClosingGuide } from '@vario/engine/scoring/closing-guide'
 import type { Cues } from '@vario/services/data/sound/cues'
+import { RULE_SETS } from '@vario/engine/scoring/rules'
 import type { Unit } from '@vario/services/data/unit'
 import { observable } from '@vario/services/core/observable'
 import { runJob } from '@vario/services/core/jobs'
@@ -9,6 +10,8 @@ import type { FlightState, TrackPoint } from '@vario/types/flight'
 import { type LiveScore, LiveScorer } from '@vario/engine/scoring/live-scorer'
 
 interface ScoredFlight {
+    /** Since take-off, for scoring anew under other rules. */
+    points: TrackPoint[]
     scorer: LiveScorer
     guide: ClosingGuide
     aborter: AbortController
@@ -35,14 +38,25 @@ export class LiveScoring implements Unit {
         private readonly cues: Cues,
     ) {}
 
+    start(): void {
+        this.base.settings.scoringRules.watch(() => {
+            const { flight } = this
+            if (!flight) return
+            this.flightBegan(flight.points)
+            if (flight.hasLanded) this.flightEnded()
+        })
+    }
+
     update({ position }: FlightState): void {
         if (!position) this.readings.advice.set(null)
     }
 
     flightBegan(points: readonly TrackPoint[]): void {
+        const rules = RULE_SETS[this.base.settings.scoringRules.get()]
         this.reset()
         this.flight = {
-            scorer: new LiveScorer(points),
+            points: points.slice(),
+            scorer: new LiveScorer(points, rules),
             guide: new ClosingGuide(),
             aborter: new AbortController(),
         }
@@ -52,6 +66,7 @@ export class LiveScoring implements Unit {
     flightPoint(point: TrackPoint): void {
         const { flight } = this
         if (!flight || flight.hasLanded) return
+        flight.points.push(point)
         flight.scorer.add(point)
         const followed = flight.guide.follow(point)
         this.readings.advice.set(followed?.advice ?? null)
