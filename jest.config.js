@@ -1,8 +1,13 @@
-const moduleNameMapper = { '^@vario/(.*)$': '<rootDir>/src/$1' }
+const moduleNameMapper = {
+    '^@vario/(.*)$': '<rootDir>/src/$1',
+    // Its light entry is exported for `import` alone.
+    '^@zip.js/zip.js/': '@zip.js/zip.js',
+}
 const modulePathIgnorePatterns = ['<rootDir>/dist']
 const esmOnly = [
     '@exodus',
     '@noble',
+    '(geotiff/node_modules/)?quick-lru',
     'any-ascii',
     'lineclip',
     'metar-taf-parser',

@@ -11,3 +11,13 @@ export const finishJob = <Result>(job: Job<Result>): Result => {
         if (step.done) return step.value
     }
 }
+
+/** Runs a job: in slices in the app, at once on the command line. */
+export type JobRunner = <Result>(job: Job<Result>) => Promise<Result>
+
+export const atOnce: JobRunner = async job => finishJob(job)
+
+/** Run between the promises of a library, it lets waiting samples through. */
+export function* pause(): Job<void> {
+    yield
+}

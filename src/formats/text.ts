@@ -1,4 +1,5 @@
 import type { Job } from '@vario/engine/job'
+import { joinPieces } from './pieces'
 import {
     TextDecoder,
     getBOMEncoding,
@@ -69,22 +70,12 @@ export function* decodeTextInSteps(bytes: Uint8Array): Job<string> {
 /** UTF-8, for a text too long to encode between two sensor samples. */
 export function* encodeTextInSteps(text: string): Job<Uint8Array> {
     const pieces: Uint8Array[] = []
-    let length = 0
     for (let start = 0, end = 0; start < text.length; start = end) {
         end = start + STEP_BYTES
         // A letter of two code units stays in one piece.
         if ((text.codePointAt(end - 1) ?? 0) > 0xffff) end++
-        const piece = utf8fromStringLoose(text.slice(start, end))
-        pieces.push(piece)
-        length += piece.length
+        pieces.push(utf8fromStringLoose(text.slice(start, end)))
         yield
     }
-    const bytes = new Uint8Array(length)
-    length = 0
-    for (const piece of pieces) {
-        bytes.set(piece, length)
-        length += piece.length
-        yield
-    }
-    return bytes
+    return yield* joinPieces(pieces)
 }

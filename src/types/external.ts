@@ -1,5 +1,13 @@
 export type VarioTransport = 'ble' | 'usb' | 'standIn'
-export type VarioProtocol = 'LK8EX1' | 'PRS'
+/** Best first, for a device that sends several: LXWP0 gives only a rounded altitude. */
+export const VARIO_PROTOCOLS = [
+    'LK8EX1',
+    'PRS',
+    'XCTRC',
+    'POV',
+    'LXWP0',
+] as const
+export type VarioProtocol = (typeof VARIO_PROTOCOLS)[number]
 
 export interface FoundDevice {
     id: string

@@ -9,12 +9,20 @@ export interface FileStore {
     remove(path: string): Promise<void>
 }
 
+/** A job that takes the next piece of a file. */
+export type PieceTaker = (piece: Uint8Array) => Generator<void, void, void>
+
 /** A file from outside. Check `size` against the limit before reading. */
 export interface InputFile {
     name: string
     size: number
     /** Bytes from `start` up to `end`; by default the whole file. */
     read(start?: number, end?: number): Promise<Uint8Array>
+    /** Only on a packed file, where each `read` unpacks from the first byte on. Use `readPieces`. */
+    stream?(
+        take: PieceTaker,
+        onProgress?: (share: number) => void,
+    ): Promise<void>
 }
 
 export interface OutputFile {

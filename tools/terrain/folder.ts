@@ -1,16 +1,14 @@
 import type { Bounds } from '@vario/types/geo'
 import { ElevationStore } from '@vario/engine/terrain/elevation-store'
-import type { JobRunner } from '@vario/formats/zip/entry'
 import { addTile } from '@vario/engine/terrain/tile-blocks'
 import { finishJob } from '@vario/engine/job'
+import { isTerrainMask } from '@vario/formats/identify'
 import { join } from 'node:path'
 import { openInputFile } from '../cli/input-file'
 import { tileNameIn } from '@vario/formats/hgt/decode'
 import { type PackedTile, findTiles } from '@vario/formats/hgt/read'
 import { blockTouches, tileNamesIn } from '@vario/engine/terrain/lattice'
 import { readdirSync, statSync } from 'node:fs'
-
-export const atOnce: JobRunner = async job => finishJob(job)
 
 /** The tiles in a folder, each once. A file named after a tile that `wanted` leaves out is not opened. */
 export const tilesInFolder = async (
@@ -20,10 +18,14 @@ export const tilesInFolder = async (
     if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory())
         throw new Error(`${folder}: no such folder`)
     const names = readdirSync(folder)
-        .filter(name => /^[^.].*\.(hgt|hgt\.gz|zip)$/i.test(name))
+        .filter(
+            name =>
+                /^[^.].*\.(hgt|hgt\.gz|tiff?|zip)$/i.test(name) &&
+                !isTerrainMask(name),
+        )
         .sort()
     if (names.length === 0)
-        throw new Error(`${folder} holds no .hgt, .hgt.gz or .zip file`)
+        throw new Error(`${folder} holds no .hgt, .hgt.gz, .tif or .zip file`)
     const tiles = new Map<string, PackedTile>()
     for (const name of names) {
         const promised = tileNameIn(name)
@@ -47,9 +49,7 @@ export const loadTerrainFolder = async (
     const needed = new Set(tileNamesIn(bounds))
     for (const tile of await tilesInFolder(folder, name => needed.has(name))) {
         finishJob(
-            addTile(store, await tile.read(atOnce), key =>
-                blockTouches(key, bounds),
-            ),
+            addTile(store, await tile.read(), key => blockTouches(key, bounds)),
         )
     }
     return store

@@ -1,6 +1,5 @@
 import type { PackedTile } from '@vario/formats/hgt/read'
 import type { TileInfo } from '@vario/types/terrain'
-import { atOnce } from './folder'
 import { bundleHeader } from '@vario/formats/hgt/bundle'
 import { finishJob } from '@vario/engine/job'
 import { cutBlock, describeTile } from '@vario/engine/terrain/tile-blocks'
@@ -15,7 +14,7 @@ export const writeBundle = async (
     const infos: TileInfo[] = []
     const blocks: Uint8Array[] = []
     for (const packed of tiles) {
-        const tile = await packed.read(atOnce)
+        const tile = await packed.read()
         const info = finishJob(describeTile(tile))
         infos.push(info)
         blocks.push(

@@ -2,6 +2,7 @@ import type { Tile } from '@vario/types/terrain'
 import { VOID } from '@vario/engine/terrain/block'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
+import { tilesInFolder } from '../../../tools/terrain/folder'
 import {
     RAYS,
     findReach,
@@ -9,7 +10,6 @@ import {
     rangeToCover,
 } from '@vario/engine/terrain/reach'
 import { WING_PRESETS, ratioOverGround } from '@vario/engine/terrain/wing'
-import { atOnce, tilesInFolder } from '../../../tools/terrain/folder'
 import { boundsAround, distanceM, travel } from '@vario/engine/geo/sphere'
 import { describeWithData, sharedData } from '../../support/shared-data'
 import { makeTile, mountains, storeOf } from '../../../fixtures/terrain'
@@ -105,7 +105,7 @@ describeWithData('reach over N45E006', () => {
             sharedData('terrain'),
             name => name === 'N45E006',
         )
-        expectAgreement(await packed.read(atOnce))
+        expectAgreement(await packed.read())
     })
 })
 

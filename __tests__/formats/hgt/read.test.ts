@@ -1,5 +1,4 @@
 import { VOID } from '@vario/engine/terrain/block'
-import { atOnce } from '../../../tools/terrain/folder'
 import { findTiles } from '@vario/formats/hgt/read'
 import { gzipSync } from 'node:zlib'
 import { namedFile } from '../../../fixtures/files'
@@ -30,7 +29,7 @@ const stored = zipSync(
 const read = async (name: string, content: Uint8Array) =>
     Promise.all(
         (await findTiles(namedFile(name, content))).map(packed =>
-            packed.read(atOnce),
+            packed.read(),
         ),
     )
 
@@ -70,7 +69,7 @@ describe('an .hgt tile', () => {
     })
 
     it.each([
-        ['N45E006.hgt', /file is empty/, () => new Uint8Array(0)],
+        ['N45E006.hgt', /it is empty/, () => new Uint8Array(0)],
         [
             'N45E006.hgt',
             /holds 1000 bytes, but an .hgt tile has 2884802/,
@@ -108,7 +107,7 @@ describe('an .hgt tile', () => {
         ['N45E006.zip', /damaged/, () => flipped(stored, 100_001)],
         [
             'notes.zip',
-            /holds no .hgt/,
+            /holds no terrain/,
             () => zipSync({ 'notes.txt': new Uint8Array(5) }),
         ],
     ])('%s is refused: %s', async (name, cause, content) => {
@@ -123,7 +122,7 @@ describeWithData('published tiles', () => {
         const [packed] = await findTiles(
             await openInputFile(sharedData('terrain', name)),
         )
-        return packed.read(atOnce)
+        return packed.read()
     }
 
     it('put Lake Annecy at 447 m, and Mont Blanc in a void', async () => {

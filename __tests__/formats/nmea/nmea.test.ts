@@ -76,8 +76,7 @@ describe('SentenceStream', () => {
         const text = Buffer.from(
             [1, 2, 3]
                 .map(
-                    climbMs =>
-                        `${writeLk8ex1(900, climbMs)}$LXWP0,N,,75.2*6D\r\n`,
+                    climbMs => `${writeLk8ex1(900, climbMs)}$LXWP1,S100*6D\r\n`,
                 )
                 .join(''),
         )
@@ -163,18 +162,62 @@ describe('SentenceStream', () => {
 })
 
 describeWithData('recorded lines', () => {
-    test('each is read or passed over, and none is taken for damaged', () => {
+    test('each is read or passed over, and only a bad checksum is taken for damage', () => {
         const lines = readFileSync(sharedData('nmea/lines.tsv'), 'utf8')
             .trim()
             .split('\n')
             .slice(1)
         const results = lines.map(row => readSentence(row.split('\t')[0]))
-        expect(results).not.toContain('damaged')
-        expect(results.filter(result => result !== 'other')).toHaveLength(9)
+        expect(results.map(result => result === 'damaged')).toEqual(
+            lines.map(row => row.includes('\tBAD')),
+        )
+        expect(results.filter(result => result instanceof Object)).toHaveLength(
+            10,
+        )
         expect(results[0]).toEqual({
             protocol: 'LK8EX1',
             hPa: 1004.25,
             climbMs: 0,
         })
+    })
+})
+
+describe('other makers', () => {
+    const sealed = (body: string) => `$${body}*${checksumOf(body).toString(16)}`
+
+    test.each<[string, number | null, number | null]>([
+        ['LXWP0,N,,1457.0,1.50,,,,,,,,', expect.closeTo(850, 0), 1.5],
+        ['LXWP0,Y,90,,1,2,3,4,5,6,84,270,25', null, 3.5],
+        ['LXWP0,N,,0,,,,,,,,248,23.1', 1013.25, null],
+        [
+            'XCTRC,2026,6,20,12,0,0,0,46.5,7.5,2000.5,9.1,270.4,-1.25,,,,801.37,88',
+            801.37,
+            -1.25,
+        ],
+        ['POV,P,+950.12,Q,23.3,E,-0.75', 950.12, -0.75],
+        ['POV,E,2.5', null, 2.5],
+    ])('%s', (body, hPa, climbMs) => {
+        const line = sealed(body)
+        const protocol = body.split(',')[0]
+        expect(readSentence(line)).toEqual({ protocol, hPa, climbMs })
+        expect(readSentence(line.replace(',', ',1'))).toBe('damaged')
+    })
+
+    test.each(['POV,T,23.5', 'POV,C,MC,1.5', 'POV,R,950', 'LXWP1,S100,1'])(
+        '%s is no reading',
+        body => expect(readSentence(sealed(body))).toBe('other'),
+    )
+
+    test('a device that sends two kinds is followed by the better, while that lasts', () => {
+        const worse = `${sealed('LXWP0,N,,75.2,0.00')}\n`
+        const { sentences } = streamOf(
+            (writeLk8ex1(900, 1) + worse).repeat(20),
+            worse.repeat(12),
+        )
+        expect(sentences.map(({ protocol }) => protocol)).toEqual([
+            ...Array(20).fill('LK8EX1'),
+            'LXWP0',
+            'LXWP0',
+        ])
     })
 })

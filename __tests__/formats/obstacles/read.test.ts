@@ -76,16 +76,22 @@ it('refuses a KMZ that is cut short, or that holds no KML', async () => {
     await expect(
         read(zipSync({ 'doc.kml': strToU8(SWISS_KML) }).slice(0, 200)),
     ).rejects.toThrow('cut short')
-    await expect(read(zipSync({ 'a.txt': strToU8('AC D') }))).rejects.toThrow(
-        'holds no KML',
+    await expect(read(zipSync({ 'a.png': strToU8('AC D') }))).rejects.toThrow(
+        'holds no airspace',
     )
 })
 
+/** Sets the unpacked size that a zip's directory gives for its one file. */
+const declaring = (archive: Uint8Array, bytes: number) => {
+    const changed = Buffer.from(archive)
+    changed.writeUInt32LE(bytes, changed.lastIndexOf('PK\x01\x02') + 24)
+    return changed
+}
+
 it('refuses a KMZ that declares more than 1 GB', async () => {
     const archive = zipSync({ 'doc.kml': strToU8(SWISS_KML) })
-    new DataView(archive.buffer).setUint32(22, 1_200_000_000, true)
-    await expect(read(archive)).rejects.toThrow(
-        'it is 1200 MB; the limit is 1 GB',
+    await expect(read(declaring(archive, 1_200_000_000))).rejects.toThrow(
+        'it is 1200 MB; the limit is 50 MB, or 1 GB',
     )
 })
 
@@ -128,8 +134,9 @@ it('takes feet from a heading, and the name where there is no id', async () =>
 it('gives the higher size limit to a file that opens with a legend', async () => {
     const legend = `<Placemark><Point><coordinates>7,46</coordinates></Point></Placemark>${' '.repeat(5000)}`
     const text = SWISS_KML.replace('<Placemark', `${legend}$&`)
-    const archive = Buffer.from(zipSync({ 'doc.kml': strToU8(text) }))
-    const UNPACKED_SIZE_AT = 22
-    archive.writeUInt32LE(400_000_000, UNPACKED_SIZE_AT)
+    const archive = declaring(
+        zipSync({ 'doc.kml': strToU8(text) }),
+        400_000_000,
+    )
     expect(await read(archive)).toMatchObject({ kind: 'obstacles', count: 2 })
 })

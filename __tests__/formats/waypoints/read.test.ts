@@ -229,3 +229,29 @@ it.each([
     const { count, problems } = await read(`<gpx>${records}</gpx>`)
     expect([count, problems[0].line]).toEqual([points, 1])
 })
+
+it.each([
+    [',', '46.5', ['"1,257"'], 1257],
+    [',', '4630.000N', ['"1,257m"', '466.0m'], 1257],
+    [';', '46,5', ['1.257'], 1257],
+    [';', '4630.000N', ['1.257', '466,5'], 1257],
+    [';', '4630.000N', ['1.257', '466'], 1257],
+    [';', '4630.000N', ['1,257', '466'], 1257],
+    [',', '4630.000N', ['1.257m', '466.25m'], 1.3],
+    [';', '46,5', ['1,257', '466,25'], 1.3],
+    [';', '46,5', ['1,257', '466'], null],
+    [';', '4630.000N', ['1.257', '2351'], null],
+    [';', '4630.000N', ['1,257'], null],
+])(
+    'reads, parted by %j beside %s, the first of %j as %j',
+    async (mark, lat, heights, elevM) => {
+        const rows = heights.map(height => ['A', lat, '7', height].join(mark))
+        const { waypoints, problems } = await read(
+            [['name', 'lat', 'lon', 'elev'].join(mark), ...rows].join('\n'),
+        )
+        expect([waypoints[0].elevM, problems.length]).toEqual([
+            elevM,
+            elevM ? 0 : 1,
+        ])
+    },
+)

@@ -50,13 +50,20 @@ export class Findings implements AeroData {
     readonly obstacles: Obstacle[] = []
     private readonly listed: ParseProblem[] = []
     private unlisted = 0
+    private source = ''
 
     /** `title` names a route that has no name of its own. */
     constructor(readonly title: string) {}
 
+    /** Starts on a file. Problems carry its name, if it is one of several. */
+    begin(name: string | null): void {
+        this.kind = null
+        this.source = name === null ? '' : ` (in ${name})`
+    }
+
     note(line: number, message: string): void {
         if (this.listed.length < MAX_PROBLEMS)
-            this.listed.push({ line, message })
+            this.listed.push({ line, message: message + this.source })
         else this.unlisted++
     }
 

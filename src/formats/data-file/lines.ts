@@ -18,8 +18,13 @@ const MAX_LINE_LENGTH = 20_000
 const MAX_PREAMBLE_LINES = 2000
 const LINES_PER_STEP = 8
 
-export const UNKNOWN_KIND =
-    'it is not an airspace (OpenAir), waypoint (CUP, GPX, KML, WPT, DAT, XCTSK) or obstacle (KMZ, KML, CSV) file; a table needs a header with lat and lon'
+export class UnknownKind extends Error {
+    constructor() {
+        super(
+            'it is not an airspace (OpenAir), waypoint (CUP, GPX, KML, WPT, DAT, XCTSK) or obstacle (KMZ, KML, CSV) file; a table needs a header with lat and lon',
+        )
+    }
+}
 
 /** Reads any of the formats that have a record on each line; the first telling line decides which. */
 export const lineFormatReader = (findings: Findings): TextReader => {
@@ -42,7 +47,7 @@ export const lineFormatReader = (findings: Findings): TextReader => {
             if (!format.hasHeader) preamble.forEach(line => pass(...line))
             return
         }
-        if (preamble.length > MAX_PREAMBLE_LINES) throw new Error(UNKNOWN_KIND)
+        if (preamble.length > MAX_PREAMBLE_LINES) throw new UnknownKind()
     }
 
     const take = (raw: string): void => {

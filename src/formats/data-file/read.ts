@@ -1,37 +1,29 @@
-import type { DataFile } from '@vario/types/aero'
 import type { InputFile } from '@vario/types/files'
+import { filesOfKind } from '@vario/formats/identify'
 import { messageOf } from '@vario/utils/errors'
 import { pieceDecoder } from '@vario/formats/text'
 import { taskReader } from '@vario/formats/waypoints/xctsk'
 import { xmlReader } from './xml'
+import type { DataFile, DataKind } from '@vario/types/aero'
 import { Findings, type TextReader } from './findings'
-import { type Job, finishJob } from '@vario/engine/job'
-import { UNKNOWN_KIND, lineFormatReader } from './lines'
-import { isZip, kmzUnpacker } from './unzip'
+import { type Job, atOnce } from '@vario/engine/job'
+import { type ReadOptions, readPieces } from '@vario/formats/pieces'
+import { UnknownKind, lineFormatReader } from './lines'
 
 const MB = 1_000_000
 const TEXT_LIMIT_MB = 50
 const OBSTACLE_LIMIT_MB = 1000
-/** An obstacle KMZ may open with a few plain placemarks, which pass for waypoints. */
+/** An obstacle KML may open with a few plain placemarks, which pass for waypoints. */
 const LEGEND_BYTES = 50_000
 
-const READ_BYTES = 262_144
-/** Each is about a millisecond's work on the phone's engine. */
+/** About a millisecond's work on the phone's engine. */
 const TEXT_STEP_BYTES = 2048
-const ZIP_STEP_BYTES = 512
-
-export interface ReadOptions {
-    /** Runs each stretch of work; by default, at once. */
-    run?: <Result>(job: Job<Result>) => Promise<Result>
-    /** From 0 to 1. */
-    onProgress?: (done: number) => void
-}
 
 /** Turns a file's bytes into findings, as they arrive. */
 class Intake {
     private readonly decode = pieceDecoder()
     private reader: TextReader | null = null
-    private unpack: ReturnType<typeof kmzUnpacker> | null = null
+    private isXml = false
     private blank = ''
     private textBytes = 0
     private obstaclesSeen = 0
@@ -39,24 +31,9 @@ class Intake {
 
     constructor(
         private readonly findings: Findings,
-        private knownBytes: number,
+        private readonly fileBytes: number,
     ) {
         this.checkLimits()
-    }
-
-    *push(bytes: Uint8Array, isFirst: boolean, isLast: boolean): Job<void> {
-        if (isFirst && isZip(bytes))
-            this.unpack = kmzUnpacker(declared => (this.knownBytes = declared))
-        if (!this.unpack) return yield* this.pushText(bytes)
-        for (let start = 0; start < bytes.length; start += ZIP_STEP_BYTES) {
-            const end = start + ZIP_STEP_BYTES
-            const parts = this.unpack(
-                bytes.subarray(start, end),
-                isLast && end >= bytes.length,
-            )
-            yield
-            for (const part of parts) yield* this.pushText(part)
-        }
     }
 
     *end(): Job<void> {
@@ -65,7 +42,7 @@ class Intake {
         this.reader.end()
     }
 
-    private *pushText(bytes: Uint8Array): Job<void> {
+    *push(bytes: Uint8Array): Job<void> {
         for (let start = 0; start < bytes.length; start += TEXT_STEP_BYTES) {
             const piece = bytes.subarray(start, start + TEXT_STEP_BYTES)
             this.textBytes += piece.length
@@ -89,7 +66,9 @@ class Intake {
                 : /^(\{|XCTSK)/.test(start)
                   ? taskReader
                   : lineFormatReader
+        this.isXml = open === xmlReader
         this.reader = open(this.findings)
+        this.checkLimits()
         yield* this.reader.write(this.blank + text)
     }
 
@@ -99,31 +78,23 @@ class Intake {
             this.obstaclesSeen = obstacles.length
             this.lastObstacleAt = this.textBytes
         }
-        const sizeMb = Math.max(this.knownBytes, this.textBytes) / MB
-        const size =
-            this.knownBytes >= this.textBytes
-                ? `it is ${Math.ceil(sizeMb)} MB`
-                : 'it unpacks to too much'
-        if (sizeMb > OBSTACLE_LIMIT_MB)
+        const sizeMb = this.fileBytes / MB
+        if (sizeMb <= TEXT_LIMIT_MB) return
+        // Only a steady flow of placemarks that are obstacles earns the higher limit.
+        const isEarned =
+            !this.reader ||
+            (this.isXml &&
+                (kind !== 'waypoints' || this.textBytes < LEGEND_BYTES) &&
+                (this.textBytes - this.lastObstacleAt) / MB <= TEXT_LIMIT_MB)
+        if (!isEarned || sizeMb > OBSTACLE_LIMIT_MB)
             throw new Error(
-                `${size}; the limit is 1 GB for an obstacle file, and ${TEXT_LIMIT_MB} MB for others`,
-            )
-        // Only a steady flow of obstacles earns the higher limit.
-        const ordinaryMb =
-            kind === null ||
-            kind === 'obstacles' ||
-            (this.unpack && this.textBytes < LEGEND_BYTES)
-                ? (this.textBytes - this.lastObstacleAt) / MB
-                : sizeMb
-        if (ordinaryMb > TEXT_LIMIT_MB)
-            throw new Error(
-                `${size}; the limit for an airspace or waypoint file is ${TEXT_LIMIT_MB} MB`,
+                `it is ${Math.ceil(sizeMb)} MB; the limit is ${TEXT_LIMIT_MB} MB, or 1 GB for obstacles in KML or KMZ`,
             )
     }
 }
 
-const conclude = (findings: Findings): DataFile => {
-    const { kind, airspaces, waypoints, routes, obstacles, problems } = findings
+const conclude = (findings: Findings, kind: DataKind | null): DataFile => {
+    const { airspaces, waypoints, routes, obstacles, problems } = findings
     const count = airspaces.length + waypoints.length + obstacles.length
     if (kind && count > 0)
         return {
@@ -140,34 +111,53 @@ const conclude = (findings: Findings): DataFile => {
         throw new Error(
             `nothing in it can be read. Line ${first.line}: ${first.message}`,
         )
-    throw new Error(kind ? `it holds no ${kind}` : UNKNOWN_KIND)
+    throw kind ? new Error(`it holds no ${kind}`) : new UnknownKind()
+}
+
+/** Several files of a zip count as one, and a note among them is passed over. */
+const readFiles = async (
+    files: InputFile[],
+    findings: Findings,
+    { run, onProgress }: ReadOptions,
+): Promise<DataFile> => {
+    let kind: DataKind | null = null
+    for (const [done, file] of files.entries()) {
+        findings.begin(files.length > 1 ? file.name : null)
+        const intake = new Intake(findings, file.size)
+        try {
+            await readPieces(file, piece => intake.push(piece), {
+                run,
+                onProgress: share =>
+                    onProgress?.((done + share) / files.length),
+            })
+            await run(intake.end())
+        } catch (error) {
+            if (!(error instanceof UnknownKind)) throw error
+        }
+        if (kind && findings.kind && findings.kind !== kind)
+            throw new Error(
+                `the archive holds both ${kind} and ${findings.kind}; unpack it, and give one of them`,
+            )
+        kind ??= findings.kind
+    }
+    return conclude(findings, kind)
 }
 
 /**
- * Reads an airspace, waypoint or obstacle file, whichever its content shows it to be.
+ * Reads an airspace, waypoint or obstacle file, bare or zipped, whichever its content shows it to be.
  * Bad records become problems. It rejects, naming the cause, when nothing can be read.
  */
 export const readDataFile = async (
     file: InputFile,
-    { run = async job => finishJob(job), onProgress }: ReadOptions = {},
+    { run = atOnce, onProgress }: Partial<ReadOptions> = {},
 ): Promise<DataFile> => {
-    const findings = new Findings(file.name.replace(/\.[^.]*$/, ''))
     try {
-        const intake = new Intake(findings, file.size)
-        for (let start = 0; start < file.size; start += READ_BYTES) {
-            const end = Math.min(file.size, start + READ_BYTES)
-            await run(
-                intake.push(
-                    await file.read(start, end),
-                    start === 0,
-                    end === file.size,
-                ),
-            )
-            onProgress?.(end / file.size)
-        }
-        await run(intake.end())
-        return conclude(findings)
+        return await readFiles(
+            await filesOfKind('data', file, run),
+            new Findings(file.name.replace(/\.[^.]*$/, '')),
+            { run, onProgress },
+        )
     } catch (error) {
-        throw new Error(`${file.name}: ${messageOf(error)}`)
+        throw new Error(`${file.name}: ${messageOf(error)}`, { cause: error })
     }
 }

@@ -3,8 +3,9 @@ import type { Tile } from '@vario/types/terrain'
 import { VOID } from '@vario/engine/terrain/block'
 import { tileCorner, tileNameAt } from '@vario/engine/terrain/lattice'
 
-const SIZES = [1201, 3601]
-export const MAX_TILE_BYTES = 2 * 3601 ** 2
+export const MAX_TILE_SIDE = 3601
+export const TILE_SIDES = [1201, MAX_TILE_SIDE]
+export const MAX_TILE_BYTES = 2 * MAX_TILE_SIDE ** 2
 
 const DEEPEST_SEA_M = -11_100
 const HIGHEST_PEAK_M = 9000
@@ -36,10 +37,13 @@ const isDepression = (name: string): boolean => {
     )
 }
 
-/** The tile that a file's name stands for: "n45e006 (1).HGT" and "N45E006.SRTMGL1.hgt.zip" are N45E006. */
+/** The tile that a file's name stands for: "n45e006 (1).HGT" and "Copernicus_DSM_COG_10_N45_00_E006_00_DEM.tif" are N45E006. */
 export const tileNameIn = (path: string): string | null => {
     const found = /[NS]\d\d[EW]\d\d\d(?!\d)/.exec(
-        path.toUpperCase().replace(/^.*[/\\]/, ''),
+        path
+            .toUpperCase()
+            .replace(/^.*[/\\]/, '')
+            .replace('_00_', ''),
     )
     return found && tileNameAt(tileCorner(found[0])) === found[0]
         ? found[0]
@@ -48,42 +52,76 @@ export const tileNameIn = (path: string): string | null => {
 
 /** The samples along the side of a tile of so many bytes, if there is such a tile. */
 export const sideOfTile = (bytes: number): number | undefined =>
-    SIZES.find(size => 2 * size * size === bytes)
+    TILE_SIDES.find(size => 2 * size * size === bytes)
 
 export const checkTileBytes = (bytes: number): number => {
     const size = sideOfTile(bytes)
     if (!size) {
         throw new Error(
-            `it holds ${bytes} bytes, but an .hgt tile has ${2 * SIZES[0] ** 2} (3 arc seconds) or ${MAX_TILE_BYTES} (1 arc second)`,
+            `it holds ${bytes} bytes, but an .hgt tile has ${2 * TILE_SIDES[0] ** 2} (3 arc seconds) or ${MAX_TILE_BYTES} (1 arc second)`,
         )
     }
     return size
+}
+
+/** Turns a tile's values into whole metres and voids, and refuses a file whose values are something else. */
+export class HeightScreen {
+    /** Some publishers give the depth of the sea, but a pilot's ground there is the water. */
+    private readonly floorM: number
+    private strays = 0
+    private voids = 0
+
+    constructor(tileName: string) {
+        this.floorM = isDepression(tileName) ? -500 : LOWEST_COAST_M
+    }
+
+    copy(
+        values: ArrayLike<number>,
+        heights: Int16Array,
+        start: number,
+        noData: number | null,
+    ): void {
+        const { floorM } = this
+        for (let at = 0, count = values.length; at < count; at++) {
+            const value = values[at]
+            if (
+                value >= DEEPEST_SEA_M &&
+                value <= HIGHEST_PEAK_M &&
+                value !== noData
+            )
+                // The array drops the fraction, so this rounds.
+                heights[start + at] =
+                    value < floorM ? 0 : value + (value < 0 ? -0.5 : 0.5)
+            else {
+                if (value !== noData && !Number.isNaN(value)) this.strays++
+                this.voids++
+                heights[start + at] = VOID
+            }
+        }
+    }
+
+    conclude(count: number, hint = ''): void {
+        if (this.strays > STRAY_SHARE * count)
+            throw new Error(`its values are not heights on Earth${hint}`)
+        if (this.voids === count) throw new Error('it holds only voids')
+    }
 }
 
 /** Turns the bytes of an .hgt file into heights, in place. */
 export function* decodeTile(name: string, bytes: Uint8Array): Job<Tile> {
     const size = checkTileBytes(bytes.length)
     const heights = new Int16Array(bytes.buffer, bytes.byteOffset, size * size)
-    // Some publishers give the depth of the sea, but a pilot's ground there is the water.
-    const floorM = isDepression(name) ? -500 : LOWEST_COAST_M
-    let strays = 0
-    let voids = 0
-    for (let row = 0; row < size; row++) {
-        for (let at = row * size, end = at + size; at < end; at++) {
-            let heightM = ((bytes[2 * at] << 24) >> 16) | bytes[2 * at + 1]
-            if (heightM < DEEPEST_SEA_M || heightM > HIGHEST_PEAK_M) {
-                if (heightM !== VOID) strays++
-                voids++
-                heightM = VOID
-            } else if (heightM < floorM) heightM = 0
-            heights[at] = heightM
-        }
+    const screen = new HeightScreen(name)
+    const line = new Int16Array(size)
+    for (let start = 0; start < heights.length; start += size) {
+        for (let at = 0, from = 2 * start; at < size; at++, from += 2)
+            line[at] = (bytes[from] << 8) | bytes[from + 1]
+        screen.copy(line, heights, start, VOID)
         yield
     }
-    if (strays > STRAY_SHARE * heights.length)
-        throw new Error(
-            'its values are not heights on Earth; an .hgt tile holds big-endian 16-bit metres',
-        )
-    if (voids === heights.length) throw new Error('it holds only voids')
+    screen.conclude(
+        heights.length,
+        '; an .hgt tile holds big-endian 16-bit metres',
+    )
     return { name, size, heights }
 }

@@ -15,7 +15,7 @@ const MAX_HPA = 1100
 const MAX_CLIMB_MS = 50
 
 /** Some firmware does not pad the checksum. */
-const LK8EX1 = /^\$(LK8EX1,[^*]*)\*([0-9a-f]{1,2})$/i
+const CHECKED = /^\$([^*]*)\*([0-9a-f]{1,2})$/i
 const PRS = /^PRS ([0-9a-f]{4,5})$/i
 const DECIMAL = /^[+-]?\d+(\.\d*)?$/
 
@@ -33,8 +33,8 @@ export const checksumOf = (body: string): number => {
 }
 
 /** Null when absent, NaN when it is not a number. */
-const fieldValue = (text: string, sentinel: RegExp): number | null =>
-    text === '' || sentinel.test(text)
+const fieldValue = (text = '', sentinel?: RegExp): number | null =>
+    text === '' || sentinel?.test(text)
         ? null
         : DECIMAL.test(text)
           ? Number(text)
@@ -52,29 +52,79 @@ const plausible = (
     return { protocol, hPa, climbMs }
 }
 
-const readLk8ex1 = (line: string): LineResult => {
-    const match = LK8EX1.exec(line)
+type Reading = [hPa: number | null, climbMs: number | null]
+
+const scaled = (value: number | null, divisor: number): number | null =>
+    value === null ? null : value / divisor
+
+/** Devices give altitude against 1013.25 hPa. */
+const pressureAt = (altitudeM: number | null): number | null =>
+    altitudeM === null ? null : pressureAtAltitude(altitudeM)
+
+/** Each takes the fields after the sentence's name, and gives null if there are too few. */
+const READERS: Record<
+    Exclude<VarioProtocol, 'PRS'>,
+    (fields: string[]) => Reading | null
+> = {
+    LK8EX1: ([pascals, altitudeM, climbCms]) =>
+        climbCms === undefined
+            ? null
+            : [
+                  scaled(fieldValue(pascals, NO_PRESSURE), 100) ??
+                      pressureAt(fieldValue(altitudeM, NO_ALTITUDE)),
+                  scaled(fieldValue(climbCms, NO_VARIO), 100),
+              ],
+    // Seven fields of time, five of GNSS, the climb, three reserved, and the pressure.
+    XCTRC: fields =>
+        fields.length < 17
+            ? null
+            : [fieldValue(fields[16]), fieldValue(fields[12])],
+    // Pairs of a letter and its value: P is static pressure, and E the climb.
+    POV: fields => {
+        const valueOf = (letter: string): number | null =>
+            fieldValue(
+                fields.find(
+                    (_, at) => at % 2 === 1 && fields[at - 1] === letter,
+                ),
+            )
+        return [valueOf('P'), valueOf('E')]
+    },
+    // Logging, airspeed, altitude, and up to six climbs of the last second.
+    LXWP0: fields => {
+        if (fields.length < 4) return null
+        const climbs = fields
+            .slice(3, 9)
+            .flatMap(text => fieldValue(text) ?? [])
+        return [
+            pressureAt(fieldValue(fields[2])),
+            climbs.length === 0
+                ? null
+                : climbs.reduce((sum, climb) => sum + climb) / climbs.length,
+        ]
+    },
+}
+
+const isChecked = (name: string): name is keyof typeof READERS =>
+    Object.keys(READERS).includes(name)
+
+const readChecked = (
+    protocol: keyof typeof READERS,
+    sentence: string,
+): LineResult => {
+    const match = CHECKED.exec(sentence)
     if (!match || checksumOf(match[1]) !== parseInt(match[2], 16))
         return 'damaged'
-    const fields = match[1].split(',')
-    if (fields.length < 4) return 'damaged'
-    const pascals = fieldValue(fields[1].trim(), NO_PRESSURE)
-    const altitudeM = fieldValue(fields[2].trim(), NO_ALTITUDE)
-    const climbCms = fieldValue(fields[3].trim(), NO_VARIO)
-    const hPa =
-        pascals !== null
-            ? pascals / 100
-            : altitudeM !== null
-              ? pressureAtAltitude(altitudeM)
-              : null
-    return plausible('LK8EX1', hPa, climbCms === null ? null : climbCms / 100)
+    const fields = match[1].split(',').map(field => field.trim())
+    const reading = READERS[protocol](fields.slice(1))
+    return reading ? plausible(protocol, ...reading) : 'damaged'
 }
 
 /** Reads one line of an external vario, without its line end. */
 export const readSentence = (line: string): LineResult => {
-    // What stands before the `$` is the stump of a line whose end was lost.
-    const start = line.lastIndexOf('$LK8EX1')
-    if (start >= 0) return readLk8ex1(line.slice(start))
+    // What stands before the last `$` is the stump of a line whose end was lost.
+    const [sentence, name = ''] = /\$(\w+)[^$]*$/.exec(line) ?? ['']
+    if (isChecked(name)) return readChecked(name, sentence)
+    if (/\$(LK8EX1|XCTRC|POV|LXWP0),/.test(line)) return 'damaged'
     if (!line.startsWith('PRS')) return 'other'
     const match = PRS.exec(line)
     return match

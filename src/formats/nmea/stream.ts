@@ -1,3 +1,4 @@
+import { VARIO_PROTOCOLS, type VarioProtocol } from '@vario/types/external'
 import { type VarioSentence, readSentence } from './sentence'
 
 /** NMEA allows 82 characters and some varios send 120. Beyond this it is noise, such as that of a wrong baud rate. */
@@ -13,6 +14,9 @@ const PRS_JUMP_HPA = 0.3
 /** Beyond that, the next line may differ from it by as much as 10 m/s makes in a second, for a device set to send slowly. */
 const PRS_SLOW_JUMP_HPA = 1.2
 
+/** A device has stopped sending its best kind of line when this many others come in a row. */
+const LINES_TO_FALL_BACK = 12
+
 /** Puts lines together from the fragments that a link delivers, and passes on the readings that can be trusted. */
 export class SentenceStream {
     lastLine: string | null = null
@@ -20,6 +24,8 @@ export class SentenceStream {
 
     private pending = ''
     private overlong = false
+    private protocol: VarioProtocol | null = null
+    private linesPassedOver = 0
     private trustedHpa = NaN
     private previousHpa = NaN
     private previousStepHpa = NaN
@@ -43,6 +49,7 @@ export class SentenceStream {
     restart(): void {
         this.pending = ''
         this.overlong = false
+        this.protocol = null
         this.trustedHpa = this.previousHpa = this.previousStepHpa = NaN
     }
 
@@ -54,8 +61,23 @@ export class SentenceStream {
         if (line !== '') this.lastLine = line
         if (result === 'other') return
         if (result === 'damaged') this.droppedLines++
-        else if (result.protocol !== 'PRS' || this.followsOn(result.hPa ?? NaN))
+        else if (
+            (result.protocol !== 'PRS' || this.followsOn(result.hPa ?? NaN)) &&
+            this.isInUse(result.protocol)
+        )
             this.onSentence(result)
+    }
+
+    /** Two kinds of line differ by their rounding and delay, so that mixing them would read as jerks. */
+    private isInUse(protocol: VarioProtocol): boolean {
+        const isWorse =
+            this.protocol !== null &&
+            VARIO_PROTOCOLS.indexOf(protocol) >
+                VARIO_PROTOCOLS.indexOf(this.protocol)
+        if (isWorse && ++this.linesPassedOver < LINES_TO_FALL_BACK) return false
+        this.protocol = protocol
+        this.linesPassedOver = 0
+        return true
     }
 
     private followsOn(hPa: number): boolean {

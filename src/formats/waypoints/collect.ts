@@ -13,7 +13,6 @@ export interface WaypointRecord {
     at: LatLon
     /** As written, with any unit. */
     elevation?: string
-    commaDecimals?: boolean
     description?: string
     kind?: WaypointKind
     /** The file marks its landings, so an unmarked "Knights Landing" is a town. */
@@ -39,23 +38,9 @@ export class WaypointCollector {
 
     constructor(private readonly findings: Findings) {}
 
-    add({
-        line,
-        at,
-        elevation,
-        commaDecimals,
-        ...record
-    }: WaypointRecord): Waypoint {
+    add({ line, at, elevation, ...record }: WaypointRecord): Waypoint {
         const { waypoints } = this.findings
         const name = tidy(record.name) || `Point ${waypoints.length + 1}`
-        const elevM = orUnknown(
-            () => heightM(elevation, commaDecimals),
-            cause =>
-                this.findings.note(
-                    line,
-                    `${quoted(name)} has no elevation: ${cause}`,
-                ),
-        )
         const description = tidy(record.description)
         const named = kindOfName(`${name} ${description}`)
         const kind =
@@ -65,13 +50,32 @@ export class WaypointCollector {
             id: `w${waypoints.length + 1}`,
             name,
             ...at,
-            elevM: elevM === null ? null : Math.round(elevM * 10) / 10,
+            elevM: null,
             description: description === name ? '' : description,
             ...(kind && { kind }),
         }
+        this.setElevation(waypoint, line, elevation)
         waypoints.push(waypoint)
         this.byPlace.set(`${record.name}/${at.lat}/${at.lon}`, waypoint)
         return waypoint
+    }
+
+    /** With `isDoubtful`, 1.257 is refused as 1,257 always is. */
+    setElevation(
+        waypoint: Waypoint,
+        line: number,
+        text: string | undefined,
+        isDoubtful = false,
+    ): void {
+        const elevM = orUnknown(
+            () => heightM(text, isDoubtful),
+            cause =>
+                this.findings.note(
+                    line,
+                    `${quoted(waypoint.name)} has no elevation: ${cause}`,
+                ),
+        )
+        waypoint.elevM = elevM === null ? null : Math.round(elevM * 10) / 10
     }
 
     /** For a route's points, which may come more than once. */

@@ -8,6 +8,10 @@ import {
     quoted,
 } from '@vario/formats/data-file/findings'
 import {
+    NumberHabits,
+    isAmbiguousHeight,
+} from '@vario/formats/data-file/thousands'
+import {
     POSITION_HEADINGS,
     type Table,
     heightCell,
@@ -72,6 +76,8 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
     const { delimiter, columns } = table
     const collector = new WaypointCollector(findings)
     const byName = new Map<string, Waypoint[]>()
+    const habits = new NumberHabits(delimiter)
+    const undecided: { waypoint: Waypoint; line: number; height: string }[] = []
     let inTasks = false
     /** By their place in the task's row, where an unused take-off leaves a gap. */
     let task: { title: string; points: (Waypoint | null)[] } | null = null
@@ -88,6 +94,8 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
         // A CUP position has a letter, and its rows may well outgrow an old header.
         if (/^[+-]?\d+$/.test(cells[columns.lat] ?? ''))
             requireWidth(table, cells)
+        const height = heightCell(table, cells, columns.elev) ?? ''
+        const isAmbiguous = isAmbiguousHeight(height)
         const style = cells[columns.style] ?? ''
         const waypoint = collector.add({
             line,
@@ -96,14 +104,24 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
                 readAngle(cells[columns.lat], 'NS', 'latitude'),
                 readAngle(cells[columns.lon], 'EW', 'longitude'),
             ),
-            elevation: heightCell(table, cells, columns.elev),
-            commaDecimals: delimiter === ';',
+            elevation: isAmbiguous ? '' : height,
             description: `${code ?? ''} ${cells[columns.desc] ?? ''}`,
             kind: kindOfCupStyle(style) ?? kindOfSymbol(style),
             marksLandings: style !== '',
         })
+        habits.seeDegrees(cells[columns.lat])
+        if (isAmbiguous) undecided.push({ waypoint, line, height })
+        else habits.seeHeight(height)
         if (name) index(name.toLowerCase(), waypoint)
         if (code) index(`code:${code.toLowerCase()}`, waypoint)
+    }
+
+    const endWaypoints = (): void => {
+        inTasks = true
+        for (const { waypoint, line, height } of undecided.splice(0)) {
+            const plain = habits.resolve(height)
+            collector.setElevation(waypoint, line, plain ?? height, !plain)
+        }
     }
 
     const endTask = (): void => {
@@ -157,7 +175,7 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
 
     const rows = rowReader(delimiter, findings, (cells, line) => {
         const zone = inTasks && ZONE.exec(cells[0])
-        if (/^-+ ?related tasks/i.test(cells[0])) inTasks = true
+        if (/^-+ ?related tasks/i.test(cells[0])) endWaypoints()
         else if (!inTasks) readWaypoint(cells, line)
         else if (zone) readZone(Number(zone[1]), cells)
         else if (!TASK_SETTING.test(cells[0])) readTask(cells)
@@ -166,6 +184,7 @@ const cupReader = (table: CupTable, findings: Findings): LineReader => {
         line: rows.line,
         end: () => {
             rows.end()
+            endWaypoints()
             endTask()
         },
     }

@@ -1,5 +1,7 @@
-import type { Job } from '@vario/engine/job'
 import type { Waypoint } from '@vario/types/aero'
+import { decodeText } from '@vario/formats/text'
+import { fromBase64 } from '@exodus/bytes/base64.js'
+import { inflateWhole } from '@vario/formats/zip/inflate'
 import { messageOf } from '@vario/utils/errors'
 import polyline from '@mapbox/polyline'
 import { position } from '@vario/formats/data-file/values'
@@ -9,6 +11,7 @@ import {
     type Findings,
     type TextReader,
 } from '@vario/formats/data-file/findings'
+import { type Job, finishJob } from '@vario/engine/job'
 import { WaypointCollector, withRadius } from './collect'
 
 /** A task is a few kilobytes, and is parsed in one step. */
@@ -67,10 +70,23 @@ const task = z.union([
     z.object({ t: z.array(z.unknown()) }).transform(({ t }) => t),
 ])
 
+/** A QR code may hold the task packed with zlib, in base64. */
+const unpacked = (text: string): string => {
+    const base64 = /^\s*XCTSKZ:([^]*)/.exec(text)?.[1].replace(/\s/g, '')
+    if (base64 === undefined) return text.replace(/^\s*XCTSK:/, '')
+    try {
+        return decodeText(
+            finishJob(inflateWhole('zlib', fromBase64(base64), MAX_LENGTH)),
+        )
+    } catch {
+        throw new Error('its packed task is damaged or cut short')
+    }
+}
+
 const entriesOf = (text: string): unknown[] => {
     let json: unknown
     try {
-        json = JSON.parse(text.replace(/^\s*XCTSK:/, ''))
+        json = JSON.parse(text)
     } catch (error) {
         throw new Error(`its JSON is damaged (${messageOf(error)})`)
     }
@@ -95,7 +111,7 @@ export const taskReader = (findings: Findings): TextReader => {
         end: () => {
             const collector = new WaypointCollector(findings)
             const points: Waypoint[] = []
-            entriesOf(text).forEach((entry, index) =>
+            entriesOf(unpacked(text)).forEach((entry, index) =>
                 findings.attempt(1, () => {
                     const { data } = turnpoint.safeParse(entry)
                     if (!data)

@@ -1,7 +1,7 @@
-import type { ExternalDevice } from '@vario/types/external'
 import type { PhoneTraits } from '@vario/engine/vario/phone-traits'
 import { setting } from './spec'
 import { z } from 'zod'
+import { type ExternalDevice, VARIO_PROTOCOLS } from '@vario/types/external'
 
 export const phoneTraits = setting<PhoneTraits | null>({
     title: 'barometer timing',
@@ -25,7 +25,7 @@ export const externalDevice = setting<ExternalDevice | null>({
             id: z.string(),
             transport: z.enum(['ble', 'usb', 'standIn']),
             name: z.string(),
-            protocol: z.enum(['LK8EX1', 'PRS']).nullable(),
+            protocol: z.enum(VARIO_PROTOCOLS).nullable(),
             lastSeenAt: z.iso.datetime().nullable(),
         })
         .nullable(),

@@ -1,16 +1,15 @@
 import type { DataFile } from '@vario/types/aero'
+import { atOnce } from '@vario/engine/job'
 import { decodeText } from '@vario/formats/text'
 import { describeIgc } from '../describe-igc'
 import { findTiles } from '@vario/formats/hgt/read'
-import { finishJob } from '@vario/engine/job'
-import { isZip } from '@vario/formats/data-file/unzip'
-import { listZip } from '@vario/formats/zip/directory'
+import { messageOf } from '@vario/utils/errors'
 import { openInputFile } from '../input-file'
 import { readDataFile } from '@vario/formats/data-file/read'
 import { readSentence } from '@vario/formats/nmea/sentence'
 import { readTones } from '@vario/formats/tones/read'
 import { readWithinLimit } from '@vario/formats/limits'
-import { sideOfTile } from '@vario/formats/hgt/decode'
+import { type FileKind, identify } from '@vario/formats/identify'
 import type { InputFile, ParseProblem } from '@vario/types/files'
 
 interface Description {
@@ -19,9 +18,6 @@ interface Description {
     items: unknown[]
     problems: ParseProblem[]
 }
-
-/** Enough to get past any header. */
-const HEAD_BYTES = 65_536
 
 const describeData = (data: DataFile): Description => {
     const { kind, count, problems } = data
@@ -44,7 +40,7 @@ const describeData = (data: DataFile): Description => {
 const describeTerrain = async (file: InputFile): Promise<Description> => {
     const items = []
     for (const packed of await findTiles(file)) {
-        const { name, size } = await packed.read(async job => finishJob(job))
+        const { name, size } = await packed.read()
         items.push({ name, size })
     }
     return { kind: 'terrain', count: items.length, items, problems: [] }
@@ -83,26 +79,35 @@ const describeSentences = async (file: InputFile): Promise<Description> => {
             else if (sentence !== 'other') items.push(sentence)
         })
     if (items.length === 0)
-        throw new Error(`${file.name}: it holds no sound LK8EX1 or PRS line`)
+        throw new Error(
+            `${file.name}: it holds no sound LK8EX1, PRS, XCTRC, POV or LXWP0 line`,
+        )
     return { kind: 'nmea', count: items.length, items, problems }
 }
 
+const DESCRIBERS: Record<FileKind, (file: InputFile) => Promise<Description>> =
+    {
+        data: async file => describeData(await readDataFile(file)),
+        terrain: describeTerrain,
+        flight: async file =>
+            describeIgc(await readWithinLimit(file, 'an IGC file')),
+        tones: describeTones,
+        sentences: describeSentences,
+    }
+
+/** A zip of tiles or of data files counts as one file. */
 const describe = async (file: InputFile): Promise<Description> => {
-    const head = await file.read(0, Math.min(file.size, HEAD_BYTES))
-    const text = decodeText(head)
-    const isTerrain = isZip(head)
-        ? (await listZip(file).catch(() => [])).some(({ name }) =>
-              /\.hgt$/i.test(name),
-          )
-        : sideOfTile(file.size) || /\.hgt(\.gz)?$/i.test(file.name)
-    if (isTerrain) return describeTerrain(file)
-    if (/^(H[FOPS]DTE|B\d{13}[NS])/im.test(text))
-        return describeIgc(await readWithinLimit(file, 'an IGC file'))
-    if (/^[ \t]*tone *=/im.test(text) || /^\s*\{[^]*"freq"/.test(text))
-        return describeTones(file)
-    if (/^(\$LK8EX1,|PRS [\dA-F]{4})/m.test(text))
-        return describeSentences(file)
-    return describeData(await readDataFile(file))
+    const found = await identify(file, atOnce).catch((error: unknown) => {
+        throw new Error(`${file.name}: ${messageOf(error)}`)
+    })
+    // Tiles and flights come with notes, which pass for data.
+    const first = found.find(({ kind }) => kind !== 'data') ?? found[0]
+    if (first.kind !== 'flight') return DESCRIBERS[first.kind](file)
+    if (found.filter(({ kind }) => kind === 'flight').length > 1)
+        throw new Error(
+            `${file.name}: it holds several flights; unpack it, and give one of them`,
+        )
+    return DESCRIBERS.flight(first.file)
 }
 
 /** Prints what importing a file would read. */

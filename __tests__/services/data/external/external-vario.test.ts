@@ -122,7 +122,7 @@ test('lines with a bad checksum do not count as data, and a device that never sp
     )
     expect(app.externalVario.readings.link.get()).toMatchObject({
         state: 'connecting',
-        problem: 'No LK8EX1 or PRS readings are arriving',
+        problem: 'No vario readings are arriving',
     })
     expect(app.externalVario.readings.link.get().droppedLines).toBeGreaterThan(
         200,

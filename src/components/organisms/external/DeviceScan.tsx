@@ -19,7 +19,7 @@ const WORDS: Record<
         title: 'Bluetooth',
         icon: 'bluetooth',
         action: 'Scan',
-        hint: 'Switch the vario on, set it to send LK8EX1 or PRS, and disconnect it from other apps.',
+        hint: 'Switch the vario on, set it to send LK8EX1, PRS, XCTRC, POV or LXWP0, and disconnect it from other apps.',
     },
     usb: {
         title: 'USB',

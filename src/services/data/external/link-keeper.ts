@@ -68,7 +68,7 @@ export class LinkKeeper {
         if (this.waitS > 0) return
         if (!this.connection) return this.connect()
         if (this.protocol === null) this.silentAttempts++
-        this.drop('No LK8EX1 or PRS readings are arriving')
+        this.drop('No vario readings are arriving')
     }
 
     close(): void {

@@ -1,19 +1,18 @@
 import type { Book } from './book'
 import type { ImportProgress } from '@vario/types/book'
-import { ZipPacker } from '@vario/formats/zip/packer'
 import dayjs from 'dayjs'
 import { igcForExport } from './exports'
 import { isFlightId } from '@vario/models/flight-id'
+import { openZip } from '@vario/formats/zip/read'
 import { readWithinLimit } from '@vario/formats/limits'
-import { readZipEntry } from '@vario/formats/zip/entry'
 import { runJob } from '@vario/services/core/jobs'
+import { writeZip } from '@vario/formats/zip/write'
 import type { InputFile, StreamedFile } from '@vario/types/files'
 import {
     type RecordChange,
     decodeRecord,
     encodeChange,
 } from '@vario/models/flight-record'
-import { type ZipEntry, listZip } from '@vario/formats/zip/directory'
 import { igcPathOf, recordPathOf } from '@vario/services/local/flight-files'
 
 export interface ArchivedLog {
@@ -42,25 +41,20 @@ export const bookArchive = (
 ): StreamedFile => ({
     name: `flight-book-${dayjs().format('YYYY-MM-DD')}.zip`,
     mimeType: 'application/zip',
-    writeTo: async write => {
-        const entries = await book.all()
-        const zip = new ZipPacker()
-        const add = async (path: string, bytes: Uint8Array): Promise<void> => {
-            for (const piece of await runJob(zip.add(path, bytes)))
-                await write(piece)
-        }
-        for (const [done, entry] of entries.entries()) {
-            const { id, record } = entry
-            onProgress({
-                done,
-                total: entries.length,
-                name: record.fileName ?? id,
-            })
-            await add(igcPathOf(id), await igcForExport(book, entry))
-            await add(recordPathOf(id), encodeChange(marksOf(record)))
-        }
-        for (const piece of zip.finish()) await write(piece)
-    },
+    writeTo: write =>
+        writeZip(write, runJob, async add => {
+            const entries = await book.all()
+            for (const [done, entry] of entries.entries()) {
+                const { id, record } = entry
+                onProgress({
+                    done,
+                    total: entries.length,
+                    name: record.fileName ?? id,
+                })
+                await add(igcPathOf(id), await igcForExport(book, entry))
+                await add(recordPathOf(id), encodeChange(marksOf(record)))
+            }
+        }),
 })
 
 const baseName = (path: string): string => path.replace(/^.*[/\\]/, '')
@@ -68,16 +62,9 @@ const baseName = (path: string): string => path.replace(/^.*[/\\]/, '')
 /** The IGC files in a zip, none of them unpacked yet. Any other file is taken for one IGC file. */
 export const logsIn = async (file: InputFile): Promise<ArchivedLog[]> => {
     if (!/\.zip$/i.test(file.name)) return [{ file }]
-    const fileOf = (entry: ZipEntry): InputFile => ({
-        name: baseName(entry.name),
-        size: entry.bytes,
-        read: async (start, end) =>
-            (await readZipEntry(file, entry, runJob)).subarray(start, end),
-    })
-    const packed = (await listZip(file)).map(fileOf)
+    const packed = await openZip(file, runJob)
     const byName = new Map(packed.map(each => [each.name, each]))
-    // macOS adds a "._" twin of each file to the archives that it makes.
-    const logs = packed.filter(({ name }) => /^(?!\._).*\.igc$/i.test(name))
+    const logs = packed.filter(({ name }) => /\.igc$/i.test(name))
     if (logs.length === 0) throw new Error('the zip file holds no IGC file')
     return logs.map(log => {
         const id = log.name.slice(0, -'.igc'.length)

@@ -34,7 +34,10 @@ export const importTiles = async (
         void report.refusals.push(messageOf(error))
     const found: PackedTile[] = []
     for (const file of files)
-        await findTiles(file).then(tiles => found.push(...tiles), refuse)
+        await findTiles(file, runJob).then(
+            tiles => found.push(...tiles),
+            refuse,
+        )
 
     let percent = -1
     for (const [done, { name, read }] of found.entries()) {
@@ -46,9 +49,7 @@ export const importTiles = async (
         }
         try {
             advance(0)
-            const tile = await read(runJob, share =>
-                advance(READ_SHARE * share),
-            )
+            const tile = await read(share => advance(READ_SHARE * share))
             const info = await runJob(describeTile(tile))
             await elevation.imported
                 .save(
@@ -61,8 +62,8 @@ export const importTiles = async (
                         `${name} could not be stored: ${messageOf(error)}`,
                     )
                 })
-            elevation.forgetTile(name)
-            report.imported.push(name)
+            elevation.forgetTile(tile.name)
+            report.imported.push(tile.name)
         } catch (error) {
             refuse(error)
         }
