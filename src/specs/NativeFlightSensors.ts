@@ -26,7 +26,7 @@ export type ReceiverFix = {
     trackDeg?: number
     /** Android only. */
     satCount?: number
-    /** iOS only, where a position may also come from cell towers. Negative when it is invalid. */
+    /** Horizontal. On iOS a position may also come from cell towers, and this is negative when it is invalid. */
     accuracyM?: number
 }
 

@@ -37,6 +37,8 @@ export interface FlightState {
     speedKmh: number | null
     trackDeg: number | null
     satCount: number | null
+    /** As in `Fix`. */
+    accuracyM?: number
     wind: Wind | null
 }
 
@@ -61,9 +63,20 @@ export interface Track {
     baroAltM: Float64Array
     /** As logged; see `gnssDatum`. */
     gnssAltM: Float64Array
-    /** 1 for an `A` fix, 0 for a `V` fix. */
+    /** 1 for a position fix. In a clean track, 0 is a second that only the barometer vouches for, at an estimated position. */
     valid: Uint8Array
     gnssDatum: 'ellipsoid' | 'geoid' | 'unknown'
+}
+
+/** In epoch milliseconds, both ends included. */
+export interface Period {
+    fromT: number
+    toT: number
+}
+
+/** A time in which a log could not be taken at its word. */
+export interface Fault extends Period {
+    kind: 'position' | 'frozen' | 'outage' | 'clock' | 'height'
 }
 
 /** What the flight computer tells its listeners. */
@@ -80,6 +93,8 @@ export interface FlightEvents {
     flightBegan: (points: readonly TrackPoint[]) => void
     /** From the logger: one more valid, airborne point. */
     flightPoint: (point: TrackPoint) => void
+    /** From the logger: some points have proved false, or true after all. These are all of the flight so far. */
+    flightRevised: (points: readonly TrackPoint[]) => void
     /** From the logger: landed or stopped. */
     flightEnded: () => void
 }

@@ -9,6 +9,8 @@ export interface Fix extends LatLon {
     speedMs: number | null
     trackDeg: number | null
     satCount: number | null
+    /** The receiver's estimate of its horizontal error, where it gives one. */
+    accuracyM?: number
 }
 
 /**

@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
 import { measureFlight } from '@vario/engine/analysis/statistics'
 import { readIgc } from '@vario/formats/igc/read'
-import { sliceTrack } from '@vario/engine/logging/clean-track'
+import { sliceTrack } from '@vario/engine/logging/track'
 import {
     TWO_THERMALS,
     profileOf,

@@ -1,7 +1,7 @@
 import { Factory } from 'fishery'
 import type { Flight } from '@vario/types/book'
 import { blankSummary } from '@vario/engine/book/summary'
-import { blankTrack } from '@vario/engine/logging/clean-track'
+import { blankTrack } from '@vario/engine/logging/track'
 import { searchFlights } from '@vario/engine/book/search'
 import { thumbnailOf } from '@vario/engine/book/thumbnail'
 import { personalBests, yearTotals } from '@vario/engine/book/totals'

@@ -2,7 +2,7 @@ import { SaxesParser } from 'saxes'
 import { XMLParser } from 'fast-xml-parser'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
-import { sliceTrack } from '@vario/engine/logging/clean-track'
+import { sliceTrack } from '@vario/engine/logging/track'
 import { spawnSync } from 'node:child_process'
 import { type KmlFlight, writeKml } from '@vario/formats/kml/write'
 import {

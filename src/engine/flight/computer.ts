@@ -1,10 +1,10 @@
 import { EventEmitter } from 'eventemitter3'
-import { FixGate } from './fix-gate'
 import type { Geoid } from '@vario/engine/geo/geoid'
 import { TrueAltitude } from '@vario/engine/altimeter/true-altitude'
 import { Variometer } from '@vario/engine/vario/variometer'
 import { WindEstimator } from '@vario/engine/wind/wind-estimator'
 import type { ExternalSample, Fix, SampleSink } from '@vario/types/samples'
+import { FixGate, type GatedFix } from './fix-gate'
 import type { FlightEvents, FlightState } from '@vario/types/flight'
 
 /** Receivers drop a fix now and then; three in a row is a loss, and the position would be 30 m off. */
@@ -32,6 +32,8 @@ export class FlightComputer
     private readonly gate = new FixGate()
     private readonly windEstimator = new WindEstimator()
     private clockS = -Infinity
+    /** The receiver's last fix, believed or not. */
+    private heard: { fix: GatedFix; clockS: number } | null = null
     private lastFix: Fix | null = null
     private lastFixS = -Infinity
     private gnssMslM: number | null = null
@@ -61,9 +63,17 @@ export class FlightComputer
     }
 
     fix(clockS: number, reported: Fix): void {
-        const fix = this.gate.accept(clockS, reported)
+        const fix = this.gate.accept(clockS, reported, this.variometer.baroAltM)
         if (!fix) return
         this.clockS = Math.max(this.clockS, clockS)
+        this.heard = { fix, clockS }
+        if (!fix.isDoubtful) this.believe(clockS, fix)
+        // Counted from its arrival: phones deliver a fix up to a second after its stamp.
+        this.secondDueS = this.clockS + FIX_OVERDUE_S
+        this.emit('second', this.stateAt(clockS))
+    }
+
+    private believe(clockS: number, fix: Fix): void {
         this.lastFix = fix
         this.lastFixS = clockS
         this.gnssMslM =
@@ -79,9 +89,6 @@ export class FlightComputer
             this.variometer.baroAltM,
             this.gnssMslM,
         )
-        // Counted from its arrival: phones deliver a fix up to a second after its stamp.
-        this.secondDueS = this.clockS + FIX_OVERDUE_S
-        this.emit('second', this.stateAt(clockS))
     }
 
     tick(clockS: number): void {
@@ -104,7 +111,7 @@ export class FlightComputer
     /** Forgets everything, for a new source of samples. */
     reset(): void {
         this.clockS = this.lastFixS = this.secondDueS = -Infinity
-        this.lastFix = this.gnssMslM = null
+        this.heard = this.lastFix = this.gnssMslM = null
         this.gate.reset()
         this.variometer.reset()
         this.trueAltitude.reset()
@@ -115,14 +122,19 @@ export class FlightComputer
     private stateAt(clockS: number): FlightState {
         const ageS = clockS - this.lastFixS
         const fix = ageS <= FIX_LIFETIME_S ? this.lastFix : null
+        const { heard } = this
+        const heardS = clockS - (heard?.clockS ?? -Infinity)
         const gnssMslM = fix ? this.gnssMslM : null
         const { baroAltM, climbMs, source } = this.variometer
         return {
             clockS,
-            t: this.lastFix && this.lastFix.t + Math.round(ageS * 1000),
+            t: heard && heard.fix.t + Math.round(heardS * 1000),
             position: fix && { lat: fix.lat, lon: fix.lon },
             hasNewFix: ageS === 0,
-            doubtfulFix: null,
+            doubtfulFix:
+                !fix && heard?.fix.isDoubtful && heardS <= FIX_LIFETIME_S
+                    ? heard.fix
+                    : null,
             gnssEllM: fix?.ellM ?? null,
             gnssMslM,
             baroAltM,
@@ -132,6 +144,7 @@ export class FlightComputer
             speedKmh: fix && fix.speedMs !== null ? fix.speedMs * 3.6 : null,
             trackDeg: fix?.trackDeg ?? null,
             satCount: fix?.satCount ?? null,
+            accuracyM: fix?.accuracyM,
             wind: this.windEstimator.wind,
         }
     }

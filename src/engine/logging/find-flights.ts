@@ -1,10 +1,13 @@
+import type { FixColumns } from '@vario/types/score'
 import { FlightDetector } from './flight-detector'
 import type { Job } from '@vario/engine/job'
 import type { Motion } from './motion'
 import type { Track } from '@vario/types/flight'
+import { cleanTrack } from './clean-track'
 import { metresBetween } from '@vario/engine/geo/sphere'
 import { orNull } from './heights'
-import { LONGEST_STEP_S, cleanTrack, sliceTrack } from './clean-track'
+import { validFixes } from '@vario/engine/scoring/valid-fixes'
+import { LONGEST_STEP_S, trackBetween } from './track'
 
 const FIXES_PER_STEP = 40
 
@@ -16,13 +19,16 @@ export interface FoundFlight {
 
 /** Over the fixes either side, which halves the noise of the file's 2 m grid, but never across a gap. */
 export const speedKmhAt = (track: Track, index: number): number | null => {
-    const { t, lat, lon } = track
+    const { t, lat, lon, valid } = track
+    if (!valid[index]) return null
     const beside = (other: number): number =>
-        Math.abs(t[other] - t[index]) <= LONGEST_STEP_S * 1000 ? other : index
+        valid[other] && Math.abs(t[other] - t[index]) <= LONGEST_STEP_S * 1000
+            ? other
+            : index
     let from = beside(index - 1)
     const to = beside(index + 1)
     // A log of nothing but long steps has no better measure.
-    if (from === to) from = Math.max(0, index - 1)
+    if (from === to && valid[index - 1]) from = index - 1
     const metres = metresBetween(lat[from], lon[from], lat[to], lon[to])
     return t[to] > t[from] ? (metres / (t[to] - t[from])) * 3600 : null
 }
@@ -31,7 +37,9 @@ const motionAt = (track: Track, index: number): Motion => {
     const isBarometric = !Number.isNaN(track.baroAltM[index])
     return {
         t: track.t[index],
-        position: { lat: track.lat[index], lon: track.lon[index] },
+        position: track.valid[index]
+            ? { lat: track.lat[index], lon: track.lon[index] }
+            : null,
         speedKmh: speedKmhAt(track, index),
         heightM: orNull(
             (isBarometric ? track.baroAltM : track.gnssAltM)[index],
@@ -39,21 +47,6 @@ const motionAt = (track: Track, index: number): Motion => {
         isBarometric,
     }
 }
-
-/** The index of the first fix at or after `t`. */
-const indexAt = (track: Track, t: number): number => {
-    let low = 0
-    for (let high = track.t.length; low < high;) {
-        const middle = (low + high) >> 1
-        if (track.t[middle] < t) low = middle + 1
-        else high = middle
-    }
-    return low
-}
-
-/** The fixes of a clean track from one time to another, both included. */
-export const trackBetween = (track: Track, fromT: number, toT: number): Track =>
-    sliceTrack(track, indexAt(track, fromT), indexAt(track, toT + 1))
 
 export function* detectOver(track: Track, detector: FlightDetector): Job<void> {
     for (let index = 0; index < track.t.length; index++) {
@@ -67,7 +60,7 @@ export function* findFlights(track: Track): Job<FoundFlight[]> {
     const detector = new FlightDetector()
     yield* detectOver(track, detector)
     detector.end()
-    return detector.legs.map(({ fromT, toT, looksLikeRide }) => ({
+    return detector.outings.map(({ fromT, toT, looksLikeRide }) => ({
         track: trackBetween(track, fromT, toT),
         looksLikeRide,
     }))
@@ -81,9 +74,9 @@ const preferFlights = (
 }
 
 /** What there is to score in a log: its flights, or its rides if it has no flight. */
-export function* airborneTracks(logged: Track): Job<Track[]> {
+export function* airborneTracks(logged: Track): Job<FixColumns[]> {
     const found = yield* findFlights(yield* cleanTrack(logged))
-    return preferFlights(found).map(each => each.track)
+    return preferFlights(found).map(each => validFixes(each.track))
 }
 
 /** One log as one entry: from its first take-off to its last landing. All of it, if it never left the ground. */

@@ -1,6 +1,8 @@
 import { EventEmitter } from 'eventemitter3'
+import { FlightDetector } from './flight-detector'
+import { FlownPoints } from './flown-points'
 import type { InterruptedLog } from './interrupted-log'
-import { FlightDetector, LOOK_BACK_S } from './flight-detector'
+import { LOOK_BACK_S } from './limits'
 import type { FlightEvents, FlightState, TrackPoint } from '@vario/types/flight'
 import type { GroundSource, LatLon } from '@vario/types/geo'
 
@@ -17,12 +19,14 @@ const ALOFT_M = 150
 
 /** One second of the log. */
 export interface LogRecord extends TrackPoint {
+    /** The receiver gave this position for this second. */
     valid: boolean
+    accuracyM?: number
 }
 
 interface LoggerEvents extends Pick<
     FlightEvents,
-    'flightBegan' | 'flightPoint' | 'flightEnded'
+    'flightBegan' | 'flightPoint' | 'flightRevised' | 'flightEnded'
 > {
     /** A new log begins. Its first records follow at once. */
     opened: (firstT: number) => void
@@ -48,6 +52,7 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
 
     private detector = new FlightDetector()
     private recent: LogRecord[] = []
+    private flown = new FlownPoints()
     private lastT = -Infinity
     private offered: InterruptedLog | null = null
 
@@ -59,9 +64,11 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
         if (state.t === null) return
         // A fix may be a little late. Only once it is given up does the log go on without one.
         if (state.position && !state.hasNewFix) return
+        // A doubtful fix is logged as it came: hindsight may yet prove it right.
+        const reported = state.position ?? state.doubtfulFix
+        const stampT = state.doubtfulFix?.t ?? state.t
         const t =
-            Math.floor((state.t - (state.position ? 0 : OVERDUE_MS)) / 1000) *
-            1000
+            Math.floor((stampT - (reported ? 0 : OVERDUE_MS)) / 1000) * 1000
         if (state.position && this.canResume) this.considerResuming(t)
         if (
             this.recent.length > 0 &&
@@ -72,13 +79,12 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
             this.reset()
             this.isWaiting = wasWanted
         }
-        const place = state.position ?? this.recent.at(-1)
+        const place = reported ?? this.recent.at(-1)
         if (t <= this.lastT || !place) return
 
         const record = this.remember(t, place, state)
         if (this.logSinceT !== null) this.emit('records', [record])
-        if (this.flightSinceT !== null && record.valid)
-            this.emit('flightPoint', record)
+        if (record.valid) this.follow(record)
 
         const event = this.detector.push({
             t,
@@ -92,13 +98,18 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
             if (this.autoStart || this.isWaiting) this.open(event.t)
             this.emit('takeoff', event.t)
             this.beginFlight(event.t)
+        } else if (event?.kind === 'relaunch') {
+            if (this.flightSinceT !== null) {
+                this.flightSinceT = event.t
+                this.emit('flightRevised', this.flown.from(event.t))
+            }
         } else if (event) {
             this.emit('landing', event.t)
             // Start was pressed for the flight, not for the cable car or the ground handling before it.
             this.isWaiting ||=
                 !this.autoStart &&
                 this.logSinceT !== null &&
-                this.detector.legs.at(-1)?.looksLikeRide === true
+                this.detector.outings.at(-1)?.looksLikeRide === true
             this.finish()
         } else if (this.isWaiting && record.valid) {
             this.open(t)
@@ -147,7 +158,18 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
         this.flightSinceT = log.detector.takeoffT
         this.isWaiting = false
         this.emit('resumed')
-        if (this.flightSinceT !== null) this.emit('flightBegan', log.points)
+        this.flown = log.flown
+        if (this.flightSinceT !== null)
+            this.emit('flightBegan', this.flown.from(this.flightSinceT))
+    }
+
+    private follow(point: TrackPoint): void {
+        if (this.flightSinceT === null) return
+        this.flown.add(point)
+        const news = this.flown.news()
+        if (!news)
+            this.emit('flightRevised', this.flown.from(this.flightSinceT))
+        else for (const each of news) this.emit('flightPoint', each)
     }
 
     private remember(
@@ -155,20 +177,21 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
         { lat, lon }: LatLon,
         state: FlightState,
     ): LogRecord {
-        const { gnssMslM, gnssEllM, baroAltM, varioMs, speedKmh, satCount } =
-            state
-        const valid = state.position !== null && gnssEllM !== null
+        const { gnssMslM, baroAltM, varioMs, doubtfulFix } = state
+        const { satCount, accuracyM } = doubtfulFix ?? state
+        const doubtfulMs = doubtfulFix?.speedMs ?? null
         const record = {
             t,
             lat,
             lon,
             gnssMslM,
-            gnssEllM,
+            gnssEllM: doubtfulFix?.ellM ?? state.gnssEllM,
             baroAltM,
             varioMs,
-            speedKmh,
+            speedKmh: doubtfulMs === null ? state.speedKmh : doubtfulMs * 3.6,
             satCount,
-            valid,
+            accuracyM,
+            valid: state.position !== null || doubtfulFix !== null,
         }
         this.lastT = t
         this.recent.push(record)
@@ -196,10 +219,11 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
         if (this.flightSinceT !== null) return
         const fromT = Math.max(sinceT, this.detector.takeoffT ?? sinceT)
         this.flightSinceT = fromT
-        this.emit(
-            'flightBegan',
-            this.recent.filter(({ t, valid }) => valid && t >= fromT),
-        )
+        this.flown = new FlownPoints()
+        for (const record of this.recent)
+            if (record.valid && record.t >= fromT - PRE_ROLL_MS)
+                this.flown.add(record)
+        this.emit('flightBegan', this.flown.from(fromT))
     }
 
     private finish(): void {

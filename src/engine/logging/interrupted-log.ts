@@ -1,10 +1,15 @@
 import { FlightDetector } from './flight-detector'
+import { FlownPoints } from './flown-points'
 import type { Geoid } from '@vario/engine/geo/geoid'
 import type { Job } from '@vario/engine/job'
+import type { Track } from '@vario/types/flight'
 import { cleanTrack } from './clean-track'
+import { detectOver } from './find-flights'
+import { eachIndex } from '@vario/engine/analysis/series'
+import { trackBetween } from './track'
 import { trackPoints } from './track-points'
-import type { Track, TrackPoint } from '@vario/types/flight'
-import { detectOver, trackBetween } from './find-flights'
+
+const POINTS_PER_STEP = 100
 
 /** What the logger knew when it was killed. */
 export interface InterruptedLog {
@@ -14,7 +19,7 @@ export interface InterruptedLog {
     lastFixT: number
     detector: FlightDetector
     /** Since take-off; none on the ground. */
-    points: TrackPoint[]
+    flown: FlownPoints
 }
 
 export function* recallLog(logged: Track, geoid: Geoid): Job<InterruptedLog> {
@@ -26,11 +31,18 @@ export function* recallLog(logged: Track, geoid: Geoid): Job<InterruptedLog> {
         detector.takeoffT ?? Infinity,
         Infinity,
     )
+    const points = yield* trackPoints(airborne, geoid)
+    const flown = new FlownPoints()
+    yield* eachIndex(
+        points.length,
+        at => flown.add(points[at]),
+        POINTS_PER_STEP,
+    )
     return {
         firstT: logged.t[0],
         lastT: logged.t[logged.t.length - 1],
         lastFixT: logged.t[logged.valid.lastIndexOf(1)],
         detector,
-        points: yield* trackPoints(airborne, geoid),
+        flown,
     }
 }

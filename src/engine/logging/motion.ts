@@ -1,4 +1,6 @@
+import { LIMITS } from './limits'
 import type { LatLon } from '@vario/types/geo'
+import type { Period } from '@vario/types/flight'
 
 /** One moment of a live flight or a log, as take-off and landing detection sees it. */
 export interface Motion {
@@ -14,9 +16,16 @@ export interface Motion {
     isAloft?: boolean
 }
 
-/** The part of a log between a take-off and a landing, or between two stops. */
-export interface Leg {
-    fromT: number
-    toT: number
+/** A flight or a ride, from where it set off to where it stopped. */
+export interface Outing extends Period {
     looksLikeRide: boolean
 }
+
+export const noiseM = ({ isBarometric }: Motion): number =>
+    isBarometric ? LIMITS.baroNoiseM : LIMITS.gnssNoiseM
+
+/** NaN unless both have a height from one sensor. */
+export const riseM = (from: Motion, to: Motion): number =>
+    from.isBarometric === to.isBarometric
+        ? (to.heightM ?? NaN) - (from.heightM ?? NaN)
+        : NaN

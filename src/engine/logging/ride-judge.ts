@@ -1,5 +1,6 @@
 import type { LatLon } from '@vario/types/geo'
-import type { Motion } from './motion'
+import { UTurns } from './u-turns'
+import { type Motion, riseM } from './motion'
 import { bearingDeg, distanceM, wrap180 } from '@vario/engine/geo/sphere'
 
 /** Positions lie on a 2 m grid, so a direction needs a longer stride than that. */
@@ -7,6 +8,8 @@ const STRIDE_M = 15
 /** Height changes smaller than this are noise. */
 const BARO_STEP_M = 3
 const GNSS_STEP_M = 8
+/** A height that changes faster than this is being corrected. */
+const LEAP_MS = 20
 /** Turning is forgotten at this rate. Two thermal turns then pass the limit; a roundabout and hairpins do not. */
 const TURN_MEMORY_S = 60
 const CIRCLING_DEG = 500
@@ -27,14 +30,20 @@ const ROAD_SPEED_KMH = 50
 const ROAD_SLOPE = 0.08
 /** With a tail wind a glide is as flat as a road, but it still loses height this fast. */
 const GLIDING_SINK_MS = 0.6
+/** A pass road winds down by no more than this; a glider that keeps turning sinks faster. */
+const PASS_SLOPE = 0.105
+/** Going only one way, up or down, is going this many times as far as the other. */
+const ONE_WAY = 6
+/** Nobody drives up and down one stretch for this share of the way. */
+const BEATS_SHARE = 1 / 3
 
 /** Tells a car, train or cable car from a glider. In doubt it is a glider. */
 export class RideJudge {
     private first: Motion | null = null
+    private last: Motion | null = null
     private start: LatLon | null = null
     private stride: (LatLon & { t: number }) | null = null
     private level: Motion | null = null
-    private lastT = 0
     private trackDeg: number | null = null
     private turnedDeg = 0
     private circled = false
@@ -42,6 +51,7 @@ export class RideJudge {
     private fastM = 0
     private upM = 0
     private downM = 0
+    private readonly uTurns = new UTurns()
 
     /** After a glider has stood still, perhaps in the air, only a long way makes a ride. */
     constructor(private readonly followsHover = false) {}
@@ -49,35 +59,43 @@ export class RideJudge {
     push(motion: Motion): void {
         if (this.circled) return
         this.first ??= motion
-        this.lastT = motion.t
+        const stepS = (motion.t - (this.last ?? motion).t) / 1000
+        if (Math.abs(riseM(this.last ?? motion, motion)) > LEAP_MS * stepS)
+            this.level = motion
+        this.last = motion
         if (motion.position) this.moveTo(motion.position, motion.t)
         if (motion.heightM !== null) this.climbTo(motion.heightM, motion)
     }
 
     get looksLikeRide(): boolean {
-        const { first, start, stride, pathM, upM, downM } = this
+        const { first, last, start, stride, pathM, upM, downM } = this
         if (this.circled) return false
         if (this.followsHover && pathM < LONG_RIDE.pathM) return false
-        if (!first || !start || !stride) return true
-        if (this.lastT - first.t < SHORTEST_FLIGHT_S * 1000) return true
+        if (!first || !last) return true
+        if (last.t - first.t < SHORTEST_FLIGHT_S * 1000) return true
         // A launch into a strong wind goes straight up, which only a barometer can tell from noise.
-        if (pathM < SHORTEST_FLIGHT_M)
+        if (!start || !stride || pathM < SHORTEST_FLIGHT_M)
             return !this.level?.isBarometric || upM + downM < SHORTEST_CLIMB_M
         // A log without heights says nothing more.
         if (!this.level) return false
+        if (this.uTurns.beatenM > BEATS_SHARE * pathM) return false
 
-        const sinkMs = ((downM - upM) * 1000) / (this.lastT - first.t)
+        const sinkMs = ((downM - upM) * 1000) / (last.t - first.t)
         const slope = (upM + downM) / pathM
         const straightness = distanceM(start, stride) / pathM
         const isFarUp =
             upM > RIDE_UP_M || (upM > LONG_RIDE.upM && pathM > LONG_RIDE.pathM)
+        const onlyGoesDown = upM < downM / ONE_WAY && pathM > LONG_RIDE.pathM
+        const isRoadLike = slope < ROAD_SLOPE && sinkMs < GLIDING_SINK_MS
         return (
-            (isFarUp && downM < upM / 6) ||
+            (isFarUp && downM < upM / ONE_WAY) ||
+            (onlyGoesDown &&
+                slope < PASS_SLOPE &&
+                this.uTurns.windedDownM > downM / 2 &&
+                this.uTurns.windedM > pathM / 2) ||
             (slope > CABLE_SLOPE && straightness > CABLE_STRAIGHTNESS) ||
             slope < LEVEL_SLOPE ||
-            (slope < ROAD_SLOPE &&
-                this.fastM > pathM / 3 &&
-                sinkMs < GLIDING_SINK_MS)
+            (isRoadLike && this.fastM > pathM / 3)
         )
     }
 
@@ -88,9 +106,16 @@ export class RideJudge {
         if (metres < STRIDE_M) return
         const seconds = (t - from.t) / 1000
         const trackDeg = bearingDeg(from, position)
+        const turnDeg = wrap180(trackDeg - (this.trackDeg ?? trackDeg))
         this.turnedDeg =
-            this.turnedDeg * Math.exp(-seconds / TURN_MEMORY_S) +
-            wrap180(trackDeg - (this.trackDeg ?? trackDeg))
+            this.turnedDeg * Math.exp(-seconds / TURN_MEMORY_S) + turnDeg
+        this.uTurns.stride(
+            { ...position, t },
+            metres,
+            seconds,
+            turnDeg,
+            this.upM - this.downM,
+        )
         this.circled = Math.abs(this.turnedDeg) > CIRCLING_DEG
         this.pathM += metres
         if ((metres / seconds) * 3.6 > ROAD_SPEED_KMH) this.fastM += metres

@@ -1,10 +1,12 @@
 import type { Geoid } from '@vario/engine/geo/geoid'
+import { LONGEST_STEP_S } from '@vario/engine/logging/track'
+import { MAX_SPEED_MS } from '@vario/engine/analysis/series'
 import type { Track } from '@vario/types/flight'
 import { finishJob } from '@vario/engine/job'
 import { pressureAtAltitude } from '@vario/engine/geo/atmosphere'
 import type { Fix, SampleFeed } from '@vario/types/samples'
-import { LONGEST_STEP_S, cleanTrack } from '@vario/engine/logging/clean-track'
 import { bearingDeg, distanceM, wrap180 } from '@vario/engine/geo/sphere'
+import { believePositions, timedTrack } from '@vario/engine/logging/clean-track'
 import { gnssHeights, orNull } from '@vario/engine/logging/heights'
 
 const SAMPLES_PER_S = 10
@@ -16,8 +18,11 @@ const SPARSEST_STEP_S = 120
 
 interface Second {
     t: number
+    /** NaN where the receiver gave no fix. */
     lat: number
     lon: number
+    /** Hindsight shows that the pilot was not there. */
+    isFalse: boolean
     ellM: number
     pressureAltM: number
 }
@@ -41,9 +46,15 @@ const stepSeconds = (track: Track, index: number): number =>
         secondsAfter(track, index),
     )
 
+/** One receiver went from one fix to the other. A line across a jump would make it look flown. */
+const isOneWay = (from: Second, to: Second): boolean =>
+    from.isFalse === to.isFalse &&
+    distanceM(from, to) <= (2 * MAX_SPEED_MS * (to.t - from.t)) / 1000
+
 /** The track second by second, with null in gaps. Straight lines between fixes add nothing to a score. */
 function* secondsOf(
     track: Track,
+    reported: Uint8Array,
     geoid: Geoid,
 ): Generator<Second | null, null> {
     const hasGnssHeight = track.gnssAltM.some(Number.isFinite)
@@ -51,9 +62,10 @@ function* secondsOf(
         const { ellM } = gnssHeights(track, index, geoid)
         return {
             t: track.t[index],
-            lat: track.lat[index],
+            lat: reported[index] ? track.lat[index] : NaN,
             lon: track.lon[index],
-            // Fixes without a height would all be logged as invalid.
+            isFalse: !track.valid[index],
+            // The alerts need a height above sea level, and the barometer's is the best there is.
             ellM: hasGnssHeight
                 ? ellM
                 : track.baroAltM[index] +
@@ -69,13 +81,14 @@ function* secondsOf(
         const seconds = stepSeconds(track, index)
         for (let second = 1; second < seconds; second++) {
             const share = second / seconds
-            const between = (key: keyof Second): number =>
+            const between = (key: 'lat' | 'ellM' | 'pressureAltM'): number =>
                 from[key] + (to[key] - from[key]) * share
             yield isGap(track, index)
                 ? null
                 : {
                       t: from.t + second * 1000,
-                      lat: between('lat'),
+                      lat: isOneWay(from, to) ? between('lat') : NaN,
+                      isFalse: from.isFalse,
                       lon: wrap180(
                           from.lon + wrap180(to.lon - from.lon) * share,
                       ),
@@ -90,7 +103,14 @@ function* secondsOf(
 }
 
 /** Speed and track span the seconds either side, which halves the noise of the file's 2 m grid. */
-const fixOf = (before: Second, now: Second, after: Second): Fix => {
+const fixOf = ([
+    earlier,
+    now,
+    later,
+]: readonly (Second | null)[]): Fix | null => {
+    if (!now || Number.isNaN(now.lat)) return null
+    const before = earlier && isOneWay(earlier, now) ? earlier : now
+    const after = later && isOneWay(now, later) ? later : now
     const spanS = (after.t - before.t) / 1000
     const movedM = distanceM(before, after)
     return {
@@ -119,25 +139,30 @@ const smoothHeight = (heights: number[], share: number): number => {
 }
 
 /**
- * Flies a logged track again, as pressure samples, fixes and ticks. A file
- * without pressure altitude flies like a phone without a barometer.
+ * Flies a logged track again, as pressure samples, fixes and ticks, with its
+ * false positions too. A file without pressure altitude flies like a phone
+ * without a barometer.
  */
 export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
-    const track = finishJob(cleanTrack(logged))
+    const track = finishJob(timedTrack(logged))
+    const reported = track.valid.slice()
+    finishJob(believePositions(track, []))
     let durationS = 0
     for (let index = 0; index + 1 < track.t.length; index++)
         durationS += stepSeconds(track, index)
 
-    const seconds = secondsOf(track, geoid)
+    const seconds = secondsOf(track, reported, geoid)
     /** The second before this one, this one, and the next two. */
     const window = [null, null, seconds.next().value, seconds.next().value]
     let heights: number[] = []
     let sample = 0
+    let lastFix: Fix | null = null
+    /** Sample time leaps over what is cut from a gap, so that it keeps step with the fixes' clock. */
+    let skippedS = 0
 
     const nextSecond = (): Fix | null => {
         window.shift()
         window.push(seconds.next().value)
-        const [before, now, after] = window
         const known = window.map(each => orNull(each?.pressureAltM ?? NaN))
         const here = known[1] ?? NaN
         const next = known[2] ?? here
@@ -147,7 +172,14 @@ export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
             next,
             known[3] ?? 2 * next - here,
         ]
-        return now && fixOf(before ?? now, now, after ?? now)
+        const fix = fixOf(window)
+        // A frozen receiver repeats all of its last fix.
+        const isFrozen =
+            window[1]?.isFalse &&
+            fix?.lat === lastFix?.lat &&
+            fix?.lon === lastFix?.lon
+        return (lastFix =
+            fix && lastFix && isFrozen ? { ...lastFix, t: fix.t } : fix)
     }
 
     return {
@@ -155,9 +187,13 @@ export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
         advance: (untilS, sink) => {
             const last = Math.min(untilS, durationS) * SAMPLES_PER_S
             for (; sample <= last; sample++) {
-                const clockS = sample / SAMPLES_PER_S
                 const part = sample % SAMPLES_PER_S
                 const fix = part === 0 ? nextSecond() : null
+                if (part === 0 && window[1])
+                    skippedS =
+                        (window[1].t - track.t[0]) / 1000 -
+                        sample / SAMPLES_PER_S
+                const clockS = sample / SAMPLES_PER_S + skippedS
                 const metres = smoothHeight(heights, part / SAMPLES_PER_S)
                 if (!Number.isNaN(metres))
                     sink.pressure(

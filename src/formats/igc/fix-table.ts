@@ -1,6 +1,7 @@
 import type { Job } from '@vario/engine/job'
 import type { Track } from '@vario/types/flight'
 import type { Extension, Extensions } from './header'
+import { meantHeight, slippedHeights } from './heights'
 
 /** A B record without its extensions. */
 const FIX_LENGTH = 35
@@ -70,8 +71,15 @@ function* blankZeros(heights: Float64Array): Job<void> {
 /** Collects B records as columns, straight from their bytes. */
 export class FixTable {
     validCount = 0
-    extensions: Extensions = {}
+    /** Some `V` records move, and were not taken for fixes. */
+    hasFlatFixes = false
 
+    private extensions: Extensions = {}
+    private recordLength = FIX_LENGTH
+    /** Its records have fields that no I record declares, so their length tells nothing. */
+    private areRecordsLonger = false
+    /** Where a step forward of over half a day began. */
+    private leaptFromS = NaN
     private count = 0
     private days = 0
     private lastValidS = NaN
@@ -83,7 +91,10 @@ export class FixTable {
     private readonly satCount: Float32Array
     private readonly valid: Uint8Array
 
-    constructor(private readonly bytes: Uint8Array) {
+    constructor(
+        private readonly bytes: Uint8Array,
+        private readonly takesFlatFixes: boolean,
+    ) {
         const most = Math.floor(bytes.length / FIX_LENGTH)
         this.t = new Float64Array(most)
         this.lat = new Float64Array(most)
@@ -92,6 +103,20 @@ export class FixTable {
         this.gnssAltM = new Float64Array(most)
         this.satCount = new Float32Array(most)
         this.valid = new Uint8Array(most)
+    }
+
+    get hasRecords(): boolean {
+        return this.count > 0
+    }
+
+    extend(extensions: Extensions): void {
+        this.extensions = extensions
+        this.recordLength = Math.max(
+            FIX_LENGTH,
+            ...Object.values(extensions).map(field =>
+                field ? field.offset + field.length : 0,
+            ),
+        )
     }
 
     /** Takes the record from `at` up to `end`. Returns what is wrong with it, if anything. */
@@ -127,12 +152,33 @@ export class FixTable {
             return 'the position is not valid'
 
         const flag = sign(bytes[at + 24], A, V)
-        const baroAltM = height(bytes, at + 25)
-        const gnssAltM = height(bytes, at + 30)
-        if (Number.isNaN(flag + baroAltM + gnssAltM))
+        let baroM = height(bytes, at + 25)
+        let gnssM = height(bytes, at + 30)
+        let slip = end - at - this.recordLength
+        const hasMinus = bytes[at + 25] === MINUS || bytes[at + 30] === MINUS
+        if (slip > 0 && !hasMinus) this.areRecordsLonger = true
+        // One digit too many after a minus moves all that follows it.
+        if (slip < 0 || slip > 2 || this.areRecordsLonger) slip = 0
+        if (slip > 0 || Number.isNaN(baroM + gnssM)) {
+            const meant = slippedHeights(
+                bytes.subarray(at + 25, at + FIX_LENGTH + slip),
+            )
+            if (meant) [baroM, gnssM] = meant
+            else slip = 0
+        }
+        if (Number.isNaN(flag + baroM + gnssM))
             return 'the fix flag or a height is not valid'
+        const baroAltM = meantHeight(baroM)
+        const gnssAltM = meantHeight(gnssM)
 
-        const valid = flag === 1 && (lat !== 0 || lon !== 0)
+        const isPlace = lat !== 0 || lon !== 0
+        const isFlatFix =
+            flag !== 1 &&
+            isPlace &&
+            count > 0 &&
+            (lat !== this.lat[count - 1] || lon !== this.lon[count - 1])
+        if (isFlatFix && !this.takesFlatFixes) this.hasFlatFixes = true
+        const valid = flag === 1 ? isPlace : isFlatFix && this.takesFlatFixes
         const timeS = this.sinceDate(hour * 3600 + minute * 60 + second, valid)
         if (valid) {
             // Of two fixes in one second, the first counts.
@@ -145,10 +191,12 @@ export class FixTable {
         this.lon[count] = lon
         this.baroAltM[count] = baroAltM
         this.gnssAltM[count] = gnssAltM
-        this.satCount[count] = extra(bytes, at, end, extensions.SIU)
+        this.satCount[count] = extra(bytes, at + slip, end, extensions.SIU)
         this.valid[count] = valid ? 1 : 0
         this.count++
-        return null
+        return Number.isNaN(baroAltM + gnssAltM)
+            ? 'a height is impossible, and left out'
+            : null
     }
 
     *finish(
@@ -178,14 +226,16 @@ export class FixTable {
     }
 
     /**
-     * Midnight is a step back of over half a day; a smaller one is a clock being
-     * corrected. Only valid fixes move the day on, as others may have no clock yet.
+     * Midnight is a step back of over half a day, unless it undoes such a step
+     * forward; a smaller one is a clock being corrected. Only valid fixes move the day on, as others may have no clock yet.
      */
     private sinceDate(ofDayS: number, valid: boolean): number {
         const stepS = this.days * DAY_S + ofDayS - this.lastValidS
         let { days } = this
-        if (stepS < -DAY_S / 2) days++
+        const isBack = ofDayS >= this.leaptFromS && days === 0
+        if (stepS < -DAY_S / 2 && !isBack) days++
         else if (stepS > DAY_S / 2 && days > 0) days--
+        else if (stepS > DAY_S / 2 && valid) this.leaptFromS = this.lastValidS
         if (valid) this.days = days
         return days * DAY_S + ofDayS
     }

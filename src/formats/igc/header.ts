@@ -2,7 +2,7 @@ import type { Track } from '@vario/types/flight'
 
 /** Text that is absent is empty. */
 export interface IgcHeader {
-    /** Midnight UTC before the first fix, in epoch milliseconds. */
+    /** Midnight UTC before the first fix, in epoch milliseconds. Null if it is missing or absurd; times then count from 1970. */
     dateT: number | null
     pilot: string
     glider: string
@@ -23,12 +23,17 @@ export type Extensions = Partial<Record<string, Extension>>
 /** The comment line that marks a replay, so that it stays one when exported and imported. */
 export const REPLAY_MARK = 'LXXXREPLAY: NOT A REAL FLIGHT'
 
+/** How this app's logs begin. */
+export const OWN_MARK = 'AXXXVFL'
+
 /** What loggers write for "not set". */
 const UNSET = /^(|\?|-+|nkn|nil|none|not set|unknown|default)$/i
 const TEXT_FIELDS = { PLT: 'pilot', GTY: 'glider', SIT: 'site' } as const
 const MAX_TEXT_LENGTH = 100
-/** GNSS loggers date from the 1990s. */
-const FIRST_YEAR = 80
+/** GNSS loggers date from the 1990s. One that knows no date writes 1970, 1980 or the first day of 2000. */
+const FIRST_YEAR = 90
+const FIRST_UNSET_YEAR = 70
+const UNSET_DATE_T = Date.UTC(2000, 0, 1)
 
 export const emptyHeader = (): IgcHeader => ({
     dateT: null,
@@ -47,7 +52,10 @@ const readDate = (text: string): number | null => {
         Date.UTC(year + (year < FIRST_YEAR ? 2000 : 1900), month - 1, day),
     )
     const exists = date.getUTCDate() === day && date.getUTCMonth() === month - 1
-    return exists ? date.getTime() : null
+    const isUnset =
+        (year >= FIRST_UNSET_YEAR && year < FIRST_YEAR) ||
+        date.getTime() === UNSET_DATE_T
+    return exists && !isUnset ? date.getTime() : null
 }
 
 /** Takes an H record into `header`. Returns what is wrong with it, if anything. */
@@ -60,7 +68,7 @@ export const readHeaderLine = (
     const value = rest.slice(rest.indexOf(':') + 1).trim()
     if (code === 'DTE') {
         header.dateT ??= readDate(rest)
-        if (header.dateT === null) return 'the date is not a valid DDMMYY'
+        if (header.dateT === null) return 'the date is not a possible DDMMYY'
     } else if (code === 'ALG') {
         if (/^ELL/i.test(value)) header.gnssDatum = 'ellipsoid'
         if (/^(GEO|MSL)/i.test(value)) header.gnssDatum = 'geoid'

@@ -6,6 +6,7 @@ import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js'
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
 import {
     type IgcHeader,
+    OWN_MARK,
     REPLAY_MARK,
     emptyHeader,
     readExtensions,
@@ -17,7 +18,7 @@ export interface IgcFile {
     /** `satCount` is NaN where the file gives none. */
     track: Track & { satCount: Float32Array }
     header: IgcHeader
-    /** Lines that were skipped; the first hundred. */
+    /** Lines that were skipped, or could be read only in part; the first hundred. */
     problems: ParseProblem[]
 }
 
@@ -48,18 +49,28 @@ const lineEnd = (bytes: Uint8Array, at: number, limit: number): number => {
     return at
 }
 
-/** Throws, naming the cause, for a file that is not a flight. */
-export function* readIgc(file: Uint8Array): Job<IgcFile> {
+/**
+ * Throws, naming the cause, for a file that is not a flight. A `V` record that
+ * moves is a fix without a height in this app's logs, and in any with no other.
+ */
+export function* readIgc(
+    file: Uint8Array,
+    takesFlatFixes = false,
+): Job<IgcFile> {
     // Fixes are read as one byte a letter, which UTF-16 is not.
     const bytes = getBOMEncoding(file)?.startsWith('utf-16')
         ? utf8fromStringLoose(yield* decodeTextInSteps(file))
         : file
     const { length } = bytes
     const header = emptyHeader()
-    const fixes = new FixTable(bytes)
     const problems: ParseProblem[] = []
     const text = (from: number, to: number): string =>
         decodeText(bytes.subarray(from, Math.min(to, from + MAX_LINE_BYTES)))
+    const fixes = new FixTable(
+        bytes,
+        takesFlatFixes || text(0, OWN_MARK.length) === OWN_MARK,
+    )
+    let hasDateLine = false
 
     let pauseAt = BYTES_PER_STEP
     for (let at = 0, line = 1; at < length; line++) {
@@ -77,9 +88,11 @@ export function* readIgc(file: Uint8Array): Job<IgcFile> {
         const letter = at < end ? bytes[at] & UPPER_CASE : 0
         let fault: string | null = null
         if (letter === B) fault = fixes.add(at, end)
-        else if (letter === H) fault = readHeaderLine(text(at, end), header)
-        else if (letter === I && bytes[at + 1] < B)
-            fixes.extensions = readExtensions(text(at, end))
+        else if (letter === H) {
+            fault = readHeaderLine(text(at, end), header)
+            hasDateLine ||= fault !== null || header.dateT !== null
+        } else if (letter === I && bytes[at + 1] < B)
+            fixes.extend(readExtensions(text(at, end)))
         else if (letter === L && end - at === REPLAY_MARK.length)
             header.isReplay ||= text(at, end) === REPLAY_MARK
         if (fault && problems.length < MAX_PROBLEMS) {
@@ -94,16 +107,15 @@ export function* readIgc(file: Uint8Array): Job<IgcFile> {
         : ''
     if (length === 0) throw new NotAFlight('not a flight: the file is empty')
     if (fixes.validCount === 0) {
+        if (fixes.hasFlatFixes) return yield* readIgc(bytes, true)
         throw new NotAFlight(
-            header.dateT === null
+            header.dateT === null && !fixes.hasRecords
                 ? 'not a flight: this is not an IGC file'
                 : `not a flight: the IGC file has no valid position fix${cause}`,
         )
     }
-    if (header.dateT === null)
-        throw new NotAFlight(
-            `the IGC file has no flight date (HFDTE line)${cause}`,
-        )
-    const track = yield* fixes.finish(header.dateT, header.gnssDatum)
+    if (!hasDateLine)
+        problems.unshift({ line: 1, message: 'there is no date (HFDTE line)' })
+    const track = yield* fixes.finish(header.dateT ?? 0, header.gnssDatum)
     return { track, header, problems }
 }

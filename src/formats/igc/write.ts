@@ -17,11 +17,12 @@ export interface IgcHeading {
 
 export interface IgcFix extends LatLon {
     t: number
-    /** A fresh, three-dimensional fix. Otherwise the position is the last one known. */
+    /** A fresh fix. Otherwise the position is the last one known. */
     valid: boolean
     baroAltM: number | null
     gnssEllM: number | null
     satCount: number | null
+    accuracyM?: number
 }
 
 /** XXX is the code for a maker that has none of its own. */
@@ -30,11 +31,16 @@ const LOGGER_ID = 'VFL'
 const APP_NAME = 'Vario Flight'
 export const LINE_END = '\r\n'
 const MAX_LINE_LENGTH = 99
+/** The format has no value for an accuracy that is not known, so it is given as the worst. */
+const WORST_FXA = 999
 
 type Field = readonly [code: string, digits: number]
 
 /** What follows the 35 standard bytes of a fix. */
-const FIELDS: readonly Field[] = [['SIU', 2]]
+const FIELDS: readonly Field[] = [
+    ['FXA', 3],
+    ['SIU', 2],
+]
 /** The last field of a signed log's fixes. Codes that begin with X are the maker's own. */
 export const SEAL_FIELD: Field = ['XSL', 6]
 
@@ -114,9 +120,10 @@ export const igcFixLine = (fix: IgcFix): string => {
         pad(seconds % 60, 2) +
         angle(fix.lat, 2, 'NS') +
         angle(fix.lon, 3, 'EW') +
-        (fix.valid ? 'A' : 'V') +
+        (fix.valid && fix.gnssEllM !== null ? 'A' : 'V') +
         height(fix.baroAltM) +
         height(fix.valid ? fix.gnssEllM : null) +
+        pad(clamp((fix.valid && fix.accuracyM) || WORST_FXA, 1, WORST_FXA), 3) +
         pad(clamp(fix.satCount ?? 0, 0, 99), 2) +
         LINE_END
     )

@@ -2,7 +2,7 @@ import type { ReceiverFix } from '@vario/specs/NativeFlightSensors'
 import type { SampleSink } from '@vario/types/samples'
 import { mendWeekRollover } from '@vario/engine/flight/gps-week'
 
-/** A position less exact than this comes from cell towers or Wi-Fi, not from satellites. */
+/** A position less exact than this comes from cell towers or Wi-Fi, or from too few satellites. */
 const WORST_ACCURACY_M = 60
 /** An iPhone begins with the last position that it knew, which may be yesterday's. */
 const OLDEST_S = 30
@@ -25,6 +25,7 @@ export const fixReader = (
             speedMs: fix.speedMs ?? null,
             trackDeg: fix.trackDeg ?? null,
             satCount: fix.satCount ?? null,
+            accuracyM: fix.accuracyM,
         })
     }
 }

@@ -7,8 +7,8 @@ import { buildProfile } from '@vario/engine/analysis/profile'
 import { flightOf } from './flights'
 import { runJob } from '@vario/services/core/jobs'
 import { studyFlight } from './study'
-import { trackBetween } from '@vario/engine/logging/find-flights'
-import { blankTrack, cleanTrack } from '@vario/engine/logging/clean-track'
+import { blankTrack, trackBetween } from '@vario/engine/logging/track'
+import { cleanTrack } from '@vario/engine/logging/clean-track'
 import { nullIfNoFlight, readIgc } from '@vario/formats/igc/read'
 
 export interface LoadedFlight {

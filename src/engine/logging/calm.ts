@@ -1,26 +1,22 @@
-import type { Motion } from './motion'
+import { LIMITS } from './limits'
+import { LONGEST_STEP_S } from './track'
 import { distanceM } from '@vario/engine/geo/sphere'
-
-/** How far the height wanders on the ground.  */
-const BARO_BAND_M = 3
-const GNSS_BAND_M = 12
-/** One step of a log's 2 m grid reads as 3.3 km/h. */
-const STANDING_KMH = 3.5
-const STANDING_SHARE = 0.7
-/** A gap in the log says nothing about what happened in it, so it counts only for this long. */
-const LONGEST_STEP_S = 20
+import { type Motion, noiseM } from './motion'
 
 /** A time in which the pilot moved no faster than on foot: on the ground, or parked in the wind. */
-export class CalmSpell {
+export class Calm {
     durationS = 0
-    /** The longest that the height has stayed within its band. */
+    /** The longest that the height has stayed within its band, with GNSS showing a walking pace at most. */
     flatS = 0
     /** The same, while mostly standing. A hovering glider can hold its height, but it keeps shifting about. */
     restS = 0
+    /** How long the height has now been within its band. */
+    inBandS = 0
     last: Motion
 
-    private inBandS = 0
+    private seenS = 0
     private standingS = 0
+    private kmhSeconds = 0
     private hasRisen = false
     private hasSunk = false
     private lowM = Infinity
@@ -43,25 +39,31 @@ export class CalmSpell {
     }
 
     push(motion: Motion): void {
+        // A gap in the log says nothing about what happened in it.
         const stepS = Math.min(LONGEST_STEP_S, (motion.t - this.last.t) / 1000)
         this.last = motion
         this.durationS += stepS
         this.inBandS += stepS
-        if ((motion.speedKmh ?? 0) <= STANDING_KMH) this.standingS += stepS
+        if (motion.position) {
+            this.seenS += stepS
+            this.kmhSeconds += (motion.speedKmh ?? 0) * stepS
+            if ((motion.speedKmh ?? 0) <= LIMITS.standingKmh)
+                this.standingS += stepS
+        }
         const { heightM } = motion
         if (heightM !== null) {
             this.lowM = Math.min(this.lowM, heightM)
             this.highM = Math.max(this.highM, heightM)
-            const bandM = motion.isBarometric ? BARO_BAND_M : GNSS_BAND_M
-            if (this.highM - this.lowM > bandM) {
+            if (this.highM - this.lowM > noiseM(motion)) {
                 if (heightM === this.highM) this.hasRisen = true
                 else this.hasSunk = true
                 this.lowM = this.highM = heightM
-                this.inBandS = this.standingS = 0
+                this.inBandS = this.seenS = this.standingS = this.kmhSeconds = 0
             }
         }
-        this.flatS = Math.max(this.flatS, this.inBandS)
-        if (this.standingS >= STANDING_SHARE * this.inBandS)
-            this.restS = Math.max(this.restS, this.inBandS)
+        if (this.kmhSeconds <= LIMITS.walkKmh * this.seenS)
+            this.flatS = Math.max(this.flatS, this.seenS)
+        if (this.standingS >= LIMITS.standingShare * this.seenS)
+            this.restS = Math.max(this.restS, this.seenS)
     }
 }

@@ -1,0 +1,112 @@
+import type { LatLon } from '@vario/types/geo'
+import { metresBetween } from '@vario/engine/geo/sphere'
+
+/** Speed and progress are measured over this long, which sheds the noise of single fixes. */
+const BLOCK_MS = 10_000
+const WALKING_MS = 2
+/** After the barometer has moved this far, a true GNSS height has followed by a quarter of it at least. */
+const CHECKED_M = 20
+const FOLLOWED_SHARE = 0.25
+/** Weather parts pressure altitude from GNSS height by this much, and warm air by this share of the height. */
+const WEATHER_M = 400
+const WARMTH_SHARE = 0.1
+/** A barometer that stays within this has not been flying. */
+const LEVEL_M = 10
+/** Time that shows no flying weighs this share, and never more than a minute of flight. */
+const UNPROVEN_SHARE = 0.1
+const MOST_UNPROVEN = 60
+
+/** Fixes that follow one another without a jump or a gap, and how much speaks for them. */
+export class FixRun {
+    readonly first: LatLon
+    /** Its last fix, leaving out those of a frozen receiver. */
+    readonly last: LatLon
+    toT: number
+    /** The run that the receiver reported next. */
+    next: FixRun | null = null
+
+    private block: LatLon & { t: number }
+    private movingS = 0
+    private lowM = Infinity
+    private highM = -Infinity
+    private checkedBaroM = NaN
+    private checkedGnssM = NaN
+    private agreed = 0
+    private disagreed = 0
+
+    /** `previous` is the run that the receiver reported before, and `topMs` the best speed known of this glider. */
+    constructor(
+        readonly fromT: number,
+        lat: number,
+        lon: number,
+        readonly previous: FixRun | null,
+        public topMs: number,
+    ) {
+        this.first = { lat, lon }
+        this.last = { lat, lon }
+        this.block = { lat, lon, t: fromT }
+        this.toT = fromT
+    }
+
+    get durationS(): number {
+        return (this.toT - this.fromT) / 1000
+    }
+
+    /** Its heights follow the barometer. */
+    get isConfirmed(): boolean {
+        return this.agreed > this.disagreed
+    }
+
+    get isContradicted(): boolean {
+        return this.disagreed > 1 + 3 * this.agreed
+    }
+
+    /** It moves, and the barometer has nothing against it. */
+    get showsFlight(): boolean {
+        const rangeM = this.highM - this.lowM
+        const isLevel = rangeM >= 0 && rangeM < LEVEL_M
+        return this.movingS > 0 && !isLevel && !this.isContradicted
+    }
+
+    /** In seconds of flight. */
+    get weight(): number {
+        const flownS = this.showsFlight ? this.movingS : 0
+        const otherS = this.durationS + 1 - flownS
+        return flownS + Math.min(MOST_UNPROVEN, otherS * UNPROVEN_SHARE)
+    }
+
+    /** An absent height is NaN. */
+    add(
+        t: number,
+        lat: number,
+        lon: number,
+        gnssM: number,
+        baroM: number,
+    ): void {
+        this.toT = t
+        this.last.lat = lat
+        this.last.lon = lon
+        if (baroM < this.lowM) this.lowM = baroM
+        if (baroM > this.highM) this.highM = baroM
+        const { block } = this
+        if (t - block.t < BLOCK_MS) return
+        const blockS = (t - block.t) / 1000
+        const speedMs = metresBetween(block.lat, block.lon, lat, lon) / blockS
+        if (speedMs > WALKING_MS) this.movingS += blockS
+        if (speedMs > this.topMs) this.topMs = speedMs
+        this.block = { lat, lon, t }
+        if (!Number.isNaN(gnssM - baroM)) this.compareHeights(gnssM, baroM)
+    }
+
+    private compareHeights(gnssM: number, baroM: number): void {
+        const climbedM = baroM - this.checkedBaroM
+        if (Math.abs(gnssM - baroM) > WEATHER_M + WARMTH_SHARE * baroM)
+            this.disagreed++
+        else if (Math.abs(climbedM) < CHECKED_M) return
+        else if ((gnssM - this.checkedGnssM) / climbedM > FOLLOWED_SHARE)
+            this.agreed++
+        else if (!Number.isNaN(climbedM)) this.disagreed++
+        this.checkedBaroM = baroM
+        this.checkedGnssM = gnssM
+    }
+}

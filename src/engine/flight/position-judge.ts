@@ -1,0 +1,185 @@
+import { FixRun } from './fix-run'
+import type { Period } from '@vario/types/flight'
+import { BestChain, type Link, partsOf } from './best-chain'
+import { distanceM, metresBetween } from '@vario/engine/geo/sphere'
+import { eastOf, northOf } from '@vario/engine/geo/local-plane'
+
+/** 400 km/h: a sailplane with a tail wind. */
+const FASTEST_MS = 110
+/** A paraglider at trim speed, assumed until something faster has been seen. */
+const SLOWEST_TOP_MS = 12
+/** Unseen, a glider may have flown this many times faster than it was ever seen to. */
+const UNSEEN_HASTE = 2.5
+const NOISE_M = 25
+/** Turning from a head wind to a tail wind between sparse fixes adds up to this. */
+const SURGE_MS = 25
+/** A silence of this long, and of three steps, is a gap: what follows it must earn belief anew. */
+const GAP_S = 10
+/** In 500 real logs, receivers correct their position by up to this much. */
+const CORRECTION_M = 400
+/** Each second that the glider lacked for a way counts this many times against it. */
+const LACKING_COST = 3
+/** Where the receiver leaps to, it must stay for this long, and for this share of the time that the way there takes. */
+const LEAP_COST = { seconds: 10, share: 0.25 }
+/** One position is a frozen receiver if the barometer moves this far within this time, or if it claims to be under way. */
+const FROZEN = { climbM: 15, withinMs: 30_000, speedMs: 3, afterMs: 3000 }
+
+const topOf = (from: FixRun, to: FixRun): number =>
+    Math.max(from.topMs, to.topMs)
+
+const wayM = (from: FixRun, to: FixRun): number =>
+    Math.max(0, distanceM(from.last, to.first) - NOISE_M)
+
+/** The least time for the way from one run to another. */
+const leastS = (from: FixRun, to: FixRun, metres: number): number =>
+    metres / Math.min(FASTEST_MS, UNSEEN_HASTE * topOf(from, to))
+
+/** After a correction of the position, the fixes count from when the glider could have got there. */
+const reachedT = (from: FixRun | undefined, to: FixRun): number => {
+    if (!from) return to.fromT
+    return Math.max(
+        to.fromT,
+        from.toT + 1000 * leastS(from, to, wayM(from, to)),
+    )
+}
+
+const isBeyondReach = (from: FixRun, to: FixRun): boolean =>
+    from.toT + 1000 * leastS(from, to, wayM(from, to) - CORRECTION_M) > to.fromT
+
+const isLeaptTo = (run: FixRun): boolean =>
+    run.previous !== null && isBeyondReach(run.previous, run)
+
+/** The receiver leapt away after `from`, and back by as much before `to`. One of the two may be hidden in a gap. */
+const comesBack = (from: FixRun, to: FixRun): boolean => {
+    const away = from.next
+    const back = to.previous
+    if (!away || !back || away === to) return false
+    const leapM = Math.min(wayM(from, away), wayM(back, to))
+    const restM = Math.hypot(
+        eastOf(from.last, away.first) - eastOf(to.first, back.last),
+        northOf(from.last, away.first) - northOf(to.first, back.last),
+    )
+    return (
+        (restM < leapM / 2 || wayM(from, to) < leapM / 4) &&
+        (isLeaptTo(away) || isLeaptTo(to))
+    )
+}
+
+const link: Link<FixRun> = (from, to, bridge) => {
+    const metres = wayM(from, to)
+    const disagree =
+        (from.isConfirmed && to.isContradicted) ||
+        (from.isContradicted && to.isConfirmed)
+    if (isBeyondReach(from, to) || (disagree && metres > CORRECTION_M))
+        return -Infinity
+    const wayS = metres / topOf(from, to)
+    const lackingS = Math.max(0, wayS - (to.fromT - from.toT) / 1000)
+    const cost = lackingS * LACKING_COST
+    // A flight that goes on where it left off outweighs a false stretch of any length.
+    if (comesBack(from, to))
+        return from.showsFlight && to.showsFlight ? bridge - cost : -cost
+    return isLeaptTo(to)
+        ? -cost - LEAP_COST.seconds - LEAP_COST.share * wayS
+        : -cost
+}
+
+/**
+ * Tells which positions were flown, in flight and in a stored log alike. It
+ * cuts the fixes into runs wherever they jump, freeze or pause, and believes
+ * the runs that one glider could have flown and that weigh most. Each new fix
+ * may change the verdict on earlier ones.
+ */
+export class PositionJudge {
+    /** The receiver is repeating a position that cannot be true any more. */
+    isFrozen = false
+
+    private readonly runs = new BestChain(link)
+    private run: FixRun | null = null
+    private lastT = NaN
+    private stepS = 1
+    private speedMs = FASTEST_MS
+    /** Since when the position has not changed. */
+    private pinnedT = NaN
+    private pinned = { t: NaN, baroM: NaN }
+
+    /** Times must rise. What is not known is NaN. */
+    push(
+        t: number,
+        lat: number,
+        lon: number,
+        gnssM: number,
+        baroM: number,
+        reportedMs = NaN,
+    ): void {
+        let { run } = this
+        const stepS = (t - this.lastT) / 1000
+        if (run && lat === run.last.lat && lon === run.last.lon) {
+            if (!this.isFrozen && this.hasFrozen(t, baroM, reportedMs))
+                this.freeze(run)
+        } else {
+            const speedMs = run
+                ? metresBetween(run.last.lat, run.last.lon, lat, lon) / stepS
+                : NaN
+            const jumps =
+                speedMs - NOISE_M / stepS >
+                Math.min(FASTEST_MS, this.speedMs + SURGE_MS)
+            if (run && jumps) this.freeze(run)
+            if (
+                !run ||
+                this.isFrozen ||
+                (stepS > GAP_S && stepS > 3 * this.stepS)
+            )
+                run = this.beginRun(t, lat, lon)
+            else this.speedMs = speedMs
+            this.pinnedT = this.pinned.t = t
+            this.pinned.baroM = baroM
+        }
+        if (!this.isFrozen) run.add(t, lat, lon, gnssM, baroM)
+        this.stepS = stepS || 1
+        this.lastT = t
+    }
+
+    /** The times whose fixes are believed, in order. */
+    get believed(): Period[] {
+        const runs = partsOf(this.run && this.runs.bestWith(this.run))
+        return runs
+            .map((run, index) => ({
+                fromT: reachedT(runs[index - 1], run),
+                toT: run.toT,
+            }))
+            .filter(({ fromT, toT }) => fromT <= toT)
+    }
+
+    get believesLast(): boolean {
+        const { run } = this
+        if (!run || this.isFrozen) return false
+        const { last, before } = this.runs.bestWith(run)
+        return last === run && reachedT(before?.last, run) <= run.toT
+    }
+
+    private hasFrozen(t: number, baroM: number, reportedMs: number): boolean {
+        const { pinned } = this
+        if (t - pinned.t > FROZEN.withinMs) this.pinned = { t, baroM }
+        return (
+            Math.abs(baroM - pinned.baroM) > FROZEN.climbM ||
+            (reportedMs > FROZEN.speedMs && t - this.pinnedT >= FROZEN.afterMs)
+        )
+    }
+
+    /** The repeats say nothing of where the pilot was. A run of nothing else is a stale fix, from which no way leads on. */
+    private freeze(run: FixRun): void {
+        if (!this.isFrozen && this.pinnedT > run.fromT) run.toT = this.pinnedT
+        this.isFrozen = true
+    }
+
+    private beginRun(t: number, lat: number, lon: number): FixRun {
+        const { run: ended, runs } = this
+        if (ended) runs.add(ended)
+        const topMs = runs.best?.last.topMs ?? SLOWEST_TOP_MS
+        const run = new FixRun(t, lat, lon, ended, topMs)
+        if (ended) ended.next = run
+        this.isFrozen = false
+        this.speedMs = FASTEST_MS
+        return (this.run = run)
+    }
+}
