@@ -16,10 +16,10 @@ const HEADING = [
     /^HFFRS/,
     /^HFALGALTGPS:ELL$/,
     /^HFALPALTPRESSURE:ISA$/,
-    /^I013637SIU$/,
+    /^I023638FXA3940SIU$/,
 ]
 const FIX =
-    /^B([01]\d|2[0-3])([0-5]\d)([0-5]\d)([0-8]\d[0-5]\d{4}|9000000)[NS]((0\d\d|1[0-7]\d)[0-5]\d{4}|18000000)[EW](A[-\d]\d{4}[-\d]\d{4}|V[-\d]\d{4}00000)\d\d$/
+    /^B([01]\d|2[0-3])([0-5]\d)([0-5]\d)([0-8]\d[0-5]\d{4}|9000000)[NS]((0\d\d|1[0-7]\d)[0-5]\d{4}|18000000)[EW](A[-\d]\d{4}[-\d]\d{4}|V[-\d]\d{4}00000)\d{5}$/
 
 /** Where a log breaks the FAI specification. It shares no code with the app's reader or writer. */
 export const igcFaults = (text: string): string[] => {

@@ -7,6 +7,7 @@ import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
 import { measureFlight } from '@vario/engine/analysis/statistics'
 import { readLog } from '@vario/engine/book/log-contents'
+import { spoiled } from '../../../fixtures/faults'
 import { travel } from '@vario/engine/geo/sphere'
 import type { Fix, SampleFeed } from '@vario/types/samples'
 import {
@@ -45,24 +46,6 @@ const flown = (feed: SampleFeed) => {
     desk.fly(feed)
     return desk
 }
-
-/** The same flight on a receiver that reports something else, or with null nothing. */
-const spoiled = (
-    feed: SampleFeed,
-    spoil: (clockS: number, fix: Fix) => Fix | null,
-): SampleFeed => ({
-    durationS: feed.durationS,
-    advance: (untilS, sink) =>
-        feed.advance(untilS, {
-            imu: () => {},
-            pressure: (clockS, hPa) => sink.pressure(clockS, hPa),
-            tick: clockS => sink.tick(clockS),
-            fix: (clockS, fix) => {
-                const reported = spoil(clockS, fix)
-                if (reported) sink.fix(clockS, reported)
-            },
-        }),
-})
 
 /** Parked in a wind as strong as the airspeed, rising and sinking by `swingM`. */
 const hover = (minutes: number, swingM: number): Phase[] =>

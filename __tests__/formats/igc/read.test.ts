@@ -148,9 +148,56 @@ describe('readIgc', () => {
             file(fixAt('120000', '0000000N00000000EA0150001550')),
             /no valid position fix/,
         ],
-        [fixAt('120000'), /no flight date/],
-        [`HFDTE310226\n${fixAt('120000')}`, /no flight date.*line 1/],
     ])('refuses %j', (text, cause) => expect(() => read(text)).toThrow(cause))
+
+    it.each([
+        '',
+        'HFDTE310226',
+        'HFDTE1510-208',
+        'HFDTE010170',
+        'HFDTE060180',
+        'HFDTE010100',
+        'HFDTE000000',
+    ])('keeps the flight, and lists the date, for the date line %j', line => {
+        const { header, track, problems } = read(`${line}\n${fixAt('120000')}`)
+        expect([header.dateT, track.t[0]]).toEqual([null, 12 * 3_600_000])
+        expect(problems).toEqual([
+            { line: 1, message: expect.stringContaining('date') },
+        ])
+    })
+
+    it.each([
+        ['6548400005', -52, 5, 0],
+        ['0001065500', 10, -36, 0],
+        ['-0005200005', -52, 5, 0],
+        ['00010-00052', 10, -52, 0],
+        ['-00052-00047', -52, -47, 0],
+        ['00-52  -47', -52, -47, 0],
+        ['-0052-004708', -52, -47, 0],
+        ['-0012018929', -12, 1892, 0],
+        ['9999901500', NaN, 1500, 1],
+        ['01500-9999', 1500, NaN, 1],
+    ])('reads the heights %j', (heights, baroM, gnssM, listed) => {
+        const { track, problems } = read(
+            `HFDTE030619\nB1200004630000N00806000EA${heights}`,
+        )
+        expect([track.baroAltM[0], track.gnssAltM[0], problems.length]).toEqual(
+            [baroM, gnssM, listed],
+        )
+    })
+
+    it('takes moving V records for fixes where a log has no others', () => {
+        const lines = [0, 1, 2].map(
+            s => `B12000${s}463000${s}N00806000EV0150000000`,
+        )
+        expect([
+            ...read(['HFDTE030619', ...lines].join('\n')).track.valid,
+        ]).toEqual([0, 1, 1])
+        expect([
+            ...read(['HFDTE030619', fixAt('115959'), ...lines].join('\n')).track
+                .valid,
+        ]).toEqual([1, 0, 0, 0])
+    })
 
     it('pauses inside a line that never ends', () => {
         const steps = [

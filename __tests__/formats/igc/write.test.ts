@@ -2,7 +2,14 @@ import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
 import { readIgc } from '@vario/formats/igc/read'
 import { type IgcFix, igcFixLine } from '@vario/formats/igc/write'
-import { NOON, igcText } from '../../../fixtures/logs'
+import {
+    NOON,
+    everySecond,
+    glide,
+    igcText,
+    simulate,
+    stand,
+} from '../../../fixtures/logs'
 import { expectValidIgc, igcFaults } from '../../support/igc-conformance'
 
 const FIX: IgcFix = {
@@ -17,8 +24,26 @@ const FIX: IgcFix = {
 const line = (change: Partial<IgcFix>) => igcFixLine({ ...FIX, ...change })
 
 describe('the IGC writer', () => {
-    it('writes a B record', () =>
-        expect(line({})).toBe('B1200004630000N00806000EA015000155009\r\n'))
+    it.each([
+        [4.4, '004'],
+        [0.2, '001'],
+        [5000, '999'],
+        [undefined, '999'],
+    ])('writes a B record with an accuracy of %d m', (accuracyM, field) =>
+        expect(line({ accuracyM })).toBe(
+            `B1200004630000N00806000EA0150001550${field}09\r\n`,
+        ),
+    )
+
+    it('writes a fix without a height as two-dimensional, and reads it back', () => {
+        const fixes = everySecond(simulate([stand(30), glide(120), stand(30)]))
+        const text = igcText(
+            fixes.map((fix, i) => (i < 60 ? fix : { ...fix, gnssEllM: null })),
+        )
+        expect(expectValidIgc(text).fixes[100].valid).toBe(false)
+        const { track } = finishJob(readIgc(Buffer.from(text)))
+        expect([track.valid[100], track.gnssAltM[100]]).toEqual([1, NaN])
+    })
 
     it('pitfall igc-minute-rounding: minutes never come to 60', () => {
         expect(line({ lat: 46.9999999, lon: -179.9999999 })).toContain(

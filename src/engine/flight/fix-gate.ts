@@ -54,7 +54,9 @@ export class FixGate {
         const { last } = this
         const stepS = last ? (t - last.t) / 1000 : Infinity
         const from =
-            stepS <= OUTAGE_S && !isDoubtful && !last?.isDoubtful ? last : null
+            stepS <= OUTAGE_S && !isDoubtful && this.positions.goesOn
+                ? last
+                : null
         const movedM = from ? distanceM(from, fix) : 0
         const speedMs = finite(fix.speedMs) ?? (from && movedM / stepS)
         const trackDeg =

@@ -150,6 +150,11 @@ export class PositionJudge {
             .filter(({ fromT, toT }) => fromT <= toT)
     }
 
+    /** The last fix follows the one before without a jump or a gap. */
+    get goesOn(): boolean {
+        return this.run !== null && this.run.fromT < this.lastT
+    }
+
     get believesLast(): boolean {
         const { run } = this
         if (!run || this.isFrozen) return false

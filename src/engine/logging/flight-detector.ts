@@ -14,6 +14,8 @@ export interface DetectorEvent {
 /** The outing that is going on. */
 interface Underway {
     first: Motion
+    /** Where the flight left the ground, which after a hover is further back. */
+    launch: Motion
     lowest: Motion
     highest: Motion
     judge: RideJudge
@@ -46,8 +48,8 @@ type State = Ground | Airborne | MaybeLanded
 
 const GROUND: Ground = { name: 'ground' }
 
-const isAboveLaunch = ({ first, judge }: Underway, calm: Calm): boolean =>
-    riseM(first, calm.first) > LIMITS.aboveLaunchM && !judge.looksLikeRide
+const isAboveLaunch = ({ launch, judge }: Underway, calm: Calm): boolean =>
+    riseM(launch, calm.first) > LIMITS.aboveLaunchM && !judge.looksLikeRide
 
 /** On a dune, the approach is too low to tell, but the beach is the lowest place of the flight. */
 const isAtBottom = ({ lowest, highest }: Underway, motion: Motion): boolean =>
@@ -158,24 +160,24 @@ export class FlightDetector {
 
     private takeOff(kind: DetectorEvent['kind']): DetectorEvent | null {
         const t = this.recent.takeoffT()
-        if (t !== null) this.setOff(t, false)
+        if (t !== null) this.setOff(t)
         return t === null ? null : { kind, t }
     }
 
     private setOff(
         t: number,
-        mayContinue: boolean,
-        mayHaveHovered = false,
+        stop?: { after: Underway; cameDown: boolean },
     ): void {
         const motions = this.recent.from(t)
-        const judge = new RideJudge(mayHaveHovered)
         const [first] = motions
+        const flown = stop && !stop.after.judge.looksLikeRide
         const outing = {
             first,
+            launch: flown ? stop.after.launch : first,
             lowest: first,
             highest: first,
-            judge,
-            mayContinue,
+            judge: new RideJudge(flown && !stop.cameDown),
+            mayContinue: stop !== undefined,
         }
         for (const motion of motions) this.follow(outing, motion)
         this.state = { name: 'airborne', outing }
@@ -261,7 +263,7 @@ export class FlightDetector {
         const wasRide = outing.judge.looksLikeRide
         const t = Math.max(touchdown.first.t + 1, this.recent.movingSinceT)
         this.close(outing, touchdown.first.t)
-        this.setOff(t, true, !touchdown.cameDown && !wasRide)
+        this.setOff(t, { after: outing, cameDown: touchdown.cameDown })
         return wasRide ? { kind: 'relaunch', t } : null
     }
 

@@ -9,7 +9,7 @@ const FIX_LENGTH = 35
 const DAY_S = 86_400
 const MILLI_MINUTES = 60_000
 const UPPER_CASE = ~0x20
-const [MINUS, ZERO, A, E, N, S, V, W] = Array.from('-0AENSVW', letter =>
+const [SPACE, MINUS, ZERO, A, E, N, S, V, W] = Array.from(' -0AENSVW', letter =>
     letter.charCodeAt(0),
 )
 /** Loggers write 0 for "no height". It is a real 0 only beside a height this close to it. */
@@ -121,8 +121,9 @@ export class FixTable {
 
     /** Takes the record from `at` up to `end`. Returns what is wrong with it, if anything. */
     add(at: number, end: number): string | null {
-        if (end - at < FIX_LENGTH) return 'the fix is cut short'
         const { bytes, extensions, count } = this
+        while (bytes[end - 1] <= SPACE) end--
+        if (end - at < FIX_LENGTH) return 'the fix is cut short'
 
         const hour = digits(bytes, at + 1, 2)
         const minute = digits(bytes, at + 3, 2)
@@ -162,6 +163,7 @@ export class FixTable {
         if (slip > 0 || Number.isNaN(baroM + gnssM)) {
             const meant = slippedHeights(
                 bytes.subarray(at + 25, at + FIX_LENGTH + slip),
+                Math.abs(baroM - gnssM),
             )
             if (meant) [baroM, gnssM] = meant
             else slip = 0

@@ -15,10 +15,22 @@ export const meantHeight = (metres: number): number => {
 const FIELD = /-\d{5}|(?=[0 ]*-?\d)[-\d ]{4}\d/.source
 const PAIR = new RegExp(`^(${FIELD})(${FIELD})$`)
 
-/** Both heights of a fix whose fields do not keep to the format, or null if they cannot be told. */
-export const slippedHeights = (fields: Uint8Array): number[] | null => {
-    const heights = PAIR.exec(String.fromCharCode(...fields))
-        ?.slice(1)
+/** The two heights of a fix are seldom further apart than this. */
+const APART_M = 1000
+
+/**
+ * Both heights of a fix whose fields do not keep to the format. Null if they
+ * cannot be told, or fit each other worse than the `apartM` of a plain reading.
+ */
+export const slippedHeights = (
+    fields: Uint8Array,
+    apartM: number,
+): number[] | null => {
+    const [baroM = NaN, gnssM = NaN] = (
+        PAIR.exec(String.fromCharCode(...fields)) ?? []
+    )
+        .slice(1)
         .map(field => Number(field.replace(/^[0 ]*-/, '-')))
-    return heights?.every(Number.isFinite) ? heights : null
+    const isWorse = Math.abs(baroM - gnssM) > Math.max(APART_M, apartM)
+    return Number.isNaN(baroM + gnssM) || isWorse ? null : [baroM, gnssM]
 }

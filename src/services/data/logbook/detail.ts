@@ -4,11 +4,11 @@ import type { FlightProfile } from '@vario/types/analysis'
 import type { Score } from '@vario/types/score'
 import type { Track } from '@vario/types/flight'
 import { buildProfile } from '@vario/engine/analysis/profile'
+import { cleanTrack } from '@vario/engine/logging/clean-track'
 import { flightOf } from './flights'
 import { runJob } from '@vario/services/core/jobs'
 import { studyFlight } from './study'
 import { blankTrack, trackBetween } from '@vario/engine/logging/track'
-import { cleanTrack } from '@vario/engine/logging/clean-track'
 import { nullIfNoFlight, readIgc } from '@vario/formats/igc/read'
 
 export interface LoadedFlight {

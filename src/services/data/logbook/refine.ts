@@ -9,6 +9,7 @@ import { runJob } from '@vario/services/core/jobs'
 import { scoreFlight } from '@vario/engine/scoring/solve'
 import { scoreSummary } from '@vario/engine/book/summary'
 import { studyFlight } from './study'
+import { validFixes } from '@vario/engine/scoring/valid-fixes'
 
 const refine = async (
     book: Book,
@@ -19,7 +20,7 @@ const refine = async (
     const loaded = await loadFlight(book, id)
     if (loaded.track.t.length === 0) return book.change(id, { stage: 'exact' })
 
-    const score = await runJob(scoreFlight(loaded.track))
+    const score = await runJob(scoreFlight(validFixes(loaded.track)))
     const { summary } = (await book.require(id)).record
     await book.change(id, {
         stage: 'exact',

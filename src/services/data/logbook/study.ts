@@ -6,6 +6,7 @@ import { estimateScore } from '@vario/engine/scoring/solve'
 import { nullIfNoFlight } from '@vario/formats/igc/read'
 import { runJob } from '@vario/services/core/jobs'
 import { summarise } from '@vario/engine/book/summary'
+import { validFixes } from '@vario/engine/scoring/valid-fixes'
 import { type LogContents, readLog } from '@vario/engine/book/log-contents'
 import { originOf, startTOf } from '@vario/models/flight-id'
 
@@ -28,7 +29,7 @@ export const studyPart = async (
     const profile = await runJob(
         buildProfile(flight.track, await book.base.loadGeoid()),
     )
-    const score = await runJob(estimateScore(flight.track))
+    const score = await runJob(estimateScore(validFixes(flight.track)))
     const summary = await runJob(summarise(log, flight, profile, score))
     return { stage: 'provisional', summary, score }
 }
