@@ -162,6 +162,7 @@ export class Runtime implements Base {
         this.logging.logger
             .on('flightBegan', callEach(units, 'flightBegan', guard))
             .on('flightPoint', callEach(units, 'flightPoint', guard))
+            .on('flightRevised', callEach(units, 'flightRevised', guard))
             .on('flightEnded', callEach(units, 'flightEnded', guard))
     }
 }

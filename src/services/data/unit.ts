@@ -14,6 +14,8 @@ interface Calls {
     flightBegan(points: readonly TrackPoint[]): void
     /** One more valid, airborne point. */
     flightPoint(point: TrackPoint): void
+    /** Some points have proved false, or true after all. These are all of the flight so far. */
+    flightRevised(points: readonly TrackPoint[]): void
     /** Landed or stopped. */
     flightEnded(): void
 }

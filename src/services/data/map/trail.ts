@@ -37,6 +37,10 @@ export class Trail implements Unit {
         )
     }
 
+    flightRevised(points: readonly TrackPoint[]): void {
+        this.flightBegan(points)
+    }
+
     flightPoint(point: TrackPoint): void {
         if (this.backlog) return void this.backlog.push(point)
         this.track.add(point)

@@ -63,6 +63,10 @@ export class LiveScoring implements Unit {
         void this.rescore(this.flight)
     }
 
+    flightRevised(points: readonly TrackPoint[]): void {
+        this.flightBegan(points)
+    }
+
     flightPoint(point: TrackPoint): void {
         const { flight } = this
         if (!flight || flight.hasLanded) return
