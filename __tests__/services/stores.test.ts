@@ -1,10 +1,10 @@
 import * as SPECS from '@vario/models/settings'
 import { APP_VERSION } from '@vario/utils/version'
+import IGCParser from 'igc-parser'
 import { PIECE_BYTES } from '@vario/services/local/terrain-tiles'
 import { Phone } from '../support/phone'
 import { VOID } from '@vario/engine/terrain/block'
 import { everySetting } from '@vario/services/local/settings'
-import { expectValidIgc } from '../support/igc-conformance'
 import { flightFile } from '@vario/services/data/logbook/exports'
 import { importFlights } from '@vario/services/data/logbook/import'
 import { importTiles } from '@vario/services/data/terrain/tiles'
@@ -243,9 +243,9 @@ const expectToOpenWhole = async (
         '<gx:Track>',
     )
     await setFlightState(app.logging, flights[0].id, 'finished')
+    const { bytes } = await flightFile(app.book, flights[0].id, 'igc')
     expect(
-        expectValidIgc((await flightFile(app.book, flights[0].id, 'igc')).bytes)
-            .fixes.length,
+        IGCParser.parse(strFromU8(bytes), { lenient: false }).fixes.length,
     ).toBeGreaterThan(98)
 
     const library = app.library.contents.get()
