@@ -1,4 +1,3 @@
-import type { FixColumns } from '@vario/types/score'
 import { FlightDetector } from './flight-detector'
 import type { Job } from '@vario/engine/job'
 import type { Motion } from './motion'
@@ -6,7 +5,6 @@ import type { Track } from '@vario/types/flight'
 import { cleanTrack } from './clean-track'
 import { metresBetween } from '@vario/engine/geo/sphere'
 import { orNull } from './heights'
-import { validFixes } from '@vario/engine/scoring/valid-fixes'
 import { LONGEST_STEP_S, trackBetween } from './track'
 
 const FIXES_PER_STEP = 40
@@ -74,9 +72,9 @@ const preferFlights = (
 }
 
 /** What there is to score in a log: its flights, or its rides if it has no flight. */
-export function* airborneTracks(logged: Track): Job<FixColumns[]> {
+export function* airborneTracks(logged: Track): Job<Track[]> {
     const found = yield* findFlights(yield* cleanTrack(logged))
-    return preferFlights(found).map(each => validFixes(each.track))
+    return preferFlights(found).map(each => each.track)
 }
 
 /** One log as one entry: from its first take-off to its last landing. All of it, if it never left the ground. */

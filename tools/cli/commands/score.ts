@@ -32,7 +32,9 @@ const bestOf = (
 const scoreLog = (bytes: Uint8Array, whole: boolean, rules: RuleSet) => {
     const { track } = finishJob(readIgc(bytes))
     const startMs = performance.now()
-    const found = whole ? [validFixes(track)] : finishJob(airborneTracks(track))
+    const found = whole
+        ? [validFixes(track)]
+        : finishJob(airborneTracks(track)).map(validFixes)
     const flights = found.length > 0 ? found : [NO_FIXES]
     const { flight, score } = bestOf(flights, XCONTEST)
     const chosen = rules === XCONTEST ? score : bestOf(flights, rules).score
