@@ -12,7 +12,7 @@ import { type Page, expect, test } from '@playwright/test'
 import { TWO_THERMALS, trackOfLegs } from '../fixtures/profiles'
 import { button, goBack } from './support/app'
 
-test.use({ timezoneId: 'UTC' })
+test.use({ timezoneId: 'Europe/Zurich' })
 
 const track = trackOfLegs(TWO_THERMALS, undefined, 4)
 const flightAt = (site: string, day: string) =>
@@ -24,7 +24,7 @@ const openFiesch = async (page: Page) => {
     await page.goto('/book')
     await importFlights(page, FIESCH)
     await flightRows(page).click()
-    await expect(page.getByTestId('cursor-readout')).toContainText('10:00:')
+    await expect(page.getByTestId('cursor-readout')).toContainText('12:00:')
 }
 
 test('imports, groups, searches and totals flights, and refuses what is no flight', async ({
@@ -71,12 +71,12 @@ test('ties the graphs, the map, the thermals and the wind together', async ({
     const graphs = page.getByRole('slider')
     const { width } = (await graphs.boundingBox())!
     await graphs.click({ position: { x: 44 + (width - 54) * 0.7, y: 40 } })
-    await expect(readout).toHaveText(/10:11:.*\+3\.0/)
+    await expect(readout).toHaveText(/12:11:.*\+3\.0/)
 
     const map = page.getByTestId('map').filter({ visible: true })
     const box = (await map.boundingBox())!
     await map.click({ position: { x: 4, y: box.height - 4 } })
-    await expect(readout).toContainText('10:00:')
+    await expect(readout).toContainText('12:00:')
 
     const scale = map.getByTestId('map-scale')
     const fitted = await scale.innerText()
@@ -106,9 +106,9 @@ test('ties the graphs, the map, the thermals and the wind together', async ({
 
     await openPage(page, 'Climbs')
     await button(page, /Gain 600 m.*Climb \+3\.0/).click()
-    await expect(readout).toContainText('10:10:20')
+    await expect(readout).toContainText('12:10:20')
     await button(page, 'Whole flight').click()
-    await expect(readout).toContainText('10:00:')
+    await expect(readout).toContainText('12:00:')
 })
 
 test('keeps notes, exports, deletes only when confirmed, and restores the book', async ({
@@ -158,7 +158,9 @@ test('folds rides away until one tap makes each a flight or deletes it', async (
             igcOfTrack(cableCar, Date.UTC(2024, 5, day), `Lift ${day}`),
         )
     await page.goto('/book')
-    await importFlights(page, ride(1), ride(2))
+    expect(await importFlights(page, ride(1), ride(2))).toContain(
+        '2 rides imported',
+    )
     await expect(button(page, /^2 rides/)).toBeVisible()
     await expect(flightRows(page)).toHaveCount(0)
 

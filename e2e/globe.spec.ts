@@ -65,7 +65,7 @@ test('a flight opens on the globe, gains relief from an imported tile, plays, an
     const readout = page.getByTestId('cursor-readout').filter({ visible: true })
     const scrubber = page.getByRole('slider', { name: 'Time in the flight' })
     await scrubber.fill('220')
-    await expect(readout).toContainText(/10:03:4\d.*\+2\.0/)
+    await expect(readout).toContainText(/12:03:4\d.*\+2\.0/)
     await expect
         .poll(async () => (await look(page)).glide, SLOW)
         .toBeLessThan(whole.glide / 2)

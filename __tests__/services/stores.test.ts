@@ -23,7 +23,6 @@ import {
 import { hgtBytes, makeTile } from '../../fixtures/terrain'
 import {
     makeRideAFlight,
-    saveNotes,
     setFlightState,
 } from '@vario/services/data/logbook/marks'
 import { readFileSync, readdirSync, writeFileSync } from 'node:fs'
@@ -185,7 +184,7 @@ const writeStore = async (): Promise<Uint8Array> => {
         namedFile('drive.igc', simulatedIgc([overGround(100, 20)], daysAgo(3))),
         namedFile('odd.igc', simulatedIgc([overGround(100, 20)], daysAgo(4))),
     ])
-    await saveNotes(app.book, added[0], NOTES)
+    await app.book.change(added[0], { notes: NOTES })
     await makeRideAFlight(app.book, added[2])
     await setFlightState(app.logging, added[2], 'corrupt')
     await app.logging.startLog()

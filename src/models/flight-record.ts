@@ -32,14 +32,30 @@ const summarySchema: z.ZodType<FlightSummary> = z.object({
     fingerprint: z.string(),
 })
 
-const recordSchema = z.object({
+/** What only the pilot can tell, and so what a backup must carry. */
+const pilotsSchema = z.object({
     state: z.enum(['recording', 'finished', 'corrupt']),
     notes: z.string(),
     /** The pilot has said that it is a flight, whatever it looks like. */
     isConfirmedFlight: z.boolean(),
     /** Of an imported file, whose bytes are kept as they came. */
     fileName: z.string().nullable(),
-    // The rest is worked out from the IGC file, and kept only to save time.
+    /** These three stand in for what was found; null where the pilot has said nothing. */
+    site: z.string().nullable(),
+    glider: z.string().nullable(),
+    isOthers: z.boolean().nullable(),
+    /** Parted from the other logs of its flight. */
+    isApart: z.boolean(),
+    /** Of a flight's logs, the highest counts. */
+    preference: z.number(),
+})
+
+const recordSchema = pilotsSchema.extend({
+    /** Only the recorder makes it `due`, so no file that came from outside is ever signed. */
+    signature: z.enum(['none', 'due', 'signed']),
+    // The rest is worked out from the IGC files, and kept only to save time.
+    /** The other logs of this flight. Null until it has been held against them. */
+    twins: z.array(z.string()).nullable(),
     stage: z.enum(['unread', 'provisional', 'exact']),
     summary: summarySchema,
     score: storedScoreSchema.nullable(),
@@ -54,12 +70,25 @@ const lineSchema = recordSchema
 export type FlightRecord = z.infer<typeof recordSchema>
 export type RecordChange = Partial<FlightRecord>
 
+const pilotsPartSchema = pilotsSchema.partial()
+
+/** Everything else follows from the IGC file. */
+export const pilotsPart = (record: RecordChange): RecordChange =>
+    pilotsPartSchema.parse(record)
+
 /** What holds for an IGC file of which nothing else is known. */
 export const blankRecord = (id: string): FlightRecord => ({
     state: originOf(id) === 'imported' ? 'finished' : 'recording',
     notes: '',
     isConfirmedFlight: false,
     fileName: null,
+    site: null,
+    glider: null,
+    isOthers: null,
+    isApart: false,
+    preference: 0,
+    signature: 'none',
+    twins: null,
     stage: 'unread',
     summary: blankSummary(startTOf(id)),
     score: null,

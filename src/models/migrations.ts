@@ -5,4 +5,6 @@ export const INDEX_MIGRATIONS: readonly string[] = [
         record_bytes INTEGER NOT NULL,
         record TEXT NOT NULL
     ) STRICT`,
+    // The rows are read again from the files, which gives them their zone and the record's new fields.
+    'DELETE FROM flights; ALTER TABLE flights ADD COLUMN utc_offset_min INTEGER',
 ]

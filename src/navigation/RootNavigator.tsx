@@ -59,6 +59,20 @@ const RootNavigator: React.FC = () => (
             options={{ title: 'Globe', gestureEnabled: false }}
         />
         <Stack.Screen
+            name="ChooseFlights"
+            getComponent={() =>
+                require('@vario/screens/book/ChooseFlightsScreen').default
+            }
+            options={{ title: 'Fly again together' }}
+        />
+        <Stack.Screen
+            name="Together"
+            getComponent={() =>
+                require('@vario/screens/book/TogetherScreen').default
+            }
+            options={{ title: 'Together', gestureEnabled: false }}
+        />
+        <Stack.Screen
             name="Altimeter"
             getComponent={() =>
                 require('@vario/screens/settings/AltimeterScreen').default

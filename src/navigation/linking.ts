@@ -43,6 +43,8 @@ export const linking: LinkingOptions<RootRoutes> = {
             Backup: 'fly/backup',
             Replay: 'fly/replay',
             Globe: 'globe/:flightId',
+            ChooseFlights: 'together',
+            Together: 'together/:flightIds',
             Altimeter: 'setup/altimeter',
             Sites: 'setup/sites',
             SiteForm: 'setup/site',

@@ -36,18 +36,42 @@ export interface FlightSummary {
     fingerprint: string
 }
 
-/** An entry of the flight book. */
+/** What the pilot has said in place of what was found. Null where nothing was said. */
+export interface FlightEdits {
+    site: string | null
+    glider: string | null
+    isOthers: boolean | null
+}
+
+/** An entry of the flight book: one log, or the one that counts among several of a flight. */
 export interface Flight extends FlightSummary {
     id: string
     state: RecordState
     origin: FlightOrigin
     /** A car, a cable car, or a log that never left the ground; false once the pilot has made it a flight. */
     isRide: boolean
+    /** Another pilot's: as marked, or else as the name in its file suggests. */
+    isOthers: boolean
+    /** How far the clocks at the take-off were ahead of UTC. Null without a position. */
+    utcOffsetMin: number | null
     notes: string
+    edits: FlightEdits
     /** The pilot's start site at the take-off, if there is one. */
     siteId: string | null
-    /** That site's name, or else the one in the IGC header. */
+    /** As edited, or that site's name, or else the one in the IGC header. */
     siteName: string | null
+    /** Of an imported file. */
+    fileName: string | null
+    /** Of the app's own log. It is `due` while one that will be signed is unfinished. */
+    signature: 'none' | 'due' | 'signed'
+    /** The ids of logs that were found to be of the same flight. */
+    twins: readonly string[]
+    /** The pilot has parted it from its twins. */
+    isApart: boolean
+    /** Among twins, the highest counts. */
+    preference: number
+    /** The logs of this flight that do not count. */
+    otherFiles: readonly Flight[]
     igcPath: string
     kmlPath: string | null
 }
@@ -59,7 +83,17 @@ export interface ImportProgress {
     name: string
 }
 
-export interface ImportReport {
+/** Of the logs that an import added. */
+export interface ImportTally {
+    rides: number
+    /** Those that are one more log of a flight. */
+    joined: number
+    /** Flights of other pilots. */
+    others: number
+    namesSeveral: boolean
+}
+
+export interface ImportReport extends ImportTally {
     /** Ids. A file with several flights adds one for each. */
     added: string[]
     /** Names of the files that were in the book already. */

@@ -34,6 +34,9 @@ export type RootRoutes = {
     Backup: undefined
     Replay: undefined
     Globe: { flightId: string }
+    ChooseFlights: { flightId?: string } | undefined
+    /** Joined by commas. */
+    Together: { flightIds: string }
     Altimeter: undefined
     Sites: undefined
     SiteForm: { siteId?: string } | undefined

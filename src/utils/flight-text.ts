@@ -1,7 +1,7 @@
 import type { Flight } from '@vario/types/book'
 import { KIND_NAMES } from './route-names'
 import { DASH, type Units } from './units'
-import { dateText, durationText } from './time-text'
+import { durationText, localTime, zoneText } from './time-text'
 
 export const SCORED_AS_NAMES: Record<Flight['scoredAs'], string> = {
     threeTp: KIND_NAMES.threeTp,
@@ -19,16 +19,29 @@ const degreesText = (deg: number, plus: string, minus: string): string =>
     `${Math.abs(deg).toFixed(2)}°${deg < 0 ? minus : plus}`
 
 /** The site, or else the take-off's position. */
-export const placeText = ({ siteName, takeoff }: Flight): string =>
+export const placeText = ({ siteName, takeoff, state }: Flight): string =>
     siteName ||
     (takeoff
         ? `${degreesText(takeoff.lat, 'N', 'S')} ${degreesText(takeoff.lon, 'E', 'W')}`
-        : 'No position')
+        : state === 'recording'
+          ? 'New flight'
+          : 'No position')
+
+/** The day at the take-off's place. */
+export const dayText = ({ startedAt, utcOffsetMin }: Flight): string =>
+    localTime(startedAt, utcOffsetMin).format('D MMM YYYY')
+
+/** The take-off by the local clock, with its zone if that is not the phone's. */
+export const whenText = (
+    { startedAt, utcOffsetMin }: Flight,
+    format: string,
+): string =>
+    `${localTime(startedAt, utcOffsetMin).format(format)} ${zoneText(startedAt, utcOffsetMin)}`.trim()
 
 /** A flight in one line, for a message to friends. */
 export const summaryText = (flight: Flight, units: Units): string =>
     [
-        `${flight.origin === 'replay' ? 'Replay: ' : ''}${placeText(flight)}, ${dateText(flight.startedAt)}`,
+        `${flight.origin === 'replay' ? 'Replay: ' : ''}${placeText(flight)}, ${dayText(flight)}`,
         `${SCORED_AS_NAMES[flight.scoredAs]} ${units.distance.text(flight.scoredKm)}`,
         durationText(flight.durationS),
         `highest ${units.altitude.text(flight.maxAltM)}`,
@@ -36,3 +49,66 @@ export const summaryText = (flight: Flight, units: Units): string =>
 
 /** A log that stood still has a route of a few metres, which would read "0.0 km, FAI triangle". */
 export const hasDistance = (flight: Flight): boolean => flight.scoredKm >= 0.1
+
+/** The route, the airtime and the highest point. */
+export const figuresText = (flight: Flight, units: Units): string =>
+    [
+        hasDistance(flight) &&
+            `${SCORED_AS_NAMES[flight.scoredAs]} ${units.distance.text(flight.scoredKm)}`,
+        rowTexts(flight, units).figures,
+    ]
+        .filter(Boolean)
+        .join(' · ')
+
+/** What a flight's row says, and so what a search finds. */
+export const rowTexts = (
+    flight: Flight,
+    { altitude, distance }: Units,
+): Record<'place' | 'distance' | 'when' | 'route' | 'figures', string> => ({
+    place: placeText(flight),
+    distance: distance.text(hasDistance(flight) ? flight.scoredKm : null),
+    when: whenText(flight, 'ddd D MMM, HH:mm'),
+    route: hasDistance(flight) ? SCORED_AS_NAMES[flight.scoredAs] : '',
+    figures: `${durationText(flight.durationS)} · max ${altitude.text(flight.maxAltM)}`,
+})
+
+interface FlightMark {
+    label: string
+    tone?: 'danger' | 'caution'
+}
+
+/** Why a flight is outside the totals, and whether it has several logs. */
+export const marksOf = (flight: Flight): FlightMark[] => {
+    const { state, otherFiles } = flight
+    const marks: (FlightMark | false)[] = [
+        state === 'recording' && { label: 'Recording', tone: 'danger' },
+        state === 'corrupt' && { label: 'Corrupt', tone: 'danger' },
+        flight.origin === 'replay' && { label: 'Replay', tone: 'caution' },
+        flight.isRide && { label: 'Ride' },
+        flight.isOthers && {
+            label: flight.pilot || 'Other pilot',
+            tone: 'caution',
+        },
+        otherFiles.length > 0 && { label: `${otherFiles.length + 1} logs` },
+    ]
+    return marks.filter(mark => mark !== false)
+}
+
+export const fileTitle = ({ fileName, origin }: Flight): string =>
+    fileName ??
+    { logged: 'Logged by this app', imported: 'Imported', replay: 'A replay' }[
+        origin
+    ]
+
+/** What a league will make of the exported file. */
+export const igcText = ({ origin, state, signature }: Flight): string => {
+    if (origin === 'imported') return 'The file as it was imported'
+    if (signature === 'signed') return 'The log, signed for leagues'
+    return state === 'recording' && signature === 'due'
+        ? 'The log so far. It is signed when the flight is finished.'
+        : 'The log. It is unsigned, so a league may refuse it.'
+}
+
+/** What the end of a flight's track is called. */
+export const endName = ({ state }: Pick<Flight, 'state'>): string =>
+    state === 'recording' ? 'Last fix' : 'Landing'

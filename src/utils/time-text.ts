@@ -1,4 +1,7 @@
-import dayjs from 'dayjs'
+import utc from 'dayjs/plugin/utc'
+import dayjs, { type Dayjs } from 'dayjs'
+
+dayjs.extend(utc)
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0')
 
@@ -17,7 +20,33 @@ export const minutesText = (seconds: number): string => {
     return `${Math.floor(whole / 60)}:${twoDigits(whole % 60)}`
 }
 
-/** Times and dates are shown in the phone's time zone. */
+export const phoneOffsetMin = (time: number | string): number =>
+    0 - new Date(time).getTimezoneOffset()
+
+/** A moment as the clocks of a zone read it, or with null as the phone's do. */
+export const localTime = (
+    time: number | string,
+    utcOffsetMin: number | null,
+): Dayjs =>
+    utcOffsetMin === null
+        ? dayjs(time)
+        : dayjs.utc(
+              new Date(time).getTime() + Math.round(utcOffsetMin * 60_000),
+          )
+
+/** "UTC−5", "UTC+5:45". Empty if the phone's clock read the same at that moment. */
+export const zoneText = (
+    time: number | string,
+    utcOffsetMin: number | null,
+): string => {
+    if (utcOffsetMin === null || utcOffsetMin === phoneOffsetMin(time))
+        return ''
+    if (utcOffsetMin === 0) return 'UTC'
+    const hours = minutesText(Math.abs(utcOffsetMin)).replace(':00', '')
+    return `UTC${utcOffsetMin < 0 ? '−' : '+'}${hours}`
+}
+
+/** In the phone's time zone. A flight's times go by `localTime`. */
 export const clockText = (time: number | string): string =>
     dayjs(time).format('HH:mm')
 

@@ -9,7 +9,12 @@ interface TagProps {
 }
 
 const styles = StyleSheet.create({
-    tag: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: corner.s },
+    tag: {
+        flexShrink: 1,
+        paddingHorizontal: 6,
+        paddingVertical: 1,
+        borderRadius: corner.s,
+    },
 })
 
 /** A small filled badge. */

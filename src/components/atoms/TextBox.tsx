@@ -42,7 +42,11 @@ const KEYBOARDS = {
     } as const),
 } as const
 
-const styles = StyleSheet.create({ box: { gap: space.xs, minWidth: 0 } })
+const styles = StyleSheet.create({
+    box: { gap: space.xs, minWidth: 0 },
+    /** Seven lines, which still fit above a small phone's keyboard. */
+    lines: { minHeight: 170, textAlignVertical: 'top' },
+})
 
 /** A labelled text input, with its error beside it. In a form, use FormField. */
 const TextBox: React.FC<TextBoxProps> = ({
@@ -66,6 +70,7 @@ const TextBox: React.FC<TextBoxProps> = ({
                 autoCorrect={Boolean(input.multiline)}
                 error={Boolean(error)}
                 style={{ backgroundColor: palette.panel }}
+                contentStyle={input.multiline && styles.lines}
                 right={
                     unit ? (
                         <TextInput.Affix

@@ -34,5 +34,5 @@ export const utcOffsetMinAt = ({ lat, lon }: LatLon, t: number): number => {
     }
     const [month, day, year, hour, minute] = shown.split(/\D+/).map(Number)
     const wallT = Date.UTC(year, month - 1, day, hour % 24, minute)
-    return wallT / 60_000 - Math.floor(t / 60_000)
+    return Math.round(wallT / 60_000 - Math.floor(t / 60_000))
 }

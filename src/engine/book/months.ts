@@ -1,8 +1,8 @@
 import type { Flight } from '@vario/types/book'
-import { countsAsFlown } from './totals'
+import { countsAsFlown, monthOf } from './totals'
 
 export interface BookMonth {
-    /** Unique, and in order of time. */
+    /** As `monthOf` gives it. */
     index: number
     flights: Flight[]
     /** These two leave out what does not count as flown. */
@@ -17,23 +17,32 @@ export interface SortedBook {
     months: BookMonth[]
 }
 
-/** Sorts flights, which come newest first, into the groups of the book. Months are the phone's local ones. */
+/** Sorts flights, which come newest first, into the groups of the book. */
 export const sortIntoMonths = (flights: readonly Flight[]): SortedBook => {
-    const book: SortedBook = { open: [], rides: [], months: [] }
+    const open: Flight[] = []
+    const rides: Flight[] = []
+    const months = new Map<number, BookMonth>()
     for (const flight of flights) {
-        if (flight.state === 'recording') book.open.push(flight)
-        else if (flight.isRide) book.rides.push(flight)
+        if (flight.state === 'recording') open.push(flight)
+        else if (flight.isRide) rides.push(flight)
         else {
-            const date = new Date(flight.startedAt)
-            const index = date.getFullYear() * 12 + date.getMonth()
-            if (book.months[book.months.length - 1]?.index !== index)
-                book.months.push({ index, flights: [], flown: 0, durationS: 0 })
-            const month = book.months[book.months.length - 1]
+            const index = monthOf(flight)
+            const month = months.get(index) ?? {
+                index,
+                flights: [],
+                flown: 0,
+                durationS: 0,
+            }
+            months.set(index, month)
             month.flights.push(flight)
             if (!countsAsFlown(flight)) continue
             month.flown++
             month.durationS += flight.durationS
         }
     }
-    return book
+    return {
+        open,
+        rides,
+        months: [...months.values()].sort((a, b) => b.index - a.index),
+    }
 }

@@ -1,4 +1,6 @@
+import type { Flight } from '@vario/types/book'
 import type { FlightProfile } from '@vario/types/analysis'
+import { distanceM } from '@vario/engine/geo/sphere'
 import { GAP_MS, indexAtTime } from '@vario/engine/analysis/series'
 
 export type Alignment = 'clock' | 'takeoff'
@@ -60,4 +62,27 @@ export const whereaboutsAt = (
         fix,
         phase: Math.abs(t[fix] - time) > GAP_MS / 2 ? 'unlogged' : 'flying',
     }
+}
+
+/** Pilots who launch further apart than this never see each other. */
+const NEARBY_M = 100_000
+
+/** The flights that can be played. One of them comes first, if given, and then those flown that day nearby. */
+export const companyFor = (
+    flights: readonly Flight[],
+    firstId?: string,
+): Flight[] => {
+    const playable = flights.filter(
+        ({ durationS, isRide, id }) =>
+            id === firstId || (durationS > 0 && !isRide),
+    )
+    const first = playable.find(({ id }) => id === firstId)
+    if (!first) return playable
+    const isCompany = ({ takeoff, startedAt }: Flight): boolean =>
+        !!takeoff &&
+        !!first.takeoff &&
+        Math.abs(Date.parse(startedAt) - Date.parse(first.startedAt)) <
+            DAY_MS / 2 &&
+        distanceM(takeoff, first.takeoff) < NEARBY_M
+    return [...new Set([first, ...playable.filter(isCompany), ...playable])]
 }

@@ -1,12 +1,11 @@
-import type { FlightProfile } from '@vario/types/analysis'
 import type { Job } from '@vario/engine/job'
 import type { Score } from '@vario/types/score'
 import { routeName } from '@vario/utils/route-names'
-import { writeKml } from './write'
+import { type KmlFlight, writeKml } from './write'
 
 /** A flight with the route that earns its points. */
 export const scoredFlightKml = (
-    flight: { name: string; description?: string; profile: FlightProfile },
+    flight: Omit<KmlFlight, 'route'>,
     score: Score | null,
 ): Job<string> => {
     const best = score?.best ? score.routes[score.best] : null

@@ -18,6 +18,8 @@ export interface KmlFlight {
     description?: string
     profile: FlightProfile
     route: KmlRoute | null
+    /** Of the last fix, if that is not the landing. */
+    endName?: string
 }
 
 const ROUTE_COLOR = '#ffd600'
@@ -154,7 +156,7 @@ export function* writeKml(flight: KmlFlight): Job<string> {
             'gx:Track': FIXES,
         },
         end('takeoff', 'Take-off', 0),
-        end('landing', 'Landing', lat.length - 1),
+        end('landing', flight.endName ?? 'Landing', lat.length - 1),
     ]
     const folders: object[] = [
         {

@@ -8,6 +8,7 @@ export const useMarkCorrupt = (): UseMutationResult<void, Error, string> => {
     return useMutation({
         mutationFn: (id: string) =>
             setFlightState(runtime.logging, id, 'corrupt'),
-        onSuccess: () => confirm('Marked corrupt. It can still be exported.'),
+        onSuccess: () =>
+            confirm('Marked corrupt. It can still be exported, or unmarked.'),
     })
 }

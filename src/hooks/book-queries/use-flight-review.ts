@@ -1,21 +1,16 @@
-import type { Score } from '@vario/types/score'
-import { loadFlight } from '@vario/services/data/logbook/detail'
 import { measureFlight } from '@vario/engine/analysis/statistics'
 import { runJob } from '@vario/services/core/jobs'
 import { runtime } from '@vario/services/data/instance'
 import { useEffect } from 'react'
-import type {
-    FlightProfile,
-    FlightStatistics,
-    Glide,
-    Thermal,
-} from '@vario/types/analysis'
+import type { FlightStatistics, Glide, Thermal } from '@vario/types/analysis'
+import {
+    type LoadedFlight,
+    loadFlight,
+} from '@vario/services/data/logbook/detail'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 import { findGlides, findThermals } from '@vario/engine/analysis/phases'
 
-export interface FlightReview {
-    profile: FlightProfile
-    score: Score | null
+export interface FlightReview extends LoadedFlight {
     statistics: FlightStatistics
     thermals: Thermal[]
     glides: Glide[]
@@ -30,11 +25,11 @@ const review = async (
     signal: AbortSignal,
 ): Promise<FlightReview> => {
     const revision = runtime.book.revision.get()
-    const { flight, profile, score } = await loadFlight(runtime.book, id)
+    const loaded = await loadFlight(runtime.book, id)
+    const { flight, profile, score } = loaded
     const thermals = await runJob(findThermals(profile), signal)
     return {
-        profile,
-        score,
+        ...loaded,
         thermals,
         glides: await runJob(findGlides(profile, thermals), signal),
         statistics: await runJob(measureFlight(profile), signal),

@@ -47,3 +47,12 @@ export const useFlights = (): Pick<
 
 export const useIsBeingLogged = (id: string): boolean =>
     useReading(({ flight }) => flight.logging.flightId === id)
+
+/** Since the take-off, or before it since the log began. */
+export const useLoggedMinutes = (): number | null =>
+    useReading(
+        ({ flight: { state, logging } }) =>
+            state.t &&
+            logging.since &&
+            Math.round((state.t - logging.since) / 60_000),
+    )

@@ -56,7 +56,7 @@ const loading = (attempt: number, losses = 0): PageState => ({
 /** Keeps the page in step with the playback and the theme, and loads it again if it dies. */
 export const useGlobePage = (
     content: GlobeContent,
-    { t, serial, isPlaying, speed, camera, framing }: Playback,
+    { t, serial, isPlaying, speed, camera, framing, lineUp }: Playback,
     onTime: (t: number, serial: number) => void,
 ): GlobePage => {
     const { dark, ground, ink } = usePalette()
@@ -91,6 +91,7 @@ export const useGlobePage = (
         framing,
         speed: isPlaying ? speed : 0,
         seek: { serial, t },
+        lineUp,
     }))
 
     useEffect(() => {
@@ -108,7 +109,7 @@ export const useGlobePage = (
     useEffect(
         () => session.current?.show(currentView()),
         // eslint-disable-next-line react-hooks/exhaustive-deps -- not `t`, which comes from the page.
-        [dark, ground, ink, camera, framing, isPlaying, speed, serial],
+        [dark, ground, ink, camera, framing, isPlaying, speed, serial, lineUp],
     )
 
     return {

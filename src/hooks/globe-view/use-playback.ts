@@ -1,6 +1,6 @@
-import type { CameraMode } from '@vario/formats/globe/messages'
 import { useOnScreen } from '@vario/hooks/use-on-screen'
 import { useState } from 'react'
+import type { CameraMode, LineUp } from '@vario/formats/globe/messages'
 
 /** From real time, to an 11-hour flight in about two minutes. */
 const SPEEDS = [1, 10, 30, 100, 300]
@@ -15,6 +15,8 @@ export interface Playback {
     speed: number
     camera: CameraMode
     framing: number
+    /** For several flights. */
+    lineUp?: LineUp
 }
 
 export interface PlaybackActions {
@@ -23,7 +25,7 @@ export interface PlaybackActions {
     nextSpeed(): void
     /** Choosing the same camera again returns it to its usual place. */
     chooseCamera(camera: CameraMode): void
-    /** The page runs the clock, and reports it. */
+    /** Whoever runs the clock reports it. */
     follow(t: number, serial: number): void
 }
 
@@ -70,7 +72,10 @@ export const usePlayback = (
             follow: (t, serial) =>
                 change(now =>
                     serial === now.serial
-                        ? { t, isPlaying: now.isPlaying && t < endT }
+                        ? {
+                              t: Math.min(t, endT),
+                              isPlaying: now.isPlaying && t < endT,
+                          }
                         : {},
                 ),
         },

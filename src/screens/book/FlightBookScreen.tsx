@@ -14,6 +14,7 @@ import { messageOf } from '@vario/utils/errors'
 import { space } from '@vario/theme'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useExportBook } from '@vario/hooks/book-actions/use-export-book'
+import { useExportCsv } from '@vario/hooks/book-actions/use-export-csv'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import { useImportFlights } from '@vario/hooks/book-actions/use-import-flights'
 import React, { useLayoutEffect, useState } from 'react'
@@ -49,20 +50,31 @@ const FlightBookScreen: React.FC = () => {
     const exporting = useExportBook()
     const [page, setPage] = useState<'flights' | 'totals'>('flights')
     const [isMenuOpen, setMenuOpen] = useState(false)
+    const csv = useExportCsv()
+    const hasCompany = (flights?.length ?? 0) > 1
     const isBusy = importing.progress !== null || exporting.progress !== null
 
     useLayoutEffect(() => {
         navigation.setOptions({
             headerRight: () => (
-                <GlyphButton
-                    icon="folder-swap-outline"
-                    label="Import and export"
-                    disabled={isBusy}
-                    onPress={() => setMenuOpen(true)}
-                />
+                <>
+                    {hasCompany && (
+                        <GlyphButton
+                            icon="account-multiple-outline"
+                            label="Fly again together"
+                            onPress={() => navigation.navigate('ChooseFlights')}
+                        />
+                    )}
+                    <GlyphButton
+                        icon="folder-swap-outline"
+                        label="Import and export"
+                        disabled={isBusy}
+                        onPress={() => setMenuOpen(true)}
+                    />
+                </>
             ),
         })
-    }, [navigation, isBusy])
+    }, [navigation, isBusy, hasCompany])
 
     // The menu stays open under the system's picker: iOS cannot show one from a dialog that is closing.
     if (isMenuOpen && (isBusy || importing.report)) setMenuOpen(false)
@@ -155,6 +167,19 @@ const FlightBookScreen: React.FC = () => {
                             title="Export the whole book"
                             detail="One zip file, with your notes"
                             onPress={exporting.start}
+                        />
+                    )}
+                    {!!flights?.length && (
+                        <ListRow
+                            icon="table"
+                            title="Export as CSV"
+                            detail="A row for each flight, for a spreadsheet"
+                            onPress={() =>
+                                csv.isPending ||
+                                csv.mutate(flights, {
+                                    onSettled: () => setMenuOpen(false),
+                                })
+                            }
                         />
                     )}
                     <ListRow

@@ -1,39 +1,61 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import type { BookRoutes } from '@vario/types/navigation'
 import Confirmation from '@vario/components/molecules/common/Confirmation'
+import CorruptNotice from '@vario/components/molecules/book/CorruptNotice'
 import ExportDialog from '@vario/components/organisms/book/ExportDialog'
+import type { Flight } from '@vario/types/book'
 import FlightHeadline from '@vario/components/molecules/review/FlightHeadline'
 import FlightPages from '@vario/components/organisms/review/FlightPages'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import NotesDialog from '@vario/components/organisms/book/NotesDialog'
 import Page from '@vario/components/atoms/Page'
+import PictureDialog from '@vario/components/organisms/book/PictureDialog'
 import Placard from '@vario/components/molecules/common/Placard'
 import RecordingActions from '@vario/components/molecules/book/RecordingActions'
-import { dateText } from '@vario/utils/time-text'
+import { ShownFlightContext } from '@vario/context/shown-flight-context'
+import { flightWithFile } from '@vario/engine/book/merge'
 import { messageOf } from '@vario/utils/errors'
-import { placeText } from '@vario/utils/flight-text'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useDeleteFlight } from '@vario/hooks/book-actions/use-delete-flight'
 import { useFlightReview } from '@vario/hooks/book-queries/use-flight-review'
-import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import React, { useLayoutEffect, useState } from 'react'
 import { type RouteProp, useRoute } from '@react-navigation/native'
+import { dayText, placeText } from '@vario/utils/flight-text'
+import {
+    useFlights,
+    useIsBeingLogged,
+} from '@vario/hooks/book-queries/use-flights'
+
+const deletionText = (flight: Flight, isLive: boolean): string => {
+    const logs = flight.otherFiles.length + 1
+    return [
+        `${placeText(flight)}, ${dayText(flight)}.`,
+        isLive && 'It is being logged now, and logging stops.',
+        `${logs > 1 ? `All ${logs} of its logs` : 'Its track'} and notes are removed from this phone for good.`,
+    ]
+        .filter(Boolean)
+        .join(' ')
+}
 
 const FlightDetailScreen: React.FC = () => {
-    const { flightId } =
-        useRoute<RouteProp<BookRoutes, 'FlightDetail'>>().params
+    const { params } = useRoute<RouteProp<BookRoutes, 'FlightDetail'>>()
     const navigation = useAppNavigation()
     const book = useFlights()
-    const flight = book.flights?.find(each => each.id === flightId)
+    const listed = flightWithFile(book.flights ?? [], params.flightId)
+    const flightId = listed?.id ?? params.flightId
     const { data: review, error, refetch } = useFlightReview(flightId)
+    const isLive = useIsBeingLogged(flightId)
+    // The book has the figures of an unfinished flight only as they once were.
+    const flight =
+        listed?.state === 'recording' && review ? review.flight : listed
     const remove = useDeleteFlight()
-    const [dialog, setDialog] = useState<'export' | 'notes' | 'delete' | null>(
-        null,
-    )
+    const [dialog, setDialog] = useState<
+        'export' | 'picture' | 'notes' | 'delete' | null
+    >(null)
     const close = (): void => setDialog(null)
     const toBook = (): void => navigation.popTo('FlightBook')
     const hasTrack = (review?.profile.t.length ?? 0) > 1
-    const title = flight && dateText(flight.startedAt)
+    const title = flight && dayText(flight)
 
     useLayoutEffect(() => {
         navigation.setOptions({
@@ -82,11 +104,13 @@ const FlightDetailScreen: React.FC = () => {
     const renderReview = (): React.ReactElement => {
         if (review && hasTrack)
             return (
-                <FlightPages
-                    key={flightId}
-                    {...{ flight, review }}
-                    onEditNotes={() => setDialog('notes')}
-                />
+                <ShownFlightContext value={flight}>
+                    <FlightPages
+                        key={flightId}
+                        {...{ flight, review }}
+                        onEditNotes={() => setDialog('notes')}
+                    />
+                </ShownFlightContext>
             )
         if (error)
             return (
@@ -117,9 +141,21 @@ const FlightDetailScreen: React.FC = () => {
             {flight.state === 'recording' && (
                 <RecordingActions flightId={flightId} />
             )}
+            {flight.state === 'corrupt' && (
+                <CorruptNotice flightId={flightId} />
+            )}
             {renderReview()}
             {dialog === 'export' && (
-                <ExportDialog flight={flight} onClose={close} />
+                <ExportDialog
+                    flight={flight}
+                    onPicture={
+                        hasTrack ? () => setDialog('picture') : undefined
+                    }
+                    onClose={close}
+                />
+            )}
+            {dialog === 'picture' && review && (
+                <PictureDialog {...{ flight, review }} onClose={close} />
             )}
             {dialog === 'notes' && (
                 <NotesDialog flight={flight} onClose={close} />
@@ -128,7 +164,7 @@ const FlightDetailScreen: React.FC = () => {
                 visible={dialog === 'delete'}
                 destructive
                 title="Delete this flight?"
-                message={`${placeText(flight)}, ${title}. Its track and notes are removed from this phone for good.`}
+                message={deletionText(flight, isLive)}
                 confirmLabel="Delete"
                 onConfirm={() => remove.mutate(flightId, { onSuccess: toBook })}
                 onClose={close}

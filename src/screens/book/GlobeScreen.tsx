@@ -1,9 +1,11 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import GlobeViewer from '@vario/components/organisms/globe/GlobeViewer'
+import GlyphButton from '@vario/components/atoms/GlyphButton'
 import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/common/Placard'
 import type { RootRoutes } from '@vario/types/navigation'
-import { dateText } from '@vario/utils/time-text'
+import { ShownFlightContext } from '@vario/context/shown-flight-context'
+import { dayText } from '@vario/utils/flight-text'
 import { messageOf } from '@vario/utils/errors'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFlightReview } from '@vario/hooks/book-queries/use-flight-review'
@@ -16,11 +18,23 @@ const GlobeScreen: React.FC = () => {
     const navigation = useAppNavigation()
     const flight = useFlights().flights?.find(each => each.id === flightId)
     const { data: review, error, refetch } = useFlightReview(flightId)
-    const title = flight && (flight.siteName || dateText(flight.startedAt))
+    const title = flight && (flight.siteName || dayText(flight))
 
     useLayoutEffect(() => {
-        if (title) navigation.setOptions({ title })
-    }, [navigation, title])
+        if (!title) return
+        navigation.setOptions({
+            title,
+            headerRight: () => (
+                <GlyphButton
+                    icon="account-multiple-plus-outline"
+                    label="Fly again together"
+                    onPress={() =>
+                        navigation.navigate('ChooseFlights', { flightId })
+                    }
+                />
+            ),
+        })
+    }, [navigation, title, flightId])
 
     if (!review)
         return error ? (
@@ -41,7 +55,9 @@ const GlobeScreen: React.FC = () => {
         )
     return (
         <Page scroll={false}>
-            <GlobeViewer key={flightId} {...{ flightId, review }} />
+            <ShownFlightContext value={review.flight}>
+                <GlobeViewer key={flightId} {...{ flightId, review }} />
+            </ShownFlightContext>
         </Page>
     )
 }

@@ -13,6 +13,8 @@ export interface IndexEntry {
     id: string
     recordBytes: number
     record: Omit<FlightRecord, 'score'>
+    /** Of the clocks at the take-off. Looking it up for a whole book would take longer than opening it may. */
+    utcOffsetMin: number | null
 }
 
 /** A copy of the records, which saves reading thousands of files. Its failures lose nothing, so they are only reported. */
@@ -56,7 +58,7 @@ const readEntries = async (db: SQLiteDatabase): Promise<IndexEntry[]> => {
     const entries: IndexEntry[] = []
     for (;;) {
         const rows = await db.getAllAsync<Row>(
-            'SELECT id, record_bytes AS recordBytes, record FROM flights WHERE id > ? ORDER BY id LIMIT ?',
+            'SELECT id, record_bytes AS recordBytes, record, utc_offset_min AS utcOffsetMin FROM flights WHERE id > ? ORDER BY id LIMIT ?',
             entries.at(-1)?.id ?? '',
             ROWS_AT_ONCE,
         )
@@ -80,7 +82,8 @@ const open = async (): Promise<FlightIndex> => {
             put: entries =>
                 run(
                     `INSERT OR REPLACE INTO flights
-                     SELECT value ->> 'id', value ->> 'recordBytes', value -> 'record' FROM json_each(?)`,
+                     SELECT value ->> 'id', value ->> 'recordBytes', value -> 'record', value ->> 'utcOffsetMin'
+                     FROM json_each(?)`,
                     entries,
                 ),
             remove: ids =>

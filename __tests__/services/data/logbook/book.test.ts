@@ -17,7 +17,6 @@ import {
 import {
     deleteFlight,
     makeRideAFlight,
-    saveNotes,
     setFlightState,
 } from '@vario/services/data/logbook/marks'
 import { unzipSync, zipSync } from 'fflate'
@@ -43,11 +42,9 @@ const filledBook = async () => {
         namedFile('b.igc', SECOND),
         namedFile('c.igc', RIDE),
     ])
-    await saveNotes(
-        app.book,
-        added[0],
-        'Föhn,\n"rough" 🪂 \'); DROP TABLE flights',
-    )
+    await app.book.change(added[0], {
+        notes: 'Föhn,\n"rough" 🪂 \'); DROP TABLE flights',
+    })
     await setFlightState(app.logging, added[1], 'corrupt')
     await makeRideAFlight(app.book, added[2])
     await app.idle()
@@ -217,13 +214,13 @@ describe('the flight book', () => {
     it('keeps the old notes when saving fails, and takes the next', async () => {
         const { phone, app, added, flights } = await filledBook()
         phone.files.fault = () => 20
-        await expect(saveNotes(app.book, added[0], 'lost')).rejects.toThrow(
-            'No space',
-        )
+        await expect(
+            app.book.change(added[0], { notes: 'lost' }),
+        ).rejects.toThrow('No space')
         phone.files.fault = () => null
         const again = await phone.launch()
         expect(await listFlights(again.book)).toEqual(flights)
-        await saveNotes(again.book, added[0], 'kept')
+        await again.book.change(added[0], { notes: 'kept' })
         expect((await loadFlight(again.book, added[0])).flight.notes).toBe(
             'kept',
         )

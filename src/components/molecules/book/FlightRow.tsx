@@ -1,23 +1,22 @@
 import Copy from '@vario/components/atoms/Copy'
 import type { Flight } from '@vario/types/book'
 import FlightMarks from './FlightMarks'
+import Glyph from '@vario/components/atoms/Glyph'
+import LiveFigures from './LiveFigures'
 import React from 'react'
 import Tappable from '@vario/components/atoms/Tappable'
 import TrackThumbnail from '@vario/components/atoms/TrackThumbnail'
-import dayjs from 'dayjs'
-import { durationText } from '@vario/utils/time-text'
+import { rowTexts } from '@vario/utils/flight-text'
 import { space } from '@vario/theme'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useIsBeingLogged } from '@vario/hooks/book-queries/use-flights'
 import { useUnits } from '@vario/hooks/reads/preferences'
-import {
-    SCORED_AS_NAMES,
-    hasDistance,
-    placeText,
-} from '@vario/utils/flight-text'
 import { StyleSheet, View } from 'react-native'
 
 interface FlightRowProps {
     flight: Flight
+    /** Makes the row a check box. Otherwise a tap opens the flight. */
+    choice?: { isChosen: boolean; isDisabled: boolean; onToggle: () => void }
 }
 
 const styles = StyleSheet.create({
@@ -36,17 +35,22 @@ const styles = StyleSheet.create({
     distance: { fontSize: 18 },
 })
 
-const FlightRow: React.FC<FlightRowProps> = ({ flight }) => {
+const FlightRow: React.FC<FlightRowProps> = ({ flight, choice }) => {
     const navigation = useAppNavigation()
-    const { altitude, distance } = useUnits()
-    const isScored = hasDistance(flight)
+    const texts = rowTexts(flight, useUnits())
+    const isLive = useIsBeingLogged(flight.id)
+    const open = (): void =>
+        navigation.navigate('FlightDetail', { flightId: flight.id })
     return (
         <Tappable
             testID="flight-row"
             style={styles.row}
-            onPress={() =>
-                navigation.navigate('FlightDetail', { flightId: flight.id })
-            }>
+            {...(choice && {
+                role: 'checkbox',
+                'aria-checked': choice.isChosen,
+                disabled: choice.isDisabled,
+            })}
+            onPress={choice?.onToggle ?? open}>
             <TrackThumbnail path={flight.thumbnail} />
             <View style={styles.texts}>
                 <View style={styles.line}>
@@ -54,32 +58,40 @@ const FlightRow: React.FC<FlightRowProps> = ({ flight }) => {
                         variant="strong"
                         numberOfLines={2}
                         style={styles.place}>
-                        {placeText(flight)}
+                        {texts.place}
                     </Copy>
                     <Copy
                         variant="strong"
                         tone="accent"
                         style={styles.distance}>
-                        {distance.text(isScored ? flight.scoredKm : null)}
+                        {isLive ? '' : texts.distance}
                     </Copy>
                 </View>
                 <View style={[styles.line, styles.wrapping]}>
                     <Copy variant="caption" style={styles.wide}>
-                        {dayjs(flight.startedAt).format('ddd D MMM, HH:mm')}
+                        {texts.when}
                     </Copy>
-                    {isScored && (
-                        <Copy variant="caption">
-                            {SCORED_AS_NAMES[flight.scoredAs]}
-                        </Copy>
+                    {texts.route !== '' && !isLive && (
+                        <Copy variant="caption">{texts.route}</Copy>
                     )}
                 </View>
                 <View style={[styles.line, styles.wrapping]}>
                     <Copy variant="caption" tone="ink" style={styles.wide}>
-                        {`${durationText(flight.durationS)} · max ${altitude.text(flight.maxAltM)}`}
+                        {isLive ? <LiveFigures /> : texts.figures}
                     </Copy>
                     <FlightMarks flight={flight} />
                 </View>
             </View>
+            {choice && (
+                <Glyph
+                    name={
+                        choice.isChosen
+                            ? 'checkbox-marked'
+                            : 'checkbox-blank-outline'
+                    }
+                    tone="accent"
+                />
+            )}
         </Tappable>
     )
 }

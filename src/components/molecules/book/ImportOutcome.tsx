@@ -15,17 +15,39 @@ interface ImportOutcomeProps {
 const MAX_LISTED = 50
 
 const ImportOutcome: React.FC<ImportOutcomeProps> = ({ report, onClose }) => {
-    const { added, duplicates, failed } = report
+    const { added, rides, joined, others, namesSeveral, duplicates, failed } =
+        report
+    const flights = added.length - rides - joined
+    const kinds = [
+        flights > 0 && countText(flights, 'flight'),
+        rides > 0 && countText(rides, 'ride'),
+        flights + rides === 0 && joined > 0 && countText(joined, 'log'),
+    ].filter(Boolean)
     return (
         <Popup
             visible
-            title={
-                added.length > 0
-                    ? `${countText(added.length, 'flight')} imported`
-                    : 'Nothing imported'
-            }
+            title={`${kinds.join(' and ') || 'Nothing'} imported`}
             onClose={onClose}
             actions={<ActionButton label="Done" onPress={onClose} />}>
+            {rides > 0 && (
+                <Copy>
+                    A ride is not counted. If it was a flight, one tap at the
+                    top of the book says so.
+                </Copy>
+            )}
+            {joined > 0 && (
+                <Copy>{`${countText(joined, 'log')} joined another of the same flight, which counts once.`}</Copy>
+            )}
+            {others > 0 && (
+                <Copy>{`Other pilots', by the name in the file: ${countText(others, 'flight')}. These stay out of your totals; each flight's Stats can change that.`}</Copy>
+            )}
+            {namesSeveral && others === 0 && (
+                <Copy>
+                    The files name several pilots, and all count as yours. With
+                    your name under Settings, Pilot, the others stay out of your
+                    totals.
+                </Copy>
+            )}
             {duplicates.length > 0 && (
                 <Copy>{`Already in the book: ${countText(duplicates.length, 'file')}.`}</Copy>
             )}

@@ -18,13 +18,17 @@ const useStyles = themedStyles(palette => ({
         borderBottomColor: palette.rule,
     },
     tab: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: 0,
         minHeight: touch.ground,
         alignItems: 'center',
         justifyContent: 'center',
         borderBottomWidth: 3,
         borderBottomColor: 'transparent',
     },
+    /** Equal widths would cut the longer titles. */
+    crowded: { flexBasis: 'auto' },
     current: { borderBottomColor: palette.accent },
 }))
 
@@ -57,6 +61,7 @@ const TabPages = <Key extends string>({
                             aria-selected={key === current}
                             style={[
                                 styles.tab,
+                                pages.length > 4 && styles.crowded,
                                 key === current && styles.current,
                             ]}
                             onPress={() => onChange(key)}>

@@ -1,9 +1,9 @@
 import Copy from '@vario/components/atoms/Copy'
 import type { FlightProfile } from '@vario/types/analysis'
 import React from 'react'
-import dayjs from 'dayjs'
 import { motionAt } from '@vario/engine/analysis/moment'
 import { space } from '@vario/theme'
+import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import { useGroundAt } from '@vario/hooks/book-queries/use-ground-profile'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { StyleSheet, View } from 'react-native'
@@ -28,12 +28,13 @@ const styles = StyleSheet.create({
 /** The flight at the cursor's moment. */
 const CursorReadout: React.FC<CursorReadoutProps> = ({ profile, fix }) => {
     const { altitude, climb, speed } = useUnits()
+    const clock = useFlightClock('HH:mm:ss')
     const ground = useGroundAt(profile.lat[fix], profile.lon[fix])
     const aboveM = ground?.certain
         ? Math.max(0, profile.altM[fix] - ground.elevM)
         : null
     const cells = [
-        ['Time', dayjs(profile.t[fix]).format('HH:mm:ss')],
+        ['Time', clock(profile.t[fix])],
         [`Alt ${altitude.unit}`, altitude.number(profile.altM[fix])],
         [`AGL ${altitude.unit}`, altitude.number(aboveM)],
         [climb.unit, climb.number(profile.varioMs[fix])],

@@ -2,15 +2,10 @@ import Copy from '@vario/components/atoms/Copy'
 import type { Flight } from '@vario/types/book'
 import FlightMarks from '@vario/components/molecules/book/FlightMarks'
 import React from 'react'
-import { durationText } from '@vario/utils/time-text'
 import { space } from '@vario/theme'
 import { useUnits } from '@vario/hooks/reads/preferences'
-import {
-    SCORED_AS_NAMES,
-    hasDistance,
-    placeText,
-} from '@vario/utils/flight-text'
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { figuresText, placeText, whenText } from '@vario/utils/flight-text'
 
 interface FlightHeadlineProps {
     flight: Flight
@@ -29,14 +24,8 @@ const styles = StyleSheet.create({
 })
 
 const FlightHeadline: React.FC<FlightHeadlineProps> = ({ flight }) => {
-    const { altitude, distance } = useUnits()
+    const units = useUnits()
     const { width, height } = useWindowDimensions()
-    const figures = [
-        hasDistance(flight) &&
-            `${SCORED_AS_NAMES[flight.scoredAs]} ${distance.text(flight.scoredKm)}`,
-        durationText(flight.durationS),
-        `max ${altitude.text(flight.maxAltM)}`,
-    ]
     return (
         <View style={[styles.block, width > height && styles.oneLine]}>
             <View style={styles.line}>
@@ -50,7 +39,7 @@ const FlightHeadline: React.FC<FlightHeadlineProps> = ({ flight }) => {
                 <FlightMarks flight={flight} />
             </View>
             <Copy variant="caption" maxFontSizeMultiplier={1.3}>
-                {figures.filter(Boolean).join(' · ')}
+                {`${whenText(flight, 'HH:mm')} · ${figuresText(flight, units)}`}
             </Copy>
         </View>
     )

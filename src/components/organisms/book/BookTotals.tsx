@@ -2,16 +2,18 @@ import Choice from '@vario/components/atoms/Choice'
 import Copy from '@vario/components/atoms/Copy'
 import FigureGrid from '@vario/components/molecules/common/FigureGrid'
 import type { Flight } from '@vario/types/book'
-import GlyphButton from '@vario/components/atoms/GlyphButton'
+import GroupTotals from './GroupTotals'
 import MonthBars from '@vario/components/molecules/book/MonthBars'
 import Page from '@vario/components/atoms/Page'
 import PersonalBests from './PersonalBests'
 import Placard from '@vario/components/molecules/common/Placard'
+import SeasonBests from './SeasonBests'
+import Stepper from '@vario/components/molecules/book/Stepper'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { durationText } from '@vario/utils/time-text'
+import { placeText } from '@vario/utils/flight-text'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import React, { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { type Totals, yearTotals } from '@vario/engine/book/totals'
 
 interface BookTotalsProps {
@@ -25,16 +27,9 @@ const MEASURES = [
 ] as const
 
 const NOT_COUNTED =
-    'Replays, rides, and corrupt or unfinished flights are not counted.'
+    "Replays, rides, other pilots' flights, and corrupt or unfinished ones are not counted."
 
-const styles = StyleSheet.create({
-    years: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        marginVertical: -6,
-    },
-})
+const gliderOf = (flight: Flight): string => flight.glider
 
 const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
     const { distance } = useUnits()
@@ -69,21 +64,13 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
     return (
         <Page>
             <TitledCard>
-                <View style={styles.years}>
-                    <GlyphButton
-                        icon="chevron-left"
-                        label="Earlier year"
-                        disabled={shown === years.length - 1}
-                        onPress={() => setYearsBack(shown + 1)}
-                    />
+                <Stepper
+                    noun="year"
+                    back={shown}
+                    count={years.length}
+                    onChange={setYearsBack}>
                     <Copy variant="title">{year.year}</Copy>
-                    <GlyphButton
-                        icon="chevron-right"
-                        label="Later year"
-                        disabled={shown === 0}
-                        onPress={() => setYearsBack(shown - 1)}
-                    />
-                </View>
+                </Stepper>
                 <FigureGrid figures={figuresOf(year)} />
                 <MonthBars
                     values={year.months.map(barOf)}
@@ -96,6 +83,7 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
                     onChange={setMeasure}
                 />
             </TitledCard>
+            <SeasonBests flights={flights} />
             <PersonalBests flights={flights} />
             <TitledCard title="All years" hint={NOT_COUNTED}>
                 <FigureGrid
@@ -106,6 +94,8 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
                     })}
                 />
             </TitledCard>
+            <GroupTotals title="By wing" flights={flights} nameOf={gliderOf} />
+            <GroupTotals title="By site" flights={flights} nameOf={placeText} />
         </Page>
     )
 }

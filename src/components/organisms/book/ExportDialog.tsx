@@ -8,14 +8,21 @@ import { View } from 'react-native'
 import { messageOf } from '@vario/utils/errors'
 import { useExportFlight } from '@vario/hooks/book-actions/use-export-flight'
 import { useShareSummary } from '@vario/hooks/book-actions/use-share-summary'
+import { fileTitle, igcText } from '@vario/utils/flight-text'
 
 interface ExportDialogProps {
     flight: Flight
+    /** Absent for a log with no track. */
+    onPicture?: () => void
     onClose: () => void
 }
 
 /** It stays open until the share sheet is done: iOS cannot show one from a dialog that is closing. */
-const ExportDialog: React.FC<ExportDialogProps> = ({ flight, onClose }) => {
+const ExportDialog: React.FC<ExportDialogProps> = ({
+    flight,
+    onPicture,
+    onClose,
+}) => {
     const file = useExportFlight(flight.id)
     const summary = useShareSummary()
     const error = file.error ?? summary.error
@@ -45,11 +52,19 @@ const ExportDialog: React.FC<ExportDialogProps> = ({ flight, onClose }) => {
                 {fileRow(
                     'igc',
                     'file-document-outline',
-                    flight.origin === 'imported'
-                        ? 'The file as it was imported'
-                        : 'The log. It is unsigned, so a league may refuse it.',
+                    flight.otherFiles.length > 0
+                        ? `${fileTitle(flight)}: the log that counts. The others are under Stats.`
+                        : igcText(flight),
                 )}
                 {fileRow('kml', 'earth', 'For Google Earth, coloured by climb')}
+                {onPicture && (
+                    <ListRow
+                        icon="image-outline"
+                        title="Share a picture"
+                        detail="The track and the figures on one card"
+                        onPress={onPicture}
+                    />
+                )}
                 <ListRow
                     icon="message-text-outline"
                     title="Share a summary"

@@ -1,4 +1,5 @@
 import Copy from '@vario/components/atoms/Copy'
+import CorruptNotice from '@vario/components/molecules/book/CorruptNotice'
 import type { Flight } from '@vario/types/book'
 import FlightRow from '@vario/components/molecules/book/FlightRow'
 import Glyph from '@vario/components/atoms/Glyph'
@@ -10,10 +11,10 @@ import Tappable from '@vario/components/atoms/Tappable'
 import { countText } from '@vario/utils/flight-text'
 import dayjs from 'dayjs'
 import { durationText } from '@vario/utils/time-text'
-import { searchFlights } from '@vario/engine/book/search'
 import { sortIntoMonths } from '@vario/engine/book/months'
+import { useFlightSearch } from '@vario/hooks/book-queries/use-flight-search'
 import { READABLE_WIDTH, space, themedStyles, touch } from '@vario/theme'
-import React, { useDeferredValue, useMemo, useState } from 'react'
+import React, { useMemo, useState } from 'react'
 import { SectionList, View } from 'react-native'
 
 interface FlightListProps {
@@ -56,7 +57,9 @@ const groupsOf = (flights: readonly Flight[], showRides: boolean): Group[] => {
     const { open, rides, months } = sortIntoMonths(flights)
     const groups = months.map(month => ({
         key: String(month.index),
-        title: dayjs(month.flights[0].startedAt).format('MMMM YYYY'),
+        title: dayjs(
+            new Date(Math.floor(month.index / 12), month.index % 12),
+        ).format('MMMM YYYY'),
         detail:
             month.flown > 0
                 ? `${countText(month.flown, 'flight')} · ${durationText(month.durationS)}`
@@ -85,6 +88,8 @@ const renderFlight = ({ item }: { item: Flight }): React.ReactElement => (
         <FlightRow flight={item} />
         {item.state === 'recording' ? (
             <RecordingActions flightId={item.id} />
+        ) : item.state === 'corrupt' ? (
+            <CorruptNotice flightId={item.id} />
         ) : (
             item.isRide && <RideActions flightId={item.id} />
         )}
@@ -94,17 +99,9 @@ const renderFlight = ({ item }: { item: Flight }): React.ReactElement => (
 /** The book by month, under its search field. */
 const FlightList: React.FC<FlightListProps> = ({ flights }) => {
     const styles = useStyles()
-    const [typed, setTyped] = useState('')
+    const { typed, setTyped, wanted, found } = useFlightSearch(flights)
     const [showRides, setShowRides] = useState(false)
-    const wanted = useDeferredValue(typed).trim()
-    const groups = useMemo(
-        () =>
-            groupsOf(
-                wanted ? searchFlights(flights, wanted) : flights,
-                showRides,
-            ),
-        [flights, wanted, showRides],
-    )
+    const groups = useMemo(() => groupsOf(found, showRides), [found, showRides])
 
     const renderHeading = ({
         key,
@@ -155,7 +152,7 @@ const FlightList: React.FC<FlightListProps> = ({ flights }) => {
             ListEmptyComponent={
                 <Placard
                     icon="magnify"
-                    message={`No flight matches “${wanted}”. Try a site, a month, a year or a word from your notes.`}
+                    message={`No flight matches “${wanted}”. Try a site, a date, a pilot or a word from your notes.`}
                 />
             }
         />

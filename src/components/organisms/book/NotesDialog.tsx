@@ -1,13 +1,9 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
-import Copy from '@vario/components/atoms/Copy'
+import EditPopup from '@vario/components/molecules/book/EditPopup'
 import type { Flight } from '@vario/types/book'
 import FormField from '@vario/components/atoms/FormField'
-import Popup from '@vario/components/atoms/Popup'
-import UnsavedGuard from '@vario/components/molecules/common/UnsavedGuard'
-import { messageOf } from '@vario/utils/errors'
+import React from 'react'
+import { useEditFlight } from '@vario/hooks/book-actions/use-edit-flight'
 import { useForm } from 'react-hook-form'
-import { useSaveNotes } from '@vario/hooks/book-actions/use-save-notes'
-import React, { useState } from 'react'
 
 interface NotesDialogProps {
     flight: Flight
@@ -15,63 +11,26 @@ interface NotesDialogProps {
 }
 
 const NotesDialog: React.FC<NotesDialogProps> = ({ flight, onClose }) => {
-    const save = useSaveNotes(flight.id)
+    const save = useEditFlight([flight], 'Notes saved')
     const { control, handleSubmit, formState } = useForm({
         defaultValues: { notes: flight.notes },
     })
-    const { isDirty } = formState
-    const [isLeaving, setLeaving] = useState(false)
-    const leave = (): void => (isDirty ? setLeaving(true) : onClose())
     const submit = handleSubmit(({ notes }) =>
-        save.mutate(notes.trim(), { onSuccess: onClose }),
+        save.mutate({ notes: notes.trim() }, { onSuccess: onClose }),
     )
     return (
-        <Popup
-            visible
-            title={isLeaving ? 'Discard changes?' : 'Notes'}
-            onClose={leave}
-            actions={
-                isLeaving ? (
-                    <>
-                        <ActionButton
-                            kind="plain"
-                            label="Keep editing"
-                            onPress={() => setLeaving(false)}
-                        />
-                        <ActionButton
-                            destructive
-                            label="Discard"
-                            onPress={onClose}
-                        />
-                    </>
-                ) : (
-                    <>
-                        <ActionButton
-                            kind="plain"
-                            label="Cancel"
-                            onPress={leave}
-                        />
-                        <ActionButton
-                            label="Save"
-                            busy={save.isPending}
-                            onPress={submit}
-                        />
-                    </>
-                )
-            }>
+        <EditPopup
+            title="Notes"
+            isDirty={formState.isDirty}
+            onSubmit={submit}
+            {...{ save, onClose }}>
             <FormField
                 control={control}
                 name="notes"
                 label="Weather, decisions, lessons"
                 multiline
             />
-            {save.error && (
-                <Copy tone="danger" role="alert">
-                    {`Not saved. ${messageOf(save.error)}`}
-                </Copy>
-            )}
-            <UnsavedGuard dirty={isDirty} />
-        </Popup>
+        </EditPopup>
     )
 }
 

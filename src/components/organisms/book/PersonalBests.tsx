@@ -1,15 +1,11 @@
-import Copy from '@vario/components/atoms/Copy'
+import BestRow from '@vario/components/molecules/book/BestRow'
 import type { Flight } from '@vario/types/book'
-import ListRow from '@vario/components/atoms/ListRow'
-import Tappable from '@vario/components/atoms/Tappable'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import type { Units } from '@vario/utils/units'
+import { durationText } from '@vario/utils/time-text'
 import { personalBests } from '@vario/engine/book/totals'
-import { placeText } from '@vario/utils/flight-text'
-import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import React, { useMemo } from 'react'
-import { dateText, durationText } from '@vario/utils/time-text'
 
 interface PersonalBestsProps {
     flights: readonly Flight[]
@@ -60,7 +56,6 @@ const BESTS: readonly {
 ]
 
 const PersonalBests: React.FC<PersonalBestsProps> = ({ flights }) => {
-    const navigation = useAppNavigation()
     const units = useUnits()
     const bests = useMemo(() => personalBests(flights), [flights])
     return (
@@ -69,24 +64,11 @@ const PersonalBests: React.FC<PersonalBestsProps> = ({ flights }) => {
                 const flight = bests[key]
                 return (
                     flight && (
-                        <Tappable
+                        <BestRow
                             key={key}
-                            onPress={() =>
-                                navigation.navigate('FlightDetail', {
-                                    flightId: flight.id,
-                                })
-                            }>
-                            <ListRow
-                                icon={icon}
-                                title={title}
-                                detail={`${dateText(flight.startedAt)} · ${placeText(flight)}`}
-                                end={
-                                    <Copy variant="strong" tone="accent">
-                                        {value(flight, units)}
-                                    </Copy>
-                                }
-                            />
-                        </Tappable>
+                            {...{ flight, icon, title }}
+                            value={value(flight, units)}
+                        />
                     )
                 )
             })}

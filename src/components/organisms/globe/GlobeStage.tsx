@@ -52,7 +52,7 @@ const GlobeStage: React.FC<GlobeStageProps> = ({
         <View style={styles.stage}>
             <GlobeFrame key={attempt} {...frame} />
             {isDrawn ? (
-                <ClimbLegend />
+                content.flights.format === 'kml' && <ClimbLegend />
             ) : (
                 <View style={styles.cover}>
                     <Placard state="loading" message="Raising the terrain…" />

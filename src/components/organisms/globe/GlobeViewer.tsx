@@ -1,15 +1,15 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
+import CursorReadout from '@vario/components/molecules/review/CursorReadout'
 import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
-import GlobeStage from './GlobeStage'
-import Placard from '@vario/components/molecules/common/Placard'
+import GlobePanel from './GlobePanel'
 import PlaybackBar from './PlaybackBar'
+import PlaybackLayout from '@vario/components/molecules/globe/PlaybackLayout'
 import React from 'react'
 import TerrainDataLink from '@vario/components/molecules/terrain/TerrainDataLink'
-import { messageOf } from '@vario/utils/errors'
+import { indexAtTime } from '@vario/engine/analysis/series'
 import { space } from '@vario/theme'
 import { useGlobeContent } from '@vario/hooks/globe-view/use-globe-content'
 import { usePlayback } from '@vario/hooks/globe-view/use-playback'
-import { StyleSheet, View, useWindowDimensions } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 interface GlobeViewerProps {
     flightId: string
@@ -19,9 +19,6 @@ interface GlobeViewerProps {
 const TILES_NAMED = 3
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
-    sideways: { flexDirection: 'row' },
-    side: { width: 320, justifyContent: 'center' },
     notice: { paddingHorizontal: space.m, paddingTop: space.s },
 })
 
@@ -34,50 +31,31 @@ const missingText = (tiles: string[]): string => {
 /** A flight on the globe, with its playback. */
 const GlobeViewer: React.FC<GlobeViewerProps> = ({ flightId, review }) => {
     const { profile } = review
-    const {
-        data: content,
-        dataUpdatedAt,
-        error,
-        refetch,
-    } = useGlobeContent(flightId, review)
-    const [playback, actions] = usePlayback(
-        profile.t[0],
-        profile.t[profile.t.length - 1],
-    )
-    const { width, height } = useWindowDimensions()
-    const isSideways = width > height
-
-    if (error)
-        return (
-            <Placard
-                state="error"
-                message={`The globe could not be opened. ${messageOf(error)}`}>
-                <ActionButton label="Try again" onPress={refetch} />
-            </Placard>
-        )
-    if (!content)
-        return <Placard state="loading" message="Reading the track…" />
+    const globe = useGlobeContent(flightId, review)
+    const [startT, endT] = [profile.t[0], profile.t[profile.t.length - 1]]
+    const [playback, actions] = usePlayback(startT, endT)
+    const missingTiles = globe.data?.missingTiles ?? []
     return (
-        <View style={[styles.fill, isSideways && styles.sideways]}>
-            <View style={styles.fill}>
-                <GlobeStage
-                    key={dataUpdatedAt}
-                    content={content}
+        <PlaybackLayout
+            picture={
+                <GlobePanel
+                    query={globe}
                     playback={playback}
                     onTime={actions.follow}
                 />
-            </View>
-            <View style={isSideways && styles.side}>
-                {content.missingTiles.length > 0 && (
-                    <View style={styles.notice}>
-                        <TerrainDataLink
-                            text={missingText(content.missingTiles)}
-                        />
-                    </View>
-                )}
-                <PlaybackBar {...{ profile, playback, actions }} />
-            </View>
-        </View>
+            }>
+            {missingTiles.length > 0 && (
+                <View style={styles.notice}>
+                    <TerrainDataLink text={missingText(missingTiles)} />
+                </View>
+            )}
+            <PlaybackBar {...{ startT, endT, playback, actions }}>
+                <CursorReadout
+                    profile={profile}
+                    fix={indexAtTime(profile.t, playback.t)}
+                />
+            </PlaybackBar>
+        </PlaybackLayout>
     )
 }
 

@@ -1,22 +1,22 @@
 import Choice from '@vario/components/atoms/Choice'
 import Copy from '@vario/components/atoms/Copy'
-import CursorReadout from '@vario/components/molecules/review/CursorReadout'
-import type { FlightProfile } from '@vario/types/analysis'
 import Glyph from '@vario/components/atoms/Glyph'
 import RangeSlider from '@vario/components/atoms/RangeSlider'
 import React from 'react'
 import Tappable from '@vario/components/atoms/Tappable'
 import { View } from 'react-native'
-import { clockText } from '@vario/utils/time-text'
-import { indexAtTime } from '@vario/engine/analysis/series'
+import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import type {
     Playback,
     PlaybackActions,
 } from '@vario/hooks/globe-view/use-playback'
 import { corner, space, themedStyles, touch } from '@vario/theme'
 
-interface PlaybackBarProps {
-    profile: FlightProfile
+interface PlaybackBarProps extends React.PropsWithChildren {
+    startT: number
+    endT: number
+    /** Stands before the scrubber. */
+    time?: React.ReactNode
     playback: Playback
     actions: PlaybackActions
 }
@@ -46,22 +46,25 @@ const useStyles = themedStyles(palette => ({
     cameras: { flex: 1 },
 }))
 
-/** The readout, the scrubber and the buttons under the globe. */
+/** The scrubber and the buttons of a playback, under the readout that is its child. */
 const PlaybackBar: React.FC<PlaybackBarProps> = ({
-    profile,
+    startT,
+    endT,
+    time,
+    children,
     playback: { t, isPlaying, speed, camera },
     actions,
 }) => {
     const styles = useStyles()
-    const startT = profile.t[0]
-    const endT = profile.t[profile.t.length - 1]
+    const clock = useFlightClock()
     return (
         <View style={styles.bar}>
-            <CursorReadout profile={profile} fix={indexAtTime(profile.t, t)} />
+            {children}
             <View style={styles.row}>
+                {time}
                 <RangeSlider
                     label="Time in the flight"
-                    valueText={clockText(t)}
+                    valueText={clock(t)}
                     value={Math.round((t - startT) / 1000)}
                     min={0}
                     max={Math.ceil((endT - startT) / 1000)}

@@ -1,5 +1,7 @@
+import AirspacePage from './AirspacePage'
 import type { Flight } from '@vario/types/book'
 import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
+import type { Focus } from '@vario/components/molecules/review/FocusBar'
 import PhasesPage from './PhasesPage'
 import type { RouteKind } from '@vario/types/score'
 import ScorePage from './ScorePage'
@@ -7,7 +9,7 @@ import StatisticsPage from './StatisticsPage'
 import TabPages from '@vario/components/molecules/common/TabPages'
 import TrackPage from './TrackPage'
 import WindPage from './WindPage'
-import type { Glide, Thermal } from '@vario/types/analysis'
+import { useAirspaceCheck } from '@vario/hooks/book-queries/use-airspace-check'
 import React, { useState } from 'react'
 
 interface FlightPagesProps {
@@ -17,16 +19,19 @@ interface FlightPagesProps {
     onEditNotes: () => void
 }
 
+const NO_ENCOUNTERS = [] as const
+
 const FlightPages: React.FC<FlightPagesProps> = props => {
     const { flight, review } = props
     const { profile, score } = review
     const [page, setPage] = useState('map')
-    const [focus, setFocus] = useState<Thermal | Glide | null>(null)
+    const [focus, setFocus] = useState<Focus | null>(null)
+    const check = useAirspaceCheck(review)
     const [chosen, setChosen] = useState<RouteKind | null>(null)
     const selected = chosen ?? score?.best ?? null
     // A log that is read anew may have become shorter.
     const shown = focus && focus.to < profile.t.length ? focus : null
-    const show = (stretch: Thermal | Glide): void => {
+    const show = (stretch: Focus): void => {
         setFocus(stretch)
         setPage('map')
     }
@@ -36,6 +41,7 @@ const FlightPages: React.FC<FlightPagesProps> = props => {
             key={shown ? `${shown.from}-${shown.to}` : 'whole'}
             profile={profile}
             route={(selected && score?.routes[selected]) ?? null}
+            encounters={check.data?.encounters ?? NO_ENCOUNTERS}
             focus={shown}
             onShowAll={() => setFocus(null)}
         />
@@ -71,6 +77,13 @@ const FlightPages: React.FC<FlightPagesProps> = props => {
                     title: 'Wind',
                     content: (
                         <WindPage flightId={flight.id} profile={profile} />
+                    ),
+                },
+                {
+                    key: 'airspace',
+                    title: 'Airspace',
+                    content: (
+                        <AirspacePage {...{ profile, check }} onShow={show} />
                     ),
                 },
             ]}

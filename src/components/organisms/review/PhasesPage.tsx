@@ -5,13 +5,14 @@ import Placard from '@vario/components/molecules/common/Placard'
 import { climbColor } from '@vario/utils/climb-colors'
 import { ratioText } from '@vario/utils/flight-text'
 import { summarisePhases } from '@vario/engine/analysis/phases'
+import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import FigureTable, {
     type TableColumn,
 } from '@vario/components/molecules/common/FigureTable'
 import type { Glide, Stretch, Thermal } from '@vario/types/analysis'
 import React, { useState } from 'react'
-import { clockText, durationText, minutesText } from '@vario/utils/time-text'
+import { durationText, minutesText } from '@vario/utils/time-text'
 
 interface PhasesPageProps {
     review: FlightReview
@@ -22,10 +23,11 @@ interface PhasesPageProps {
 const PhasesPage: React.FC<PhasesPageProps> = ({ review, onShow }) => {
     const { profile, thermals, glides, statistics } = review
     const { altitude, climb, distance, speed } = useUnits()
+    const clock = useFlightClock()
     const [kind, setKind] = useState<'thermals' | 'glides'>('thermals')
     const summary = summarisePhases(thermals, glides)
     const timing: TableColumn<Stretch>[] = [
-        { title: 'Start', text: ({ from }) => clockText(profile.t[from]) },
+        { title: 'Start', text: ({ from }) => clock(profile.t[from]) },
         {
             title: 'Time',
             unit: 'min',

@@ -5,13 +5,15 @@ import type { MapWindow } from '@vario/types/map'
 import SceneMap from '@vario/components/organisms/map/SceneMap'
 import type { SceneShape } from '@vario/types/scene'
 import type { ScoredRoute } from '@vario/types/score'
+import { ShownFlightContext } from '@vario/context/shown-flight-context'
 import { boundsOf } from '@vario/engine/geo/bounds'
 import { climbColor } from '@vario/utils/climb-colors'
+import { endName } from '@vario/utils/flight-text'
 import { motionAt } from '@vario/engine/analysis/moment'
 import { routeShapes } from '@vario/utils/route-shapes'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useReliefLayer } from '@vario/hooks/map-layers/use-relief-layer'
-import React, { useMemo, useState } from 'react'
+import React, { useContext, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { positionOf, spreadIndices } from '@vario/engine/analysis/series'
 
@@ -20,6 +22,8 @@ interface ReviewMapProps {
     /** The first and last fix to show. */
     range: readonly [number, number]
     route: ScoredRoute | null
+    /** Drawn under the track. */
+    beneath?: readonly SceneShape[]
     cursor?: number
     onPress?: (at: LatLon) => void
 }
@@ -31,7 +35,8 @@ const styles = StyleSheet.create({ map: { flex: 1 } })
 
 /** A recorded flight, coloured by climb, over shaded hills. */
 const ReviewMap: React.FC<ReviewMapProps> = props => {
-    const { profile, range, route, cursor, onPress } = props
+    const { profile, range, route, beneath = [], cursor, onPress } = props
+    const end = endName(useContext(ShownFlightContext))
     const colors = useMapColors()
     const [window, setWindow] = useState<MapWindow | null>(null)
     const relief = useReliefLayer(window)
@@ -54,22 +59,25 @@ const ReviewMap: React.FC<ReviewMapProps> = props => {
     }, [profile, range, colors])
 
     const overlays = useMemo(() => {
-        const end = (symbol: 'start' | 'landing', fix: number): SceneShape => ({
+        const mark = (
+            symbol: 'start' | 'landing',
+            fix: number,
+        ): SceneShape => ({
             id: symbol,
             kind: 'marker',
             at: positionOf(profile, fix),
             symbol,
             color: colors.site,
-            label: symbol === 'start' ? 'Take-off' : 'Landing',
+            label: symbol === 'start' ? 'Take-off' : end,
         })
         return [
-            end('landing', profile.t.length - 1),
-            end('start', 0),
+            mark('landing', profile.t.length - 1),
+            mark('start', 0),
             ...(route ? routeShapes(route, colors.route) : []),
         ]
-    }, [profile, route, colors])
+    }, [profile, route, colors, end])
 
-    const shapes = [...relief, ...overlays, ribbon]
+    const shapes = [...relief, ...beneath, ...overlays, ribbon]
     if (cursor !== undefined)
         shapes.push({
             id: 'cursor',

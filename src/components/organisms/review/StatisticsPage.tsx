@@ -1,6 +1,8 @@
 import Copy from '@vario/components/atoms/Copy'
 import FigureGrid from '@vario/components/molecules/common/FigureGrid'
 import type { Flight } from '@vario/types/book'
+import FlightFacts from '@vario/components/organisms/book/FlightFacts'
+import FlightFiles from '@vario/components/organisms/book/FlightFiles'
 import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
 import Glyph from '@vario/components/atoms/Glyph'
 import Page from '@vario/components/atoms/Page'
@@ -8,20 +10,16 @@ import React from 'react'
 import { StyleSheet } from 'react-native'
 import Tappable from '@vario/components/atoms/Tappable'
 import TitledCard from '@vario/components/atoms/TitledCard'
+import { endName } from '@vario/utils/flight-text'
+import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import { useUnits } from '@vario/hooks/reads/preferences'
-import { clockText, durationText } from '@vario/utils/time-text'
+import { durationText, zoneText } from '@vario/utils/time-text'
 import { space, touch } from '@vario/theme'
 
 interface StatisticsPageProps {
     flight: Flight
     review: FlightReview
     onEditNotes: () => void
-}
-
-const ORIGINS: Record<Flight['origin'], string> = {
-    logged: 'Logged by this app',
-    imported: 'Imported',
-    replay: 'A replay',
 }
 
 const styles = StyleSheet.create({
@@ -39,11 +37,8 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
     const { flight, review, onEditNotes } = props
     const { statistics: figures, profile } = review
     const { altitude, climb, distance, speed } = useUnits()
-    const record: [string, string][] = [
-        ['Pilot', flight.pilot],
-        ['Glider', flight.glider],
-        ['Source', ORIGINS[flight.origin]],
-    ]
+    const clock = useFlightClock()
+    const zone = zoneText(flight.startedAt, flight.utcOffsetMin)
     return (
         <Page>
             <TitledCard flush>
@@ -56,11 +51,17 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                     <Glyph name="pencil" tone="accent" />
                 </Tappable>
             </TitledCard>
-            <TitledCard title="Time and distance">
+            <FlightFacts flight={flight} />
+            <TitledCard
+                title="Time and distance"
+                hint={zone && `Times are those at the take-off, ${zone}.`}>
                 <FigureGrid
                     figures={[
-                        ['Take-off', clockText(profile.t[0])],
-                        ['Landing', clockText(profile.t[profile.t.length - 1])],
+                        ['Take-off', clock(profile.t[0])],
+                        [
+                            endName(flight),
+                            clock(profile.t[profile.t.length - 1]),
+                        ],
                         ['Airtime', durationText(flight.durationS)],
                         ['Track length', distance.text(figures.trackKm)],
                         ['Mean speed', speed.text(figures.meanSpeedKmh)],
@@ -84,12 +85,7 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                     ]}
                 />
             </TitledCard>
-            <TitledCard title="Log">
-                <FigureGrid
-                    columns={1}
-                    figures={record.filter(([, value]) => value)}
-                />
-            </TitledCard>
+            <FlightFiles flight={flight} />
         </Page>
     )
 }

@@ -1,26 +1,26 @@
 import Copy from '@vario/components/atoms/Copy'
 import CursorReadout from '@vario/components/molecules/review/CursorReadout'
+import type { Encounter } from '@vario/engine/book/airspace-check'
 import FlightGraphs from '@vario/components/molecules/review/FlightGraphs'
-import FocusBar from '@vario/components/molecules/review/FocusBar'
 import MapSplit from '@vario/components/molecules/map/MapSplit'
 import ReviewMap from './ReviewMap'
 import type { ScoredRoute } from '@vario/types/score'
 import { StyleSheet } from 'react-native'
-import { nearestFix } from '@vario/engine/analysis/series'
+import { useEncounterLayer } from '@vario/hooks/map-layers/use-encounter-layer'
 import { useGroundProfile } from '@vario/hooks/book-queries/use-ground-profile'
-import type {
-    FlightProfile,
-    Glide,
-    GroundSample,
-    Thermal,
-} from '@vario/types/analysis'
+import type { FlightProfile, GroundSample } from '@vario/types/analysis'
+import FocusBar, {
+    type Focus,
+} from '@vario/components/molecules/review/FocusBar'
 import React, { useMemo, useState } from 'react'
+import { indexAtTime, nearestFix } from '@vario/engine/analysis/series'
 
 interface TrackPageProps {
     profile: FlightProfile
     route: ScoredRoute | null
-    /** A thermal or a glide to show in place of the whole flight. */
-    focus: Thermal | Glide | null
+    encounters: readonly Encounter[]
+    /** What to show in place of the whole flight. */
+    focus: Focus | null
     onShowAll: () => void
 }
 
@@ -30,13 +30,27 @@ const styles = StyleSheet.create({
     note: { fontSize: 11, textAlign: 'right', paddingRight: 10 },
 })
 
+/** An airspace may be met for a single fix, so the way to it and from it is shown too. */
+const APPROACH_MS = 60_000
+
+const rangeOf = ({ t }: FlightProfile, focus: Focus | null): number[] => {
+    if (!focus) return [0, t.length - 1]
+    return 'worst' in focus
+        ? [t[focus.from] - APPROACH_MS, t[focus.to] + APPROACH_MS].map(time =>
+              indexAtTime(t, time),
+          )
+        : [focus.from, focus.to]
+}
+
 /** The map and the graphs, with one cursor between them. */
 const TrackPage: React.FC<TrackPageProps> = props => {
-    const { profile, route, focus, onShowAll } = props
-    const from = focus?.from ?? 0
-    const to = focus?.to ?? profile.t.length - 1
+    const { profile, route, encounters, focus, onShowAll } = props
+    const [from, to] = rangeOf(profile, focus)
+    const met = useEncounterLayer(profile, encounters)
     const range = useMemo(() => [from, to] as const, [from, to])
-    const [chosen, setCursor] = useState(from)
+    const [chosen, setCursor] = useState(
+        focus && 'worst' in focus ? focus.worst : from,
+    )
     const cursor = Math.min(chosen, to)
     const { data: ground = NO_GROUND, error } = useGroundProfile(
         profile,
@@ -52,6 +66,7 @@ const TrackPage: React.FC<TrackPageProps> = props => {
                 profile={profile}
                 range={range}
                 route={focus ? null : route}
+                beneath={met}
                 cursor={cursor}
                 onPress={at => setCursor(nearestFix(profile, at, from, to))}
             />
@@ -66,7 +81,7 @@ const TrackPage: React.FC<TrackPageProps> = props => {
                 </Copy>
             ) : (
                 <FlightGraphs
-                    {...{ profile, range, ground, cursor }}
+                    {...{ profile, range, ground, encounters, cursor }}
                     onCursor={setCursor}
                 />
             )}

@@ -5,8 +5,8 @@ import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
 import WindByHeight from '@vario/components/molecules/review/WindByHeight'
 import { bearingText } from '@vario/utils/units'
-import { clockText } from '@vario/utils/time-text'
 import { messageOf } from '@vario/utils/errors'
+import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import { useFlightWinds } from '@vario/hooks/book-queries/use-flight-winds'
 import { useUnits } from '@vario/hooks/reads/preferences'
 
@@ -17,6 +17,7 @@ interface WindPageProps {
 
 const WindPage: React.FC<WindPageProps> = ({ flightId, profile }) => {
     const { altitude, speed } = useUnits()
+    const clock = useFlightClock()
     const { data: samples, error } = useFlightWinds(flightId, profile)
     if (error) return <Placard state="error" message={messageOf(error)} />
     if (!samples)
@@ -38,7 +39,7 @@ const WindPage: React.FC<WindPageProps> = ({ flightId, profile }) => {
                 )
             }
             columns={[
-                { title: 'Time', text: each => clockText(each.t) },
+                { title: 'Time', text: each => clock(each.t) },
                 {
                     title: 'Height',
                     unit: altitude.unit,

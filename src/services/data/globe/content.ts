@@ -1,9 +1,8 @@
 import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { FlightProfile } from '@vario/types/analysis'
-import type { Score } from '@vario/types/score'
+import type { Job } from '@vario/engine/job'
 import { locateGlobePage } from '@vario/services/device/globe-page'
 import { runJob } from '@vario/services/core/jobs'
-import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
 import type {
     GlobeFlights,
     SheetAddress,
@@ -28,24 +27,28 @@ export interface GlobeContent {
     missingTiles: string[]
 }
 
+/** `writing` gives the text of `profiles` in `format`. */
 export const loadGlobeContent = async (
     elevation: Elevation,
-    profile: FlightProfile,
-    score: Score | null,
+    format: GlobeFlights['format'],
+    writing: Job<string>,
+    profiles: readonly FlightProfile[],
     signal: AbortSignal,
 ): Promise<GlobeContent> => {
-    const [pageUri, kml, bundled] = await Promise.all([
+    const [pageUri, text, bundled] = await Promise.all([
         locateGlobePage(),
-        runJob(scoredFlightKml({ name: 'Flight', profile }, score), signal),
+        runJob(writing, signal),
         elevation.bundledTiles(),
     ])
     const surveys = surveysOf([...elevation.imported.list.get(), ...bundled])
-    const places = spreadIndices(profile.t.length, PLACES_CHECKED).map(fix =>
-        positionOf(profile, fix),
+    const places = profiles.flatMap(profile =>
+        spreadIndices(profile.t.length, PLACES_CHECKED).map(fix =>
+            positionOf(profile, fix),
+        ),
     )
     return {
         pageUri,
-        flights: { format: 'kml', text: kml },
+        flights: { format, text },
         surveys,
         missingTiles: unsurveyedTiles(surveys, places),
     }

@@ -2,6 +2,7 @@ import type { Base } from '@vario/services/data/base'
 import type { Flight } from '@vario/types/book'
 import type { Site } from '@vario/types/geo'
 import { observable } from '@vario/services/core/observable'
+import { utcOffsetMinAt } from '@vario/engine/book/local-time'
 import type {
     FlightIndex,
     IndexEntry,
@@ -33,7 +34,15 @@ const entryOf = (
     id: string,
     recordBytes: number,
     { score, ...record }: IndexEntry['record'] & RecordChange,
-): IndexEntry => ({ id, recordBytes, record })
+): IndexEntry => {
+    const { takeoff, startedAt } = record.summary
+    return {
+        id,
+        recordBytes,
+        record,
+        utcOffsetMin: takeoff && utcOffsetMinAt(takeoff, Date.parse(startedAt)),
+    }
+}
 
 /** The flight book's entries. The functions beside it import, study and export them. */
 export class Book {
@@ -42,16 +51,18 @@ export class Book {
     /** An unchanged flight stays the same object, so that its row is not drawn again. */
     readonly listed = new WeakMap<
         IndexEntry,
-        { sites: Site[]; flight: Flight }
+        { sites: Site[]; ownName: string; flight: Flight }
     >()
     /** For scoring in the background, one flight at a time. */
     readonly refineInTurn = takeTurns()
+    readonly matchInTurn = takeTurns()
     private readonly open = loadOnce(() => this.readEntries())
     /** So that no change comes between another's file and its entry. */
     private readonly inTurn = takeTurns()
 
     constructor(readonly base: Base) {
         base.settings.sites.watch(this.noteChange)
+        base.settings.pilot.watch(this.noteChange)
     }
 
     async all(): Promise<IndexEntry[]> {

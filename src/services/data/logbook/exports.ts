@@ -2,8 +2,9 @@ import type { Book } from './book'
 import type { Flight } from '@vario/types/book'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { OutputFile } from '@vario/types/files'
-import dayjs from 'dayjs'
 import { encodeTextInSteps } from '@vario/formats/text'
+import { endName } from '@vario/utils/flight-text'
+import { localTime } from '@vario/utils/time-text'
 import { runJob } from '@vario/services/core/jobs'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
 import { type LoadedFlight, loadFlight } from './detail'
@@ -15,9 +16,14 @@ const MIME_TYPES = {
     kml: 'application/vnd.google-earth.kml+xml',
 }
 
-const titleOf = ({ startedAt, siteName, origin }: Flight): string =>
+const titleOf = ({
+    startedAt,
+    utcOffsetMin,
+    siteName,
+    origin,
+}: Flight): string =>
     [
-        dayjs(startedAt).format('YYYY-MM-DD HH:mm'),
+        localTime(startedAt, utcOffsetMin).format('YYYY-MM-DD HH:mm'),
         siteName,
         origin === 'replay' && '(replay)',
     ]
@@ -37,6 +43,7 @@ export const kmlOf = ({
                     [flight.pilot, flight.glider].filter(Boolean).join(', ') ||
                     undefined,
                 profile,
+                endName: endName(flight),
             },
             score,
         ),

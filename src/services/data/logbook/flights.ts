@@ -1,46 +1,61 @@
 import type { Book } from './book'
 import type { Flight } from '@vario/types/book'
 import type { IndexEntry } from '@vario/services/local/flight-index'
+import { compareText } from '@vario/engine/book/text'
+import { mergeTwins } from '@vario/engine/book/merge'
+import { namesConflict } from '@vario/engine/book/pilot-names'
 import { originOf } from '@vario/models/flight-id'
 import { siteAt } from '@vario/engine/book/sites'
 import { igcPathOf, kmlPathOf } from '@vario/services/local/flight-files'
 
-/** The site is matched each time, so that one added later names the older flights too. */
+const NONE = [] as const
+
+/** One log as a flight. Sites and the pilot's name are matched each time, so that a change holds for older flights too. */
 export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     const sites = book.base.settings.sites.get()
+    const ownName = book.base.settings.pilot.get().name
     const known = book.listed.get(entry)
-    if (known?.sites === sites) return known.flight
+    if (known?.sites === sites && known.ownName === ownName) return known.flight
 
-    const { id, record } = entry
+    const { id, record, utcOffsetMin } = entry
     const { summary, state } = record
+    const origin = originOf(id)
     const site = summary.takeoff && siteAt(summary.takeoff, sites)
+    // What this app logged is the pilot's own, under whatever name.
+    const isOthers = record.isOthers ?? (origin === 'imported' ? null : false)
     const flight: Flight = {
         ...summary,
         id,
         state,
+        origin,
+        utcOffsetMin,
         endedAt: state === 'recording' ? null : summary.endedAt,
-        origin: originOf(id),
         // An unfinished log stays in plain sight until the pilot has dealt with it.
         isRide:
             summary.looksLikeRide &&
             !record.isConfirmedFlight &&
             state !== 'recording',
+        isOthers: isOthers ?? namesConflict(summary.pilot, ownName),
         notes: record.notes,
         siteId: site?.id ?? null,
-        siteName: site?.name ?? (summary.headerSite || null),
+        siteName: record.site ?? site?.name ?? (summary.headerSite || null),
+        glider: record.glider ?? summary.glider,
+        edits: { site: record.site, glider: record.glider, isOthers },
+        fileName: record.fileName,
+        signature: record.signature,
+        twins: record.twins ?? NONE,
+        isApart: record.isApart,
+        preference: record.preference,
+        otherFiles: NONE,
         igcPath: igcPathOf(id),
         kmlPath: record.hasKml ? kmlPathOf(id) : null,
     }
-    book.listed.set(entry, { sites, flight })
+    book.listed.set(entry, { sites, ownName, flight })
     return flight
 }
 
-/** Newest first, with replays, rides and unfinished logs. */
+/** Each flight once and the newest first, with replays, rides and unfinished logs. */
 export const listFlights = async (book: Book): Promise<Flight[]> =>
-    (await book.all())
-        .map(entry => flightOf(book, entry))
-        .sort(
-            (a, b) =>
-                Number(a.startedAt < b.startedAt) -
-                Number(a.startedAt > b.startedAt),
-        )
+    mergeTwins((await book.all()).map(entry => flightOf(book, entry))).sort(
+        (a, b) => compareText(b.startedAt, a.startedAt),
+    )

@@ -3,15 +3,22 @@ import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { InputFile } from '@vario/types/files'
 import type { RecordChange } from '@vario/models/flight-record'
+import { findTwins } from './twins'
 import { igcPathOf } from '@vario/services/local/flight-files'
+import { listFlights } from './flights'
 import { messageOf } from '@vario/utils/errors'
 import { nullIfNoFlight } from '@vario/formats/igc/read'
 import { readWithinLimit } from '@vario/formats/limits'
 import { refineFlights } from './refine'
 import { reportError } from '@vario/services/core/faults'
 import { runJob } from '@vario/services/core/jobs'
+import { tallyOf } from '@vario/engine/book/import-tally'
 import { type ArchivedLog, logsIn } from './archive'
-import type { ImportProgress, ImportReport } from '@vario/types/book'
+import type {
+    ImportProgress,
+    ImportReport,
+    ImportTally,
+} from '@vario/types/book'
 import { type LogContents, readLog } from '@vario/engine/book/log-contents'
 import { newFlightId, originOf } from '@vario/models/flight-id'
 import { partFor, studyPart } from './study'
@@ -41,7 +48,7 @@ const store = async (
 }
 
 /** The entry that holds this flight of this log already. A replay is not the flight that it replays. */
-const twinOf = async (
+const copyOf = async (
     book: Book,
     log: LogContents,
     { track: { t } }: FoundFlight,
@@ -61,7 +68,7 @@ const importLog = async (book: Book, file: InputFile): Promise<string[]> => {
     const { isReplay } = log.header
     const entries: NewEntry[] = []
     for (const flight of isReplay ? [log.main] : log.flights)
-        if (!(await twinOf(book, log, flight, isReplay)))
+        if (!(await copyOf(book, log, flight, isReplay)))
             entries.push({
                 id: newFlightId(
                     isReplay ? 'replay' : 'imported',
@@ -83,22 +90,22 @@ const restoreLog = async (
     marks: RecordChange,
 ): Promise<string[]> => {
     // A restore that was killed may have left the file cut short.
-    let twin = await book.find(id)
-    if (twin && (await book.readIgc(id)).length < file.size) twin = undefined
-    if (!twin) {
+    let copy = await book.find(id)
+    if (copy && (await book.readIgc(id)).length < file.size) copy = undefined
+    if (!copy) {
         const bytes = await readWithinLimit(file, 'an IGC file')
         const log = await runJob(readLog(bytes)).catch(nullIfNoFlight)
         const flight = log && partFor(id, log)
         // The same flight may have come in under another id, as a plain IGC file.
         if (flight && originOf(id) !== 'replay')
-            twin = await twinOf(book, log, flight, false)
-        if (!twin) {
+            copy = await copyOf(book, log, flight, false)
+        if (!copy) {
             const figures = flight ? await studyPart(book, log, flight) : {}
             return store(book, bytes, [{ id, figures }], marks)
         }
     }
-    if (marks.notes && !twin.record.notes)
-        await book.change(twin.id, { notes: marks.notes })
+    if (marks.notes && !copy.record.notes)
+        await book.change(copy.id, { notes: marks.notes })
     return []
 }
 
@@ -112,7 +119,11 @@ export const importFlights = async (
     onProgress: (progress: ImportProgress) => void = () => {},
     signal?: AbortSignal,
 ): Promise<ImportReport> => {
-    const report: ImportReport = { added: [], duplicates: [], failed: [] }
+    const report: Omit<ImportReport, keyof ImportTally> = {
+        added: [],
+        duplicates: [],
+        failed: [],
+    }
     const fail = ({ name }: InputFile, error: unknown): void => {
         reportError(error)
         report.failed.push({ name, message: messageOf(error) })
@@ -143,6 +154,7 @@ export const importFlights = async (
             fail(file, error)
         }
     }
+    await findTwins(book)
     void refineFlights(book)
-    return report
+    return { ...report, ...tallyOf(await listFlights(book), report.added) }
 }

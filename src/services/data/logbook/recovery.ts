@@ -1,4 +1,5 @@
 import type { Book } from './book'
+import { findTwins } from './twins'
 import { originOf } from '@vario/models/flight-id'
 import { refineFlights } from './refine'
 import { studyFlight } from './study'
@@ -11,6 +12,7 @@ export const closeFlight = async (
     state: 'finished' | 'corrupt',
 ): Promise<void> => {
     await book.put(id, { ...(await studyFlight(book, id)), state })
+    void findTwins(book)
     void refineFlights(book)
 }
 
@@ -26,7 +28,7 @@ export const findInterrupted = async (
     return null
 }
 
-/** Brings the figures of unfinished logs up to date, and takes up any scoring that was cut short. */
+/** Brings the figures of unfinished logs up to date, and takes up any matching and scoring that was cut short. */
 export const studyUnfinished = async (book: Book): Promise<void> => {
     for (const { id, record } of await book.all()) {
         if (record.state !== 'recording') continue
@@ -39,5 +41,6 @@ export const studyUnfinished = async (book: Book): Promise<void> => {
         )
             await book.change(id, change)
     }
+    await findTwins(book)
     await refineFlights(book)
 }
