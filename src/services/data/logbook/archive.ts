@@ -12,6 +12,7 @@ import {
     type RecordChange,
     decodeRecord,
     encodeChange,
+    pilotsPart,
 } from '@vario/models/flight-record'
 import { igcPathOf, recordPathOf } from '@vario/services/local/flight-files'
 
@@ -20,19 +21,6 @@ export interface ArchivedLog {
     /** For a flight out of an archive of the book. */
     saved?: { id: string; readMarks(): Promise<RecordChange> }
 }
-
-/** What only the pilot can tell. Everything else follows from the IGC file. */
-const marksOf = ({
-    state,
-    notes,
-    isConfirmedFlight,
-    fileName,
-}: RecordChange): RecordChange => ({
-    state,
-    notes,
-    isConfirmedFlight,
-    fileName,
-})
 
 /** The whole book as one zip: each flight's IGC file, and its notes and marks. */
 export const bookArchive = (
@@ -52,7 +40,7 @@ export const bookArchive = (
                     name: record.fileName ?? id,
                 })
                 await add(igcPathOf(id), await igcForExport(book, entry))
-                await add(recordPathOf(id), encodeChange(marksOf(record)))
+                await add(recordPathOf(id), encodeChange(pilotsPart(record)))
             }
         }),
 })
@@ -71,7 +59,7 @@ export const logsIn = async (file: InputFile): Promise<ArchivedLog[]> => {
         const record = byName.get(baseName(recordPathOf(id)))
         if (!record || !isFlightId(id)) return { file: log }
         const readMarks = async (): Promise<RecordChange> =>
-            marksOf(
+            pilotsPart(
                 decodeRecord(id, await readWithinLimit(record, 'an IGC file')),
             )
         return { file: log, saved: { id, readMarks } }
