@@ -115,6 +115,12 @@ const SETTINGS = {
 }
 /** Release 0.1.0's store has none of these. */
 const NEWER_SETTINGS = {
+    fields: {
+        first: ['clock', '', 'wind', 'speed', 'average'],
+        map: ['', '', 'clock', 'wind'],
+        hasLargeField: true,
+    },
+    mapPage: { trackUp: true, spanM: 16_000 },
     scoringRules: 'ffvl',
 }
 const ALL_SETTINGS = { ...SETTINGS, ...NEWER_SETTINGS }

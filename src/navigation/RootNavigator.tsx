@@ -73,6 +73,13 @@ const RootNavigator: React.FC = () => (
             options={{ title: 'Together', gestureEnabled: false }}
         />
         <Stack.Screen
+            name="Fields"
+            getComponent={() =>
+                require('@vario/screens/settings/FieldsScreen').default
+            }
+            options={{ title: 'Fields' }}
+        />
+        <Stack.Screen
             name="Altimeter"
             getComponent={() =>
                 require('@vario/screens/settings/AltimeterScreen').default

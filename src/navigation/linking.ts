@@ -45,6 +45,7 @@ export const linking: LinkingOptions<RootRoutes> = {
             Globe: 'globe/:flightId',
             ChooseFlights: 'together',
             Together: 'together/:flightIds',
+            Fields: 'setup/fields',
             Altimeter: 'setup/altimeter',
             Sites: 'setup/sites',
             SiteForm: 'setup/site',

@@ -5,6 +5,8 @@ import { FEATURES, type Feature, readingsArrived } from './slices/readings'
 
 /** Digits that change faster than this cannot be read; the needle and the tone carry the rest. */
 const INTERVAL_MS = 250
+/** A smaller change of the climb waits for the next fix, which keeps the last digit calm. */
+const CLIMB_NEWS_MS = 0.25
 
 /**
  * Passes the services' readings to the store, together and four times a second
@@ -35,10 +37,25 @@ export const feedStore = (): void => {
         )
     }
 
+    const noteClimb = (): void => {
+        const shown = appStore.getState().flight.climbMs
+        const now = FEATURES.flight.climbMs.get()
+        if (
+            now === null ||
+            shown === null ||
+            Math.abs(now - shown) >= CLIMB_NEWS_MS
+        )
+            noteChange('flight')
+    }
+
     for (const feature of Object.keys(FEATURES) as Feature[])
         for (const source of Object.values<Watchable<unknown>>({
             ...FEATURES[feature],
         }))
-            source.watch(() => noteChange(feature))
+            source.watch(
+                source === FEATURES.flight.climbMs
+                    ? noteClimb
+                    : () => noteChange(feature),
+            )
     AppState.addEventListener('change', flush)
 }

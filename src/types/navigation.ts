@@ -30,6 +30,7 @@ export type TabRoutes = {
 export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes>
     Map: undefined
+    Fields: undefined
     Terrain: undefined
     Backup: undefined
     Replay: undefined

@@ -8,8 +8,8 @@ export interface RibbonShape {
     points: readonly LatLon[]
     colors: readonly string[]
     width: number
-    /** Colours that the drawn map makes half as wide. */
-    faint?: readonly string[]
+    /** The drawn map takes these in its place, like the colours. */
+    widths?: readonly number[]
     /** The colour of the outline that lifts it off the hills. */
     casing: string
 }

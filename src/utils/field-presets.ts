@@ -2,18 +2,24 @@ import type { FieldChoice } from '@vario/types/cockpit'
 
 export const FIELD_PRESETS = {
     Beginner: {
-        first: ['aboveGround', 'average', 'thermalGain', 'flightTime', 'clock'],
-        map: ['speed', 'flightTime', 'aboveGround'],
+        first: [
+            'aboveGround',
+            'average',
+            'aboveTakeoff',
+            'flightTime',
+            'clock',
+        ],
+        map: ['speed', 'flightTime', 'aboveGround', 'aboveTakeoff'],
         hasLargeField: true,
     },
     'Cross-country': {
         first: ['average', 'aboveGround', 'glideRatio', 'thermalGain', 'clock'],
-        map: ['speed', 'aboveGround', 'toClose'],
+        map: ['speed', 'aboveGround', 'toFai', 'toClose'],
         hasLargeField: false,
     },
     'Hang glider': {
         first: ['glideRatio', 'average', 'aboveGround', 'flightLevel', 'clock'],
-        map: ['aboveGround', 'flightLevel', 'speed'],
+        map: ['speed', 'aboveGround', 'toTarget', 'toClose'],
         hasLargeField: true,
     },
 } satisfies Record<string, FieldChoice>

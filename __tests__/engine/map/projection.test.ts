@@ -153,10 +153,19 @@ describe('paths', () => {
 
     it('join the colours of a ribbon end to end', () => {
         expect(
-            ribbonPaths(along(0, 100, 200, 300), ['a', 'a', 'b', 'a'], frame),
+            ribbonPaths(
+                {
+                    points: along(0, 100, 200, 300, 400),
+                    colors: ['a', 'a', 'b', 'a', 'a'],
+                    width: 3,
+                    widths: [3, 3, 3, 3, 9],
+                },
+                frame,
+            ),
         ).toEqual([
-            { color: 'a', path: 'M0 0L10 0M20 0L30 0' },
-            { color: 'b', path: 'M10 0L20 0' },
+            { color: 'a', width: 3, path: 'M0 0L10 0M20 0L30 0' },
+            { color: 'b', width: 3, path: 'M10 0L20 0' },
+            { color: 'a', width: 9, path: 'M30 0L40 0' },
         ])
     })
 })

@@ -1,6 +1,11 @@
 import { type BoundingBox, clipPolygon, clipPolyline } from 'lineclip'
 import type { Bounds, LatLon } from '@vario/types/geo'
-import type { MapFrame, MapView, VectorShape } from '@vario/types/scene'
+import type {
+    MapFrame,
+    MapView,
+    RibbonShape,
+    VectorShape,
+} from '@vario/types/scene'
 import { type Offset, boundsOfView, pointsPerDegree } from './projection'
 import { boundsAround, travel, wrap180 } from '@vario/engine/geo/sphere'
 import { boundsOf, boundsOverlap } from '@vario/engine/geo/bounds'
@@ -88,24 +93,47 @@ export const strokePath = (offsets: Offset[], frame: MapFrame): string =>
 export const fillPath = (offsets: Offset[], frame: MapFrame): string =>
     offsets.length < 3 ? '' : pathThrough(clipPolygon(offsets, boxOf(frame)))
 
-/** One path for each colour of a ribbon, the rarest last so that short climbs are not covered. */
+export interface RibbonPath {
+    color: string
+    width: number
+    path: string
+}
+
+/** One path for each look of a ribbon: the wider ones last, and of one width the rarest, so that short climbs are not covered. */
 export const ribbonPaths = (
-    points: readonly LatLon[],
-    colors: readonly string[],
+    {
+        points,
+        colors,
+        width,
+        widths,
+    }: Pick<RibbonShape, 'points' | 'colors' | 'width' | 'widths'>,
     frame: MapFrame,
-): { color: string; path: string }[] => {
-    const runs: { color: string; offsets: Offset[] }[] = []
+): RibbonPath[] => {
+    const runs: { color: string; width: number; offsets: Offset[] }[] = []
     let last: Offset | null = null
     trace(points, frame, (offset, i) => {
         const run = runs[runs.length - 1]
-        if (run?.color === colors[i]) run.offsets.push(offset)
-        else if (last) runs.push({ color: colors[i], offsets: [last, offset] })
+        const wide = widths?.[i] ?? width
+        if (run?.color === colors[i] && run.width === wide)
+            run.offsets.push(offset)
+        else if (last)
+            runs.push({
+                color: colors[i],
+                width: wide,
+                offsets: [last, offset],
+            })
         last = offset
     })
-    const paths = new Map<string, string>()
-    for (const { color, offsets } of runs)
-        paths.set(color, (paths.get(color) ?? '') + strokePath(offsets, frame))
-    return Array.from(paths, ([color, path]) => ({ color, path })).sort(
-        (a, b) => b.path.length - a.path.length,
+    const paths: RibbonPath[] = []
+    for (const run of runs) {
+        const path = strokePath(run.offsets, frame)
+        const same = paths.find(
+            each => each.color === run.color && each.width === run.width,
+        )
+        if (same) same.path += path
+        else paths.push({ color: run.color, width: run.width, path })
+    }
+    return paths.sort(
+        (a, b) => a.width - b.width || b.path.length - a.path.length,
     )
 }

@@ -9,7 +9,7 @@ import { useScoringLayer } from './use-scoring-layer'
 import { useSiteLayer } from './use-site-layer'
 import { useTerrainLayer } from './use-terrain-layer'
 import { useThermalLayer } from './use-thermal-layer'
-import { useTrackLayer } from './use-track-layer'
+import { useTailLayer, useTrackLayer } from './use-track-layer'
 
 export interface FlightLayer {
     id: string
@@ -28,6 +28,7 @@ export const FLIGHT_LAYERS: readonly FlightLayer[] = [
     { id: 'sites', useShapes: useSiteLayer },
     { id: 'route', useShapes: useRouteLayer },
     { id: 'track', useShapes: useTrackLayer, cruiseOnly: true },
+    { id: 'tail', useShapes: useTailLayer, cruiseOnly: true },
     { id: 'thermal', useShapes: useThermalLayer },
     { id: 'dangers', useShapes: useDangerLayer },
     { id: 'pilot', useShapes: usePilotLayer },

@@ -1,39 +1,39 @@
-import type { LatLon } from '@vario/types/geo'
-import type { MapShape } from '@vario/types/map'
-import { steadyTrack } from '@vario/engine/flight/steady-track'
-import { useFlightState } from '@vario/hooks/reads/flight'
+import { useDrawnPilot } from '@vario/hooks/map-view/use-drawn-pilot'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
-import { useReading } from '@vario/hooks/use-reading'
+import { useTarget } from '@vario/hooks/reads/waypoints'
+import type { MapShape, MapWindow } from '@vario/types/map'
 
-export const useLastPosition = (): LatLon | null =>
-    useReading(({ trail }) => trail.lastPosition)
-
-/** The glide target and the pilot, who is drawn only while the position is fresh. */
-export const usePilotLayer = (): readonly MapShape[] => {
+/** The target, the line to it, and the pilot, who is drawn only while the position is fresh. */
+export const usePilotLayer = (
+    window: MapWindow | null = null,
+): readonly MapShape[] => {
     const colors = useMapColors()
-    const target = useReading(({ flight }) => flight.target)
-    const last = useLastPosition()
-    const at = useFlightState(state => state.position !== null) ? last : null
-    const headingDeg = useFlightState(state => steadyTrack(state) ?? undefined)
-    return useMemo(() => {
-        const shapes: MapShape[] = []
-        if (target && at)
-            shapes.push({
-                id: 'glide-target-course',
-                kind: 'line',
-                points: [at, target],
-                stroke: { color: colors.target, width: 2, dash: [8, 5] },
-            })
-        if (target)
-            shapes.push({
+    const target = useTarget()
+    const pilot = useDrawnPilot(window)
+    const mark = useMemo(
+        (): MapShape | null =>
+            target && {
                 id: 'glide-target',
                 kind: 'marker',
                 at: target,
                 symbol: 'target',
                 color: colors.target,
                 label: target.name,
+            },
+        [target, colors],
+    )
+    return useMemo(() => {
+        const at = pilot.isFresh ? pilot.at : null
+        const shapes: MapShape[] = []
+        if (target && at)
+            shapes.push({
+                id: 'glide-target-course',
+                kind: 'line',
+                points: [at, target],
+                stroke: { color: colors.target, width: 3, dash: [9, 6] },
             })
+        if (mark) shapes.push(mark)
         if (at)
             shapes.push({
                 id: 'own-position',
@@ -41,8 +41,8 @@ export const usePilotLayer = (): readonly MapShape[] => {
                 at,
                 symbol: 'pilot',
                 color: colors.pilot,
-                headingDeg,
+                headingDeg: pilot.headingDeg ?? undefined,
             })
         return shapes
-    }, [target, at, headingDeg, colors])
+    }, [target, mark, pilot, colors])
 }

@@ -1,44 +1,47 @@
-import type { LatLon } from '@vario/types/geo'
+import type { MapWindow } from '@vario/types/map'
+import type { SingleShape } from '@vario/types/scene'
 import type { ThermalPicture } from '@vario/engine/thermal/thermal-assistant'
 import { climbColor } from '@vario/utils/climb-colors'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
-import type { MapShape, MapWindow } from '@vario/types/map'
 
 /** On a wider view, a whole circle would be a blob of 20 points. */
 const COARSEST_M_PER_POINT = 5
-/** Lift is drawn bolder than sink, so that the trail reads without its colours too. */
-const LIFT_WIDTH = 5
-const SINK_WIDTH = 2.5
-/** A rim keeps the colours apart from the terrain's. */
-const RIM_WIDTH = 8
+/** For the weakest, middle and best third of this thermal's lift, which may all be of one colour. */
+const WIDTHS = [2, 5, 10]
+/** Lift that varies less than this is even all round. */
+const LEAST_RANGE_MS = 0.6
 
 const shapesOf = (
     { trail, core }: ThermalPicture,
     ink: string,
-    rim: string,
-): MapShape[] => {
-    const runs: { points: LatLon[]; color: string; width: number }[] = []
-    trail.slice(1).forEach((point, index) => {
-        const color = climbColor(point.climbMs)
-        const width = point.climbMs > 0 ? LIFT_WIDTH : SINK_WIDTH
-        const run = runs[runs.length - 1]
-        if (run?.color === color && run.width === width) run.points.push(point)
-        else runs.push({ points: [trail[index], point], color, width })
-    })
-    const shapes = runs.map(({ points, ...stroke }, index): MapShape => ({
-        id: `thermal-trail-${index}`,
-        kind: 'line',
-        points,
-        stroke,
-    }))
-    shapes.unshift({
-        id: 'thermal-rim',
-        kind: 'line',
-        points: trail,
-        stroke: { color: rim, width: RIM_WIDTH },
-    })
+    casing: string,
+): SingleShape[] => {
+    const climbs = trail.map(point => point.climbMs)
+    const [least, most] = [Math.min(...climbs), Math.max(...climbs)]
+    const thirdMs = Math.max(LEAST_RANGE_MS, most - least) / 3
+    const middleMs = (least + most) / 2
+    const shapes: SingleShape[] = [
+        {
+            id: 'thermal-trail',
+            kind: 'ribbon',
+            points: trail,
+            colors: climbs.map(climbColor),
+            width: WIDTHS[1],
+            widths: climbs.map(
+                climbMs =>
+                    WIDTHS[
+                        Math.abs(climbMs - middleMs) <= thirdMs / 2
+                            ? 1
+                            : climbMs > middleMs
+                              ? 2
+                              : 0
+                    ],
+            ),
+            casing,
+        },
+    ]
     if (core)
         shapes.push({
             id: 'thermal-core',
@@ -50,10 +53,10 @@ const shapesOf = (
     return shapes
 }
 
-/** While circling: the trail through the air, coloured by lift, and the estimated core. */
+/** While circling: the trail through the air, coloured by lift and boldest where that is best, and the estimated core. */
 export const useThermalLayer = (
     window: MapWindow | null,
-): readonly MapShape[] => {
+): readonly SingleShape[] => {
     const close = !!window && window.metresPerPoint <= COARSEST_M_PER_POINT
     const picture = useReading(({ thermals }) =>
         close ? thermals.picture : null,

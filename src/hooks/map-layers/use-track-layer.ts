@@ -1,16 +1,19 @@
 import type { LatLon } from '@vario/types/geo'
-import type { MapShape } from '@vario/types/map'
+import { useDrawnPilot } from '@vario/hooks/map-view/use-drawn-pilot'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
+import type { MapShape, MapWindow } from '@vario/types/map'
 
-/** The flown track. A frozen chunk keeps its shape, so that only the open end is redrawn. */
+const WIDTH = 2.5
+
+/** The flown track but for its last minute. A frozen chunk keeps its shape, and is not drawn again. */
 export const useTrackLayer = (): readonly MapShape[] => {
-    const { chunks, tail } = useReading(({ trail }) => trail.track)
+    const chunks = useReading(({ trail }) => trail.track.chunks)
     const color = useMapColors().track
     const lineOf = useMemo(() => {
         const lines = new WeakMap<readonly LatLon[], MapShape>()
-        const stroke = { color, width: 2 }
+        const stroke = { color, width: WIDTH }
         return (id: string, points: readonly LatLon[]): MapShape => {
             const line = lines.get(points) ?? {
                 id,
@@ -23,10 +26,24 @@ export const useTrackLayer = (): readonly MapShape[] => {
         }
     }, [color])
     return useMemo(
+        () => chunks.map(({ id, points }) => lineOf(`track-${id}`, points)),
+        [chunks, lineOf],
+    )
+}
+
+/** The open end of the track. */
+export const useTailLayer = (window: MapWindow | null): readonly MapShape[] => {
+    const { tail } = useDrawnPilot(window)
+    const color = useMapColors().track
+    return useMemo(
         () => [
-            ...chunks.map(({ id, points }) => lineOf(`track-${id}`, points)),
-            lineOf('track-tail', tail),
+            {
+                id: 'track-tail',
+                kind: 'line',
+                points: tail,
+                stroke: { color, width: WIDTH },
+            },
         ],
-        [chunks, tail, lineOf],
+        [tail, color],
     )
 }

@@ -1,16 +1,16 @@
 import { steadyTrack } from '@vario/engine/flight/steady-track'
-import { useCockpitChoices } from '@vario/hooks/reads/cockpit'
 import { useRef } from 'react'
+import { useTrackUp } from '@vario/hooks/reads/cockpit'
 import { wrap180 } from '@vario/engine/geo/sphere'
-import { useClimbReadings, useFlightState } from '@vario/hooks/reads/flight'
+import { useCircling, useFlightState } from '@vario/hooks/reads/flight'
 
 /** A wing yaws by a few degrees all the time, which the map should not follow. */
 const STEADY_DEG = 8
 
 /** The bearing at the top of the map in flight: none for north up. A map that spun with each circle could not be read, so there it is north. */
 export const useMapUp = (): number | undefined => {
-    const { trackUp } = useCockpitChoices()
-    const { circling } = useClimbReadings()
+    const trackUp = useTrackUp()
+    const circling = useCircling()
     const last = useRef(0)
     const upDeg = useFlightState(state => {
         if (!trackUp) return undefined

@@ -1,23 +1,24 @@
-import type { CockpitChoices } from '@vario/types/cockpit'
-import { FIELD_PRESETS } from '@vario/utils/field-presets'
-import { useSyncExternalStore } from 'react'
+import type { LatLon } from '@vario/types/geo'
+import type { TrackPoint } from '@vario/types/flight'
+import { runtime } from '@vario/services/data/instance'
+import { useReading } from '@vario/hooks/use-reading'
+import { useWatched } from '@vario/hooks/use-watched'
+import type { FieldChoice, MapChoice } from '@vario/types/cockpit'
+import { type Preference, usePreference } from './preferences'
 
-let choices: CockpitChoices = {
-    fields: FIELD_PRESETS['Cross-country'],
-    trackUp: false,
-    spanM: 8000,
-}
-const listeners = new Set<() => void>()
-const watch = (listener: () => void): (() => void) => {
-    listeners.add(listener)
-    return () => listeners.delete(listener)
-}
-const choose = (change: Partial<CockpitChoices>): void => {
-    choices = { ...choices, ...change }
-    listeners.forEach(listener => listener())
-}
+export const useFieldChoice = (): Preference<FieldChoice> =>
+    usePreference(runtime.settings.fields)
 
-export const useCockpitChoices = (): CockpitChoices =>
-    useSyncExternalStore(watch, () => choices)
+export const useMapChoice = (): Preference<MapChoice> =>
+    usePreference(runtime.settings.mapPage)
 
-export const useChooseCockpit = (): typeof choose => choose
+export const useTrackUp = (): boolean =>
+    useWatched(runtime.settings.mapPage).trackUp
+
+/** The first point of the flight in progress. */
+export const useTakeoff = (): TrackPoint | null =>
+    useReading(({ trail }) => trail.takeoff)
+
+/** It outlasts a loss of GNSS. */
+export const useLastPosition = (): LatLon | null =>
+    useReading(({ trail }) => trail.lastPosition)

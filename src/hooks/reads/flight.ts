@@ -39,3 +39,6 @@ export const useClimbSignal = (): SharedValue<number> => {
 
 export const useClimbReadings = (): ClimbReadings =>
     useReading(({ thermals }) => thermals.climb)
+
+export const useCircling = (): boolean =>
+    useReading(({ thermals }) => thermals.climb.circling)

@@ -1,6 +1,7 @@
 // Every setting that the app has. An export's name is its key in the store, so it can never change.
 export * from './airspace'
 export * from './altimeter'
+export * from './cockpit'
 export * from './general'
 export * from './imports'
 export * from './live'

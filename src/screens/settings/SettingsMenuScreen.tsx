@@ -38,6 +38,12 @@ const SettingsMenuScreen: React.FC = () => {
                     onPress={() => navigate('Sound')}
                 />
                 <ListRow
+                    icon="view-dashboard"
+                    title="Fields"
+                    detail="What the flight screen and the map page show"
+                    onPress={() => navigate('Fields')}
+                />
+                <ListRow
                     icon="altimeter"
                     title="Altimeter"
                     detail="QNH, QNE, QFE and METAR"

@@ -33,7 +33,7 @@ const OUTLINES: Record<MapSymbol, string> = {
     start: 'M0 -8L8 6H-8Z',
     landing: 'M-6 -6H6V6H-6Z',
     target: disc(10) + disc(7) + disc(3),
-    core: disc(11) + disc(7.5),
+    core: disc(15) + disc(11) + disc(3.5),
     obstacle: 'M0 -13L7 3H4L0 -5L-4 3H-7Z' + disc(1.5),
     danger: 'M0 -13L13 10H-13ZM-1.5 -5H1.5V3H-1.5ZM-1.5 5H1.5V8H-1.5Z',
     none: '',

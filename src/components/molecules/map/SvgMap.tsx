@@ -31,24 +31,20 @@ const SvgMap: React.FC<MapRendererProps> = props => {
         [frame, metresPerPoint, upDeg],
     )
     const settled = useSteady(view, kept => isSettled(kept, view))
-    const lists = layers
-        .map(layer => layer.labelled)
-        .filter(list => list.length > 0)
+    const named = layers.flatMap(layer => layer.labelled)
     const labelled = useSteady(
-        lists,
+        named,
         kept =>
-            kept.length === lists.length &&
-            kept.every((list, i) => list === lists[i]),
+            kept.length === named.length &&
+            kept.every((shape, i) => shape === named[i]),
     )
     const sides = useMemo(
         () =>
             placeLabels(
-                labelled
-                    .flat()
-                    .map(shape => ({
-                        shape,
-                        offset: offsetOf(settled, shape.at),
-                    })),
+                labelled.map(shape => ({
+                    shape,
+                    offset: offsetOf(settled, shape.at),
+                })),
                 size,
             ),
         [labelled, settled, size],

@@ -37,24 +37,28 @@ const SvgShape: React.FC<SvgShapeProps> = ({ shape, frame }) => {
     }
     if (!isInFrame(shape, frame)) return null
     if (shape.kind === 'ribbon') {
-        const paths = ribbonPaths(shape.points, shape.colors, frame)
+        const paths = ribbonPaths(shape, frame)
+        const widths = [...new Set(paths.map(({ width }) => width))]
         return (
             <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-                <Path
-                    d={paths.map(({ path }) => path).join('')}
-                    stroke={shape.casing}
-                    strokeWidth={shape.width + 2}
-                />
-                {paths.map(({ color, path }) => (
+                {widths.map(width => (
                     <Path
-                        key={color}
+                        key={width}
+                        d={paths
+                            .map(each =>
+                                each.width === width ? each.path : '',
+                            )
+                            .join('')}
+                        stroke={shape.casing}
+                        strokeWidth={width + 2}
+                    />
+                ))}
+                {paths.map(({ color, width, path }) => (
+                    <Path
+                        key={color + width}
                         d={path}
                         stroke={color}
-                        strokeWidth={
-                            shape.faint?.includes(color)
-                                ? shape.width / 2
-                                : shape.width
-                        }
+                        strokeWidth={width}
                     />
                 ))}
             </G>

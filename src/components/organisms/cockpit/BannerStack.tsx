@@ -1,6 +1,5 @@
 import AlertBanner from '@vario/components/molecules/cockpit/AlertBanner'
 import type { Banner } from '@vario/types/notices'
-import { rankBanners } from '@vario/utils/banner-order'
 import { space } from '@vario/theme'
 import { useBanners } from '@vario/hooks/reads/notices'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -19,9 +18,8 @@ const styles = StyleSheet.create({
 const BannerStack: React.FC<{ onRoom: (height: number) => void }> = ({
     onRoom,
 }) => {
-    const [raised, act] = useBanners()
+    const [banners, act] = useBanners()
     const { top, left, right } = useSafeAreaInsets()
-    const banners = rankBanners(raised)
     const shown = banners.slice(
         0,
         useWindowDimensions().height < ROOM_FOR_TWO ? 1 : 2,

@@ -12,7 +12,7 @@ import SwipeArea from '@vario/components/molecules/cockpit/SwipeArea'
 import VarioGauge from './VarioGauge'
 import WaypointField from '@vario/components/organisms/routes/WaypointField'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
-import { useCockpitChoices } from '@vario/hooks/reads/cockpit'
+import { useFieldChoice } from '@vario/hooks/reads/cockpit'
 import React, { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, touch } from '@vario/theme'
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
 const Cockpit: React.FC<Size> = ({ width, height }) => {
     const navigation = useAppNavigation()
     const openMap = useCallback(() => navigation.navigate('Map'), [navigation])
-    const { first, hasLargeField } = useCockpitChoices().fields
+    const [{ first, hasLargeField }] = useFieldChoice()
     const [firstExtra, ...extras] = first
     const sideways = width > height
     const sharedHeight = height - touch.flight - BUTTONS_HEIGHT - 3 * space.xs

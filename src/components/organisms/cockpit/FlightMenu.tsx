@@ -38,6 +38,12 @@ const FlightMenu: React.FC = () => {
                     onPress={closeAnd(() => navigation.navigate('Altimeter'))}
                 />
                 <ListRow
+                    icon="view-dashboard"
+                    title="Fields"
+                    detail="Choose the extra fields, or a preset"
+                    onPress={closeAnd(() => navigation.navigate('Fields'))}
+                />
+                <ListRow
                     icon="play-circle"
                     title="Replay"
                     detail="Fly the demo or an IGC file"

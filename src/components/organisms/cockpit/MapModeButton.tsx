@@ -1,10 +1,10 @@
 import Arrow from '@vario/components/atoms/Arrow'
 import Copy from '@vario/components/atoms/Copy'
 import MapButton from '@vario/components/atoms/MapButton'
-import { useClimbReadings } from '@vario/hooks/reads/flight'
+import { useCircling } from '@vario/hooks/reads/flight'
+import { useMapChoice } from '@vario/hooks/reads/cockpit'
 import { useMapUp } from '@vario/hooks/map-view/use-map-up'
-import React, { useEffect, useMemo } from 'react'
-import { useChooseCockpit, useCockpitChoices } from '@vario/hooks/reads/cockpit'
+import React, { useEffect } from 'react'
 
 interface MapModeButtonProps {
     /** Whether the map closes in on a thermal. */
@@ -19,42 +19,38 @@ const MapModeButton: React.FC<MapModeButtonProps> = ({
     closesIn,
     onClosesIn,
 }) => {
-    const { circling } = useClimbReadings()
-    const { trackUp } = useCockpitChoices()
-    const choose = useChooseCockpit()
+    const circling = useCircling()
+    const [choice, choose] = useMapChoice()
+    const { trackUp } = choice
     const upDeg = useMapUp() ?? 0
     // The next thermal is shown close again.
     useEffect(() => {
         if (!circling) onClosesIn(true)
     }, [circling, onClosesIn])
 
-    return useMemo(
-        () =>
-            circling ? (
-                <MapButton
-                    icon={closesIn ? 'map-outline' : 'weather-tornado'}
-                    label={closesIn ? 'Show the wider map' : 'Show the thermal'}
-                    onPress={() => onClosesIn(!closesIn)}
-                />
-            ) : (
-                <MapButton
-                    label={
-                        trackUp
-                            ? 'Track up. Switch to north up'
-                            : 'North up. Switch to track up'
-                    }
-                    onPress={() => choose({ trackUp: !trackUp })}>
-                    <Arrow kind="north" deg={-upDeg} size={26} tone="ink" />
-                    <Copy
-                        variant="label"
-                        tone="ink"
-                        allowFontScaling={false}
-                        style={LABEL}>
-                        {trackUp ? 'Track' : 'North'}
-                    </Copy>
-                </MapButton>
-            ),
-        [circling, closesIn, onClosesIn, trackUp, choose, upDeg],
+    return circling ? (
+        <MapButton
+            icon={closesIn ? 'map-outline' : 'weather-tornado'}
+            label={closesIn ? 'Show the wider map' : 'Show the thermal'}
+            onPress={() => onClosesIn(!closesIn)}
+        />
+    ) : (
+        <MapButton
+            label={
+                trackUp
+                    ? 'Track up. Switch to north up'
+                    : 'North up. Switch to track up'
+            }
+            onPress={() => choose({ ...choice, trackUp: !trackUp })}>
+            <Arrow kind="north" deg={-upDeg} size={26} tone="ink" />
+            <Copy
+                variant="label"
+                tone="ink"
+                allowFontScaling={false}
+                style={LABEL}>
+                {trackUp ? 'Track' : 'North'}
+            </Copy>
+        </MapButton>
     )
 }
 

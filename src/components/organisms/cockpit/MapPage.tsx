@@ -11,10 +11,11 @@ import VarioGauge from './VarioGauge'
 import { View } from 'react-native'
 import WaypointField from '@vario/components/organisms/routes/WaypointField'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useCircling } from '@vario/hooks/reads/flight'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import React, { useCallback, useMemo, useState } from 'react'
 import { corner, space, themedStyles, touch } from '@vario/theme'
-import { useChooseCockpit, useCockpitChoices } from '@vario/hooks/reads/cockpit'
+import { useFieldChoice, useMapChoice } from '@vario/hooks/reads/cockpit'
 
 /** From a few fields around the pilot to the whole of a long flight. */
 const SPAN_M = { least: 1000, most: 256_000 }
@@ -35,6 +36,7 @@ const useStyles = themedStyles(palette => ({
     altitude: { flex: 1.25 },
     average: { flex: 0.85 },
     wind: { flex: 1.4 },
+    widest: { flex: 1.7 },
     wider: { flex: 1.15 },
     tappable: { minHeight: touch.flight },
     clear: { flex: 1, pointerEvents: 'box-none' },
@@ -57,18 +59,20 @@ const MapPage: React.FC<Size> = ({ width, height }) => {
         [navigation],
     )
     const { top, right, bottom, left } = useSafeAreaInsets()
-    const { fields, spanM } = useCockpitChoices()
-    const choose = useChooseCockpit()
+    const [fields] = useFieldChoice()
+    const [{ spanM, trackUp }, choose] = useMapChoice()
+    const circling = useCircling()
     const [closesIn, setClosesIn] = useState(true)
     const zoom = useCallback(
         (factor: number) =>
             choose({
+                trackUp,
                 spanM: Math.max(
                     SPAN_M.least,
                     Math.min(SPAN_M.most, spanM / factor),
                 ),
             }),
-        [choose, spanM],
+        [choose, spanM, trackUp],
     )
 
     const sideways = width > height
@@ -130,7 +134,9 @@ const MapPage: React.FC<Size> = ({ width, height }) => {
                     <View style={[styles.fill, athwart]}>
                         <View style={[styles.wider, styles.across]}>
                             <Field id="wind" style={styles.wind} />
-                            <Field id="glideRatio" />
+                            <Field
+                                id={circling ? 'thermalGain' : 'glideRatio'}
+                            />
                         </View>
                         <View style={[styles.fill, styles.across]}>
                             <Field id={fields.map[0]} />
@@ -144,9 +150,17 @@ const MapPage: React.FC<Size> = ({ width, height }) => {
                                 styles.across,
                                 styles.tappable,
                             ]}>
-                            <WaypointField />
+                            <WaypointField onMap />
                         </View>
-                        <Field id={fields.map[2]} style={styles.tappable} />
+                        <View
+                            style={[
+                                styles.widest,
+                                styles.across,
+                                styles.tappable,
+                            ]}>
+                            <Field id={fields.map[2]} />
+                            <Field id={fields.map[3]} />
+                        </View>
                     </View>
                 </SwipeArea>
             </View>

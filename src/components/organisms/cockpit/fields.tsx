@@ -1,11 +1,13 @@
 import type React from 'react'
 import { flightLevel } from '@vario/engine/altimeter/altimeter'
+import { heightAbove } from '@vario/engine/flight/height-above'
 import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useHeightAboveGround } from '@vario/hooks/reads/terrain'
-import { useLogging } from '@vario/hooks/logging-actions/use-logging'
 import { useMapUp } from '@vario/hooks/map-view/use-map-up'
 import { useShownAltitude } from '@vario/hooks/reads/altimeter'
+import { useTakeoff } from '@vario/hooks/reads/cockpit'
+import { useTurn } from '@vario/hooks/map-view/use-turn'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import type { CellProps, Readout } from '@vario/components/atoms/Instrument'
 import { DASH, bearingText } from '@vario/utils/units'
@@ -15,6 +17,7 @@ import {
     useClosingReadout,
     useFaiReadout,
 } from '@vario/components/organisms/scoring/guide-readouts'
+import { useCourse, useTarget } from '@vario/hooks/reads/waypoints'
 
 export type FieldEntry = {
     /** For the pilot who chooses it. */
@@ -63,6 +66,23 @@ export const FIELDS: Record<string, FieldEntry> = {
                 value: altitude.number(isCoarse ? null : ground?.heightM),
                 note: isCoarse ? 'no tile' : undefined,
                 noteTone: 'caution',
+                digits: 4,
+            }
+        },
+    },
+    aboveTakeoff: {
+        name: 'Height above take-off',
+        about: 'By the barometer, or without one by GNSS',
+        useReadout: () => {
+            const { altitude } = useUnits()
+            const takeoff = useTakeoff()
+            return {
+                testID: 'above-takeoff',
+                label: 'Over TO',
+                unit: altitude.unit,
+                value: useFlightState(state =>
+                    altitude.number(takeoff && heightAbove(takeoff, state)),
+                ),
                 digits: 4,
             }
         },
@@ -185,6 +205,39 @@ export const FIELDS: Record<string, FieldEntry> = {
         about: 'To the nearest turn that makes the triangle FAI',
         useReadout: useFaiReadout,
     },
+    toTarget: {
+        name: 'Distance to the target',
+        about: 'In a straight line',
+        useReadout: () => {
+            const { distance } = useUnits()
+            return {
+                testID: 'to-target',
+                label: 'To go',
+                unit: distance.unit,
+                value: distance.number(useCourse(useTarget())?.distanceKm),
+                digits: 3.5,
+            }
+        },
+    },
+    toTakeoff: {
+        name: 'Way to the take-off',
+        about: 'The distance, and which way to turn',
+        useReadout: () => {
+            const { distance } = useUnits()
+            const takeoff = useTakeoff()
+            const course = useCourse(
+                takeoff && { ...takeoff, elevM: takeoff.gnssMslM },
+            )
+            return {
+                testID: 'to-takeoff',
+                label: 'To TO',
+                unit: distance.unit,
+                value: distance.number(course?.distanceKm),
+                turnDeg: useTurn(course?.bearingDeg),
+                digits: 2.5,
+            }
+        },
+    },
     clock: {
         name: 'Clock',
         about: 'The time of day, from GNSS, in the phone’s time zone',
@@ -203,15 +256,17 @@ export const FIELDS: Record<string, FieldEntry> = {
         name: 'Flight time',
         about: 'Hours and minutes since take-off',
         useReadout: () => {
-            const { state, minutes } = useLogging()
+            const takeoff = useTakeoff()
+            const minutes = useFlightState(({ t }) =>
+                takeoff && t !== null
+                    ? Math.max(0, Math.floor((t - takeoff.t) / 60_000))
+                    : null,
+            )
             return {
                 testID: 'flight-time',
                 label: 'Time',
                 unit: 'h',
-                value:
-                    state === 'logging' && minutes !== null
-                        ? hoursText(minutes)
-                        : DASH,
+                value: minutes === null ? DASH : hoursText(minutes),
                 digits: 3.5,
             }
         },

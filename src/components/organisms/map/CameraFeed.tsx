@@ -1,9 +1,9 @@
-import type { FollowingCamera } from '@vario/types/map'
 import { showing } from '@vario/engine/map/camera'
 import { useBanners } from '@vario/hooks/reads/notices'
-import { useLastPosition } from '@vario/hooks/map-layers/use-pilot-layer'
+import { useDrawnPilot } from '@vario/hooks/map-view/use-drawn-pilot'
 import { useMapUp } from '@vario/hooks/map-view/use-map-up'
 import { useThermalCamera } from '@vario/hooks/map-layers/use-thermal-camera'
+import type { FollowingCamera, MapWindow } from '@vario/types/map'
 import type { Insets, Size } from '@vario/types/scene'
 import React, { useEffect } from 'react'
 
@@ -18,6 +18,7 @@ interface CameraFeedProps {
     closeUpZoom: number | null
     size: Size
     covered: Insets
+    window: MapWindow | null
     onView: (view: FlightView | null) => void
 }
 
@@ -30,9 +31,10 @@ const CameraFeed: React.FC<CameraFeedProps> = ({
     closeUpZoom,
     size,
     covered,
+    window,
     onView,
 }) => {
-    const centre = useLastPosition()
+    const centre = useDrawnPilot(window).at
     const closeUp = useThermalCamera(closeUpZoom !== null)
     const upDeg = useMapUp()
     const [banners] = useBanners()

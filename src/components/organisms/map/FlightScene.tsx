@@ -71,7 +71,7 @@ const FlightScene: React.FC<FlightSceneProps> = props => {
         () => (
             <>
                 <CameraFeed
-                    {...{ spanM, closeUpZoom, size, covered, onView }}
+                    {...{ spanM, closeUpZoom, size, covered, window, onView }}
                 />
                 {FLIGHT_LAYERS.filter(
                     layer => !(isCloseUp && layer.cruiseOnly),

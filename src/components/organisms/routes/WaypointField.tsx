@@ -11,15 +11,24 @@ import {
     useWaypointDialog,
 } from '@vario/hooks/reads/waypoints'
 
+interface WaypointFieldProps {
+    /** The map page's is narrower, and has the map at hand. */
+    onMap?: boolean
+}
+
 /** Which way to turn, and the glide needed to reach the target, which the terrain view may also have set. */
-const WaypointField: React.FC = () => {
+const WaypointField: React.FC<WaypointFieldProps> = ({ onMap }) => {
     const { enabled } = useRoutes()
     const target = useTarget()
     const course = useCourse(target)
     const turnDeg = useTurn(course?.bearingDeg)
     const units = useUnits()
     const [choosing, setChoosing] = useWaypointDialog()
-    const hint = enabled ? 'Tap to choose' : 'Waypoints are off'
+    const hint = enabled
+        ? 'Tap to choose'
+        : onMap
+          ? 'Tap the map'
+          : 'Waypoints are off'
     return (
         <>
             <Instrument
@@ -27,7 +36,7 @@ const WaypointField: React.FC = () => {
                 label={target?.name ?? 'Waypoint'}
                 value={glideText(course)}
                 turnDeg={turnDeg}
-                unit={target ? 'glide needed' : undefined}
+                unit={target ? (onMap ? 'needs' : 'glide needed') : undefined}
                 tone={course?.outOfReach ? 'danger' : 'ink'}
                 note={target ? courseText(course, units) : hint}
                 onPress={enabled ? () => setChoosing(true) : undefined}

@@ -4,10 +4,13 @@ import { boundsOf } from '@vario/engine/geo/bounds'
 import { corner } from '@vario/theme'
 import { usePilotLayer } from '@vario/hooks/map-layers/use-pilot-layer'
 import { useScoringLayer } from '@vario/hooks/map-layers/use-scoring-layer'
-import { useTrackLayer } from '@vario/hooks/map-layers/use-track-layer'
 import React, { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { faiSectors, sectorLeg } from '@vario/engine/scoring/fai-sectors'
+import {
+    useTailLayer,
+    useTrackLayer,
+} from '@vario/hooks/map-layers/use-track-layer'
 
 interface ProspectMapProps {
     prospect: Prospect
@@ -21,6 +24,7 @@ const styles = StyleSheet.create({
 const ProspectMap: React.FC<ProspectMapProps> = ({ prospect }) => {
     const shapes = [
         ...useTrackLayer(),
+        ...useTailLayer(null),
         ...useScoringLayer(null),
         ...usePilotLayer(),
     ]

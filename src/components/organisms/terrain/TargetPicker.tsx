@@ -6,7 +6,7 @@ import { bearingText } from '@vario/utils/units'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useGlideTarget } from '@vario/hooks/terrain-actions/use-glide-target'
 import { useLandingSites } from '@vario/hooks/reads/terrain'
-import { useLastPosition } from '@vario/hooks/map-layers/use-pilot-layer'
+import { useLastPosition } from '@vario/hooks/reads/cockpit'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { bearingDeg, distanceM } from '@vario/engine/geo/sphere'
 

@@ -18,6 +18,8 @@ export class Trail implements Unit {
         }>({ chunks: [], tail: [] }),
         /** It outlasts a loss of GNSS, so that the map stays in place. */
         lastPosition: observable<LatLon | null>(null),
+        /** Null on the ground. */
+        takeoff: observable<TrackPoint | null>(null),
     }
     private track = new FlownTrack()
     /** The points still to be added while a resumed flight's past is being worked through. */
@@ -31,6 +33,7 @@ export class Trail implements Unit {
 
     flightBegan(points: readonly TrackPoint[]): void {
         this.clear()
+        this.readings.takeoff.set(points[0] ?? null)
         const backlog = (this.backlog = points.slice())
         void this.base.guard.attempt(this, () =>
             runJob(this.addBacklog(backlog)),
@@ -47,7 +50,12 @@ export class Trail implements Unit {
         this.publish()
     }
 
+    flightEnded(): void {
+        this.readings.takeoff.set(null)
+    }
+
     reset(): void {
+        this.readings.takeoff.set(null)
         this.clear()
         this.readings.lastPosition.set(null)
     }
