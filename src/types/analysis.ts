@@ -7,6 +7,8 @@ export interface FlightProfile {
     t: Float64Array
     lat: Float64Array
     lon: Float64Array
+    /** 0 where the position is only an estimate, so that no speed follows from it. */
+    valid?: Uint8Array
     /** Above sea level. NaN throughout for a log with no heights. */
     altM: Float64Array
     /** NaN where it is not known, as beside a gap. */

@@ -59,6 +59,24 @@ describe('thermals and glides', () => {
         ).toEqual({ thermals: [], glides: [] })
     })
 
+    it('takes a tow for neither thermal nor glide, and finds the thermal after it', () => {
+        const { thermals, glides } = phasesOf([
+            { seconds: 120, climbMs: 3 },
+            { seconds: 100, climbMs: 2, circling: true },
+            { seconds: 100, climbMs: -1 },
+        ])
+        expect(thermals).toMatchObject([{ gainM: expect.closeTo(200, -1.6) }])
+        expect(glides).toMatchObject([{ from: 220 }])
+    })
+
+    it('takes a straight climb later in the flight for lift', () =>
+        expect(
+            phasesOf([
+                { seconds: 30, climbMs: -1 },
+                { seconds: 120, climbMs: 3 },
+            ]).thermals,
+        ).toMatchObject([{ gainM: 360 }]))
+
     it('gives no ratio where no height was lost', () => {
         expect(phasesOf([{ seconds: 200, climbMs: 0 }]).glides).toMatchObject([
             { ratio: null },

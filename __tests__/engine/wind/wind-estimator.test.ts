@@ -7,6 +7,13 @@ import { flightOf } from '../../support/vario-run'
 import { windDifferences } from '../../support/recorded-winds'
 import { wrap180 } from '@vario/engine/geo/sphere'
 import type { FlightScript, Phase } from '@vario/engine/simulator/script'
+import {
+    STILL,
+    airspeedKmh,
+    driftOf,
+    headingDeg,
+    velocityOf,
+} from '@vario/engine/wind/velocity'
 
 const straight = (durationS: number): Phase => ({ kind: 'straight', durationS })
 const circle = (durationS: number, turnS = 20): Phase => ({
@@ -98,6 +105,79 @@ it('gives none in straight flight or on foot, and is not misled by the launch', 
     const winds = windsOf([...stroll, straight(6), circle(25)], { wind })
     expect(winds[winds.length - 1].dirDeg).toBeCloseTo(250, -1)
 })
+
+/** The estimates from one airspeed and heading a second, in the wind above. */
+const windsThrough = (
+    flown: [number, number][],
+    drift = driftOf({ ...wind, quality: 'partial', t: 0 }),
+) => {
+    const estimator = new WindEstimator()
+    const winds = new Set<Wind>()
+    flown.forEach(([airKmh, deg], second) => {
+        const air = velocityOf(airKmh, deg)
+        const ground = {
+            east: air.east + drift.east,
+            north: air.north + drift.north,
+        }
+        estimator.update(
+            second * 1000,
+            airspeedKmh(ground, STILL),
+            headingDeg(ground, STILL),
+        )
+        if (estimator.wind) winds.add(estimator.wind)
+    })
+    return [...winds]
+}
+const over = (seconds: number, at: (share: number) => [number, number]) =>
+    Array.from({ length: seconds }, (_, second) => at(second / seconds))
+
+it.each([
+    [33, 6],
+    [36, 10],
+    [39, 8],
+])(
+    'gives a partial wind from beats at %d km/h with turns of %d s',
+    (airKmh, turnS) => {
+        const crabDeg = (Math.acos(wind.speedKmh / airKmh) * 180) / Math.PI
+        const winds = windsThrough(
+            [1, -1, 1, -1].flatMap(side => [
+                ...over(40, () => [airKmh, wind.dirDeg + side * crabDeg]),
+                ...over(turnS, share => [
+                    airKmh,
+                    wind.dirDeg + side * crabDeg * (1 - 2 * share),
+                ]),
+            ]),
+        )
+        expect(winds.length).toBeGreaterThan(0)
+        for (const each of winds)
+            expect(each).toMatchObject({
+                quality: 'partial',
+                dirDeg: expect.closeTo(wind.dirDeg, -1),
+                speedKmh: expect.closeTo(wind.speedKmh, -1),
+            })
+    },
+)
+
+it.each([60, 90, 120])(
+    'takes no wind from a tow’s run up to %d km/h and its first turn',
+    topKmh => {
+        for (const turnDeg of [60, 90, 130])
+            expect(
+                windsThrough(
+                    [
+                        ...over(10, () => [0, 0]),
+                        ...over(18, share => [topKmh * share, 0]),
+                        ...over(20, share => [
+                            topKmh * (1 - share / 5),
+                            turnDeg * share,
+                        ]),
+                        ...over(30, () => [0.8 * topKmh, turnDeg]),
+                    ],
+                    STILL,
+                ),
+            ).toEqual([])
+    },
+)
 
 describeWithData('winds that other instruments logged', () => {
     it.each([

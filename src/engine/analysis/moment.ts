@@ -16,6 +16,7 @@ export const motionBetween = (
     from: number,
     to: number,
 ): Motion | null => {
+    if (profile.valid?.[from] === 0 || profile.valid?.[to] === 0) return null
     const spanMs = profile.t[to] - profile.t[from]
     const speedMs = (metresAcross(profile, from, to) * 1000) / spanMs
     if (spanMs > GAP_MS || !(speedMs <= MAX_SPEED_MS)) return null

@@ -1,4 +1,5 @@
 import type { Job } from '@vario/engine/job'
+import { towEnd } from './tow'
 import type {
     FlightProfile,
     Glide,
@@ -29,12 +30,13 @@ const stretch = ({ t }: FlightProfile, from: number, to: number): Stretch => ({
     durationS: (t[to] - t[from]) / 1000,
 })
 
-/** Every sustained climb, from its low point to its top, whether flown in circles or along a ridge. */
+/** Every sustained climb, from its low point to its top, whether flown in circles or along a ridge. A tow is none. */
 export function* findThermals(profile: FlightProfile): Job<Thermal[]> {
     const { t, altM } = profile
     const thermals: Thermal[] = []
-    let low = 0
-    let top = 0
+    const released = towEnd(profile)
+    let low = released
+    let top = released
     const close = (): void => {
         const climb = stretch(profile, low, top)
         const gainM = altM[top] - altM[low]
@@ -47,6 +49,7 @@ export function* findThermals(profile: FlightProfile): Job<Thermal[]> {
             thermals.push({ ...climb, gainM, meanClimbMs, topM: altM[top] })
     }
     yield* eachIndex(t.length, i => {
+        if (i < released) return
         const afterGap = i > 0 && t[i] - t[i - 1] > GAP_MS
         if (!afterGap && altM[i] > altM[top]) top = i
         else if (
@@ -70,8 +73,8 @@ export function* findGlides(
 ): Job<Glide[]> {
     const { t, altM } = profile
     const glides: Glide[] = []
-    let from = 0
-    let legStart = 0
+    let from = towEnd(profile)
+    let legStart = from
     let metres = 0
     let next = 0
     const close = (to: number, nextFrom: number): void => {

@@ -11,7 +11,7 @@ const FIXES_PER_GEOID = 60
 
 /** Gives a track that `cleanTrack` has passed one height and one climb rate for each fix. */
 export function* buildProfile(track: Track, geoid: Geoid): Job<FlightProfile> {
-    const { t, lat, lon, baroAltM, gnssAltM } = track
+    const { t, lat, lon, valid, baroAltM, gnssAltM } = track
     const gnssMslM = new Float64Array(t.length)
     let toSeaLevelM = NaN
     yield* eachIndex(t.length, i => {
@@ -21,5 +21,11 @@ export function* buildProfile(track: Track, geoid: Geoid): Job<FlightProfile> {
                 : gnssHeights(track, i, geoid).mslM - gnssAltM[i]
         gnssMslM[i] = gnssAltM[i] + toSeaLevelM
     })
-    return { t, lat, lon, ...(yield* soundHeights(t, baroAltM, gnssMslM)) }
+    return {
+        t,
+        lat,
+        lon,
+        valid,
+        ...(yield* soundHeights(t, baroAltM, gnssMslM)),
+    }
 }

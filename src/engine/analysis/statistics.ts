@@ -18,9 +18,10 @@ const known = (value: number | undefined): number | null =>
 
 /** Metres a second over the step that leads to each fix. NaN across a gap or a leap. */
 function* stepSpeeds(profile: FlightProfile): Job<Float64Array> {
-    const { t } = profile
+    const { t, valid } = profile
     const speeds = new Float64Array(t.length).fill(NaN)
     yield* eachIndex(t.length - 1, i => {
+        if (valid?.[i] === 0 || valid?.[i + 1] === 0) return
         const stepMs = t[i + 1] - t[i]
         const speed = (metresAcross(profile, i, i + 1) * 1000) / stepMs
         if (stepMs <= GAP_MS && speed <= MAX_SPEED_MS) speeds[i + 1] = speed

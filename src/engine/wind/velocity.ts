@@ -35,5 +35,13 @@ export const unwrappedHeadings = (
     return ground.map(each => (last += wrap180(headingDeg(each, drift) - last)))
 }
 
+export const meanOf = (velocities: readonly Velocity[]): Velocity => ({
+    east:
+        velocities.reduce((sum, { east }) => sum + east, 0) / velocities.length,
+    north:
+        velocities.reduce((sum, { north }) => sum + north, 0) /
+        velocities.length,
+})
+
 export const spanOf = (values: readonly number[]): number =>
     Math.max(...values) - Math.min(...values)
