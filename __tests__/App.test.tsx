@@ -44,7 +44,7 @@ it('starts as the phone app, flies, and opens every tab', async () => {
 
     for (const [tab, text] of [
         ['Flight book', /Mark corrupt|Recording|recording/],
-        ['Tracking', /address of the tracking server/],
+        ['Tracking', /paste their invitations/],
         ['Settings', /early-access beta/],
     ] as const) {
         fireEvent.press(screen.getByLabelText(tab))

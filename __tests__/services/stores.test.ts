@@ -122,6 +122,7 @@ const NEWER_SETTINGS = {
     },
     mapPage: { trackUp: true, spanM: 16_000 },
     scoringRules: 'ffvl',
+    alertsOnly: true,
 }
 const ALL_SETTINGS = { ...SETTINGS, ...NEWER_SETTINGS }
 /** These are written by the imports. */

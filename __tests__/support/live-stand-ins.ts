@@ -11,6 +11,9 @@ export class FakeBackend {
     readonly tracks = new Map<string, LiveFix[]>()
     /** A status to answer with, or no answer at all. */
     failure: number | 'offline' | null = null
+    clockAheadMs = 0
+    /** As a server of 0.1.0 does for one bad fix. */
+    refusesWholeBatches = false
     private delay: Promise<void> | undefined
 
     /** Holds all answers back until the returned function is called. */
@@ -20,13 +23,24 @@ export class FakeBackend {
         return release
     }
 
-    async postBatch(batch: LiveBatch): Promise<void> {
+    async postBatch(batch: LiveBatch): Promise<string[]> {
         this.attempts.push(batch)
         await this.answer()
+        const isGood = (fix: LiveFix) =>
+            fix.t <= Date.now() + this.clockAheadMs + 300_000
+        const complaints = batch.fixes.flatMap((fix, index) =>
+            isGood(fix) ? [] : `fixes[${index}].t: lies in the future`,
+        )
+        if (
+            complaints.length > 0 &&
+            (this.refusesWholeBatches || !batch.fixes.some(isGood))
+        )
+            throw new ServerError(complaints[0], 400)
         this.tracks.set(batch.shareCode, [
             ...this.track(batch.shareCode),
-            ...batch.fixes,
+            ...batch.fixes.filter(isGood),
         ])
+        return complaints
     }
 
     async getLatestFix(shareCode: string): Promise<FixMessage> {

@@ -1,10 +1,14 @@
+import type { AllRoutes } from '@vario/types/navigation'
 import BannerStrip from '@vario/components/organisms/cockpit/BannerStrip'
-import { NavigationContainer } from '@react-navigation/native'
 import RootNavigator from './RootNavigator'
 import { View } from 'react-native'
 import { linking } from './linking'
 import { navigationThemeOf } from '@vario/theme/library-themes'
-import React, { useMemo } from 'react'
+import {
+    NavigationContainer,
+    useNavigationContainerRef,
+} from '@react-navigation/native'
+import React, { useMemo, useState } from 'react'
 import { themedStyles, usePalette } from '@vario/theme'
 
 const useStyles = themedStyles(palette => ({
@@ -16,10 +20,19 @@ const AppFrame: React.FC = () => {
     const styles = useStyles()
     const palette = usePalette()
     const theme = useMemo(() => navigationThemeOf(palette), [palette])
+    const navigation = useNavigationContainerRef<AllRoutes>()
+    const [isLocked, setLocked] = useState(false)
+    const followRoute = (): void =>
+        setLocked(navigation.getCurrentRoute()?.name === 'Backup')
     return (
         <View style={styles.frame}>
-            <BannerStrip>
-                <NavigationContainer theme={theme} linking={linking}>
+            <BannerStrip isLocked={isLocked}>
+                <NavigationContainer
+                    theme={theme}
+                    linking={linking}
+                    ref={navigation}
+                    onReady={followRoute}
+                    onStateChange={followRoute}>
                     <RootNavigator />
                 </NavigationContainer>
             </BannerStrip>

@@ -48,7 +48,10 @@ export const linking: LinkingOptions<RootRoutes> = {
             Fields: 'setup/fields',
             Altimeter: 'setup/altimeter',
             Sites: 'setup/sites',
-            SiteForm: 'setup/site',
+            SiteForm: {
+                path: 'setup/site',
+                parse: { lat: Number, lon: Number, elevM: Number },
+            },
             DataImport: 'setup/import',
             TerrainData: 'setup/terrain',
         },

@@ -14,6 +14,8 @@ export interface SensorSource {
     revive(): void
     /** While this is set, closing the app's window does not end it. */
     setLogging(logging: boolean): void
+    /** What the system shows while the app has no window: Android's notification. */
+    showStatus(title: string, detail: string): void
     stop(): Promise<void>
 }
 

@@ -19,10 +19,14 @@ export interface LiveBatch extends LiveKeys {
     fixes: readonly LiveFix[]
 }
 
+/** Only `live` means that viewers see where the pilot is now. */
+export type LiveState =
+    'off' | 'starting' | 'noFix' | 'offline' | 'failing' | 'live'
+
 export interface LiveSession {
     /** Null until the keys have been read from the phone's encrypted storage. */
     shareCode: string | null
-    active: boolean
+    state: LiveState
     /** True while a replay is tracked, under a throwaway code. */
     isReplay: boolean
     /** ISO. */
@@ -43,6 +47,10 @@ export type ReadOutcome = 'found' | 'unknown' | 'refused' | 'unreachable'
 
 export interface FollowedPilot {
     shareCode: string
+    /** The viewer's own name for the pilot. */
+    nickname?: string
+    /** That of the pilot's invitation. Without it, the viewer's own. */
+    serverUrl?: string
     fix: SeenFix | null
     /** Null until the first answer. */
     outcome: ReadOutcome | null

@@ -1,4 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { Site } from './geo'
+
+export type SiteDraft = Partial<Pick<Site, 'kind' | 'lat' | 'lon' | 'elevM'>>
 
 export type BookRoutes = {
     FlightBook: undefined
@@ -40,7 +43,8 @@ export type RootRoutes = {
     Together: { flightIds: string }
     Altimeter: undefined
     Sites: undefined
-    SiteForm: { siteId?: string } | undefined
+    /** A site to edit, or what is known of a new one. */
+    SiteForm: ({ siteId?: string } & SiteDraft) | undefined
     DataImport: undefined
     TerrainData: undefined
 }

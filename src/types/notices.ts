@@ -38,3 +38,12 @@ export type Cue =
     | 'batteryLow'
     | 'logFailed'
     | 'triangleClosed'
+    | 'ready'
+    | 'loggingStarted'
+    | 'flightSaved'
+
+/** A few words on one thing that a backup depends on. */
+export interface LifeSign {
+    text: string
+    isGood: boolean
+}

@@ -22,8 +22,9 @@ export interface Visibility {
 /** The app's own server, at an address that the pilot or the publisher sets. */
 export interface Network {
     builtInServerUrl(): string | null
-    watchBackOnline(listener: () => void): void
-    postBatch(serverUrl: string, batch: LiveBatch): Promise<void>
+    watchOnline(listener: (isOnline: boolean) => void): void
+    /** Gives the server's complaint about each fix that it dropped. */
+    postBatch(serverUrl: string, batch: LiveBatch): Promise<string[]>
     getNearbyStations(serverUrl: string, near: LatLon): Promise<NearbyStation[]>
     getStationQnh(serverUrl: string, icao: string): Promise<StationQnh>
 }

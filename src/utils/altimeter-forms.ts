@@ -57,14 +57,11 @@ const elevationText = (altitude: Quantity, elevM: number): string =>
 
 export const siteFields = (
     altitude: Quantity,
-    site: Site | undefined,
-): SiteFields =>
-    site
-        ? {
-              name: site.name,
-              kind: site.kind,
-              lat: degreesText(site.lat),
-              lon: degreesText(site.lon),
-              elevM: elevationText(altitude, site.elevM),
-          }
-        : { name: '', kind: 'start', lat: '', lon: '', elevM: '' }
+    { name = '', kind = 'start', lat, lon, elevM }: Partial<Site> = {},
+): SiteFields => ({
+    name,
+    kind,
+    lat: lat === undefined ? '' : degreesText(lat),
+    lon: lon === undefined ? '' : degreesText(lon),
+    elevM: elevM === undefined ? '' : elevationText(altitude, elevM),
+})

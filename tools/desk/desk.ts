@@ -31,6 +31,7 @@ const deskDevices = (onStart: (sink: SampleSink) => void): Devices => ({
         },
         revive: nothing,
         setLogging: nothing,
+        showStatus: nothing,
         stop: done,
     },
     phone: {
@@ -49,7 +50,7 @@ const deskDevices = (onStart: (sink: SampleSink) => void): Devices => ({
     visibility: { isUnseen: () => false, watch: nothing, nextOpening: done },
     network: {
         builtInServerUrl: () => null,
-        watchBackOnline: nothing,
+        watchOnline: nothing,
         postBatch: offline,
         getNearbyStations: offline,
         getStationQnh: offline,

@@ -63,6 +63,8 @@ export class MemoryDisk implements LogStore {
         this.stored.set(path, file)
     }
 
+    async sync(_path: string): Promise<void> {}
+
     async list(folder: string): Promise<{ name: string; size: number }[]> {
         return [...this.stored]
             .filter(([path]) => path.slice(0, path.lastIndexOf('/')) === folder)

@@ -2,12 +2,8 @@ import fc from 'fast-check'
 import { gunzipSync } from 'node:zlib'
 import { keysFactory } from '../../../fixtures/live'
 import { liveSettingsForm } from '@vario/formats/live/settings'
-import {
-    CODE_ALPHABET,
-    invitation,
-    makeKeys,
-    typedCodesSchema,
-} from '@vario/formats/live/keys'
+import { CODE_ALPHABET, makeKeys } from '@vario/formats/live/keys'
+import { invitation, typedCodesSchema } from '@vario/formats/live/invitation'
 import { packBatch, readBatch } from '@vario/formats/live/batch'
 
 it('gives back any batch to within half a step, with no drift', () => {
@@ -59,14 +55,43 @@ describe('typed codes', () => {
         [' abcd2345 ', ['ABCD2345']],
         ['abcd-2345, WXYZ 6789;ABCD2345', ['ABCD2345', 'WXYZ6789']],
         ['ABCD2345\nwxyz6789.', ['ABCD2345', 'WXYZ6789']],
-        [invitation('ABCD2345', 'https://track.test'), ['ABCD2345']],
+        [invitation('ABCD2345', null), ['ABCD2345']],
+        [`wxyz6789 ${invitation('ABCD2345', null)}`, ['WXYZ6789', 'ABCD2345']],
     ])('reads %j', (text, codes) =>
-        expect(typedCodesSchema.parse(text)).toEqual(codes),
+        expect(typedCodesSchema.parse(text)).toEqual(
+            codes.map(shareCode => ({ shareCode })),
+        ),
+    )
+
+    it.each([
+        ['as sent', '\n', '\n'],
+        ['with spaces for line breaks', ' ', ' '],
+        ['with no line breaks', '', ''],
+        ['within a chat', '\n', '\n[12:03] Thursday: see you there! '],
+    ])(
+        'reads every invitation with its server, %s',
+        (_, lineBreak, between) => {
+            const invited = [
+                { shareCode: 'ABCD2345', serverUrl: 'https://one.test/Track' },
+                { shareCode: 'WXYZ6789', serverUrl: 'http://192.168.1.4:8080' },
+            ]
+            const text = invited
+                .map(each =>
+                    invitation(each.shareCode, each.serverUrl).replace(
+                        '\n',
+                        lineBreak,
+                    ),
+                )
+                .join(between)
+            expect(typedCodesSchema.parse(text)).toEqual(invited)
+        },
     )
 
     it.each([
         ['', 'Enter a share code'],
         ['ABCD2345 ABC', 'ABC has 3'],
+        [invitation('ABCD2345', 'http://open.test'), 'Use https://'],
+        [invitation('ABCD23456', null), 'has 9'],
         ['ABCD234o', 'never contains "O"'],
     ])('names the fault in %j', (text, fault) =>
         expect(

@@ -4,6 +4,7 @@ import { pickFiles } from '@vario/services/device/file-picker'
 import { shareFile } from '@vario/services/device/file-share'
 import { keepLocalCopy, pick } from '@react-native-documents/picker'
 
+jest.mock('@vario/specs/NativeFlightSensors', () => ({}))
 const { disk } = require('@dr.pogodin/react-native-fs')
 const LARGE = Uint8Array.from({ length: 150_001 }, (_, at) => (at * 31) % 251)
 const same = (a: Uint8Array | null, b: Uint8Array) =>

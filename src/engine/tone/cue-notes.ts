@@ -29,6 +29,26 @@ export const CUE_NOTES: Record<Cue, readonly Note[]> = {
     ],
     // Short, short, long, on a low buzz.
     logFailed: times(2, [390, 100, 70], [390, 100, 70], [390, 420, 200]),
+    // Good news is a short tune that ends on its key note, and never repeats as an alert does. A fourth upwards.
+    ready: [
+        [784, 120, 30],
+        [1047, 300, 0],
+    ],
+    // A fanfare: two quick notes, and a leap.
+    loggingStarted: [
+        [784, 80, 40],
+        [784, 80, 40],
+        [1319, 160, 30],
+        [1047, 380, 0],
+    ],
+    // Up, down, and home.
+    flightSaved: [
+        [1047, 150, 20],
+        [1319, 150, 20],
+        [1175, 150, 20],
+        [784, 150, 20],
+        [1047, 500, 0],
+    ],
     // A major chord upwards.
     triangleClosed: [
         [784, 110, 10],

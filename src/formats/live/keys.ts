@@ -3,7 +3,7 @@ import { z } from 'zod'
 
 /** Without 0, O, 1, I and L, which are misread on a screen. */
 export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ'
-const CODE_LENGTH = 8
+export const CODE_LENGTH = 8
 /** 158 bits. */
 const SECRET_LENGTH = 32
 
@@ -33,46 +33,7 @@ const randomText = (length: number, randomBytes: RandomBytes): string => {
     return text
 }
 
-/** What the pilot sends to those who are to follow. */
-export const invitation = (
-    shareCode: string,
-    serverUrl: string | null,
-): string =>
-    `Follow my flight in Vario Flight, under Tracking. Code: ${shareCode}` +
-    (serverUrl ? `\nServer: ${serverUrl}` : '')
-
 export const makeKeys = (randomBytes: RandomBytes): LiveKeys => ({
     shareCode: randomText(CODE_LENGTH, randomBytes),
     writeSecret: randomText(SECRET_LENGTH, randomBytes),
 })
-
-const faultOf = (code: string): string | null => {
-    if (code.length !== CODE_LENGTH)
-        return `A share code has ${CODE_LENGTH} characters; ${code} has ${code.length}`
-    const stranger = [...code].find(each => !CODE_ALPHABET.includes(each))
-    return stranger
-        ? `Check ${code}: a share code never contains "${stranger}"`
-        : null
-}
-
-/** One or more codes as people type or paste them: in any case, and perhaps in two groups of four. */
-export const typedCodesSchema = z
-    .string()
-    .transform(text => [
-        ...new Set(
-            text
-                .toUpperCase()
-                // The whole invitation may have been pasted.
-                .replace(/^.*CODE: (\w+)[^]*$/, '$1')
-                .replace(/\b(\w{4})[\s-]+(\w{4})\b/g, '$1$2')
-                .split(/[\s,;.]+/)
-                .filter(Boolean),
-        ),
-    ])
-    .superRefine((codes, context) => {
-        const fault =
-            codes.length === 0
-                ? 'Enter a share code'
-                : codes.map(faultOf).find(Boolean)
-        if (fault) context.addIssue(fault)
-    })

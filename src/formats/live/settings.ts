@@ -10,7 +10,7 @@ const NEARBY_HOST =
 const NOT_AN_ADDRESS = 'Enter an address such as https://track.example.org'
 
 /** A server's address as typed. Empty gives null: the built-in one. */
-const typedAddress = z
+export const serverAddressSchema = z
     .string()
     .trim()
     .transform((text, context) => {
@@ -29,6 +29,6 @@ const typedAddress = z
 
 export const liveSettingsForm = z.object({
     intervalS: typedNumber('Interval', INTERVAL_S.min, INTERVAL_S.max),
-    serverUrl: typedAddress,
+    serverUrl: serverAddressSchema,
 })
 export type LiveSettings = z.output<typeof liveSettingsForm>

@@ -1,4 +1,4 @@
-import { invitation } from '@vario/formats/live/keys'
+import { invitation } from '@vario/formats/live/invitation'
 import { runtime } from '@vario/services/data/instance'
 import { serverUrl } from '@vario/services/data/settings/server-address'
 import { useMutation } from '@tanstack/react-query'

@@ -11,11 +11,11 @@ export const useSwitchLiveTracking = (): UseMutationResult<
     return useMutation({
         mutationFn: runtime.live.setOn,
         onSuccess: () => {
-            const { active, isReplay, shareCode } =
+            const { state, isReplay, shareCode } =
                 runtime.live.readings.session.get()
             const whose = isReplay ? 'Replay code' : 'Your code'
             confirm(
-                active
+                state !== 'off'
                     ? `Live track on. ${whose}: ${shareCode}`
                     : 'Live track off',
             )

@@ -1,14 +1,12 @@
 import type { LiveSettings } from '@vario/formats/live/settings'
 import type { UseMutationResult } from '@tanstack/react-query'
-import { Viewer } from '@vario/services/data/live/viewer'
 import { builtInServerUrl } from '@vario/services/device/connectivity'
-import { noteFix } from '@vario/services/data/live/followed'
-import { reportError } from '@vario/services/core/faults'
 import { runtime } from '@vario/services/data/instance'
 import { serverUrl } from '@vario/services/data/settings/server-address'
 import { useReading } from '@vario/hooks/use-reading'
 import { useSaveSetting } from '@vario/hooks/use-save-setting'
 import { useWatched } from '@vario/hooks/use-watched'
+import { watchFollowed } from '@vario/services/data/live/viewers'
 import type { FollowedPilot, LiveSession, ReadOutcome } from '@vario/types/live'
 import { useEffect, useState, useSyncExternalStore } from 'react'
 
@@ -34,31 +32,13 @@ export const useLiveSettings = (): {
 /** The followed pilots with their last known fixes. The socket is open only while `watching`. */
 export const useFollowedPilots = (watching: boolean): FollowedPilot[] => {
     const pilots = useWatched(runtime.settings.followedPilots)
-    const serverUrl = useServerUrl()
     const [outcomes, setOutcomes] = useState<Record<string, ReadOutcome>>({})
-    const wanted = watching && pilots.length > 0
-
     useEffect(() => {
-        if (!wanted || !serverUrl) return
-        const viewer = new Viewer(serverUrl, {
-            onFix: message =>
-                void noteFix(runtime.settings, message).catch(reportError),
-            onOutcome: (code, outcome) =>
-                setOutcomes(all => ({ ...all, [code]: outcome })),
-        })
-        const follow = () =>
-            viewer.follow(
-                runtime.settings.followedPilots
-                    .get()
-                    .map(pilot => pilot.shareCode),
-            )
-        follow()
-        const unwatch = runtime.settings.followedPilots.watch(follow)
-        return () => {
-            unwatch()
-            viewer.close()
-        }
-    }, [wanted, serverUrl])
+        if (!watching) return
+        return watchFollowed(runtime, (code, outcome) =>
+            setOutcomes(all => ({ ...all, [code]: outcome })),
+        )
+    }, [watching])
 
     return pilots.map(pilot => ({
         ...pilot,

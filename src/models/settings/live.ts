@@ -30,6 +30,7 @@ export const liveQueue = setting({
             shareCode: shareCodeSchema,
             pending: z.array(liveFixSchema).readonly(),
             lastSentAt: z.iso.datetime().nullable(),
+            flown: z.object({ km: z.number(), t: z.number() }).optional(),
         })
         .nullable(),
     initial: null,
@@ -41,6 +42,8 @@ export const followedPilots = setting({
     schema: z.array(
         z.object({
             shareCode: shareCodeSchema,
+            nickname: z.string().optional(),
+            serverUrl: z.string().optional(),
             fix: liveFixSchema.extend({ localT: z.number() }).nullable(),
         }),
     ),

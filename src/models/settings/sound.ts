@@ -61,3 +61,10 @@ export const silentUntilTakeoff = setting({
     schema: z.boolean(),
     initial: false,
 })
+
+export const alertsOnly = setting({
+    title: 'alerts-only setting',
+    owner: 'pilot',
+    schema: z.boolean(),
+    initial: false,
+})

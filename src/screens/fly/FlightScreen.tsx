@@ -1,8 +1,6 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import Cockpit from '@vario/components/organisms/cockpit/Cockpit'
-import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
-import SnackbarHost from '@vario/components/atoms/SnackbarHost'
+import SwitchedOff from '@vario/components/organisms/backup/SwitchedOff'
 import { space } from '@vario/theme'
 import { useOnScreen } from '@vario/hooks/use-on-screen'
 import { usePower } from '@vario/hooks/cockpit-actions/use-power'
@@ -37,15 +35,7 @@ const FlightScreen: React.FC = () => {
             ]}>
             <View style={styles.room} onLayout={onLayout}>
                 {off ? (
-                    <Placard
-                        icon="power"
-                        message="The vario is switched off: no tone, no alerts and no logging.">
-                        <ActionButton
-                            label="Switch on"
-                            onPress={() => setOn(true)}
-                        />
-                        <SnackbarHost />
-                    </Placard>
+                    <SwitchedOff onSwitchOn={() => setOn(true)} />
                 ) : (
                     seen && size.width > 0 && <Cockpit {...size} />
                 )}

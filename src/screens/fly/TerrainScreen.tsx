@@ -6,6 +6,7 @@ import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/common/Placard'
 import ProfileView from '@vario/components/organisms/terrain/ProfileView'
 import ReachMap from '@vario/components/organisms/terrain/ReachMap'
+import SparedMap from '@vario/components/organisms/backup/SparedMap'
 import TargetPicker from '@vario/components/organisms/terrain/TargetPicker'
 import { useScreenAwake } from '@vario/hooks/use-screen-awake'
 import { useSituation } from '@vario/hooks/terrain-view/use-situation'
@@ -50,18 +51,20 @@ const TerrainScreen: React.FC = () => {
         <Page scroll={false}>
             <View style={isSideways ? styles.sideways : styles.upright}>
                 <View style={styles.view}>
-                    {view === 'map' ? (
-                        <ReachMap />
-                    ) : !situation ? (
-                        <Placard
-                            icon="crosshairs-question"
-                            message="Waiting for your position and height. To try this view at home, start a replay on the flight screen."
-                        />
-                    ) : view === 'ahead' ? (
-                        <AheadView situation={situation} />
-                    ) : (
-                        <ProfileView situation={situation} />
-                    )}
+                    <SparedMap>
+                        {view === 'map' ? (
+                            <ReachMap />
+                        ) : !situation ? (
+                            <Placard
+                                icon="crosshairs-question"
+                                message="Waiting for your position and height. To try this view at home, start a replay on the flight screen."
+                            />
+                        ) : view === 'ahead' ? (
+                            <AheadView situation={situation} />
+                        ) : (
+                            <ProfileView situation={situation} />
+                        )}
+                    </SparedMap>
                 </View>
                 <View style={isSideways ? styles.beside : styles.below}>
                     <CoarseTerrainNotice />

@@ -28,13 +28,19 @@ const asTyped = ({ intervalS, serverUrl }: LiveSettings) => ({
 })
 
 const statusOf = ({
-    active,
+    state,
     problem,
     pendingCount,
     lastSentAt,
 }: LiveSession): string => {
-    if (!active) return 'Off: no position leaves this device'
-    if (problem) return `${pendingCount} queued: ${problem}`
+    if (state === 'off') return 'Off: no position leaves this device'
+    if (state === 'offline' || state === 'failing') {
+        const why =
+            state === 'offline'
+                ? 'No network'
+                : (problem ?? 'The server dropped the last position')
+        return pendingCount > 0 ? `${pendingCount} queued: ${why}` : why
+    }
     return lastSentAt
         ? `Last sent ${dayjs(lastSentAt).format('D MMM, HH:mm:ss')}`
         : 'Waiting for a position'
@@ -74,7 +80,7 @@ const LiveTrackingScreen: React.FC = () => {
                     icon="access-point"
                     title="Live track"
                     detail={statusOf(session)}
-                    value={session.active}
+                    value={session.state !== 'off'}
                     onChange={on => turn(on)}
                 />
             </TitledCard>

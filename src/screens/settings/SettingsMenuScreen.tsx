@@ -2,11 +2,11 @@ import Choice from '@vario/components/atoms/Choice'
 import FeedbackRow from '@vario/components/organisms/common/FeedbackRow'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
+import QuietToggles from '@vario/components/organisms/sound/QuietToggles'
 import React from 'react'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
-import { useSilentUntilTakeoff } from '@vario/hooks/cockpit-actions/use-backup-mode'
 import {
     useAutoStart,
     usePilot,
@@ -24,7 +24,6 @@ const SettingsMenuScreen: React.FC = () => {
     const { navigate } = useAppNavigation()
     const [theme, setTheme] = useThemeChoice()
     const [autoStart, setAutoStart] = useAutoStart()
-    const [silent, setSilent] = useSilentUntilTakeoff()
     const [pilot] = usePilot()
     const units = useUnits()
 
@@ -55,13 +54,7 @@ const SettingsMenuScreen: React.FC = () => {
                     detail="This phone or an external vario"
                     onPress={() => navigate('SensorSource')}
                 />
-                <ToggleRow
-                    icon="volume-off"
-                    title="Silent until take-off"
-                    detail="In backup mode"
-                    value={silent}
-                    onChange={setSilent}
-                />
+                <QuietToggles />
             </TitledCard>
             <TitledCard title="Flying" flush>
                 <ToggleRow

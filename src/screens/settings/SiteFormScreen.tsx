@@ -38,7 +38,7 @@ const SiteFormScreen: React.FC = () => {
     const remove = useDeleteSite()
     const [deleting, setDeleting] = useState(false)
     const { control, formState, handleSubmit, setValue, watch } = useForm({
-        defaultValues: siteFields(altitude, site),
+        defaultValues: siteFields(altitude, site ?? params),
         resolver: zodResolver(siteSchema(altitude)),
     })
 

@@ -16,7 +16,7 @@ import { varioLinks } from '@vario/services/device/vario-links'
 import { visibility } from '@vario/services/device/visibility'
 import {
     builtInServerUrl,
-    watchBackOnline,
+    watchOnline,
 } from '@vario/services/device/connectivity'
 import { getNearbyStations, getStationQnh } from '@vario/services/network/metar'
 import {
@@ -33,7 +33,7 @@ export const runtime = new Runtime(
         visibility,
         network: {
             builtInServerUrl,
-            watchBackOnline,
+            watchOnline,
             postBatch,
             getNearbyStations,
             getStationQnh,

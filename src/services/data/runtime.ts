@@ -1,6 +1,7 @@
 import { AirspaceAlerts } from './airspace/alerts'
 import { Altimeter } from './altimeter/altimeter'
 import type { Base } from './base'
+import { Battery } from './cockpit/battery'
 import { Book } from './logbook/book'
 import { Cues } from './sound/cues'
 import { DataFiles } from './imports/data-files'
@@ -18,13 +19,16 @@ import { Logging } from './logbook/logging'
 import { Notices } from '@vario/services/core/notices'
 import { ObstacleAlerts } from './obstacles/alerts'
 import { PhoneMemory } from './vario/phone-memory'
+import { Quiet } from './sound/quiet'
 import { Readiness } from './cockpit/readiness'
 import { SensorAlarm } from './cockpit/watchdog'
+import { SignsOfLife } from './cockpit/signs-of-life'
 import { Source } from './cockpit/source'
 import { Speaker } from './sound/speaker'
 import { Thermals } from './vario/thermals'
 import { Trail } from './map/trail'
 import { VarioTone } from './sound/vario-tone'
+import { Whereabouts } from './cockpit/whereabouts'
 import { loadOnce } from '@vario/services/core/promises'
 import { loadSettings } from './settings/load'
 import { openSettings } from '@vario/services/local/settings'
@@ -61,6 +65,10 @@ export class Runtime implements Base {
     readonly live
     readonly externalVario
     readonly readiness
+    readonly battery
+    readonly quiet
+    readonly life
+    readonly whereabouts
     readonly units: readonly Unit[]
 
     constructor(
@@ -75,10 +83,12 @@ export class Runtime implements Base {
         const elevation = (this.elevation = new Elevation(this))
         const library = (this.library = new Library())
         this.book = new Book(this)
+        this.battery = new Battery(this, cues)
+        this.quiet = new Quiet(this)
 
         // Each is called in this order: the tone is the first to hear a sample, and the log the first to get a fix.
         this.units = [
-            (this.tone = new VarioTone(this, speaker)),
+            (this.tone = new VarioTone(this, speaker, this.quiet)),
             (this.logging = new Logging(
                 this,
                 this.book,
@@ -98,6 +108,8 @@ export class Runtime implements Base {
                 elevation,
                 cues,
             )),
+            this.quiet,
+            (this.whereabouts = new Whereabouts(this)),
             new SensorAlarm(this, cues),
             (this.thermals = new Thermals()),
             new PhoneMemory(this),
@@ -108,7 +120,8 @@ export class Runtime implements Base {
             (this.live = new LiveTracking(this, this.scoring)),
             (this.externalVario = new ExternalVario(this, cues)),
             (this.dataFiles = new DataFiles(this, library)),
-            (this.readiness = new Readiness(this, this.source, cues)),
+            (this.readiness = new Readiness(this, this.source, this.battery)),
+            (this.life = new SignsOfLife(this, cues)),
         ]
         this.connect()
     }

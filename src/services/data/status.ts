@@ -1,3 +1,4 @@
+import type { BatteryOutlook } from '@vario/engine/flight/battery-gauge'
 import type { FlightState } from '@vario/types/flight'
 import type { SensorInventory } from '@vario/types/devices'
 import type { Target } from '@vario/types/geo'
@@ -18,6 +19,8 @@ export interface LoggingStatus {
     since: number | null
     /** Start was pressed, and the log opens with the next fix. */
     waitingForFix?: boolean
+    /** Some of a log could not be written yet. */
+    isFailing?: boolean
 }
 
 /** What every unit may know of the flight, so that none has to ask another. */
@@ -32,6 +35,12 @@ export class FlightStatus {
         airborne: false,
         since: null,
     })
+    /** The last log that has ended, once all of it is safe. */
+    readonly savedFlightId = observable<string | null>(null)
+    /** Null where the phone does not tell its level. */
+    readonly battery = observable<BatteryOutlook | null>(null)
+    /** The battery is nearly flat: whatever is not the tone, the log or an alert does as little as it can. */
+    readonly sparing = observable(false)
     readonly switchedOff = observable(false)
     /** Null while the vario is switched off. */
     readonly sensors = observable<SensorInventory | null>(null)

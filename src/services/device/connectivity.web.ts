@@ -1,4 +1,6 @@
-export const watchBackOnline = (listener: () => void): void =>
-    addEventListener('online', listener)
+export const watchOnline = (listener: (isOnline: boolean) => void): void => {
+    addEventListener('online', () => listener(true))
+    addEventListener('offline', () => listener(false))
+}
 
 export const builtInServerUrl = (): string | null => location.origin

@@ -1,4 +1,5 @@
 import * as fs from '@dr.pogodin/react-native-fs'
+import FlightSensors from '@vario/specs/NativeFlightSensors'
 import type { LogStore } from '@vario/types/log-store'
 import { appendBytes, readRange, writePieces, writeWhole } from './disk'
 
@@ -32,6 +33,7 @@ export const files: LogStore = {
             fs.write(full, base64, offset + at, 'base64'),
         )
     },
+    sync: path => FlightSensors.syncFile(fullPath(path)),
     list: async folder => {
         const full = fullPath(folder)
         if (!(await fs.exists(full))) return []

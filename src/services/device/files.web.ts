@@ -76,6 +76,8 @@ export const files: LogStore = {
     write: (path, bytes) => put(path, bytes, 0),
     append: (path, bytes) => put(path, bytes),
     writeAt: (path, offset, bytes) => put(path, bytes, offset),
+    // A browser logs only replays, and decides for itself when they reach the disk.
+    sync: async () => {},
     list: async folder =>
         (await database()).getAll('sizes', keysUnder(folder, '')),
     remove: async path => {

@@ -42,6 +42,7 @@ export const sensorSource: SensorSource = {
     },
     revive: () => FlightSensors.revive(),
     setLogging: logging => FlightSensors.setLogging(logging),
+    showStatus: (title, detail) => FlightSensors.showStatus(title, detail),
     stop: async () => {
         unsubscribe()
         await FlightSensors.stop()

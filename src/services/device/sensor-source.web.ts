@@ -13,5 +13,6 @@ export const sensorSource: SensorSource = {
     },
     revive: () => {},
     setLogging: () => {},
+    showStatus: () => {},
     stop: async () => clearInterval(timer),
 }

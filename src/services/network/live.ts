@@ -10,13 +10,16 @@ import {
 } from '@vario/formats/live/messages'
 import { type Socket, io } from 'socket.io-client'
 
-const receiptSchema = z.object({ stored: z.number() })
+const receiptSchema = z.object({
+    stored: z.number(),
+    dropped: z.array(z.string().max(200)).default([]),
+})
 
 export const postBatch = async (
     baseURL: string,
     batch: LiveBatch,
-): Promise<void> => {
-    await callServer(
+): Promise<string[]> => {
+    const { dropped } = await callServer(
         {
             baseURL,
             url: '/live/fixes',
@@ -27,6 +30,7 @@ export const postBatch = async (
         },
         receiptSchema,
     )
+    return dropped
 }
 
 export const getLatestFix = (

@@ -15,6 +15,8 @@ export const FEATURES = {
     scoring: runtime.scoring.readings,
     trail: runtime.trail.readings,
     live: runtime.live.readings,
+    life: runtime.life.readings,
+    whereabouts: runtime.whereabouts.readings,
     external: runtime.externalVario.readings,
 }
 

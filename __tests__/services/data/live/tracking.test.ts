@@ -1,11 +1,13 @@
 import { FakeBackend } from '../../../support/live-stand-ins'
 import type { FlightState } from '@vario/types/flight'
 import type { Network } from '@vario/types/runtime'
+import { liveText } from '@vario/utils/live-text'
 import { Phone, REPLAY } from '../../../support/phone'
 
 let phone: Phone
 let server: string | null
-let backOnline = () => {}
+let setOnline = (_isOnline: boolean) => {}
+const backOnline = () => setOnline(true)
 
 const settle = () => jest.advanceTimersByTimeAsync(0)
 
@@ -15,7 +17,7 @@ const launch = async () => {
     const app = await phone.launch({
         network: {
             builtInServerUrl: () => server,
-            watchBackOnline: listener => (backOnline = listener),
+            watchOnline: listener => (setOnline = listener),
             postBatch: (_url, batch) => backend.postBatch(batch),
         } as Network,
     })
@@ -122,7 +124,7 @@ it('keeps the latest 200 fixes over a restart, and sends the latest first', asyn
     await settle()
     expect(app.session()).toMatchObject({
         shareCode: before.session().shareCode,
-        active: true,
+        state: 'noFix',
         pendingCount: 0,
     })
     expect(app.sent().map(fix => fix.altM)).toEqual(
@@ -144,23 +146,97 @@ it('keeps one request in flight to a slow server, and loses nothing meanwhile', 
     expect(app.sent().map(fix => fix.altM)).toEqual([1001, 1091, 1061, 1031])
 })
 
-it.each([429, 500, 404])('tries again by itself after a %i', async status => {
+it.each([429, 500, 404, 400])(
+    'tries again by itself after a %i',
+    async status => {
+        const app = await launchTracking()
+        app.backend.failure = status
+        await app.fly(60)
+        app.backend.failure = null
+        await app.fly(30)
+        expect(app.sent()).toHaveLength(3)
+        expect(app.session()).toMatchObject({ state: 'live', problem: null })
+    },
+)
+
+it.each([false, true])(
+    'loses only a bad fix, and says so once (a server of 0.1.0: %s)',
+    async isOld => {
+        const app = await launchTracking()
+        app.backend.refusesWholeBatches = isOld
+        app.backend.failure = 'offline'
+        await app.fly(600)
+        await app.fly(30, { t: Date.now() + 86_400_000 })
+        await app.fly(600)
+        app.backend.failure = null
+        backOnline()
+        await settle()
+        expect(app.sent()).toHaveLength(40)
+        expect(app.session()).toMatchObject({ state: 'live', pendingCount: 0 })
+        expect(app.bannerTexts()).toEqual([
+            expect.stringContaining('dropped a position'),
+        ])
+    },
+)
+
+it('is green only while viewers see where the pilot is', async () => {
     const app = await launchTracking()
-    app.backend.failure = status
-    await app.fly(60)
+    const stateAfter = async (seconds: number, state = {}) => {
+        await app.fly(seconds, state)
+        return liveText(app.session())
+    }
+    expect(await stateAfter(2, { position: null })).toBe('No fix')
+    const release = app.backend.hold()
+    expect(await stateAfter(1)).toBe('Sending')
+    release()
+    expect(await stateAfter(1)).toBe('Live on')
+    setOnline(false)
+    app.backend.failure = 'offline'
+    expect(await stateAfter(1)).toBe('Offline')
+    expect(await stateAfter(30)).toBe('1 queued')
     app.backend.failure = null
-    await app.fly(30)
-    expect(app.sent()).toHaveLength(3)
-    expect(app.session()).toMatchObject({ active: true, problem: null })
+    backOnline()
+    expect(await stateAfter(1)).toBe('Live on')
+    app.backend.clockAheadMs = -600_000
+    expect(await stateAfter(60)).toBe('Not sent')
+    app.backend.clockAheadMs = 0
+    expect(await stateAfter(30)).toBe('Live on')
+
+    const { length } = app.sent()
+    const doubtfulFix = { t: Date.now(), lat: 47, lon: 9 }
+    expect(await stateAfter(60, { position: null, doubtfulFix })).toBe('No fix')
+    expect(app.sent()).toHaveLength(length)
 })
 
-it('drops a batch that the server finds malformed, so that later fixes get through', async () => {
+it('sends the very last position after Switch off, though the phone never tells of a lost network', async () => {
     const app = await launchTracking()
-    app.backend.failure = 400
-    await app.fly(1)
+    await app.fly(10)
+    app.backend.failure = 'offline'
+    await app.fly(5, { position: { lat: 46.5, lon: 8 } })
+    await app.source.switchOff()
+    await jest.advanceTimersByTimeAsync(600_000)
+    expect(app.session().pendingCount).toBe(1)
+
     app.backend.failure = null
+    await jest.advanceTimersByTimeAsync(35_000)
+    expect(app.sent().at(-1)).toMatchObject({ lat: 46.5, altM: 1015 })
+    expect(app.session().pendingCount).toBe(0)
+})
+
+it('keeps the distance flown over Switch off and a restart, and not into the next day', async () => {
+    const before = await launchTracking()
+    before.scoring.readings.score.set({ openKm: 42.5 } as never)
+    await before.fly(1)
+    await before.source.switchOff()
+    await before.source.switchOn()
+    await before.fly(1)
+    expect(before.sent().map(fix => fix.distKm)).toEqual([42.5, 42.5])
+
+    const app = await launch()
+    await app.fly(1)
+    jest.setSystemTime(Date.now() + 14 * 3_600_000)
     await app.fly(30)
-    expect(app.sent().map(fix => fix.altM)).toEqual([1031])
+    expect(app.sent().map(fix => fix.distKm)).toEqual([42.5, null])
 })
 
 it.each([401, 403])(
@@ -174,10 +250,10 @@ it.each([401, 403])(
         expect(app.notices.banners.get()[0].text).toMatch(
             /^Live tracking stopped: /,
         )
-        expect(app.session().active).toBe(false)
+        expect(app.session().state).toBe('off')
 
         const next = await launch()
-        expect(next.session().active).toBe(false)
+        expect(next.session().state).toBe('off')
         await next.live.renewCode()
         await next.live.setOn(true)
         await next.fly(1)
@@ -193,7 +269,7 @@ it('tracks a fast replay of an old flight as happening now, under a throwaway co
     app.replay(true)
     const startT = Date.now()
     await app.fly(1000, { t: Date.UTC(2003, 4, 7) }, 100)
-    expect(app.session()).toMatchObject({ isReplay: true, active: true })
+    expect(app.session()).toMatchObject({ isReplay: true, state: 'live' })
     expect(app.sent().map(fix => (fix.t - startT) / 1000)).toEqual([
         0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10,
     ])
@@ -212,7 +288,7 @@ it('does not start the real code when it is turned on for a replay', async () =>
     expect(app.sent()).toHaveLength(1)
     app.replay(false)
     await app.fly(60)
-    expect(app.session().active).toBe(false)
+    expect(app.session().state).toBe('off')
     expect(app.sent()).toEqual([])
 })
 
@@ -224,7 +300,7 @@ it('never replaces keys that cannot be read for the moment', async () => {
     const app = await launch()
     expect(app.notices.banners.get()).toHaveLength(1)
     await app.live.setOn(true)
-    expect(app.session()).toMatchObject({ shareCode, active: true })
+    expect(app.session()).toMatchObject({ shareCode, state: 'noFix' })
     expect(app.notices.banners.get()).toEqual([])
 })
 
@@ -232,5 +308,5 @@ it('says what is missing on a phone without a server', async () => {
     server = null
     const app = await launch()
     await expect(app.live.setOn(true)).rejects.toThrow('No server is set')
-    expect(app.session().active).toBe(false)
+    expect(app.session().state).toBe('off')
 })

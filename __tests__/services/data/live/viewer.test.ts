@@ -34,7 +34,7 @@ beforeEach(async () => {
     mockBackend = new FakeBackend()
     mockSocket = new FakeSocket()
     outcome = null
-    await followCodes(settings, [CODE])
+    await followCodes(settings, [{ shareCode: CODE }])
     viewer = new Viewer('https://track.test', {
         onFix: message => noteFix(settings, message),
         onOutcome: (_, latest) => (outcome = latest),

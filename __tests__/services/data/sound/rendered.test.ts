@@ -44,7 +44,7 @@ const start = async (volumes = { varioVol: 100, generalVol: 100 }) => {
         fly,
         beeps,
         muted: app.tone.speaker.muted,
-        heldBack: app.tone.heldBack,
+        alertsOnly: app.settings.alertsOnly,
         playCue: (cue: Cue) => app.cues.play(cue),
     }
 }
@@ -209,11 +209,11 @@ describe('volumes and cues', () => {
         expect(cue.peak).toBeCloseTo(0.75 * 0.64, 1)
     })
 
-    test.each(['muted', 'heldBack'])(
+    test.each(['muted', 'alertsOnly'])(
         '%s silences the tone but never an alert',
         async name => {
             const app = await start()
-            app[name].set(true)
+            await app[name].set(true)
             app.fly(1, () => 3)
             app.playCue('airspaceNear')
             app.fly(3, () => 3)

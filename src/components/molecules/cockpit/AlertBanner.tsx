@@ -3,6 +3,7 @@ import BannerPointer from './BannerPointer'
 import Copy from '@vario/components/atoms/Copy'
 import Glyph from '@vario/components/atoms/Glyph'
 import Tappable from '@vario/components/atoms/Tappable'
+import { holdProps } from '@vario/components/atoms/hold-props'
 import React, { useMemo } from 'react'
 import ShownText, { ShownContext } from '@vario/components/atoms/ShownText'
 import { StyleSheet, View } from 'react-native'
@@ -12,6 +13,8 @@ interface AlertBannerProps {
     banner: Banner
     /** Those that have no room of their own, which this one names. */
     behind: readonly Banner[]
+    /** On a locked screen, where a pocket must not silence an alert. */
+    needsHold: boolean
     onAction: (id: string) => void
 }
 
@@ -50,6 +53,7 @@ const nameOf = ({ headline, text }: Banner): string => headline ?? text
 const AlertBanner: React.FC<AlertBannerProps> = ({
     banner,
     behind,
+    needsHold,
     onAction,
 }) => {
     const palette = usePalette()
@@ -94,15 +98,18 @@ const AlertBanner: React.FC<AlertBannerProps> = ({
                     )}
                 </View>
                 <Tappable
-                    aria-label={actionLabel ?? 'Dismiss'}
+                    aria-label={`${needsHold ? 'Hold to ' : ''}${actionLabel ?? 'Dismiss'}`}
                     style={[styles.action, { borderLeftColor: palette.onFill }]}
-                    onPress={() => onAction(id)}>
-                    {actionLabel && actionLabel !== 'Acknowledge' ? (
+                    {...(needsHold
+                        ? holdProps(() => onAction(id))
+                        : { onPress: () => onAction(id) })}>
+                    {needsHold ||
+                    (actionLabel && actionLabel !== 'Acknowledge') ? (
                         <Copy
                             variant="label"
                             tone="onFill"
                             maxFontSizeMultiplier={1.2}>
-                            {actionLabel}
+                            {needsHold ? 'Hold' : actionLabel}
                         </Copy>
                     ) : (
                         <Glyph
@@ -114,7 +121,16 @@ const AlertBanner: React.FC<AlertBannerProps> = ({
                 </Tappable>
             </>
         ),
-        [id, text, actionLabel, hasHeadline, hasAlso, palette, onAction],
+        [
+            id,
+            text,
+            actionLabel,
+            hasHeadline,
+            hasAlso,
+            needsHold,
+            palette,
+            onAction,
+        ],
     )
 
     return (

@@ -15,9 +15,10 @@ const styles = StyleSheet.create({
 })
 
 /** The most urgent banners. `onRoom` is told the height that they take. */
-const BannerStack: React.FC<{ onRoom: (height: number) => void }> = ({
-    onRoom,
-}) => {
+const BannerStack: React.FC<{
+    isLocked: boolean
+    onRoom: (height: number) => void
+}> = ({ isLocked, onRoom }) => {
     const [banners, act] = useBanners()
     const { top, left, right } = useSafeAreaInsets()
     const shown = banners.slice(
@@ -48,6 +49,7 @@ const BannerStack: React.FC<{ onRoom: (height: number) => void }> = ({
                             ? banners.slice(shown.length)
                             : NONE
                     }
+                    needsHold={isLocked}
                     onAction={act}
                 />
             ))}

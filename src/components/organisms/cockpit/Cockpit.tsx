@@ -2,6 +2,7 @@ import CockpitButton from '@vario/components/atoms/CockpitButton'
 import { DIAL_HEIGHT } from '@vario/components/molecules/cockpit/VarioDial'
 import DistanceField from '@vario/components/organisms/scoring/DistanceField'
 import Field from './Field'
+import LandingCard from '@vario/components/organisms/whereabouts/LandingCard'
 import LiveTrackButton from '@vario/components/organisms/live/LiveTrackButton'
 import LogButton from './LogButton'
 import MuteButton from './MuteButton'
@@ -13,6 +14,7 @@ import VarioGauge from './VarioGauge'
 import WaypointField from '@vario/components/organisms/routes/WaypointField'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFieldChoice } from '@vario/hooks/reads/cockpit'
+import { useLanding } from '@vario/hooks/reads/whereabouts'
 import React, { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space, touch } from '@vario/theme'
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
     large: { flex: 1.6 },
     tappable: { minHeight: touch.flight },
     mapRow: { flex: 2.5, minHeight: 2 * touch.flight + space.xs },
+    landing: { flex: 3.5, minHeight: 3 * touch.flight },
     besideMap: { flex: 1.05, minWidth: 168 },
     wind: { flex: 1.45 },
     extras: { flex: 0.8, minHeight: 44 },
@@ -49,6 +52,7 @@ const Cockpit: React.FC<Size> = ({ width, height }) => {
     const openMap = useCallback(() => navigation.navigate('Map'), [navigation])
     const [{ first, hasLargeField }] = useFieldChoice()
     const [firstExtra, ...extras] = first
+    const [landing, dismissLanding] = useLanding()
     const sideways = width > height
     const sharedHeight = height - touch.flight - BUTTONS_HEIGHT - 3 * space.xs
     const dialHeight = Math.min(
@@ -101,30 +105,45 @@ const Cockpit: React.FC<Size> = ({ width, height }) => {
                     <Field id="speed" />
                     {!hasLargeField && <Field id="heading" />}
                 </View>
-                {fieldsHeight >= FIELDS_HEIGHT.withExtras && (
-                    <View style={[styles.row, styles.extras]}>
-                        {extras.map((id, place) => (
-                            <Field key={place} id={id} />
-                        ))}
+                {landing ? (
+                    <View style={styles.landing}>
+                        <LandingCard
+                            landing={landing}
+                            onClose={dismissLanding}
+                        />
                     </View>
+                ) : (
+                    <>
+                        {fieldsHeight >= FIELDS_HEIGHT.withExtras && (
+                            <View style={[styles.row, styles.extras]}>
+                                {extras.map((id, place) => (
+                                    <Field key={place} id={id} />
+                                ))}
+                            </View>
+                        )}
+                        <View style={[styles.row, styles.mapRow]}>
+                            <SmallMap onOpen={openMap} />
+                            <View style={[styles.column, styles.besideMap]}>
+                                <View style={[styles.row, styles.tappable]}>
+                                    <Field id="wind" style={styles.wind} />
+                                    <Field
+                                        id={
+                                            hasLargeField
+                                                ? 'heading'
+                                                : firstExtra
+                                        }
+                                    />
+                                </View>
+                                <View style={[styles.row, styles.tappable]}>
+                                    <WaypointField />
+                                </View>
+                            </View>
+                        </View>
+                        <View style={[styles.row, styles.tappable]}>
+                            <DistanceField />
+                        </View>
+                    </>
                 )}
-                <View style={[styles.row, styles.mapRow]}>
-                    <SmallMap onOpen={openMap} />
-                    <View style={[styles.column, styles.besideMap]}>
-                        <View style={[styles.row, styles.tappable]}>
-                            <Field id="wind" style={styles.wind} />
-                            <Field
-                                id={hasLargeField ? 'heading' : firstExtra}
-                            />
-                        </View>
-                        <View style={[styles.row, styles.tappable]}>
-                            <WaypointField />
-                        </View>
-                    </View>
-                </View>
-                <View style={[styles.row, styles.tappable]}>
-                    <DistanceField />
-                </View>
                 {!sideways && buttons}
             </View>
         </SwipeArea>

@@ -1,6 +1,7 @@
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import ListRow from '@vario/components/atoms/ListRow'
 import Popup from '@vario/components/atoms/Popup'
+import QuietToggles from '@vario/components/organisms/sound/QuietToggles'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import React, { useState } from 'react'
 import { useIsLogging, usePower } from '@vario/hooks/cockpit-actions/use-power'
@@ -49,6 +50,7 @@ const FlightMenu: React.FC = () => {
                     detail="Fly the demo or an IGC file"
                     onPress={closeAnd(() => navigation.navigate('Replay'))}
                 />
+                <QuietToggles />
                 <ListRow
                     icon="power"
                     title="Switch off"

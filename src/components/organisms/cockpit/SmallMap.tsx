@@ -2,6 +2,7 @@ import DemoInvitation from './DemoInvitation'
 import FlightMap from '@vario/components/organisms/map/FlightMap'
 import Glyph from '@vario/components/atoms/Glyph'
 import React from 'react'
+import SparedMap from '@vario/components/organisms/backup/SparedMap'
 import Tappable from '@vario/components/atoms/Tappable'
 import { View } from 'react-native'
 import { corner, space, themedStyles } from '@vario/theme'
@@ -26,15 +27,17 @@ const SmallMap: React.FC<{ onOpen: () => void }> = ({ onOpen }) => {
     const styles = useStyles()
     return (
         <View style={styles.map}>
-            <FlightMap />
-            <Tappable
-                aria-label="Full-screen map"
-                style={styles.opener}
-                onPress={onOpen}>
-                <View style={styles.mark}>
-                    <Glyph name="arrow-expand" size={18} tone="ink" />
-                </View>
-            </Tappable>
+            <SparedMap>
+                <FlightMap />
+                <Tappable
+                    aria-label="Full-screen map"
+                    style={styles.opener}
+                    onPress={onOpen}>
+                    <View style={styles.mark}>
+                        <Glyph name="arrow-expand" size={18} tone="ink" />
+                    </View>
+                </Tappable>
+            </SparedMap>
             <DemoInvitation />
         </View>
     )

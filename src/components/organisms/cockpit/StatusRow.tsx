@@ -1,6 +1,7 @@
 import Copy from '@vario/components/atoms/Copy'
 import FlightMenu from './FlightMenu'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
+import PositionButton from '@vario/components/organisms/whereabouts/PositionButton'
 import PreflightLine from './PreflightLine'
 import ProgressLine from '@vario/components/atoms/ProgressLine'
 import React from 'react'
@@ -9,7 +10,7 @@ import Tag from '@vario/components/atoms/Tag'
 import Tappable from '@vario/components/atoms/Tappable'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useReplay } from '@vario/hooks/cockpit-actions/use-replay'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native'
 import { space, touch } from '@vario/theme'
 
 const styles = StyleSheet.create({
@@ -38,6 +39,7 @@ const styles = StyleSheet.create({
 /** The top of the flight screen: the pre-flight line, or the mark of a replay. */
 const StatusRow: React.FC = () => {
     const { status, end } = useReplay()
+    const { width, height } = useWindowDimensions()
     const navigation = useAppNavigation()
     const openReplay = (): void => navigation.navigate('Replay')
 
@@ -79,6 +81,8 @@ const StatusRow: React.FC = () => {
                     onPress={openReplay}
                 />
             ) : null}
+            {/* Sideways, a replay's own buttons leave no room. */}
+            {status && width > height ? null : <PositionButton />}
             <FlightMenu />
             <SnackbarHost place="top" />
         </View>

@@ -1,8 +1,11 @@
 import type React from 'react'
 import { flightLevel } from '@vario/engine/altimeter/altimeter'
 import { heightAbove } from '@vario/engine/flight/height-above'
+import { isLow } from '@vario/engine/flight/battery-gauge'
 import { steadyTrack } from '@vario/engine/flight/steady-track'
+import { timeLeftText } from '@vario/utils/battery-text'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useBattery } from '@vario/hooks/reads/backup'
 import { useHeightAboveGround } from '@vario/hooks/reads/terrain'
 import { useMapUp } from '@vario/hooks/map-view/use-map-up'
 import { useShownAltitude } from '@vario/hooks/reads/altimeter'
@@ -235,6 +238,25 @@ export const FIELDS: Record<string, FieldEntry> = {
                 value: distance.number(course?.distanceKm),
                 turnDeg: useTurn(course?.bearingDeg),
                 digits: 2.5,
+            }
+        },
+    },
+    battery: {
+        name: 'Battery',
+        about: 'The phone’s charge, and the time that it will last',
+        useReadout: () => {
+            const battery = useBattery()
+            const minutes = battery?.minutesLeft ?? null
+            return {
+                testID: 'battery',
+                label: 'Battery',
+                unit: '%',
+                value: battery ? (100 * battery.level).toFixed(0) : DASH,
+                tone: battery && isLow(battery) ? 'caution' : 'ink',
+                note:
+                    minutes === null
+                        ? undefined
+                        : `${timeLeftText(minutes)} left`,
             }
         },
     },

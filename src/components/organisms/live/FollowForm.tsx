@@ -1,7 +1,7 @@
 import EntryLine from '@vario/components/molecules/common/EntryLine'
 import React from 'react'
 import { space } from '@vario/theme'
-import { typedCodesSchema } from '@vario/formats/live/keys'
+import { typedCodesSchema } from '@vario/formats/live/invitation'
 import { useFollowCodes } from '@vario/hooks/live-actions/use-follow-codes'
 import { Keyboard, StyleSheet, View } from 'react-native'
 

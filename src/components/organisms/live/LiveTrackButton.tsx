@@ -1,31 +1,30 @@
 import CockpitButton from '@vario/components/atoms/CockpitButton'
+import type { LiveState } from '@vario/types/live'
 import React from 'react'
+import type { Tone } from '@vario/theme'
 import { useLiveSession } from '@vario/hooks/reads/live'
 import { useSwitchLiveTracking } from '@vario/hooks/live-actions/use-switch-live-tracking'
+import { liveSpokenText, liveText } from '@vario/utils/live-text'
 
+const LOOKS: Record<LiveState, { icon: string; fill?: Tone }> = {
+    off: { icon: 'access-point-off' },
+    starting: { icon: 'access-point', fill: 'caution' },
+    noFix: { icon: 'crosshairs-question', fill: 'caution' },
+    offline: { icon: 'cloud-off-outline', fill: 'caution' },
+    failing: { icon: 'cloud-off-outline', fill: 'caution' },
+    live: { icon: 'access-point', fill: 'lift' },
+}
+
+/** It is green only while others can see where the pilot is. */
 const LiveTrackButton: React.FC = () => {
-    const { active, problem, pendingCount } = useLiveSession()
+    const session = useLiveSession()
     const { mutate: turn } = useSwitchLiveTracking()
-
-    if (!active) {
-        return (
-            <CockpitButton
-                icon="access-point-off"
-                label="Live off"
-                spokenLabel="Live track off"
-                onPress={() => turn(true)}
-            />
-        )
-    }
-    // It must not look as if others can see the pilot while nothing gets through.
-    const queued = problem && `${pendingCount} queued`
     return (
         <CockpitButton
-            icon={queued ? 'cloud-off-outline' : 'access-point'}
-            label={queued ?? 'Live on'}
-            spokenLabel={queued ? `Live track on, ${queued}` : 'Live track on'}
-            fill={queued ? 'caution' : 'lift'}
-            onPress={() => turn(false)}
+            {...LOOKS[session.state]}
+            label={liveText(session)}
+            spokenLabel={liveSpokenText(session)}
+            onPress={() => turn(session.state === 'off')}
         />
     )
 }

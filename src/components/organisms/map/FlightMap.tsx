@@ -2,6 +2,7 @@ import Glyph from '@vario/components/atoms/Glyph'
 import type { Insets } from '@vario/types/scene'
 import type { LatLon } from '@vario/types/geo'
 import type { MapShape } from '@vario/types/map'
+import SparedMap from '@vario/components/organisms/backup/SparedMap'
 import { useFlightState } from '@vario/hooks/reads/flight'
 import { useLayoutSize } from '@vario/hooks/use-size'
 import { useMapColors } from '@vario/theme/map-colors'
@@ -77,37 +78,39 @@ const FlightMap: React.FC<React.PropsWithChildren<FlightMapProps>> = ({
             testID="map"
             onLayout={onLayout}
             style={[styles.map, { backgroundColor: ground }]}>
-            {size && (
-                <FlightScene
-                    {...{
-                        size,
-                        covered,
-                        spanM,
-                        closesInOnThermals,
-                        interactive,
-                        onZoom,
-                    }}
-                    onPress={interactive ? ask : undefined}
-                    extraShapes={mark}
-                />
-            )}
-            {lack && (
-                <View
-                    style={[
-                        styles.waiting,
-                        { backgroundColor: `${ground}b0` },
-                    ]}>
-                    <Glyph
-                        name="crosshairs-question"
-                        tone={lack === 'GNSS doubtful' ? 'caution' : 'ink'}
+            <SparedMap>
+                {size && (
+                    <FlightScene
+                        {...{
+                            size,
+                            covered,
+                            spanM,
+                            closesInOnThermals,
+                            interactive,
+                            onZoom,
+                        }}
+                        onPress={interactive ? ask : undefined}
+                        extraShapes={mark}
                     />
-                    <Text
-                        maxFontSizeMultiplier={1.3}
-                        style={[styles.waitingText, { color: ink }]}>
-                        {lack}
-                    </Text>
-                </View>
-            )}
+                )}
+                {lack && (
+                    <View
+                        style={[
+                            styles.waiting,
+                            { backgroundColor: `${ground}b0` },
+                        ]}>
+                        <Glyph
+                            name="crosshairs-question"
+                            tone={lack === 'GNSS doubtful' ? 'caution' : 'ink'}
+                        />
+                        <Text
+                            maxFontSizeMultiplier={1.3}
+                            style={[styles.waitingText, { color: ink }]}>
+                            {lack}
+                        </Text>
+                    </View>
+                )}
+            </SparedMap>
             {children}
             {tapped && (
                 <PlaceCard place={tapped} covered={covered} onClose={dismiss} />

@@ -1,11 +1,10 @@
 import type { FlightState } from '@vario/types/flight'
 import type { PreflightItem } from '@vario/types/notices'
+import { percent } from '@vario/utils/battery-text'
 import type { PhoneStatus, SensorInventory } from '@vario/types/devices'
 
 type Finding = Omit<PreflightItem, 'id'>
 
-/** About an hour of flying with the screen on. */
-export const LOW_BATTERY = 0.2
 /** Below this the tone is lost in the wind. */
 const LOW_VOLUME = 0.3
 
@@ -27,9 +26,6 @@ const LOCATION_FINDINGS: Partial<
         detail: "The vario works, but logging needs location. Turn it on in the phone's quick settings.",
     },
 }
-
-export const percent = (fraction: number): string =>
-    `${Math.round(fraction * 100)} %`
 
 /** What is not ready about the phone itself, by pre-flight id. */
 export const phoneFindings = (
@@ -56,15 +52,6 @@ export const phoneFindings = (
               detail: 'It can stop GNSS and the sensors when the screen goes off. Turn it off for the flight.',
           }
         : null,
-    battery:
-        status.batteryLevel !== null &&
-        status.batteryLevel <= LOW_BATTERY &&
-        !status.charging
-            ? {
-                  label: `Battery ${percent(status.batteryLevel)}`,
-                  detail: 'Charge the phone, or use backup mode, which needs the least.',
-              }
-            : null,
 })
 
 /** What is not ready about the sensors, by pre-flight id. */

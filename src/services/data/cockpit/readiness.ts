@@ -1,32 +1,23 @@
 import type { Base } from '@vario/services/data/base'
-import type { Cues } from '@vario/services/data/sound/cues'
+import type { Battery } from './battery'
 import type { FlightState } from '@vario/types/flight'
-import type { PhoneStatus } from '@vario/types/devices'
 import type { Source } from './source'
 import type { Unit } from '@vario/services/data/unit'
 import { reportError } from '@vario/services/core/faults'
-import {
-    LOW_BATTERY,
-    percent,
-    phoneFindings,
-    sensorFindings,
-} from './preflight'
+import { phoneFindings, sensorFindings } from './preflight'
 
 const POLL_EVERY_S = 5
-/** The pilot is warned once at each of these levels. */
-const BATTERY_WARNINGS = [LOW_BATTERY, 0.1, 0.05]
 
 /** Starts the sensors with what the pilot allows, and keeps the pre-flight line and the battery warning up to date. */
 export class Readiness implements Unit {
     readonly name = 'The check of the phone'
-    private warningsGiven = 0
     private lastPermissions: string | null = null
     private polledS = -Infinity
 
     constructor(
         private readonly base: Base,
         private readonly source: Source,
-        private readonly cues: Cues,
+        private readonly battery: Battery,
     ) {}
 
     async start(): Promise<void> {
@@ -59,7 +50,7 @@ export class Readiness implements Unit {
         const { status, devices } = this.base
         const phone = await devices.phone.status()
         this.publish(phoneFindings(phone))
-        this.warnOfBattery(phone)
+        this.battery.read(phone)
         status.locationAllowed.set(
             phone.location !== 'denied' && phone.location !== 'approximate',
         )
@@ -95,24 +86,5 @@ export class Readiness implements Unit {
     private publish(findings: ReturnType<typeof phoneFindings>): void {
         for (const [id, finding] of Object.entries(findings))
             this.base.notices.setPreflight(id, finding)
-    }
-
-    private warnOfBattery({ batteryLevel, charging }: PhoneStatus): void {
-        if (batteryLevel === null) return
-        const { notices } = this.base
-        const due = BATTERY_WARNINGS.filter(
-            level => batteryLevel <= level,
-        ).length
-        // A weak power bank charges on and off, so only a risen level arms a warning again.
-        if (charging) notices.clear('battery')
-        else if (due > this.warningsGiven) {
-            notices.raise({
-                id: 'battery',
-                level: 'warning',
-                text: `Battery low: ${percent(batteryLevel)}`,
-            })
-            this.cues.play('batteryLow')
-        }
-        this.warningsGiven = charging ? Math.min(this.warningsGiven, due) : due
     }
 }

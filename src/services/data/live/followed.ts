@@ -1,18 +1,41 @@
+import type { Invited } from '@vario/formats/live/invitation'
 import type { Settings } from '@vario/services/local/settings'
 import { type FixMessage, MAX_FOLLOWED } from '@vario/formats/live/messages'
 
+/** A newer invitation moves a followed code to its server. */
 export const followCodes = async (
     { followedPilots }: Settings,
-    codes: readonly string[],
+    invited: readonly Invited[],
 ): Promise<void> => {
-    const pilots = followedPilots.get()
-    const added = codes
-        .filter(code => !pilots.some(pilot => pilot.shareCode === code))
-        .map(shareCode => ({ shareCode, fix: null }))
-    if (pilots.length + added.length > MAX_FOLLOWED)
+    const pilots = new Map(
+        followedPilots.get().map(pilot => [pilot.shareCode, pilot]),
+    )
+    for (const each of invited)
+        pilots.set(each.shareCode, {
+            fix: null,
+            ...pilots.get(each.shareCode),
+            ...each,
+        })
+    if (pilots.size > MAX_FOLLOWED)
         throw new Error(`You can follow at most ${MAX_FOLLOWED} pilots`)
-    await followedPilots.set([...pilots, ...added])
+    await followedPilots.set([...pilots.values()])
 }
+
+/** An empty nickname brings the code back. */
+export const namePilot = (
+    { followedPilots }: Settings,
+    code: string,
+    nickname: string,
+): Promise<void> =>
+    followedPilots.set(
+        followedPilots
+            .get()
+            .map(pilot =>
+                pilot.shareCode === code
+                    ? { ...pilot, nickname: nickname || undefined }
+                    : pilot,
+            ),
+    )
 
 export const unfollowCode = (
     { followedPilots }: Settings,
@@ -34,6 +57,6 @@ export const noteFix = async (
     if (index < 0 || t <= (pilots[index].fix?.t ?? -Infinity)) return
     const fix = { ...place, t, localT: Date.now() - ageS * 1000 }
     await followedPilots.set(
-        pilots.map((pilot, at) => (at === index ? { shareCode, fix } : pilot)),
+        pilots.map((pilot, at) => (at === index ? { ...pilot, fix } : pilot)),
     )
 }

@@ -1,4 +1,5 @@
 import { ServerError } from '@vario/services/network/server-error'
+import { faultyIndex } from '@vario/formats/live/batch'
 import { messageOf } from '@vario/utils/errors'
 import type { LiveBatch, LiveFix, LiveKeys } from '@vario/types/live'
 
@@ -12,16 +13,22 @@ export interface SenderState {
     /** Oldest first. */
     pending: readonly LiveFix[]
     lastSentAt: string | null
+    /** The distance of the last flight, and when it last grew. */
+    flown?: { km: number; t: number }
     problem: string | null
+    /** What became of the fix that was added last. Null until the server has answered for one. */
+    latest: 'taken' | 'dropped' | null
 }
 
 export interface SenderLinks {
-    post(batch: LiveBatch): Promise<void>
+    /** Gives the server's complaint about each fix that it dropped. */
+    post(batch: LiveBatch): Promise<string[]>
     /** The wall clock: a network does not run faster in a replay. */
     now(): number
     onChange(state: SenderState): void
     /** The server has answered 401 or 403, and the sender has switched itself off. */
     onRefused(status: number): void
+    onDropped(complaint: string): void
 }
 
 /** The queue of one share code. It has no timer: whoever owns it calls `pump`. */
@@ -29,6 +36,7 @@ export class LiveSender {
     active = false
     state: SenderState
 
+    private newest: LiveFix | undefined
     private sending = false
     private claimed = false
     private waitMs = 0
@@ -37,15 +45,30 @@ export class LiveSender {
     constructor(
         readonly keys: LiveKeys,
         private readonly links: SenderLinks,
-        saved?: Omit<SenderState, 'problem'>,
+        saved?: Pick<SenderState, 'pending' | 'lastSentAt' | 'flown'>,
     ) {
-        this.state = { pending: [], lastSentAt: null, problem: null, ...saved }
+        this.state = {
+            pending: [],
+            lastSentAt: null,
+            problem: null,
+            latest: null,
+            ...saved,
+        }
+        this.newest = saved?.pending[saved.pending.length - 1]
     }
 
-    add(fix: LiveFix): void {
+    add(fix: LiveFix, flown = this.state.flown): void {
+        this.newest = fix
         this.update({
+            flown,
             pending: [...this.state.pending, fix].slice(-QUEUE_LIMIT),
         })
+    }
+
+    /** Off keeps the queue. Either way, what viewers saw before says nothing of now. */
+    setActive(active: boolean): void {
+        this.active = active
+        this.update({ latest: null })
     }
 
     /** Sends what waits, latest first, unless a failure is too recent. With nothing waiting, it claims the code once. */
@@ -73,37 +96,60 @@ export class LiveSender {
 
     private async send(): Promise<void> {
         const fixes = this.state.pending.slice(-FIXES_A_BATCH).reverse()
-        const rest = () => this.state.pending.filter(f => !fixes.includes(f))
         try {
-            await this.links.post({ ...this.keys, fixes })
+            const complaints = await this.links.post({ ...this.keys, fixes })
+            this.claimed = true
+            this.settle(fixes, fixes, complaints)
         } catch (error) {
             const status = error instanceof ServerError ? error.status : null
-            this.failedAt = this.links.now()
-            this.waitMs = Math.min(
-                RETRY_MS.longest,
-                this.waitMs * 2 || RETRY_MS.first,
-            )
-            // A batch that is turned down as malformed would block the queue for ever.
-            const hopeless = status === 400 || status === 413
-            const refused = status === 401 || status === 403
-            if (refused) this.active = false
-            this.update({
-                problem: messageOf(error),
-                pending: hopeless ? rest() : this.state.pending,
-            })
-            if (refused) this.links.onRefused(status)
-            return
+            const problem = messageOf(error)
+            // An older server turns a whole batch down for one bad fix. The others go again at once.
+            const faulty = status === 400 && fixes[faultyIndex(problem) ?? -1]
+            if (faulty) this.settle(fixes, [faulty], [problem])
+            else this.fail(status, problem)
         }
-        this.claimed = true
+    }
+
+    /** Takes the `answered` fixes of a batch off the queue. */
+    private settle(
+        batch: LiveFix[],
+        answered: LiveFix[],
+        complaints: string[],
+    ): void {
+        const { pending, lastSentAt, latest } = this.state
+        const dropped = complaints.flatMap(
+            each => batch[faultyIndex(each) ?? -1] ?? [],
+        )
+        const taken = answered.filter(fix => !dropped.includes(fix))
+        const { newest } = this
         this.waitMs = 0
         this.update({
             problem: null,
-            pending: rest(),
+            pending: pending.filter(fix => !answered.includes(fix)),
             lastSentAt:
-                fixes.length > 0
+                taken.length > 0
                     ? new Date(this.links.now()).toISOString()
-                    : this.state.lastSentAt,
+                    : lastSentAt,
+            latest:
+                !newest || !answered.includes(newest)
+                    ? latest
+                    : taken.includes(newest)
+                      ? 'taken'
+                      : 'dropped',
         })
+        if (complaints.length > 0) this.links.onDropped(complaints[0])
+    }
+
+    private fail(status: number | null, problem: string): void {
+        this.failedAt = this.links.now()
+        this.waitMs = Math.min(
+            RETRY_MS.longest,
+            this.waitMs * 2 || RETRY_MS.first,
+        )
+        const isRefused = status === 401 || status === 403
+        if (isRefused) this.active = false
+        this.update({ problem })
+        if (isRefused) this.links.onRefused(status)
     }
 
     private update(change: Partial<SenderState>): void {

@@ -1,17 +1,24 @@
 import type { Base } from '@vario/services/data/base'
 import { FixPacer } from '@vario/engine/live/fix-pacer'
 import type { FlightState } from '@vario/types/flight'
+import { INTERVAL_S } from '@vario/formats/live/settings'
+import { IN_THE_FUTURE } from '@vario/formats/live/batch'
 import type { LiveScoring } from '@vario/services/data/scoring/live-scoring'
 import type { Unit } from '@vario/services/data/unit'
 import { makeKeys } from '@vario/formats/live/keys'
 import { observable } from '@vario/services/core/observable'
 import { reportError } from '@vario/services/core/faults'
 import { requireServerUrl } from '@vario/services/data/settings/server-address'
-import type { LiveKeys, LiveSession } from '@vario/types/live'
+import type { LiveKeys, LiveSession, LiveState } from '@vario/types/live'
 import { LiveSender, type SenderLinks } from './sender'
 import { readKeys, saveKeys } from '@vario/services/local/live-keys'
 
 const BANNER_ID = 'liveStopped'
+const DROPPED_BANNER_ID = 'liveDropped'
+/** Long enough for the slowest retrieve, and over by the next morning. */
+const FLOWN_LASTS_MS = 8 * 3_600_000
+/** With the vario off, no sample drives the retries. */
+const OFF_RETRY_MS = 5000
 
 /** Shares the pilot's position under their code, or a replay's under a throwaway one. */
 export class LiveTracking implements Unit {
@@ -19,7 +26,7 @@ export class LiveTracking implements Unit {
     readonly readings = {
         session: observable<LiveSession>({
             shareCode: null,
-            active: false,
+            state: 'off',
             isReplay: false,
             lastSentAt: null,
             pendingCount: 0,
@@ -32,6 +39,12 @@ export class LiveTracking implements Unit {
     /** The last replay's code, in memory only. It outlives the replay, to empty its queue. */
     private throwaway: LiveSender | null = null
     private isReplay = false
+    private isOnline = true
+    private hasFix = false
+    /** The latest real position, for as long as it is not in the queue. */
+    private unsent: FlightState | null = null
+    private hasToldOfDrop = false
+    private offTimer: ReturnType<typeof setTimeout> | undefined
 
     private readonly links: SenderLinks = {
         post: async batch =>
@@ -41,6 +54,7 @@ export class LiveTracking implements Unit {
             ),
         now: () => Date.now(),
         onChange: () => this.publish(),
+        onDropped: complaint => this.sayDropped(complaint),
         onRefused: status =>
             this.sayStopped(
                 status === 403
@@ -59,7 +73,13 @@ export class LiveTracking implements Unit {
         const { settings, status, devices } = this.base
         status.replay.watch(replay => this.setReplaying(replay !== null))
         settings.liveTracking.watch(this.retryNow)
-        devices.network.watchBackOnline(this.retryNow)
+        status.switchedOff.watch(off => off && this.signOff())
+        devices.visibility.watch(this.retryNow)
+        devices.network.watchOnline(isOnline => {
+            this.isOnline = isOnline
+            this.publish()
+            if (isOnline) this.retryNow()
+        })
         await this.openOwnCode().catch((error: unknown) => {
             reportError(error, this.name)
             if (settings.liveSwitch.get())
@@ -70,23 +90,27 @@ export class LiveTracking implements Unit {
     }
 
     update(state: FlightState): void {
-        const sender = this.current
-        if (sender?.active && state.t !== null) {
-            const fix = this.pacer.take(
-                state,
-                // A replay's own times may be years old; to a viewer it happens now.
-                this.isReplay ? Date.now() : state.t,
-                this.base.settings.liveTracking.get().intervalS,
-                this.scoring.readings.score.get()?.openKm ?? null,
-            )
-            if (fix) sender.add(fix)
+        const { settings, status } = this.base
+        const isSure = state.position !== null && state.hasNewFix
+        if (isSure && !this.isReplay && this.own?.active) this.unsent = state
+        // Each time the radio wakes, it costs battery.
+        this.offer(
+            state,
+            status.sparing.get()
+                ? INTERVAL_S.max
+                : settings.liveTracking.get().intervalS,
+        )
+        if (this.hasFix !== (state.position !== null)) {
+            this.hasFix = !this.hasFix
+            this.publish()
         }
-        void this.own?.pump()
-        void this.throwaway?.pump()
+        this.pump()
     }
 
     reset(): void {
         this.pacer.reset()
+        this.hasFix = false
+        this.publish()
     }
 
     /** Where the pilot landed is the fix that a retrieve needs most. */
@@ -101,8 +125,10 @@ export class LiveTracking implements Unit {
             if (!this.current) await this.openOwnCode()
             this.base.notices.clear(BANNER_ID)
         }
+        this.hasToldOfDrop = false
+        this.unsent = null
         for (const sender of on ? [this.current] : [this.own, this.throwaway])
-            if (sender) sender.active = on
+            sender?.setActive(on)
         this.pacer.reset()
         this.publish()
         this.retryNow()
@@ -131,6 +157,60 @@ export class LiveTracking implements Unit {
         return this.isReplay ? this.throwaway : this.own
     }
 
+    /** Queues the position if one is due. */
+    private offer(state: FlightState, intervalS: number): void {
+        const sender = this.current
+        if (!sender?.active || state.t === null) return
+        // A replay's own times may be years old; to a viewer it happens now.
+        const t = this.isReplay ? Date.now() : state.t
+        const km = this.scoring.readings.score.get()?.openKm
+        const { airborne } = this.base.status.logging.get()
+        const { flown } = sender.state
+        // After a restart the score is gone, and the flight that a retrieve asks about is still the same.
+        const earlierKm =
+            !airborne && flown && t - flown.t < FLOWN_LASTS_MS ? flown.km : null
+        const fix = this.pacer.take(state, t, intervalS, km ?? earlierKm)
+        if (!fix) return
+        if (state === this.unsent) this.unsent = null
+        sender.add(
+            fix,
+            km === undefined || km === flown?.km ? flown : { km, t },
+        )
+    }
+
+    /** The last position before the vario went off is the one that viewers keep. */
+    private signOff(): void {
+        if (this.unsent && !this.isReplay) {
+            this.pacer.reset()
+            this.offer(this.unsent, 0)
+        }
+        this.retryNow()
+        this.retryWhileOff()
+    }
+
+    private readonly retryWhileOff = (): void => {
+        clearTimeout(this.offTimer)
+        if (!this.base.status.switchedOff.get()) return
+        this.pump()
+        if (this.own?.active && this.own.state.pending.length > 0)
+            this.offTimer = setTimeout(this.retryWhileOff, OFF_RETRY_MS)
+    }
+
+    private pump(): void {
+        void this.own?.pump()
+        void this.throwaway?.pump()
+    }
+
+    private get state(): LiveState {
+        const sender = this.current
+        if (!sender?.active) return 'off'
+        const { problem, latest } = sender.state
+        if (!this.isOnline) return 'offline'
+        if (problem !== null || latest === 'dropped') return 'failing'
+        if (!this.hasFix) return 'noFix'
+        return latest === 'taken' ? 'live' : 'starting'
+    }
+
     private readonly retryNow = (): void => {
         this.own?.retryNow()
         this.throwaway?.retryNow()
@@ -140,11 +220,26 @@ export class LiveTracking implements Unit {
         const sender = this.current
         this.readings.session.set({
             shareCode: sender?.keys.shareCode ?? null,
-            active: sender?.active ?? false,
+            state: this.state,
             isReplay: this.isReplay,
             lastSentAt: sender?.state.lastSentAt ?? null,
             pendingCount: sender?.state.pending.length ?? 0,
             problem: sender?.state.problem ?? null,
+        })
+    }
+
+    /** Once, since a wrong clock spoils every fix. The button goes on showing it. */
+    private sayDropped(complaint: string): void {
+        if (this.hasToldOfDrop) return
+        this.hasToldOfDrop = true
+        this.base.notices.raise({
+            id: DROPPED_BANNER_ID,
+            level: 'warning',
+            text: `Live tracking: the server dropped a position. ${
+                complaint.endsWith(IN_THE_FUTURE)
+                    ? "Its clock is slow, or this phone's date is ahead."
+                    : complaint
+            }`,
         })
     }
 
@@ -179,10 +274,10 @@ export class LiveTracking implements Unit {
             {
                 ...this.links,
                 // An answer for an old code may still arrive after the pilot has taken a new one.
-                onChange: ({ pending, lastSentAt }) => {
+                onChange: ({ pending, lastSentAt, flown }) => {
                     if (this.own !== sender) return
                     liveQueue
-                        .set({ shareCode, pending, lastSentAt })
+                        .set({ shareCode, pending, lastSentAt, flown })
                         .catch(reportError)
                     this.publish()
                 },

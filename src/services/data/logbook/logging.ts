@@ -38,7 +38,10 @@ export class Logging implements Unit {
         this.logger = new FlightLogger(elevation)
         this.recorder = new Recorder(this.logger, base.stores.files, {
             begin: firstT => this.begin(firstT),
-            conclude: id => closeFlight(book, id, 'finished'),
+            conclude: async id => {
+                await closeFlight(book, id, 'finished')
+                base.status.savedFlightId.set(id)
+            },
             failed: error => {
                 reportError(error, this.name)
                 cues.play('logFailed')
@@ -132,6 +135,7 @@ export class Logging implements Unit {
             airborne: logger.flightSinceT !== null,
             since: logger.flightSinceT ?? logger.logSinceT,
             waitingForFix: logger.isWaiting,
+            isFailing: recorder.isFailing,
         }
         if (JSON.stringify(status) !== JSON.stringify(logging.get()))
             logging.set(status)

@@ -55,6 +55,10 @@ export class Recorder {
         return this.open?.id ?? null
     }
 
+    get isFailing(): boolean {
+        return [...this.unsaved.values()].some(each => each.isFailing)
+    }
+
     /** Lets the logger go on with a log that a crash cut short. */
     async offerResume(id: string, geoid: Geoid): Promise<void> {
         const bytes = wholeLines(
@@ -106,6 +110,7 @@ export class Recorder {
         try {
             await recording.writer.flush()
             if (recording !== this.open && recording.writer.isFlushed) {
+                await recording.writer.sync()
                 await this.host.conclude(recording.id)
                 this.unsaved.delete(recording.id)
             }
@@ -120,7 +125,6 @@ export class Recorder {
     private markSound(recording: Recording): void {
         if (!recording.isFailing) return
         recording.isFailing = false
-        if (![...this.unsaved.values()].some(each => each.isFailing))
-            this.host.recovered()
+        if (!this.isFailing) this.host.recovered()
     }
 }

@@ -1,9 +1,9 @@
 import type { Base } from '@vario/services/data/base'
+import type { Quiet } from './quiet'
 import type { ToneRule } from '@vario/types/sound'
 import type { Unit } from '@vario/services/data/unit'
 import { activeProfileOf } from './profiles'
 import { levelOfVolume } from '@vario/engine/tone/beep-planner'
-import { observable } from '@vario/services/core/observable'
 import type { Output, Speaker } from './speaker'
 
 /** The test must be repeated this often, so the real tone returns by itself when the screen that tests is gone or asleep. */
@@ -16,8 +16,6 @@ const watchEngine = ({ engine }: Output): boolean => engine.watch()
 export class VarioTone implements Unit {
     readonly name = 'The vario tone'
     readonly isVital = true
-    /** Holds the tone back, apart from Mute: backup mode sets it until take-off. Alerts still sound. */
-    readonly heldBack = observable(false)
     private rule: ToneRule | null = null
     private climbMs: number | null = null
     private testEndS = -Infinity
@@ -26,6 +24,7 @@ export class VarioTone implements Unit {
     constructor(
         private readonly base: Base,
         readonly speaker: Speaker,
+        private readonly quiet: Quiet,
     ) {}
 
     start(): void {
@@ -86,7 +85,8 @@ export class VarioTone implements Unit {
         const { nowS } = engine
         if (nowS < this.testEndS) return
         this.rule ??= activeProfileOf(this.base.settings.sound.get())
-        const silent = this.speaker.muted.get() || this.heldBack.get()
+        const silent =
+            this.speaker.muted.get() || this.quiet.reason.get() !== null
         planner.update(nowS, this.rule, this.climbMs, silent ? 0 : this.level)
     }
 

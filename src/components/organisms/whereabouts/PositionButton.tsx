@@ -1,0 +1,26 @@
+import GlyphButton from '@vario/components/atoms/GlyphButton'
+import Popup from '@vario/components/atoms/Popup'
+import PositionReport from './PositionReport'
+import React, { useState } from 'react'
+
+const PositionButton: React.FC = () => {
+    const [open, setOpen] = useState(false)
+    return (
+        <>
+            <GlyphButton
+                icon="map-marker-account"
+                label="My position"
+                size="flight"
+                onPress={() => setOpen(true)}
+            />
+            <Popup
+                visible={open}
+                title="My position"
+                onClose={() => setOpen(false)}>
+                <PositionReport />
+            </Popup>
+        </>
+    )
+}
+
+export default PositionButton
