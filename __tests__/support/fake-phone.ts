@@ -3,7 +3,7 @@ import { GRAVITY } from '@vario/engine/geo/atmosphere'
 import { MemoryFiles } from './memory-files'
 import { MemoryTexts } from '../../tools/desk/memory'
 import { Runtime } from '@vario/services/data/runtime'
-import type { Stores } from '@vario/types/runtime'
+import type { Devices, Stores } from '@vario/types/runtime'
 import type { Fix, SampleFeed } from '@vario/types/samples'
 
 const emitter = () => {
@@ -63,8 +63,15 @@ export const nativeSensors = {
     onSwitchOff: emitter(),
 }
 
-/** When each level was asked of the vario's gain, on the audio clock. */
-export const audio = { nowS: 0, levels: [] as { level: number; atS: number }[] }
+export const audio = {
+    nowS: 0,
+    /** When each level was asked for, in the flight's seconds. */
+    levels: [] as { level: number; atS: number }[],
+    /** A call stops the audio clock, which stays stopped until the app resumes it afterwards. */
+    isInCall: false,
+    isStopped: false,
+    lostS: 0,
+}
 
 const param = (onTarget?: (level: number, atS: number) => void) => ({
     value: 0,
@@ -81,12 +88,17 @@ class FakeAudioContext {
     get currentTime() {
         return audio.nowS
     }
-    resume = async () => {}
+    resume = async () => {
+        audio.isStopped &&= audio.isInCall
+    }
+    suspend = async () => {}
     close = async () => {}
     createPeriodicWave = () => ({})
     createGain = () => ({
         ...node(),
-        gain: param((level, atS) => audio.levels.push({ level, atS })),
+        gain: param((level, atS) =>
+            audio.levels.push({ level, atS: atS + audio.lostS }),
+        ),
     })
     createOscillator = () => ({
         ...node(),
@@ -140,7 +152,9 @@ export const installFakePhone = () => {
         AudioManager: {
             setAudioSessionOptions: () => {},
             addSystemEventListener: () => {},
-            setAudioSessionActivity: async () => {},
+            setAudioSessionActivity: async () => {
+                if (audio.isInCall) throw new Error('A call holds the sound')
+            },
         },
     }))
     jest.doMock('@react-native-community/netinfo', () =>
@@ -165,25 +179,31 @@ export const installFakePhone = () => {
 }
 
 /** A new run of the phone app's runtime, on its real devices over the fake native side. Give it the stores of an earlier run to follow a kill. */
-export const newRun = (kept: Partial<Stores> = {}): Runtime => {
+export const newRun = (
+    kept: Partial<Stores> = {},
+    changed: Partial<Devices> = {},
+): Runtime => {
     const { devices, stores } = require('@vario/services/data/instance').runtime
     appStateChanges.clear()
-    return new Runtime(devices, {
-        ...stores,
-        files: new MemoryFiles(),
-        settings: new MemoryTexts(),
-        ground: new ElevationStore(),
-        ...kept,
-    })
+    return new Runtime(
+        { ...devices, ...changed },
+        {
+            ...stores,
+            files: new MemoryFiles(),
+            settings: new MemoryTexts(),
+            ground: new ElevationStore(),
+            ...kept,
+        },
+    )
 }
 
-const BATCH_S = 0.02
 const UPTIME_S = 5000
 
 /** Flies a simulated flight as the native side of `phoneState.platform` would report it. */
 export class PhoneFlight {
     /** Set it to silence the IMU and the barometer. */
     sensorsDead = false
+    gnssLost = false
     /** How long after its stamp a pressure sample, and a fix, is delivered. */
     pressureLateS = 0
     fixLateS = 0
@@ -194,12 +214,13 @@ export class PhoneFlight {
     constructor(
         private readonly feed: SampleFeed,
         private readonly startT: number,
+        private readonly batchS = 0.02,
     ) {}
 
     async flyUntil(untilS: number) {
         const ios = phoneState.platform === 'ios'
-        while (this.batches * BATCH_S < untilS) {
-            const clockS = ++this.batches * BATCH_S
+        while (this.batches * this.batchS < untilS) {
+            const clockS = ++this.batches * this.batchS
             const nowS = UPTIME_S + clockS
             const imu: number[] = []
             this.feed.advance(clockS, {
@@ -215,7 +236,9 @@ export class PhoneFlight {
                 tick: () => {},
             })
             const pressure = takeDue(this.pressures, nowS - this.pressureLateS)
-            audio.nowS = clockS
+            audio.isStopped ||= audio.isInCall
+            if (audio.isStopped) audio.lostS += this.batchS
+            else audio.nowS = clockS - audio.lostS
             jest.setSystemTime(this.startT + Math.round(clockS * 1000))
             nativeSensors.onBatch.emit({
                 nowS,
@@ -226,7 +249,7 @@ export class PhoneFlight {
                         : pressure.flat(),
             })
             for (const fix of takeDue(this.fixes, nowS - this.fixLateS))
-                if (phoneState.location) report(...fix)
+                if (phoneState.location && !this.gnssLost) report(...fix)
             // Lets file writes and scheduled jobs through, as the phone's event loop would.
             if (this.batches % 10 === 0) await new Promise(setImmediate)
         }

@@ -2,6 +2,7 @@ import type { AllRoutes } from '@vario/types/navigation'
 import BannerStrip from '@vario/components/organisms/cockpit/BannerStrip'
 import RootNavigator from './RootNavigator'
 import { View } from 'react-native'
+import { blackPalette } from '@vario/theme/palettes'
 import { linking } from './linking'
 import { navigationThemeOf } from '@vario/theme/library-themes'
 import {
@@ -13,6 +14,7 @@ import { themedStyles, usePalette } from '@vario/theme'
 
 const useStyles = themedStyles(palette => ({
     frame: { flex: 1, backgroundColor: palette.ground },
+    locked: { backgroundColor: blackPalette.ground },
 }))
 
 /** The navigators, with the alerts that show on every screen. */
@@ -25,7 +27,7 @@ const AppFrame: React.FC = () => {
     const followRoute = (): void =>
         setLocked(navigation.getCurrentRoute()?.name === 'Backup')
     return (
-        <View style={styles.frame}>
+        <View style={[styles.frame, isLocked && styles.locked]}>
             <BannerStrip isLocked={isLocked}>
                 <NavigationContainer
                     theme={theme}
