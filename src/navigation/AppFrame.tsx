@@ -1,5 +1,6 @@
 import type { AllRoutes } from '@vario/types/navigation'
 import BannerStrip from '@vario/components/organisms/cockpit/BannerStrip'
+import { Portal } from 'react-native-paper'
 import RootNavigator from './RootNavigator'
 import { View } from 'react-native'
 import { blackPalette } from '@vario/theme/palettes'
@@ -29,14 +30,17 @@ const AppFrame: React.FC = () => {
     return (
         <View style={[styles.frame, isLocked && styles.locked]}>
             <BannerStrip isLocked={isLocked}>
-                <NavigationContainer
-                    theme={theme}
-                    linking={linking}
-                    ref={navigation}
-                    onReady={followRoute}
-                    onStateChange={followRoute}>
-                    <RootNavigator />
-                </NavigationContainer>
+                {/* For `Foreground`. */}
+                <Portal.Host>
+                    <NavigationContainer
+                        theme={theme}
+                        linking={linking}
+                        ref={navigation}
+                        onReady={followRoute}
+                        onStateChange={followRoute}>
+                        <RootNavigator />
+                    </NavigationContainer>
+                </Portal.Host>
             </BannerStrip>
         </View>
     )

@@ -52,7 +52,8 @@ const Instrument: React.FC<Readout & CellProps> = props => {
                 unit={props.unit}
                 length={value === DASH ? null : figureLength(value, digits)}
                 tone={props.tone ?? 'ink'}
-                noteTone={note ? (props.noteTone ?? 'inkSoft') : null}
+                noteLength={note?.length ?? 0}
+                noteTone={props.noteTone ?? 'inkSoft'}
                 arrow={turnDeg === null ? null : (props.arrow ?? 'turn')}
                 arrowTone={props.arrowTone ?? 'accent'}
                 leading={props.leading}

@@ -6,6 +6,7 @@ import {
     Platform,
     type StyleProp,
     Text,
+    type TextStyle,
     View,
     type ViewStyle,
     useWindowDimensions,
@@ -28,8 +29,9 @@ interface InstrumentFaceProps {
     /** The value's, in digits. Null while it is unknown. */
     length: number | null
     tone: Tone
-    /** Null without a note. */
-    noteTone: Tone | null
+    /** In letters; 0 without a note. */
+    noteLength: number
+    noteTone: Tone
     arrow: ArrowKind | null
     arrowTone: Tone
     leading?: boolean
@@ -44,6 +46,9 @@ const ShownArrow: React.FC<
 
 /** Digits stand about 0.72 font sizes tall, so the font may be larger than the room. */
 const FONT_PER_HEIGHT = 1.08
+/** Small print shrinks to this size where that makes it fit. A letter's mean width is in font sizes. */
+const LEAST_SMALL = 9
+const LETTER_WIDTH = 0.52
 /** In digits. */
 const ARROW_WIDTH = 1.6
 
@@ -64,10 +69,8 @@ const useStyles = themedStyles(palette => ({
     small: { flexShrink: 0, color: palette.inkSoft },
     label: { flexShrink: 1, fontWeight: typeWeight.strong },
     note: { textAlign: 'center', fontWeight: typeWeight.strong },
-    room: { flex: 1 },
-    centred: {
-        position: 'absolute',
-        inset: 0,
+    room: {
+        flex: 1,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
@@ -86,6 +89,7 @@ const InstrumentFace: React.FC<InstrumentFaceProps> = ({
     unit,
     length,
     tone,
+    noteLength,
     noteTone,
     arrow,
     arrowTone,
@@ -101,10 +105,13 @@ const InstrumentFace: React.FC<InstrumentFaceProps> = ({
     const window = useWindowDimensions()
     const side = Math.min(window.width, window.height)
     const labelSize = labelSizeFor(side)
-    const small = [
-        styles.small,
-        { fontSize: labelSize, lineHeight: labelSize + 3 },
-    ]
+    const small = (letters: number): StyleProp<TextStyle> => {
+        const fitting = Math.floor(room.width / (LETTER_WIDTH * letters))
+        const fontSize =
+            fitting < labelSize && fitting >= LEAST_SMALL ? fitting : labelSize
+        return [styles.small, { fontSize, lineHeight: labelSize + 3 }]
+    }
+    const head = small(label.length + (unit ? unit.length + 1.5 : 0))
     const fontSize = Math.max(
         10,
         Math.floor(
@@ -128,58 +135,56 @@ const InstrumentFace: React.FC<InstrumentFaceProps> = ({
             role={onPress ? 'button' : 'group'}
             // A phone's screen reader reads out the texts inside; a browser's has to be pointed at them.
             aria-labelledby={Platform.select({
-                web: `${id}label ${id}value ${id}unit${noteTone ? ` ${id}note` : ''}`,
+                web: `${id}label ${id}value ${id}unit${noteLength > 0 ? ` ${id}note` : ''}`,
             })}
             style={[styles.cell, style]}
             onPress={onPress}>
             <View style={styles.head}>
                 <Text
                     id={`${id}label`}
-                    style={[small, styles.label]}
+                    style={[head, styles.label]}
                     numberOfLines={1}
                     allowFontScaling={false}>
                     {label}
                 </Text>
-                <Text id={`${id}unit`} style={small} allowFontScaling={false}>
+                <Text id={`${id}unit`} style={head} allowFontScaling={false}>
                     {unit}
                 </Text>
             </View>
             <View style={styles.room} onLayout={onLayout}>
-                <View style={styles.centred}>
-                    {arrow && (
-                        <ShownArrow
-                            kind={arrow}
-                            size={fontSize}
-                            tone={arrowTone}
-                        />
-                    )}
-                    <Text
-                        id={`${id}value`}
-                        testID={testID}
-                        aria-label={
-                            length === null && Platform.OS !== 'web'
-                                ? 'unknown'
-                                : undefined
-                        }
-                        allowFontScaling={false}
-                        numberOfLines={1}
-                        style={[
-                            styles.value,
-                            {
-                                fontSize,
-                                lineHeight: fontSize * 1.1,
-                                color: palette[tone],
-                            },
-                            length === null && styles.unknown,
-                        ]}>
-                        <ShownText part="value" />
-                    </Text>
-                </View>
+                {arrow && (
+                    <ShownArrow kind={arrow} size={fontSize} tone={arrowTone} />
+                )}
+                <Text
+                    id={`${id}value`}
+                    testID={testID}
+                    aria-label={
+                        length === null && Platform.OS !== 'web'
+                            ? 'unknown'
+                            : undefined
+                    }
+                    allowFontScaling={false}
+                    numberOfLines={1}
+                    style={[
+                        styles.value,
+                        {
+                            fontSize,
+                            lineHeight: fontSize * 1.1,
+                            color: palette[tone],
+                        },
+                        length === null && styles.unknown,
+                    ]}>
+                    <ShownText part="value" />
+                </Text>
             </View>
-            {noteTone && (
+            {noteLength > 0 && (
                 <Text
                     id={`${id}note`}
-                    style={[small, styles.note, { color: palette[noteTone] }]}
+                    style={[
+                        small(noteLength),
+                        styles.note,
+                        { color: palette[noteTone] },
+                    ]}
                     numberOfLines={1}
                     allowFontScaling={false}>
                     <ShownText part="note" />

@@ -7,6 +7,8 @@ import { useCallback, useMemo } from 'react'
 
 /** Orange, which no airspace has. */
 const COLORS = { light: '#b34700', dark: '#ffa94d' }
+/** On a wider view they would be one heap of symbols over the pilot. */
+const COARSEST_M_PER_POINT = 60
 
 export const useObstacleLayer = (
     window: MapWindow | null,
@@ -16,7 +18,9 @@ export const useObstacleLayer = (
     const charted = useJobResult(
         useCallback(
             function* () {
-                return window ? yield* chartObstacles(obstacles, window) : []
+                return window && window.metresPerPoint <= COARSEST_M_PER_POINT
+                    ? yield* chartObstacles(obstacles, window)
+                    : []
             },
             [obstacles, window],
         ),

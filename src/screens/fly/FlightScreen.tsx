@@ -1,8 +1,8 @@
 import Cockpit from '@vario/components/organisms/cockpit/Cockpit'
+import Foreground from '@vario/components/atoms/Foreground'
 import React from 'react'
 import SwitchedOff from '@vario/components/organisms/backup/SwitchedOff'
 import { space } from '@vario/theme'
-import { useOnScreen } from '@vario/hooks/use-on-screen'
 import { usePower } from '@vario/hooks/cockpit-actions/use-power'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useScreenAwake } from '@vario/hooks/use-screen-awake'
@@ -18,29 +18,29 @@ const FlightScreen: React.FC = () => {
     const { top, left, right, bottom } = useSafeAreaInsets()
     const [size, onLayout] = useSize()
     const { off, setOn } = usePower()
-    // Unseen, the instruments and the map are not mounted, so they cost nothing.
-    const seen = useOnScreen()
     useScreenAwake(!off)
 
     return (
-        <View
-            style={[
-                styles.screen,
-                {
-                    paddingTop: top,
-                    paddingLeft: left,
-                    paddingRight: right,
-                    paddingBottom: bottom,
-                },
-            ]}>
-            <View style={styles.room} onLayout={onLayout}>
-                {off ? (
-                    <SwitchedOff onSwitchOn={() => setOn(true)} />
-                ) : (
-                    seen && size.width > 0 && <Cockpit {...size} />
-                )}
+        <Foreground>
+            <View
+                style={[
+                    styles.screen,
+                    {
+                        paddingTop: top,
+                        paddingLeft: left,
+                        paddingRight: right,
+                        paddingBottom: bottom,
+                    },
+                ]}>
+                <View style={styles.room} onLayout={onLayout}>
+                    {off ? (
+                        <SwitchedOff onSwitchOn={() => setOn(true)} />
+                    ) : (
+                        size.width > 0 && <Cockpit {...size} />
+                    )}
+                </View>
             </View>
-        </View>
+        </Foreground>
     )
 }
 

@@ -16,15 +16,10 @@ const ReadField: React.FC<CellProps & { useReadout: () => Readout }> = ({
     style,
 }) => <Instrument {...useReadout()} leading={leading} style={style} />
 
-const Field: React.FC<FieldProps> = ({ id, ...cell }) => {
-    if (!Object.hasOwn(FIELDS, id)) return null
-    const entry = FIELDS[id]
-    // The key gives each entry's hooks a component of their own.
-    return 'Cell' in entry ? (
-        <entry.Cell {...cell} />
-    ) : (
-        <ReadField key={id} useReadout={entry.useReadout} {...cell} />
+/** The key gives each entry's hooks a component of their own. */
+const Field: React.FC<FieldProps> = ({ id, ...cell }) =>
+    Object.hasOwn(FIELDS, id) && (
+        <ReadField key={id} useReadout={FIELDS[id].useReadout} {...cell} />
     )
-}
 
 export default React.memo(Field)

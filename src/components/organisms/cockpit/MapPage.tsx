@@ -4,16 +4,15 @@ import type { Insets } from '@vario/types/scene'
 import MapButton from '@vario/components/atoms/MapButton'
 import MapModeButton from './MapModeButton'
 import MapTags from './MapTags'
-import type { Size } from '@vario/hooks/use-size'
 import SnackbarHost from '@vario/components/atoms/SnackbarHost'
 import SwipeArea from '@vario/components/molecules/cockpit/SwipeArea'
 import VarioGauge from './VarioGauge'
-import { View } from 'react-native'
 import WaypointField from '@vario/components/organisms/routes/WaypointField'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useCircling } from '@vario/hooks/reads/flight'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import React, { useCallback, useMemo, useState } from 'react'
+import { View, useWindowDimensions } from 'react-native'
 import { corner, space, themedStyles, touch } from '@vario/theme'
 import { useFieldChoice, useMapChoice } from '@vario/hooks/reads/cockpit'
 
@@ -51,7 +50,8 @@ const useStyles = themedStyles(palette => ({
 }))
 
 /** The map over the whole screen. Over its ends lie the climb and the height, and the fields for going somewhere. */
-const MapPage: React.FC<Size> = ({ width, height }) => {
+const MapPage: React.FC = () => {
+    const { width, height } = useWindowDimensions()
     const styles = useStyles()
     const navigation = useAppNavigation()
     const leave = useCallback(

@@ -1,36 +1,58 @@
-import type React from 'react'
+import type { FlightState } from '@vario/types/flight'
+import type { Readout } from '@vario/components/atoms/Instrument'
 import { flightLevel } from '@vario/engine/altimeter/altimeter'
 import { heightAbove } from '@vario/engine/flight/height-above'
 import { isLow } from '@vario/engine/flight/battery-gauge'
+import { shallowEqual } from 'react-redux'
 import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { timeLeftText } from '@vario/utils/battery-text'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useBattery } from '@vario/hooks/reads/backup'
+import { useFlightState } from '@vario/hooks/reads/flight'
 import { useHeightAboveGround } from '@vario/hooks/reads/terrain'
 import { useMapUp } from '@vario/hooks/map-view/use-map-up'
+import { useReading } from '@vario/hooks/use-reading'
 import { useShownAltitude } from '@vario/hooks/reads/altimeter'
 import { useTakeoff } from '@vario/hooks/reads/cockpit'
 import { useTurn } from '@vario/hooks/map-view/use-turn'
 import { useUnits } from '@vario/hooks/reads/preferences'
-import type { CellProps, Readout } from '@vario/components/atoms/Instrument'
-import { DASH, bearingText } from '@vario/utils/units'
+import { DASH, type Quantity, bearingText } from '@vario/utils/units'
 import { clockText, hoursText } from '@vario/utils/time-text'
-import { useClimbReadings, useFlightState } from '@vario/hooks/reads/flight'
 import {
     useClosingReadout,
     useFaiReadout,
 } from '@vario/components/organisms/scoring/guide-readouts'
 import { useCourse, useTarget } from '@vario/hooks/reads/waypoints'
 
-export type FieldEntry = {
+interface FieldEntry {
     /** For the pilot who chooses it. */
     name: string
     about: string
-} & (
-    | { useReadout: () => Readout }
-    /** For a field with a dialog of its own. */
-    | { Cell: React.FC<CellProps> }
-)
+    /** It should select what it shows, not the raw value, so that it renders only when that changes. */
+    useReadout: () => Readout
+}
+
+const windReadout = (
+    { wind, t }: FlightState,
+    speed: Quantity,
+    upDeg: number,
+): Readout => {
+    const ageMin = wind && t ? Math.floor((t - wind.t) / 60_000) : 0
+    const isFull = wind?.quality === 'fullCircle'
+    const quality =
+        ageMin > 0 ? `${ageMin} min ago` : isFull ? 'full circle' : 'partial'
+    return {
+        testID: 'wind',
+        label: 'Wind',
+        unit: speed.unit,
+        value: speed.number(wind?.speedKmh),
+        digits: 2,
+        note: wind ? `${bearingText(wind.dirDeg)} ${quality}` : undefined,
+        turnDeg: wind && Math.round(wind.dirDeg + 180 - upDeg),
+        arrow: isFull ? 'wind' : 'windGuess',
+        arrowTone: 'second',
+    }
+}
 
 /** Every field of the flight screen and the map page. The keys are stored in the pilot's choice, so they never change. */
 export const FIELDS: Record<string, FieldEntry> = {
@@ -43,13 +65,11 @@ export const FIELDS: Record<string, FieldEntry> = {
             const { altitudeM, label, gapM } = useShownAltitude()
             return {
                 testID: 'altitude',
-                label: `Alt ${label}`,
+                label: `Alt ${label}${gapM === null ? '' : ' · Check QNH'}`,
                 value: altitude.number(altitudeM),
                 unit: altitude.unit,
                 digits: 4,
                 tone: gapM === null ? 'ink' : 'caution',
-                note: gapM === null ? undefined : 'Check QNH',
-                noteTone: 'caution',
                 onPress: () => navigation.navigate('Altimeter'),
             }
         },
@@ -113,7 +133,9 @@ export const FIELDS: Record<string, FieldEntry> = {
                 testID: 'average',
                 label: 'Avg',
                 unit: climb.unit,
-                value: climb.number(useClimbReadings().averageMs),
+                value: useReading(({ thermals }) =>
+                    climb.number(thermals.climb.averageMs),
+                ),
                 digits: 3.5,
             }
         },
@@ -127,7 +149,9 @@ export const FIELDS: Record<string, FieldEntry> = {
                 testID: 'thermal-gain',
                 label: 'Gain',
                 unit: altitude.unit,
-                value: altitude.number(useClimbReadings().thermalGainM),
+                value: useReading(({ thermals }) =>
+                    altitude.number(thermals.climb.thermalGainM),
+                ),
                 digits: 4,
             }
         },
@@ -139,7 +163,9 @@ export const FIELDS: Record<string, FieldEntry> = {
             testID: 'glide-ratio',
             label: 'Glide',
             unit: ':1',
-            value: useClimbReadings().glideRatio?.toFixed(1) ?? DASH,
+            value: useReading(
+                ({ thermals }) => thermals.climb.glideRatio?.toFixed(1) ?? DASH,
+            ),
             digits: 3.5,
         }),
     },
@@ -172,30 +198,10 @@ export const FIELDS: Record<string, FieldEntry> = {
         useReadout: () => {
             const { speed } = useUnits()
             const upDeg = useMapUp() ?? 0
-            const wind = useFlightState(state => state.wind)
-            const ageMin = useFlightState(({ wind: last, t }) =>
-                last && t ? Math.floor((t - last.t) / 60_000) : 0,
+            return useReading(
+                ({ flight }) => windReadout(flight.state, speed, upDeg),
+                shallowEqual,
             )
-            const isFull = wind?.quality === 'fullCircle'
-            const quality =
-                ageMin > 0
-                    ? `${ageMin} min ago`
-                    : isFull
-                      ? 'full circle'
-                      : 'partial'
-            return {
-                testID: 'wind',
-                label: 'Wind',
-                unit: speed.unit,
-                value: speed.number(wind?.speedKmh),
-                digits: 2,
-                note: wind
-                    ? `${bearingText(wind.dirDeg)} ${quality}`
-                    : undefined,
-                turnDeg: wind && wind.dirDeg + 180 - upDeg,
-                arrow: isFull ? 'wind' : 'windGuess',
-                arrowTone: 'second',
-            }
         },
     },
     toClose: {
