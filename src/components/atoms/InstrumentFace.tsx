@@ -19,6 +19,7 @@ import {
     figureShare,
     labelSizeFor,
     themedStyles,
+    touch,
     typeWeight,
     usePalette,
 } from '@vario/theme'
@@ -61,6 +62,7 @@ const useStyles = themedStyles(palette => ({
         borderRadius: corner.m,
         backgroundColor: palette.panel,
     },
+    tappable: { minWidth: touch.flight },
     head: {
         flexDirection: 'row',
         justifyContent: 'space-between',
@@ -137,7 +139,7 @@ const InstrumentFace: React.FC<InstrumentFaceProps> = ({
             aria-labelledby={Platform.select({
                 web: `${id}label ${id}value ${id}unit${noteLength > 0 ? ` ${id}note` : ''}`,
             })}
-            style={[styles.cell, style]}
+            style={[styles.cell, onPress && styles.tappable, style]}
             onPress={onPress}>
             <View style={styles.head}>
                 <Text
