@@ -21,7 +21,7 @@ const SCREENS = [
         'live-tracking',
         'about',
     ].map(name => `settings/${name}`),
-    ...['altimeter', 'sites', 'site', 'import', 'terrain'].map(
+    ...['altimeter', 'sites', 'site', 'import', 'terrain', 'plan'].map(
         name => `setup/${name}`,
     ),
 ]

@@ -144,7 +144,11 @@ test('a route is made, reordered and deleted in the editor', async ({
         await button(page, name).click()
     }
     await button(page, 'Move Far meadow up').click()
-    await button(page, 'Save').click()
+    // The second half of a double tap falls where "New route" comes to stand.
+    const save = (await button(page, 'Save').boundingBox())!
+    await page.mouse.click(save.x + 40, save.y + 20)
+    await page.waitForTimeout(100)
+    await page.mouse.click(save.x + 40, save.y + 20)
 
     await button(page, 'Edit Evening').click()
     await expect(page.getByText('1. Far meadow')).toBeVisible()

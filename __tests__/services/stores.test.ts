@@ -125,8 +125,8 @@ const NEWER_SETTINGS = {
     alertsOnly: true,
 }
 const ALL_SETTINGS = { ...SETTINGS, ...NEWER_SETTINGS }
-/** These are written by the imports. */
-const LISTS = ['importedFiles', 'terrainTiles']
+/** The app writes these by itself. */
+const LISTS = ['aim', 'importedFiles', 'terrainTiles']
 
 /** A phone whose whole store can be packed and unpacked. */
 class WholePhone extends Phone {

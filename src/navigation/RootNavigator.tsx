@@ -114,6 +114,13 @@ const RootNavigator: React.FC = () => (
             }
             options={{ title: 'Terrain data' }}
         />
+        <Stack.Screen
+            name="Planner"
+            getComponent={() =>
+                require('@vario/screens/settings/RouteEditorScreen').default
+            }
+            options={{ title: 'Plan a triangle', gestureEnabled: false }}
+        />
     </Stack.Navigator>
 )
 

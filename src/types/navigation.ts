@@ -47,6 +47,7 @@ export type RootRoutes = {
     SiteForm: ({ siteId?: string } & SiteDraft) | undefined
     DataImport: undefined
     TerrainData: undefined
+    Planner: { routeId?: string } | undefined
 }
 
 /** A screen can open those of its own stack, the tabs, and the root's. */

@@ -38,6 +38,7 @@ export type Cue =
     | 'batteryLow'
     | 'logFailed'
     | 'triangleClosed'
+    | 'turnpoint'
     | 'ready'
     | 'loggingStarted'
     | 'flightSaved'

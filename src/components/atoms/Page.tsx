@@ -1,5 +1,6 @@
 import React from 'react'
 import SnackbarHost from './SnackbarHost'
+import { useJustReturned } from '@vario/hooks/use-just-returned'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSize } from '@vario/hooks/use-size'
 import {
@@ -29,6 +30,7 @@ const styles = StyleSheet.create({
         gap: space.l,
     },
     content: { flexGrow: 1 },
+    deaf: { pointerEvents: 'none' },
     footer: { paddingVertical: space.s, gap: space.s },
 })
 
@@ -36,6 +38,7 @@ const styles = StyleSheet.create({
 const Page: React.FC<PageProps> = ({ scroll = true, footer, children }) => {
     const { left, right, bottom } = useSafeAreaInsets()
     const window = useWindowDimensions()
+    const justReturned = useJustReturned()
     const [size, onLayout] = useSize()
     return (
         <View
@@ -70,7 +73,14 @@ const Page: React.FC<PageProps> = ({ scroll = true, footer, children }) => {
                     <SnackbarHost />
                 </View>
                 {footer ? (
-                    <View style={[styles.column, styles.footer]}>{footer}</View>
+                    <View
+                        style={[
+                            styles.column,
+                            styles.footer,
+                            justReturned && styles.deaf,
+                        ]}>
+                        {footer}
+                    </View>
                 ) : null}
             </KeyboardAvoidingView>
         </View>

@@ -30,10 +30,3 @@ export const courseTo = (
         outOfReach: glide === 'below' || (glide !== null && glide > SAFE_GLIDE),
     }
 }
-
-export const routeLengthKm = (points: readonly LatLon[]): number =>
-    points.reduce(
-        (sum, point, index) =>
-            sum + (index > 0 ? distanceM(points[index - 1], point) : 0),
-        0,
-    ) / 1000

@@ -51,17 +51,18 @@ const OUTLINE = Array.from(
     (_, step) => step / POINTS_PER_EDGE,
 )
 
-/** The outlines, either side of a leg, in which a third turnpoint makes an FAI triangle with it. */
-export const faiSectors = (from: LatLon, to: LatLon): LatLon[][] => {
+/** The outline, to the left (-1) or right (1) of a leg, in which a third turnpoint makes an FAI triangle with it. */
+export const faiSector = (from: LatLon, to: LatLon, side: number): LatLon[] => {
     const legM = distanceM(from, to)
     const course = bearingDeg(from, to)
-    const outline = OUTLINE.map(at => cornerAt(legM, at, FAI_LEG_SHARE))
-    return [-1, 1].map(side =>
-        outline.map(({ outM, offDeg }) =>
-            travel(from, course + side * offDeg, outM),
-        ),
-    )
+    return OUTLINE.map(around => {
+        const { outM, offDeg } = cornerAt(legM, around, FAI_LEG_SHARE)
+        return travel(from, course + side * offDeg, outM)
+    })
 }
+
+export const faiSectors = (from: LatLon, to: LatLon): LatLon[][] =>
+    [-1, 1].map(side => faiSector(from, to, side))
 
 export interface SectorEntry {
     at: LatLon

@@ -49,6 +49,11 @@ export const CUE_NOTES: Record<Cue, readonly Note[]> = {
         [784, 150, 20],
         [1047, 500, 0],
     ],
+    // Two quick high notes, a fifth apart.
+    turnpoint: [
+        [1047, 130, 10],
+        [1568, 260, 0],
+    ],
     // A major chord upwards.
     triangleClosed: [
         [784, 110, 10],

@@ -6,4 +6,4 @@ export const useActivateRoute = (): UseMutationResult<
     void,
     Error,
     string | null
-> => useMutation({ mutationFn: id => activateRoute(runtime, id) })
+> => useMutation({ mutationFn: id => activateRoute(runtime.settings, id) })

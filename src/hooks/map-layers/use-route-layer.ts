@@ -1,11 +1,13 @@
 import { boundsOverlap } from '@vario/engine/geo/bounds'
+import { radiusOf } from '@vario/engine/navigation/route'
 import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import type { MapShape, MapWindow } from '@vario/types/map'
-import { useRoutes, useTarget } from '@vario/hooks/reads/waypoints'
+import { useRoutes, useStop, useTarget } from '@vario/hooks/reads/waypoints'
 
 /** A route that was traced from a track has thousands of points. */
 const MAX_MARKERS = 40
+const MAX_CIRCLES = 12
 
 export const useRouteLayer = (
     window: MapWindow | null,
@@ -13,6 +15,7 @@ export const useRouteLayer = (
     const { enabled, active } = useRoutes()
     const { route: color } = useMapColors()
     const target = useTarget()
+    const stop = useStop()
     return useMemo(() => {
         if (!enabled || !active || !window) return []
         const inView = active.waypoints.filter(({ lat, lon }) =>
@@ -35,6 +38,19 @@ export const useRouteLayer = (
                 points: active.waypoints,
                 stroke: { color, width: 2, dash: [10, 5] },
             },
+            // The cylinders still to fly to, the next one boldly.
+            ...active.waypoints
+                .slice(stop ?? 0, (stop ?? 0) + MAX_CIRCLES)
+                .map((centre, ahead): MapShape => ({
+                    id: `route-circle-${ahead}`,
+                    kind: 'circle',
+                    centre,
+                    radiusM: radiusOf(centre),
+                    stroke: {
+                        color,
+                        width: stop !== null && ahead === 0 ? 3 : 1,
+                    },
+                })),
             ...[...places].map(([id, at]): MapShape => ({
                 id,
                 kind: 'marker',
@@ -48,5 +64,5 @@ export const useRouteLayer = (
                         : at.name,
             })),
         ]
-    }, [enabled, active, window, color, target])
+    }, [enabled, active, window, color, target, stop])
 }

@@ -1,4 +1,4 @@
-import { aimAtWaypoint } from '@vario/services/data/waypoints/routes'
+import { elevationOf } from '@vario/engine/terrain/ground'
 import { observable } from '@vario/services/core/observable'
 import { runtime } from '@vario/services/data/instance'
 import { useAeroLibrary } from './aero'
@@ -16,7 +16,13 @@ import {
 import { useCallback, useMemo } from 'react'
 
 export const aimAt = (waypoint: Waypoint | null): void =>
-    aimAtWaypoint(runtime.status, waypoint)
+    runtime.navigator.aimAt(waypoint)
+
+export const aimAtStop = (stop: number): void =>
+    runtime.navigator.aimAtStop(stop)
+
+/** The target's place in the active route; null while it is elsewhere. */
+export const useStop = (): number | null => useWatched(runtime.navigator.stop)
 
 /** Kept outside the field, which is mounted anew when the phone is turned. */
 const dialogOpen = observable(false)
@@ -76,12 +82,6 @@ export const useCourse = (
     const position = useFlightState(state => state.position)
     const altitudeM = useFlightState(state => state.altitudeM)
     if (!position || !to) return null
-    const ground =
-        to.elevM === null ? runtime.elevation.groundAt(to.lat, to.lon) : null
-    return courseTo(
-        position,
-        altitudeM,
-        to,
-        ground?.certain ? ground.elevM : to.elevM,
-    )
+    const ground = runtime.elevation.groundAt(to.lat, to.lon)
+    return courseTo(position, altitudeM, to, elevationOf(to, ground))
 }

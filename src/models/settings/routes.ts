@@ -1,3 +1,4 @@
+import type { Target } from '@vario/types/geo'
 import { z } from 'zod'
 import { type Route, WAYPOINT_KINDS } from '@vario/types/aero'
 import { joinById, setting } from './spec'
@@ -36,4 +37,39 @@ export const routes = setting<Route[]>({
     ),
     initial: [],
     merge: joinById,
+})
+
+export interface Aim {
+    target: Target | null
+    /** The active route, and the target's place in it. */
+    routeId: string | null
+    stop: number | null
+    /** When it was last chosen or flown to, by the phone's clock. */
+    touchedT: number
+    /** The time of the last fix that was flown to it; null until there is one. */
+    flownT: number | null
+}
+
+/** Kept so that a restart in flight does not lose it. */
+export const aim = setting<Aim | null>({
+    title: 'target',
+    owner: 'phone',
+    schema: z
+        .object({
+            target: z
+                .object({
+                    name: z.string(),
+                    lat: z.number(),
+                    lon: z.number(),
+                    elevM: z.number().nullable(),
+                    kind: z.enum(['site', 'point', 'waypoint']),
+                })
+                .nullable(),
+            routeId: z.string().nullable(),
+            stop: z.number().int().nonnegative().nullable(),
+            touchedT: z.number(),
+            flownT: z.number().nullable(),
+        })
+        .nullable(),
+    initial: null,
 })

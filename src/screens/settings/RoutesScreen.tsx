@@ -2,22 +2,26 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
+import type { Route } from '@vario/types/aero'
 import RouteRow from '@vario/components/molecules/routes/RouteRow'
 import SearchField from '@vario/components/atoms/SearchField'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { counted } from '@vario/utils/aero-text'
 import { matcherFor } from '@vario/engine/navigation/search'
-import { routeLengthKm } from '@vario/engine/navigation/course'
+import { measurePlan } from '@vario/engine/scoring/plan'
 import { useActivateRoute } from '@vario/hooks/aero-actions/use-activate-route'
 import { useAeroLibrary } from '@vario/hooks/reads/aero'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useEnableWaypoints } from '@vario/hooks/aero-actions/use-enable-waypoints'
 import { useRoutes } from '@vario/hooks/reads/waypoints'
+import { useRules } from '@vario/hooks/reads/scoring'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { READABLE_WIDTH, space } from '@vario/theme'
 import React, { useState } from 'react'
+import { isPlan, routeLengthKm } from '@vario/engine/navigation/route'
+import { pointsText, shapeName } from '@vario/utils/route-names'
 
 /** With more routes than fit on a screen, there is a search field. */
 const SEARCH_FROM = 8
@@ -30,6 +34,8 @@ const styles = StyleSheet.create({
         padding: space.l,
         gap: space.s,
     },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+    action: { flexGrow: 1 },
     head: { gap: space.s },
     heading: { marginTop: space.s },
 })
@@ -37,12 +43,22 @@ const styles = StyleSheet.create({
 const RoutesScreen: React.FC = () => {
     const { navigate } = useAppNavigation()
     const units = useUnits()
+    const rules = useRules()
     const { enabled, all, active } = useRoutes()
     const { waypoints } = useAeroLibrary()
     const { mutate: enable } = useEnableWaypoints()
     const { mutate: activate } = useActivateRoute()
     const [query, setQuery] = useState('')
     const matches = matcherFor(query)
+
+    const describe = (route: Route): string => {
+        const plan =
+            isPlan(route) && measurePlan(route.waypoints.slice(0, 3), rules)
+        const length = units.distance.text(routeLengthKm(route.waypoints))
+        return plan
+            ? `${shapeName(plan.isFai)} triangle · ${length} · ${pointsText(plan.points, 1)}`
+            : `${counted(route.waypoints.length, 'waypoint')} · ${length}`
+    }
 
     const head = (
         <View style={styles.head}>
@@ -58,7 +74,7 @@ const RoutesScreen: React.FC = () => {
                     detail={
                         waypoints.length > 0
                             ? `${counted(waypoints.length, 'waypoint')} loaded`
-                            : 'None yet: a route is made from them'
+                            : 'None yet: a new route is made from them'
                     }
                     onPress={() => navigate('DataImport')}
                 />
@@ -85,12 +101,20 @@ const RoutesScreen: React.FC = () => {
         <Page
             scroll={false}
             footer={
-                <ActionButton
-                    icon="plus"
-                    label="New route"
-                    disabled={waypoints.length === 0}
-                    onPress={() => navigate('RouteEditor')}
-                />
+                <View style={styles.actions}>
+                    <ActionButton
+                        kind="outline"
+                        label="New route"
+                        style={styles.action}
+                        disabled={waypoints.length === 0}
+                        onPress={() => navigate('RouteEditor')}
+                    />
+                    <ActionButton
+                        label="Plan a triangle"
+                        style={styles.action}
+                        onPress={() => navigate('Planner')}
+                    />
+                </View>
             }>
             <FlatList
                 contentContainerStyle={styles.list}
@@ -101,17 +125,20 @@ const RoutesScreen: React.FC = () => {
                     <Copy variant="caption">
                         {all.length > 0
                             ? 'No route matches. Try fewer letters.'
-                            : 'No routes yet. Make one, or import a task (CUP, GPX or XCTSK).'}
+                            : 'No routes yet. Plan a triangle, or import a task (CUP, GPX or XCTSK).'}
                     </Copy>
                 }
                 renderItem={({ item: route }) => (
                     <RouteRow
                         name={route.name}
-                        detail={`${counted(route.waypoints.length, 'waypoint')} · ${units.distance.text(routeLengthKm(route.waypoints))}`}
+                        detail={describe(route)}
                         active={route === active}
                         onChoose={() => activate(route.id)}
                         onEdit={() =>
-                            navigate('RouteEditor', { routeId: route.id })
+                            navigate(
+                                isPlan(route) ? 'Planner' : 'RouteEditor',
+                                { routeId: route.id },
+                            )
                         }
                     />
                 )}

@@ -16,6 +16,7 @@ import { Library } from './imports/library'
 import { LiveScoring } from './scoring/live-scoring'
 import { LiveTracking } from './live/tracking'
 import { Logging } from './logbook/logging'
+import { Navigator } from './waypoints/navigator'
 import { Notices } from '@vario/services/core/notices'
 import { ObstacleAlerts } from './obstacles/alerts'
 import { PhoneMemory } from './vario/phone-memory'
@@ -61,6 +62,7 @@ export class Runtime implements Base {
     readonly book
     readonly logging
     readonly scoring
+    readonly navigator
     readonly trail
     readonly live
     readonly externalVario
@@ -116,6 +118,7 @@ export class Runtime implements Base {
             (this.altimeter = new Altimeter(this)),
             (this.groundBelow = new GroundBelow(this, elevation)),
             (this.scoring = new LiveScoring(this, cues)),
+            (this.navigator = new Navigator(this, library, cues)),
             (this.trail = new Trail(this)),
             (this.live = new LiveTracking(this, this.scoring)),
             (this.externalVario = new ExternalVario(this, cues)),

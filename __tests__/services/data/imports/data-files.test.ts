@@ -183,8 +183,8 @@ it('keeps an edited task, and keeps it active, after its file is removed', async
     const app = await launch()
     const file = await app.dataFiles.add(fileOf(CUP_SAMPLE))
     const [task] = app.library.contents.get().routes
-    await activateRoute(app, task.id)
-    await saveRoute(app, { ...task, name: 'Mine' })
+    await activateRoute(app.settings, task.id)
+    await saveRoute(app.settings, { ...task, id: 'own', name: 'Mine' }, task.id)
     await app.dataFiles.remove(file)
     const { routes, waypointNavigation } = (await launch()).settings
     expect(routes.get()).toMatchObject([

@@ -1,17 +1,13 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
-import Confirmation from '@vario/components/molecules/common/Confirmation'
 import Copy from '@vario/components/atoms/Copy'
 import FormField from '@vario/components/atoms/FormField'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
-import Popup from '@vario/components/atoms/Popup'
+import RouteEnding from './RouteEnding'
 import TitledCard from '@vario/components/atoms/TitledCard'
-import UnsavedGuard from '@vario/components/molecules/common/UnsavedGuard'
-import WaypointSearch from './WaypointSearch'
-import { routeLengthKm } from '@vario/engine/navigation/course'
-import { useAeroLibrary } from '@vario/hooks/reads/aero'
-import { useDeleteRoute } from '@vario/hooks/aero-actions/use-delete-route'
+import WaypointPicker from './WaypointPicker'
+import { routeLengthKm } from '@vario/engine/navigation/route'
 import { useSaveRoute } from '@vario/hooks/aero-actions/use-save-route'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { z } from 'zod'
@@ -20,7 +16,7 @@ import React, { useState } from 'react'
 import type { Route, Waypoint } from '@vario/types/aero'
 import { useFieldArray, useForm } from 'react-hook-form'
 
-interface RouteFormProps {
+export interface RouteFormProps {
     /** Undefined for a new route. */
     route?: Route
     /** False for a route of an imported file, which is saved as a copy. */
@@ -36,10 +32,8 @@ const schema = z.object({
 
 const RouteForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
     const units = useUnits()
-    const { waypoints } = useAeroLibrary()
-    const save = useSaveRoute()
-    const deletion = useDeleteRoute()
-    const [asking, setAsking] = useState<'waypoint' | 'delete' | null>(null)
+    const save = useSaveRoute(route, { isOwn })
+    const [isAdding, setAdding] = useState(false)
     const { control, handleSubmit, formState } = useForm({
         resolver: zodResolver(schema),
         defaultValues: {
@@ -54,7 +48,6 @@ const RouteForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
     })
     const listError =
         formState.errors.waypoints?.root ?? formState.errors.waypoints
-    const stopAsking = (): void => setAsking(null)
 
     return (
         <Page
@@ -62,9 +55,7 @@ const RouteForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
                 <ActionButton
                     label={route && !isOwn ? 'Save as my route' : 'Save'}
                     busy={save.isPending}
-                    onPress={handleSubmit(draft =>
-                        save.mutate({ ...draft, id: route?.id }),
-                    )}
+                    onPress={handleSubmit(draft => save.mutate(draft))}
                 />
             }>
             <FormField
@@ -117,61 +108,19 @@ const RouteForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
                 kind="outline"
                 icon="plus"
                 label="Add waypoint"
-                onPress={() => setAsking('waypoint')}
+                onPress={() => setAdding(true)}
             />
-            {isOwn ? (
-                <ActionButton
-                    kind="plain"
-                    destructive
-                    label="Delete route"
-                    onPress={() => setAsking('delete')}
-                />
-            ) : null}
-
-            <Popup
-                visible={asking === 'waypoint'}
-                scroll={false}
+            <WaypointPicker
+                visible={isAdding}
                 title="Add waypoint"
-                onClose={stopAsking}
-                actions={
-                    <ActionButton
-                        kind="plain"
-                        label="Cancel"
-                        onPress={stopAsking}
-                    />
-                }>
-                <WaypointSearch
-                    waypoints={waypoints}
-                    near={fields[fields.length - 1] ?? null}
-                    renderRow={waypoint => (
-                        <ListRow
-                            title={waypoint.name}
-                            detail={[
-                                units.altitude.text(waypoint.elevM),
-                                waypoint.description,
-                            ]
-                                .filter(Boolean)
-                                .join(' · ')}
-                            onPress={() => {
-                                append(waypoint)
-                                stopAsking()
-                            }}
-                        />
-                    )}
-                />
-            </Popup>
-            <Confirmation
-                visible={asking === 'delete'}
-                title="Delete this route?"
-                message="Its waypoints stay in their files."
-                confirmLabel="Delete"
-                destructive
-                onConfirm={() => route && deletion.mutate(route.id)}
-                onClose={stopAsking}
+                near={fields[fields.length - 1] ?? null}
+                onPick={append}
+                onClose={() => setAdding(false)}
             />
-            <UnsavedGuard
-                dirty={formState.isDirty}
-                saved={save.isSuccess || deletion.isSuccess}
+            <RouteEnding
+                ownId={isOwn ? route?.id : undefined}
+                isChanged={formState.isDirty}
+                isSaved={save.isSuccess}
             />
         </Page>
     )

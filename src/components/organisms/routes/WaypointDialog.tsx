@@ -1,12 +1,19 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Popup from '@vario/components/atoms/Popup'
 import React from 'react'
-import type { Waypoint } from '@vario/types/aero'
+import RouteStepper from './RouteStepper'
 import WaypointRow from '@vario/components/molecules/routes/WaypointRow'
 import WaypointSearch from './WaypointSearch'
+import { isSamePlace } from '@vario/engine/navigation/route'
 import { useAeroLibrary } from '@vario/hooks/reads/aero'
 import { useFlightState } from '@vario/hooks/reads/flight'
-import { aimAt, useRoutes, useTarget } from '@vario/hooks/reads/waypoints'
+import {
+    aimAt,
+    aimAtStop,
+    useRoutes,
+    useStop,
+    useTarget,
+} from '@vario/hooks/reads/waypoints'
 
 interface WaypointDialogProps {
     onClose: () => void
@@ -18,16 +25,14 @@ const WaypointDialog: React.FC<WaypointDialogProps> = ({ onClose }) => {
     const { waypoints } = useAeroLibrary()
     const target = useTarget()
     const position = useFlightState(state => state.position)
-    const choose = (waypoint: Waypoint | null): void => {
-        aimAt(waypoint)
-        onClose()
-    }
+    const stop = useStop()
     return (
         <Popup
             visible
             scroll={false}
             title={active?.name ?? 'Waypoints'}
             onClose={onClose}>
+            {active ? <RouteStepper route={active} /> : null}
             <WaypointSearch
                 waypoints={active?.waypoints ?? waypoints}
                 near={active ? null : position}
@@ -37,7 +42,10 @@ const WaypointDialog: React.FC<WaypointDialogProps> = ({ onClose }) => {
                             kind="outline"
                             size="flight"
                             label="Clear target"
-                            onPress={() => choose(null)}
+                            onPress={() => {
+                                aimAt(null)
+                                onClose()
+                            }}
                         />
                     )
                 }
@@ -46,11 +54,16 @@ const WaypointDialog: React.FC<WaypointDialogProps> = ({ onClose }) => {
                         waypoint={waypoint}
                         number={active ? index + 1 : undefined}
                         isTarget={
-                            target?.name === waypoint.name &&
-                            target.lat === waypoint.lat &&
-                            target.lon === waypoint.lon
+                            active
+                                ? index === stop
+                                : target?.name === waypoint.name &&
+                                  isSamePlace(target, waypoint)
                         }
-                        onPress={() => choose(waypoint)}
+                        onPress={() => {
+                            if (active) aimAtStop(index)
+                            else aimAt(waypoint)
+                            onClose()
+                        }}
                     />
                 )}
             />

@@ -4,7 +4,7 @@ import type { Cue } from '@vario/types/notices'
 import type { Speaker } from './speaker'
 import { levelOfVolume } from '@vario/engine/tone/beep-planner'
 
-const NOT_ALERTS: readonly Cue[] = ['triangleClosed']
+const NOT_ALERTS: readonly Cue[] = ['triangleClosed', 'turnpoint']
 
 /** The short sounds that are not the vario tone. */
 export class Cues {

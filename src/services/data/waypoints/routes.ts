@@ -1,73 +1,48 @@
-import type { Base } from '@vario/services/data/base'
-import type { FlightStatus } from '@vario/services/data/status'
 import type { Library } from '@vario/services/data/imports/library'
+import type { Route } from '@vario/types/aero'
 import type { Settings } from '@vario/services/local/settings'
-import { nanoid } from '@reduxjs/toolkit'
-import type { Route, Waypoint } from '@vario/types/aero'
 
-const dropWaypointTarget = ({ target }: FlightStatus): void => {
-    if (target.get()?.kind === 'waypoint') target.set(null)
+/** Null while waypoints are off. */
+export const activeRouteOf = (
+    settings: Settings,
+    library: Library,
+): Route | null => {
+    const { enabled, activeRouteId } = settings.waypointNavigation.get()
+    const all = [...settings.routes.get(), ...library.contents.get().routes]
+    return (enabled && all.find(({ id }) => id === activeRouteId)) || null
 }
 
-export const aimAtWaypoint = (
-    { target }: FlightStatus,
-    waypoint: Waypoint | null,
-): void =>
-    target.set(
-        waypoint && {
-            kind: 'waypoint',
-            name: waypoint.name,
-            lat: waypoint.lat,
-            lon: waypoint.lon,
-            elevM: waypoint.elevM,
-        },
-    )
-
-export const enableWaypoints = async (
-    { settings, status }: Base,
+export const enableWaypoints = (
+    { waypointNavigation }: Settings,
     enabled: boolean,
-): Promise<void> => {
-    await settings.waypointNavigation.set({
-        ...settings.waypointNavigation.get(),
-        enabled,
-    })
-    if (!enabled) dropWaypointTarget(status)
-}
+): Promise<void> =>
+    waypointNavigation.set({ ...waypointNavigation.get(), enabled })
 
 /** Choosing a route also enables waypoints. Null chooses none. */
-export const activateRoute = async (
-    { settings, status }: Base,
+export const activateRoute = (
+    { waypointNavigation }: Settings,
     id: string | null,
-): Promise<void> => {
-    const { enabled, activeRouteId } = settings.waypointNavigation.get()
-    await settings.waypointNavigation.set({
-        enabled: enabled || id !== null,
+): Promise<void> =>
+    waypointNavigation.set({
+        enabled: waypointNavigation.get().enabled || id !== null,
         activeRouteId: id,
     })
-    if (id !== null && id !== activeRouteId) dropWaypointTarget(status)
-}
 
-/** An imported route is saved as a copy of the pilot's own, which takes over if the original was active. */
+/** Saving twice saves once. A copy of an imported route takes over if the original was active. */
 export const saveRoute = async (
-    { settings, library }: Base & { library: Library },
-    { id, ...draft }: Omit<Route, 'id'> & { id?: string },
+    { routes, waypointNavigation }: Settings,
+    route: Route,
+    originalId?: string,
 ): Promise<void> => {
-    const routes = settings.routes.get()
-    if (routes.some(route => route.id === id))
-        return settings.routes.set(
-            routes.map(route => (route.id === id ? { id, ...draft } : route)),
-        )
-    const added = { id: nanoid(), ...draft }
-    await settings.routes.set([added, ...routes])
-    const navigation = settings.waypointNavigation.get()
-    if (
-        navigation.activeRouteId === id &&
-        library.contents.get().routes.some(route => route.id === id)
+    const own = routes.get()
+    await routes.set(
+        own.some(({ id }) => id === route.id)
+            ? own.map(each => (each.id === route.id ? route : each))
+            : [route, ...own],
     )
-        await settings.waypointNavigation.set({
-            ...navigation,
-            activeRouteId: added.id,
-        })
+    const navigation = waypointNavigation.get()
+    if (navigation.activeRouteId === originalId && originalId !== route.id)
+        await waypointNavigation.set({ ...navigation, activeRouteId: route.id })
 }
 
 export const deleteRoute = (settings: Settings, id: string): Promise<void> =>
