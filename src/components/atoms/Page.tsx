@@ -30,7 +30,6 @@ const styles = StyleSheet.create({
         gap: space.l,
     },
     content: { flexGrow: 1 },
-    deaf: { pointerEvents: 'none' },
     footer: { paddingVertical: space.s, gap: space.s },
 })
 
@@ -73,13 +72,11 @@ const Page: React.FC<PageProps> = ({ scroll = true, footer, children }) => {
                     <SnackbarHost />
                 </View>
                 {footer ? (
-                    <View
-                        style={[
-                            styles.column,
-                            styles.footer,
-                            justReturned && styles.deaf,
-                        ]}>
+                    <View style={[styles.column, styles.footer]}>
                         {footer}
+                        {justReturned && (
+                            <View style={StyleSheet.absoluteFill} />
+                        )}
                     </View>
                 ) : null}
             </KeyboardAvoidingView>
