@@ -51,6 +51,16 @@ export const useMapGestures = (
             const to = fromCentre(x + held.grip[0], y + held.grip[1])
             onDrag?.(held.id, positionAt(view, to), isDone)
         }
+        // Not written in the gesture's callback, where the worklet compiler would freeze `held` at its first value.
+        const slide = (
+            x: number,
+            y: number,
+            by: Offset,
+            fingers: number,
+        ): void => {
+            if (!held) move(panned(latest.current.view, by))
+            else if (fingers === 1) carry(x, y, false)
+        }
 
         const drag = Gesture.Pan()
             .runOnJS(true)
@@ -58,10 +68,9 @@ export const useMapGestures = (
             .averageTouches(true)
             .minDistance(TAP_SLOP)
             .onBegin(({ x, y }) => grab(fromCentre(x, y)))
-            .onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-                if (!held) move(panned(latest.current.view, [changeX, changeY]))
-                else if (numberOfPointers === 1) carry(x, y, false)
-            })
+            .onChange(({ x, y, changeX, changeY, numberOfPointers }) =>
+                slide(x, y, [changeX, changeY], numberOfPointers),
+            )
             .onEnd(({ x, y }) => carry(x, y, true))
         const pinch = Gesture.Pinch()
             .runOnJS(true)

@@ -69,12 +69,6 @@ const PlanForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
             <PlanBoard plan={plan} camera={camera}>
                 {turnpoints.length === 3 ? (
                     <>
-                        <TextBox
-                            label="Route name"
-                            value={name}
-                            maxLength={120}
-                            onChangeText={setName}
-                        />
                         <Copy variant="caption">
                             Drag a turnpoint, or choose it and tap its new
                             place.
@@ -84,6 +78,12 @@ const PlanForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
                             options={TURNPOINTS}
                             value={chosen}
                             onChange={plan.choose}
+                        />
+                        <TextBox
+                            label="Route name"
+                            value={name}
+                            maxLength={120}
+                            onChangeText={setName}
                         />
                     </>
                 ) : null}
