@@ -34,7 +34,7 @@ test('a triangle is planned by taps and a drag, saved once by a double tap, and 
         parseFloat(await page.getByTestId('plan-points').innerText()),
     ).toBeCloseTo(1.6 * km, 0)
 
-    await page.mouse.click(...at(140, 150), { delay: 30 })
+    await page.mouse.click(...at(140, 180), { delay: 30 })
     await expect(kind).toHaveText(/^Flat/)
     await button(page, 'Undo').click()
     await expect(kind).toHaveText(/^FAI/)
