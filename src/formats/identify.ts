@@ -159,6 +159,12 @@ export const identify = async (
     return found
 }
 
+/** Flights and tiles come with notes and outlines, which pass for data. */
+export const mainKindOf = (found: readonly KnownFile[]): FileKind =>
+    found.find(({ kind }) => kind === 'flight')?.kind ??
+    found.find(({ kind }) => kind !== 'data')?.kind ??
+    'data'
+
 const WHAT_IT_IS: Record<FileKind, string> = {
     data: 'airspace, waypoints or obstacles',
     terrain: 'terrain',

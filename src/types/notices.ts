@@ -23,7 +23,10 @@ export interface PreflightItem {
     /** What it means, and what to do. */
     detail: string
     /** The screen that mends it. */
-    screen?: Extract<keyof RootRoutes, 'TerrainData' | 'Altimeter'>
+    screen?: Extract<
+        keyof RootRoutes,
+        'TerrainData' | 'DataImport' | 'Altimeter'
+    >
     /** It is mended in the system's settings for this app. */
     systemSettings?: boolean
 }

@@ -100,6 +100,11 @@ const NOUNS = {
     obstacles: 'obstacle',
 }
 
+export const recordsText = ({
+    kind,
+    count,
+}: Pick<ImportedFile, 'kind' | 'count'>): string => counted(count, NOUNS[kind])
+
 /** "183 waypoints, 1 route, 2 problems". */
 export const contentsText = ({
     kind,
@@ -108,7 +113,7 @@ export const contentsText = ({
     problemCount,
 }: ImportedFile): string =>
     [
-        counted(count, NOUNS[kind]),
+        recordsText({ kind, count }),
         routeCount > 0 && counted(routeCount, 'route'),
         problemCount > 0 && counted(problemCount, 'problem'),
     ]

@@ -1,8 +1,8 @@
 import { importFlights } from '@vario/services/data/logbook/import'
-import { pickFiles } from '@vario/services/device/file-picker'
 import { runtime } from '@vario/services/data/instance'
 import { useFileProgress } from './use-file-progress'
 import { useMutation } from '@tanstack/react-query'
+import { usePickOfKind } from '@vario/hooks/import-actions/use-pick-of-kind'
 import { useRef } from 'react'
 import type { ImportProgress, ImportReport } from '@vario/types/book'
 
@@ -18,10 +18,11 @@ export interface FlightImport {
 
 export const useImportFlights = (): FlightImport => {
     const [progress, setProgress] = useFileProgress()
+    const pick = usePickOfKind('flight', { multiple: true })
     const running = useRef<AbortController | null>(null)
     const { mutate, data, reset } = useMutation({
         mutationFn: async () => {
-            const files = await pickFiles({ multiple: true })
+            const files = await pick()
             if (files.length === 0) return null
             running.current = new AbortController()
             setProgress({ done: 0, total: files.length, name: files[0].name })

@@ -1,5 +1,5 @@
-import { pickFiles } from '@vario/services/device/file-picker'
 import { runtime } from '@vario/services/data/instance'
+import { usePickOfKind } from '@vario/hooks/import-actions/use-pick-of-kind'
 import {
     type ToneImport,
     importToneFile,
@@ -10,10 +10,12 @@ export const useImportTones = (): UseMutationResult<
     ToneImport | null,
     Error,
     void
-> =>
-    useMutation({
+> => {
+    const pick = usePickOfKind('tones', { multiple: false })
+    return useMutation({
         mutationFn: async () => {
-            const [file] = await pickFiles({ multiple: false })
+            const [file] = await pick()
             return file ? importToneFile(runtime.settings, file) : null
         },
     })
+}

@@ -15,6 +15,7 @@ import { space } from '@vario/theme'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useExportBook } from '@vario/hooks/book-actions/use-export-book'
 import { useExportCsv } from '@vario/hooks/book-actions/use-export-csv'
+import { useIsFocused } from '@react-navigation/native'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import { useImportFlights } from '@vario/hooks/book-actions/use-import-flights'
 import React, { useLayoutEffect, useState } from 'react'
@@ -52,6 +53,7 @@ const FlightBookScreen: React.FC = () => {
     const [isMenuOpen, setMenuOpen] = useState(false)
     const csv = useExportCsv()
     const hasCompany = (flights?.length ?? 0) > 1
+    const isFocused = useIsFocused()
     const isBusy = importing.progress !== null || exporting.progress !== null
 
     useLayoutEffect(() => {
@@ -77,7 +79,7 @@ const FlightBookScreen: React.FC = () => {
     }, [navigation, isBusy, hasCompany])
 
     // The menu stays open under the system's picker: iOS cannot show one from a dialog that is closing.
-    if (isMenuOpen && (isBusy || importing.report)) setMenuOpen(false)
+    if (isMenuOpen && (!isFocused || isBusy || importing.report)) setMenuOpen(false)
 
     const renderBook = (): React.ReactElement => {
         if (error)

@@ -1,17 +1,17 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
 import Confirmation from '@vario/components/molecules/common/Confirmation'
 import Copy from '@vario/components/atoms/Copy'
 import CoverageMap from '@vario/components/organisms/terrain/CoverageMap'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
+import ImportButton from '@vario/components/organisms/imports/ImportButton'
+import ImportResults from '@vario/components/organisms/imports/ImportResults'
 import ListRow from '@vario/components/atoms/ListRow'
 import type { MissingTile } from '@vario/engine/terrain/coverage'
 import Page from '@vario/components/atoms/Page'
-import ProgressLine from '@vario/components/atoms/ProgressLine'
 import type { TileInfo } from '@vario/types/terrain'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { blockBytes } from '@vario/engine/terrain/block'
 import { useCoverage } from '@vario/hooks/terrain-view/use-coverage'
-import { useImportTiles } from '@vario/hooks/terrain-actions/use-import-tiles'
+import { useImportStep } from '@vario/hooks/reads/imports'
 import { useRemoveTile } from '@vario/hooks/terrain-actions/use-remove-tile'
 import React, { useState } from 'react'
 
@@ -34,47 +34,13 @@ const whyMissing = ({ under, near }: MissingTile): string =>
 const TerrainDataScreen: React.FC = () => {
     const coverage = useCoverage()
     const { imported, bundled, missing, places, error } = coverage
-    const {
-        mutate: importTiles,
-        data: report,
-        progress,
-        isPending,
-    } = useImportTiles()
+    const isImporting = useImportStep()[0] !== null
     const removal = useRemoveTile()
     const [doomed, setDoomed] = useState<string | null>(null)
 
     return (
-        <Page
-            footer={
-                progress ? (
-                    <ProgressLine
-                        fraction={progress.share}
-                        label={`Importing ${progress.name} (${progress.number} of ${progress.count})`}
-                    />
-                ) : (
-                    <ActionButton
-                        label="Import tiles"
-                        icon="file-import"
-                        busy={isPending}
-                        onPress={() => importTiles()}
-                    />
-                )
-            }>
-            {report && (
-                <TitledCard title="Last import">
-                    {report.imported.length > 0 && (
-                        <Copy
-                            role="status"
-                            tone="lift">{`Imported ${report.imported.join(', ')}`}</Copy>
-                    )}
-                    {report.refusals.map((refusal, index) => (
-                        <Copy
-                            key={index}
-                            role="alert"
-                            tone="danger">{`Refused ${refusal}`}</Copy>
-                    ))}
-                </TitledCard>
-            )}
+        <Page footer={<ImportButton label="Import tiles" />}>
+            <ImportResults />
             <CoverageMap coverage={coverage} />
             <TitledCard title="Missing" flush={missing.length > 0}>
                 {missing.map(tile => (
@@ -104,7 +70,7 @@ const TerrainDataScreen: React.FC = () => {
                             <GlyphButton
                                 icon="delete-outline"
                                 label={`Remove ${tile.name}`}
-                                disabled={isPending || removal.isPending}
+                                disabled={isImporting || removal.isPending}
                                 onPress={() => setDoomed(tile.name)}
                             />
                         }
@@ -130,16 +96,17 @@ const TerrainDataScreen: React.FC = () => {
             </TitledCard>
             <TitledCard title="Where to get tiles">
                 <Copy selectable>
-                    Tiles are free .hgt files of one degree, named after their
-                    south-west corner. Viewfinder Panoramas
-                    (viewfinderpanoramas.org/dem3.html) has them with the voids
-                    in mountains filled. NASA publishes SRTM at
-                    earthdata.nasa.gov.
+                    Tiles are free files of one degree, named after their
+                    south-west corner. Copernicus GLO-90 and GLO-30 have no
+                    voids, and come as GeoTIFF
+                    (registry.opendata.aws/copernicus-dem). Viewfinder Panoramas
+                    (viewfinderpanoramas.org/dem3.html) and NASA
+                    (earthdata.nasa.gov) have .hgt files.
                 </Copy>
                 <Copy>
                     Download them in your browser, then import them here as they
-                    are: .hgt, .zip or .gz, at 1 or 3 arc seconds, several at
-                    once.
+                    are: .tif, .hgt, .zip or .gz, on a 90 or 30 m grid, several
+                    at once.
                 </Copy>
             </TitledCard>
             <Confirmation

@@ -12,6 +12,7 @@ import { FlightComputer } from '@vario/engine/flight/computer'
 import { FlightStatus } from './status'
 import { GroundBelow } from './terrain/ground-below'
 import { Guard } from '@vario/services/core/guard'
+import { Importer } from './importer/importer'
 import { Library } from './imports/library'
 import { LiveScoring } from './scoring/live-scoring'
 import { LiveTracking } from './live/tracking'
@@ -57,6 +58,7 @@ export class Runtime implements Base {
     readonly groundBelow
     readonly library
     readonly dataFiles
+    readonly importer
     readonly airspaceAlerts
     readonly obstacleAlerts
     readonly book
@@ -126,6 +128,7 @@ export class Runtime implements Base {
             (this.readiness = new Readiness(this, this.source, this.battery)),
             (this.life = new SignsOfLife(this, cues)),
         ]
+        this.importer = new Importer(this, this.dataFiles, elevation, this.book)
         this.connect()
     }
 

@@ -9,7 +9,7 @@ import { readDataFile } from '@vario/formats/data-file/read'
 import { readSentence } from '@vario/formats/nmea/sentence'
 import { readTones } from '@vario/formats/tones/read'
 import { readWithinLimit } from '@vario/formats/limits'
-import { type FileKind, identify } from '@vario/formats/identify'
+import { type FileKind, identify, mainKindOf } from '@vario/formats/identify'
 import type { InputFile, ParseProblem } from '@vario/types/files'
 
 interface Description {
@@ -100,10 +100,10 @@ const describe = async (file: InputFile): Promise<Description> => {
     const found = await identify(file, atOnce).catch((error: unknown) => {
         throw new Error(`${file.name}: ${messageOf(error)}`)
     })
-    // Tiles and flights come with notes, which pass for data.
-    const first = found.find(({ kind }) => kind !== 'data') ?? found[0]
-    if (first.kind !== 'flight') return DESCRIBERS[first.kind](file)
-    if (found.filter(({ kind }) => kind === 'flight').length > 1)
+    const kind = mainKindOf(found)
+    if (kind !== 'flight') return DESCRIBERS[kind](file)
+    const [first, second] = found.filter(each => each.kind === kind)
+    if (second)
         throw new Error(
             `${file.name}: it holds several flights; unpack it, and give one of them`,
         )

@@ -1,10 +1,10 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
-import type { ImportOutcome } from '@vario/hooks/aero-actions/use-import-data'
+import type { ImportOutcome } from '@vario/types/imports'
 import type { ImportedFile } from '@vario/types/aero'
 import React from 'react'
 import TitledCard from '@vario/components/atoms/TitledCard'
-import { contentsText } from '@vario/utils/aero-text'
+import { outcomeWords } from '@vario/utils/import-text'
 
 interface ImportOutcomeCardProps {
     outcome: ImportOutcome
@@ -15,27 +15,22 @@ const ImportOutcomeCard: React.FC<ImportOutcomeCardProps> = ({
     outcome,
     onShowProblems,
 }) => {
-    if ('refusal' in outcome)
-        return (
-            <TitledCard>
-                <Copy role="alert" tone="danger">
-                    Not imported. {outcome.refusal}
-                </Copy>
-            </TitledCard>
-        )
-    const { file } = outcome
+    const { tone, headline, details } = outcomeWords(outcome)
     return (
         <TitledCard>
-            <Copy
-                role="status"
-                tone={file.problemCount > 0 ? 'caution' : 'lift'}>
-                Imported {file.name}: {contentsText(file)}.
+            <Copy role={tone === 'danger' ? 'alert' : 'status'} tone={tone}>
+                {headline}
             </Copy>
-            {file.problemCount > 0 ? (
+            {details.map((detail, index) => (
+                <Copy key={index} variant="caption">
+                    {detail}
+                </Copy>
+            ))}
+            {outcome.kind === 'data' && outcome.file.problemCount > 0 ? (
                 <ActionButton
                     kind="outline"
                     label="Show problems"
-                    onPress={() => onShowProblems(file)}
+                    onPress={() => onShowProblems(outcome.file)}
                 />
             ) : null}
         </TitledCard>

@@ -8,7 +8,12 @@ import { nanoid } from '@reduxjs/toolkit'
 import { readDataFile } from '@vario/formats/data-file/read'
 import { reportError } from '@vario/services/core/faults'
 import { takeTurns } from '@vario/services/core/promises'
-import type { AeroData, DataKind, ImportedFile } from '@vario/types/aero'
+import type {
+    AeroData,
+    DataFile,
+    DataKind,
+    ImportedFile,
+} from '@vario/types/aero'
 import type { InputFile, ParseProblem } from '@vario/types/files'
 import { JobAborted, runJob } from '@vario/services/core/jobs'
 
@@ -51,37 +56,50 @@ export class DataFiles implements Unit {
     }
 
     /** Rejects with the cause, or with `JobAborted`; then nothing has changed. */
-    add(
+    async add(
         file: InputFile,
-        { replacing, onProgress, signal }: ImportOptions = {},
+        options: ImportOptions = {},
+    ): Promise<ImportedFile> {
+        return this.keep(file.name, await this.read(file, options), options)
+    }
+
+    /** The first half of `add`, which changes nothing. */
+    async read(
+        file: InputFile,
+        { onProgress, signal }: ImportOptions,
+    ): Promise<DataFile> {
+        const data = await readDataFile(file, {
+            run: job => runJob(job, signal),
+            onProgress,
+        }).catch((error: unknown) => {
+            if (signal?.aborted) throw new JobAborted()
+            reportError(error, `A data file of ${file.size} bytes`)
+            throw error
+        })
+        if (data.problems.length > 0)
+            reportError(
+                new SyntaxError(),
+                `An import of ${data.kind}, first at line ${data.problems[0].line}`,
+            )
+        return data
+    }
+
+    keep(
+        name: string,
+        { kind, count, problems, ...data }: DataFile,
+        { replacing, signal }: ImportOptions,
     ): Promise<ImportedFile> {
         return this.inTurn(async () => {
-            const { kind, count, problems, ...data } = await readDataFile(
-                file,
-                {
-                    run: job => runJob(job, signal),
-                    onProgress,
-                },
-            ).catch((error: unknown) => {
-                if (signal?.aborted) throw new JobAborted()
-                reportError(error, `A data file of ${file.size} bytes`)
-                throw error
-            })
-            if (problems.length > 0)
-                reportError(
-                    new SyntaxError(),
-                    `An import of ${kind}, first at line ${problems[0].line}`,
-                )
             if (replacing && replacing.kind !== kind)
                 throw new Error(
-                    `${file.name} holds ${kind}, so it cannot replace ${replacing.kind}`,
+                    `${name} holds ${kind}, so it cannot replace ${replacing.kind}`,
                 )
 
             const imported: ImportedFile = {
                 id: replacing?.id ?? nanoid(),
                 // File systems may ignore letter case.
                 copy: nanoid().toLowerCase(),
-                name: file.name,
+                name,
                 kind,
                 importedAt: dayjs().toISOString(),
                 count,

@@ -28,23 +28,23 @@ export const importTiles = async (
     elevation: Elevation,
     files: readonly InputFile[],
     onProgress: (progress: TileProgress) => void,
+    signal?: AbortSignal,
 ): Promise<TileReport> => {
     const report: TileReport = { imported: [], refusals: [] }
-    const refuse = (error: unknown): void =>
-        void report.refusals.push(messageOf(error))
+    const refuse = (error: unknown): void => {
+        if (!signal?.aborted) report.refusals.push(messageOf(error))
+    }
     const found: PackedTile[] = []
     for (const file of files)
-        await findTiles(file, runJob).then(
+        await findTiles(file, job => runJob(job, signal)).then(
             tiles => found.push(...tiles),
             refuse,
         )
 
-    let percent = -1
     for (const [done, { name, read }] of found.entries()) {
+        if (signal?.aborted) break
         const advance = (shareOfTile: number): void => {
             const share = (done + shareOfTile) / found.length
-            if (percent === Math.floor(share * 100) && shareOfTile > 0) return
-            percent = Math.floor(share * 100)
             onProgress({ name, number: done + 1, count: found.length, share })
         }
         try {
