@@ -81,7 +81,7 @@ test('coarse terrain leads to the import, and the tile turns a guess into a verd
     )
     await expect(page.getByText('Imported N45E006')).toBeVisible()
     await expect(
-        page.getByText(/Refused N46E006.hgt: it holds 99 bytes/),
+        page.getByText(/Not imported. N46E006.hgt: it holds 99 bytes/),
     ).toBeVisible()
     await goBack(page)
 

@@ -2,7 +2,12 @@ import { CurvePlot } from '@vario/utils/curve-plot'
 import { PRESETS } from '@vario/engine/tone/presets'
 import fc from 'fast-check'
 import { unitsFor } from '@vario/utils/units'
-import { pointFields, soundFields, soundSchema } from '@vario/utils/sound-form'
+import {
+    pointFields,
+    soundFields,
+    soundSchema,
+    typedPoint,
+} from '@vario/utils/sound-form'
 
 const [classic] = PRESETS
 const climbIn = (climb: 'm/s' | 'ft/min' | 'kt') =>
@@ -72,4 +77,32 @@ test('any drag leaves a curve that the form accepts', () => {
         }),
         { seed: 9, numRuns: 40 },
     )
+})
+
+test.each([
+    ['ft/min', 1, 400],
+    ['kt', 100, 400],
+] as const)(
+    'what is typed in %s comes back as typed',
+    (unit, divisor, count) => {
+        const climb = climbIn(unit)
+        const fields = soundFields(climb, classic)
+        for (let step = 1; step <= count; step++) {
+            fields.thresholds.liftMs = String(step / divisor)
+            const { thresholds } = soundSchema(climb, fields).parse(fields)
+            expect(
+                soundFields(climb, { ...classic, ...thresholds }).thresholds,
+            ).toEqual(fields.thresholds)
+        }
+    },
+)
+
+test('a valid edit of a point outlives an empty field beside it', () => {
+    const climb = climbIn('m/s')
+    const fields = soundFields(climb, classic)
+    Object.assign(fields.point, { freqHz: '777', cycleMs: '' })
+    expect(typedPoint(climb, fields)).toEqual({
+        ...classic.points[fields.selected],
+        freqHz: 777,
+    })
 })

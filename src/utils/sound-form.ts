@@ -22,7 +22,7 @@ export interface ParsedSound extends Omit<SoundFields, 'thresholds' | 'point'> {
 }
 
 /** With just enough digits to tell hundredths of a m/s apart. */
-const climbText = (climb: Quantity, climbMs: number): string =>
+export const climbText = (climb: Quantity, climbMs: number): string =>
     String(
         Number(
             climb
@@ -67,9 +67,14 @@ const typedClimb = (
     label: string,
 ): z.ZodType<number, string> => {
     const limit = Number(climbText(climb, POINT_LIMITS.climbMs.max))
-    return typedNumber(label, -limit, limit).transform(shown =>
-        hundredths(climb.toStored(shown)),
-    )
+    return typedNumber(label, -limit, limit).transform(shown => {
+        const exactMs = climb.toStored(shown)
+        // Tone files hold hundredths, but the nearest to 50 ft/min would come back as 49.
+        const rounded = hundredths(exactMs)
+        return climbText(climb, rounded) === climbText(climb, exactMs)
+            ? rounded
+            : Math.round(exactMs * 10_000) / 10_000
+    })
 }
 
 const typedWithin = (
@@ -97,26 +102,40 @@ export const thresholdsSchema = (
         })
 
 /** The rule for one point, which must stay between its neighbours. */
-export const pointSchema = (
+const pointRules = (
     climb: Quantity,
-    { points, selected }: Pick<SoundFields, 'points' | 'selected'>,
-): z.ZodType<TonePoint, SoundFields['point']> => {
+    { points, selected }: SoundFields,
+): Record<keyof TonePoint, z.ZodType<number, string>> => {
     const belowMs = points[selected - 1]?.climbMs ?? -Infinity
     const aboveMs = points[selected + 1]?.climbMs ?? Infinity
-    return z.object({
+    return {
         climbMs: typedClimb(climb, 'Climb')
             .refine(
-                climbMs => climbMs > belowMs,
+                climbMs => hundredths(climbMs) > hundredths(belowMs),
                 `Climb must be above the point before, ${climbText(climb, belowMs)}`,
             )
             .refine(
-                climbMs => climbMs < aboveMs,
+                climbMs => hundredths(climbMs) < hundredths(aboveMs),
                 `Climb must be below the next point, ${climbText(climb, aboveMs)}`,
             ),
         freqHz: typedWithin('freqHz', 'Frequency'),
         cycleMs: typedWithin('cycleMs', 'Cycle'),
         dutyPct: typedWithin('dutyPct', 'Duty'),
-    })
+    }
+}
+
+/** The selected point as typed. A field that is wrong keeps its earlier value, and costs the others nothing. */
+export const typedPoint = (climb: Quantity, fields: SoundFields): TonePoint => {
+    const rules = pointRules(climb, fields)
+    const valueOf = (key: keyof TonePoint): number =>
+        rules[key].safeParse(fields.point[key]).data ??
+        fields.points[fields.selected][key]
+    return {
+        climbMs: valueOf('climbMs'),
+        freqHz: valueOf('freqHz'),
+        cycleMs: valueOf('cycleMs'),
+        dutyPct: valueOf('dutyPct'),
+    }
 }
 
 export const soundSchema = (
@@ -128,5 +147,5 @@ export const soundSchema = (
         thresholds: thresholdsSchema(climb),
         points: z.custom<TonePoint[]>(),
         selected: z.number(),
-        point: pointSchema(climb, fields),
+        point: z.object(pointRules(climb, fields)),
     })

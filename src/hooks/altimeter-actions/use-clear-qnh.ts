@@ -1,6 +1,5 @@
-import { clearQnh } from '@vario/services/data/altimeter/setting'
 import { runtime } from '@vario/services/data/instance'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 export const useClearQnh = (): UseMutationResult<void, Error, void> =>
-    useMutation({ mutationFn: () => clearQnh(runtime.settings) })
+    useMutation({ mutationFn: () => runtime.altimeter.clearQnh() })

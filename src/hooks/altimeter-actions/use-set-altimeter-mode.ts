@@ -1,6 +1,5 @@
 import type { AltimeterMode } from '@vario/types/altimeter'
 import { runtime } from '@vario/services/data/instance'
-import { setAltimeterMode } from '@vario/services/data/altimeter/setting'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 export const useSetAltimeterMode = (): UseMutationResult<
@@ -9,5 +8,5 @@ export const useSetAltimeterMode = (): UseMutationResult<
     AltimeterMode
 > =>
     useMutation({
-        mutationFn: mode => setAltimeterMode(runtime.settings, mode),
+        mutationFn: mode => runtime.altimeter.setMode(mode),
     })

@@ -12,4 +12,4 @@ export const useShownAltitude = (): ShownAltitude =>
 export const useSites = (): Site[] => useWatched(runtime.settings.sites)
 
 export const useAltimeter = (): AltimeterSetting =>
-    useWatched(runtime.settings.altimeter)
+    useWatched(runtime.altimeter.setting)

@@ -6,10 +6,10 @@ import {
     type ParsedSound,
     type SoundFields,
     pointFields,
-    pointSchema,
     soundFields,
     soundSchema,
     thresholdsSchema,
+    typedPoint,
 } from '@vario/utils/sound-form'
 import type { ProfileDraft, SoundProfile, TonePoint } from '@vario/types/sound'
 import { useEffect, useMemo } from 'react'
@@ -58,9 +58,8 @@ export const useSoundForm = (profile: SoundProfile): SoundForm => {
     const fields = watch()
     const { liftMs, preLiftMs, sinkMs } =
         thresholdsSchema(climb).safeParse(fields.thresholds).data ?? profile
-    const typedPoint = pointSchema(climb, fields).safeParse(fields.point).data
-    const points = fields.points.map(
-        (point, index) => (index === fields.selected && typedPoint) || point,
+    const points = fields.points.map((point, index) =>
+        index === fields.selected ? typedPoint(climb, fields) : point,
     )
     const draft = {
         id: profile.id,

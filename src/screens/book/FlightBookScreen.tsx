@@ -15,9 +15,9 @@ import { space } from '@vario/theme'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useExportBook } from '@vario/hooks/book-actions/use-export-book'
 import { useExportCsv } from '@vario/hooks/book-actions/use-export-csv'
-import { useIsFocused } from '@react-navigation/native'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import { useImportFlights } from '@vario/hooks/book-actions/use-import-flights'
+import { useIsFocused } from '@react-navigation/native'
 import React, { useLayoutEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -79,7 +79,8 @@ const FlightBookScreen: React.FC = () => {
     }, [navigation, isBusy, hasCompany])
 
     // The menu stays open under the system's picker: iOS cannot show one from a dialog that is closing.
-    if (isMenuOpen && (!isFocused || isBusy || importing.report)) setMenuOpen(false)
+    if (isMenuOpen && (!isFocused || isBusy || importing.report))
+        setMenuOpen(false)
 
     const renderBook = (): React.ReactElement => {
         if (error)

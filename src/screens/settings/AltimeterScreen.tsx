@@ -23,14 +23,14 @@ const MODES = (['QNH', 'QNE', 'QFE'] as const).map(mode => ({
     label: mode,
 }))
 
-const originOf = ({ source, metarStation, setAt }: Qnh): string => {
+const originOf = ({ source, metarStation, setAt, fromReplay }: Qnh): string => {
     const from = {
         manual: 'by hand',
         knownAlt: 'from a known altitude',
         site: 'from a site',
         metar: `from the METAR of ${metarStation}`,
     }
-    return `Set ${from[source]} at ${dayjs(setAt).format('HH:mm')}. It lapses after 12 hours.`
+    return `Set ${from[source]} at ${dayjs(setAt).format('HH:mm')}. It lapses ${fromReplay ? 'with this replay' : 'after 12 hours'}.`
 }
 
 const AltimeterScreen: React.FC = () => {

@@ -1,7 +1,6 @@
 import { pressureAtAltitude } from '@vario/engine/geo/atmosphere'
-import { saveSite } from '@vario/services/data/altimeter/sites'
-import { type App, Phone } from '../../../support/phone'
-import { chooseQfeSite, setQnh } from '@vario/services/data/altimeter/setting'
+import { type App, Phone, REPLAY } from '../../../support/phone'
+import { deleteSite, saveSite } from '@vario/services/data/altimeter/sites'
 
 const HOUR_MS = 3_600_000
 let app: App
@@ -46,8 +45,11 @@ afterEach(() => jest.useRealTimers())
 test('a site as the present position makes QFE read 0 in any weather', async () => {
     const [site] = app.settings.sites.get()
     stand(10)
-    await chooseQfeSite(app.settings, site.id)
-    expect(await setQnh(app, { source: 'site', site })).toBeCloseTo(1030, 1)
+    await app.altimeter.chooseQfeSite(site.id)
+    expect(await app.altimeter.setQnh({ source: 'site', site })).toBeCloseTo(
+        1030,
+        1,
+    )
     expect(stand(2)).toEqual({
         altitudeM: expect.closeTo(0, 0),
         label: 'QFE',
@@ -61,7 +63,7 @@ test('a change of QNH makes no beep, moves no glide altitude, and is flagged whe
     const listen = (_clockS: number, climbMs: number | null) =>
         climbs.push(Math.abs(climbMs ?? NaN))
     app.computer.on('vario', listen)
-    await setQnh(app, { source: 'manual', qnhHpa: 1000 })
+    await app.altimeter.setQnh({ source: 'manual', qnhHpa: 1000 })
     expect(stand(5).gapM).toBeCloseTo(-247, -1)
     app.computer.off('vario', listen)
     expect(climbs.length).toBeGreaterThan(200)
@@ -71,13 +73,17 @@ test('a change of QNH makes no beep, moves no glide altitude, and is flagged whe
 })
 
 test('a refusal keeps the old QNH', async () => {
-    await setQnh(app, { source: 'metar', qnhHpa: 1021, metarStation: 'LSZH' })
+    await app.altimeter.setQnh({
+        source: 'metar',
+        qnhHpa: 1021,
+        metarStation: 'LSZH',
+    })
     await expect(
-        setQnh(app, { source: 'knownAlt', altitudeM: 500 }),
+        app.altimeter.setQnh({ source: 'knownAlt', altitudeM: 500 }),
     ).rejects.toThrow('no pressure reading')
     stand(5)
     await expect(
-        setQnh(app, { source: 'knownAlt', altitudeM: 5000 }),
+        app.altimeter.setQnh({ source: 'knownAlt', altitudeM: 5000 }),
     ).rejects.toThrow('between 900 and 1100')
     expect(app.settings.altimeter.get().qnh).toMatchObject({
         qnhHpa: 1021,
@@ -86,7 +92,7 @@ test('a refusal keeps the old QNH', async () => {
 })
 
 test('a QNH lapses after 12 hours, but not in the air', async () => {
-    await setQnh(app, { source: 'manual', qnhHpa: 1025 })
+    await app.altimeter.setQnh({ source: 'manual', qnhHpa: 1025 })
     jest.setSystemTime(Date.now() + 11 * HOUR_MS)
     expect(stand(5).label).toBe('QNH')
     app.logging.logger.flightSinceT = 0
@@ -100,11 +106,86 @@ test('a QNH lapses after 12 hours, but not in the air', async () => {
     })
 })
 
-test('a QNH worked out in a replay ends with it', async () => {
-    app.status.replay.set({ name: 'Demo', speed: 1, progress: 0 })
+test('a QNH worked out in a replay ends with it, and the one typed before is back', async () => {
+    await app.altimeter.setQnh({ source: 'manual', qnhHpa: 1030 })
+    app.status.replay.set(REPLAY)
     stand(5)
-    await setQnh(app, { source: 'knownAlt', altitudeM: 520 })
-    expect(stand(2).label).toBe('QNH')
-    app.status.replay.set(null)
-    expect(stand(2).label).toBe('GNSS')
+    await app.altimeter.setQnh({ source: 'knownAlt', altitudeM: 520 })
+    expect(stand(2).altitudeM).toBeCloseTo(520, 0)
+    // As the next replay begins.
+    app.computer.reset()
+    expect(stand(5)).toMatchObject({
+        label: 'QNH',
+        altitudeM: expect.closeTo(500, 0),
+    })
+})
+
+test('being at one site leaves the QFE zero at another, and a deleted zero ends QFE', async () => {
+    await saveSite(app.settings, {
+        name: 'Valley',
+        lat: 46,
+        lon: 8,
+        elevM: 200,
+        kind: 'landing',
+    })
+    const [meadow, valley] = app.settings.sites.get()
+    await app.altimeter.chooseQfeSite(valley.id)
+    stand(10)
+    await app.altimeter.setQnh({ source: 'site', site: meadow })
+    expect(stand(2)).toMatchObject({
+        label: 'QFE',
+        altitudeM: expect.closeTo(300, 0),
+    })
+    await deleteSite(app.settings, valley.id)
+    expect(app.altimeter.setting.get().mode).toBe('QNH')
+    await app.altimeter.setQnh({ source: 'site', site: meadow })
+    expect(app.altimeter.setting.get()).toMatchObject({
+        mode: 'QNH',
+        qfeSiteId: meadow.id,
+    })
+})
+
+describe('a slow METAR answer', () => {
+    let answers: (() => void)[]
+    const qnhHpa = () => app.altimeter.setting.get().qnh?.qnhHpa
+
+    beforeEach(() => {
+        answers = []
+        const { network } = app.devices
+        jest.spyOn(network, 'builtInServerUrl').mockReturnValue(
+            'http://localhost',
+        )
+        jest.spyOn(network, 'getStationQnh').mockImplementation(
+            (_server, icao) =>
+                new Promise(resolve => {
+                    const report = {
+                        icao,
+                        qnhHpa: 1000 + answers.length,
+                        observedAt: '',
+                    }
+                    answers.push(() => resolve(report))
+                }),
+        )
+    })
+
+    test('never overwrites a QNH typed after it', async () => {
+        const lookup = app.altimeter.takeStationQnh('LSZH')
+        await app.altimeter.setQnh({ source: 'manual', qnhHpa: 1025 })
+        answers[0]()
+        expect([await lookup, qnhHpa()]).toEqual([null, 1025])
+    })
+
+    test.each([[[0, 1]], [[1, 0]]])(
+        'gives way to a later station, answering in order %j',
+        async order => {
+            const lookups = ['LSZH', 'LSZB'].map(icao =>
+                app.altimeter.takeStationQnh(icao),
+            )
+            for (const index of order) {
+                answers[index]()
+                await lookups[index]
+            }
+            expect(qnhHpa()).toBe(1001)
+        },
+    )
 })

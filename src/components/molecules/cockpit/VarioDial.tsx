@@ -103,6 +103,16 @@ const VarioDial: React.FC<VarioDialProps> = ({ radius, climb, known }) => {
                         </React.Fragment>
                     )
                 })}
+                {labelDivisor > 1 ? (
+                    <Text
+                        y={-54}
+                        fontSize={9}
+                        fontFamily="sans-serif"
+                        fill={palette.inkSoft}
+                        textAnchor="middle">
+                        {`×${labelDivisor}`}
+                    </Text>
+                ) : null}
             </Svg>
             {known ? (
                 <Animated.View

@@ -2,11 +2,13 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Copy from '@vario/components/atoms/Copy'
 import EntryLine from '@vario/components/molecules/common/EntryLine'
 import ListRow from '@vario/components/atoms/ListRow'
+import Popup from '@vario/components/atoms/Popup'
 import React from 'react'
 import dayjs from 'dayjs'
 import { space } from '@vario/theme'
-import { useNearbyStations } from '@vario/hooks/live-actions/use-nearby-stations'
-import { useStationQnh } from '@vario/hooks/live-actions/use-station-qnh'
+import { useIsFocused } from '@react-navigation/native'
+import { useNearbyStations } from '@vario/hooks/altimeter-actions/use-nearby-stations'
+import { useStationQnh } from '@vario/hooks/altimeter-actions/use-station-qnh'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import {
     STATION_DATA_UNAVAILABLE,
@@ -23,6 +25,7 @@ const MetarLookup: React.FC = () => {
     const { distance } = useUnits()
     const nearby = useNearbyStations()
     const report = useStationQnh()
+    const isFocused = useIsFocused()
     const error = report.error ?? nearby.error
 
     const findNearest = () => {
@@ -44,16 +47,21 @@ const MetarLookup: React.FC = () => {
                 onPress={findNearest}
             />
             {nearby.data && (
-                <View>
-                    {nearby.data.map(({ icao, name, distanceKm }) => (
-                        <ListRow
-                            key={icao}
-                            title={name}
-                            detail={`${icao} · ${distance.text(distanceKm, 0)}`}
-                            onPress={() => take(icao)}
-                        />
-                    ))}
-                </View>
+                <Popup
+                    visible={isFocused}
+                    title="Nearest stations"
+                    onClose={nearby.reset}>
+                    <View>
+                        {nearby.data.map(({ icao, name, distanceKm }) => (
+                            <ListRow
+                                key={icao}
+                                title={name}
+                                detail={`${icao} · ${distance.text(distanceKm, 0)}`}
+                                onPress={() => take(icao)}
+                            />
+                        ))}
+                    </View>
+                </Popup>
             )}
             {error && (
                 <View role="alert">
@@ -65,10 +73,11 @@ const MetarLookup: React.FC = () => {
                     </Copy>
                 </View>
             )}
-            {report.data && (
+            {report.isSuccess && (
                 <Copy role="status">
-                    {report.data.icao} reported {report.data.qnhHpa} hPa at{' '}
-                    {dayjs(report.data.observedAt).format('HH:mm')}.
+                    {report.data
+                        ? `QNH set to ${report.data.qnhHpa} hPa, as ${report.data.icao} reported at ${dayjs(report.data.observedAt).format('HH:mm')}.`
+                        : 'The answer came after your next choice, which stays.'}
                 </Copy>
             )}
             <EntryLine

@@ -7,6 +7,7 @@ import TitledCard from '@vario/components/atoms/TitledCard'
 import { useExportTones } from '@vario/hooks/sound-actions/use-export-tones'
 import { useImportTones } from '@vario/hooks/sound-actions/use-import-tones'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
+import { TONE_FORMATS, lossesOf } from '@vario/formats/tones/losses'
 import type { ToneFormat, ToneRule } from '@vario/types/sound'
 
 interface ToneFilesProps {
@@ -30,9 +31,17 @@ const ToneFiles: React.FC<ToneFilesProps> = ({ rule, replace }) => {
                     `Imported ${result.profile.name}: ${result.profile.points.length} points`,
                 ),
         })
+    const detailOf = (format: ToneFormat, what: string): string =>
+        `${what} It cannot hold ${TONE_FORMATS[format].lacks} or the volumes.`
     const exportAs = (format: ToneFormat): void =>
         rule
-            ? exporting.mutate({ rule, format })
+            ? exporting.mutate(
+                  { rule, format },
+                  {
+                      onSuccess: () =>
+                          tell(`Exported without ${lossesOf(format, rule)}`),
+                  },
+              )
             : tell('Correct the marked fields first')
 
     return (
@@ -46,13 +55,19 @@ const ToneFiles: React.FC<ToneFilesProps> = ({ rule, replace }) => {
             <ListRow
                 icon="file-export-outline"
                 title="Export for XC Tracer"
-                detail="12 tones, to paste into its configuration file"
+                detail={detailOf(
+                    'xctracer',
+                    '12 tones, to paste into its configuration file.',
+                )}
                 onPress={() => exportAs('xctracer')}
             />
             <ListRow
                 icon="file-export-outline"
                 title="Export for SkyDrop"
-                detail="audioprofile.json, for its configurator"
+                detail={detailOf(
+                    'skydrop',
+                    'audioprofile.json, for its configurator.',
+                )}
                 onPress={() => exportAs('skydrop')}
             />
             <Popup

@@ -30,9 +30,10 @@ export const replayFile = async (
     const { track } = await runJob(
         readIgc(await readWithinLimit(file, 'an IGC file')),
     )
-    await source.beginReplay(
-        file.name,
-        trackFeed(track, await loadGeoid()),
-        speed,
-    )
+    const feed = trackFeed(track, await loadGeoid())
+    if (feed.durationS === 0)
+        throw new Error(
+            `${file.name} holds a single fix, so there is nothing to replay`,
+        )
+    await source.beginReplay(file.name, feed, speed)
 }

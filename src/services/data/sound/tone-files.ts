@@ -1,10 +1,11 @@
 import type { Settings } from '@vario/services/local/settings'
+import { TONE_FORMATS } from '@vario/formats/tones/losses'
+import { climbText } from '@vario/utils/sound-form'
 import { mergeThresholds } from '@vario/formats/tones/imported'
 import { readTones } from '@vario/formats/tones/read'
 import { readWithinLimit } from '@vario/formats/limits'
+import { unitsFor } from '@vario/utils/units'
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js'
-import { writeSkyDrop } from '@vario/formats/tones/skydrop'
-import { writeXcTracer } from '@vario/formats/tones/xctracer'
 import type { InputFile, OutputFile } from '@vario/types/files'
 import type { SoundProfile, ToneFormat, ToneRule } from '@vario/types/sound'
 import { activeProfileOf, saveProfile } from './profiles'
@@ -24,13 +25,17 @@ const EXPORTS = {
     xctracer: {
         name: 'xctracer-tones.txt',
         mimeType: 'text/plain',
-        write: writeXcTracer,
     },
     skydrop: {
         name: 'audioprofile.json',
         mimeType: 'application/json',
-        write: writeSkyDrop,
     },
+}
+
+const THRESHOLD_NAMES = {
+    liftMs: 'Lift',
+    preLiftMs: 'Pre-lift',
+    sinkMs: 'Sink',
 }
 
 /** Adds a file as a profile of the pilot's own, and plays it. */
@@ -39,32 +44,35 @@ export const importToneFile = async (
     file: InputFile,
 ): Promise<ToneImport> => {
     const tones = readTones(await readWithinLimit(file, 'a tone file'))
-    const thresholds = mergeThresholds(
-        tones,
-        activeProfileOf(settings.sound.get()),
-    )
-    const moved = tones.sinkMs !== null && tones.sinkMs !== thresholds.sinkMs
+    const before = activeProfileOf(settings.sound.get())
+    const thresholds = mergeThresholds(tones, before)
+    const { climb } = unitsFor(settings.units.get())
+    const wanted = {
+        liftMs: tones.liftMs ?? before.liftMs,
+        preLiftMs: before.preLiftMs,
+        sinkMs: tones.sinkMs ?? before.sinkMs,
+    }
+    const text = (climbMs: number): string =>
+        `${climbText(climb, climbMs)} ${climb.unit}`
+    const moves = (['liftMs', 'preLiftMs', 'sinkMs'] as const)
+        .filter(key => thresholds[key] !== wanted[key])
+        .map(
+            key =>
+                `${THRESHOLD_NAMES[key]} was moved from ${text(wanted[key])} to ${text(thresholds[key])}, to keep the thresholds in order${key === 'preLiftMs' ? '. That leaves no room for its ticks; lower it to hear them' : ''}`,
+        )
     const profile = await saveProfile(settings, {
         name: file.name.replace(/\.\w+$/, '') || 'Imported',
         points: tones.points,
         ...thresholds,
     })
-    return {
-        profile,
-        notes: moved
-            ? [
-                  ...tones.notes,
-                  'The sink threshold was moved below the lift threshold',
-              ]
-            : tones.notes,
-    }
+    return { profile, notes: [...tones.notes, ...moves] }
 }
 
 export const toneFile = ({ rule, format }: ToneExport): OutputFile => {
-    const { name, mimeType, write } = EXPORTS[format]
+    const { name, mimeType } = EXPORTS[format]
     return {
         name,
         mimeType,
-        bytes: utf8fromStringLoose(write(rule)),
+        bytes: utf8fromStringLoose(TONE_FORMATS[format].write(rule)),
     }
 }
