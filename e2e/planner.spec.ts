@@ -40,11 +40,9 @@ test('a triangle is planned by taps and a drag, saved once by a double tap, and 
     await expect(kind).toHaveText(/^FAI/)
 
     await page.getByLabel('Route name').fill('Big day')
-    const save = (await button(page, 'Save').boundingBox())!
-    for (const pauseMs of [150, 700]) {
-        await page.mouse.click(save.x + save.width - 30, save.y + 5)
-        await page.waitForTimeout(pauseMs)
-    }
+    await button(page, 'Save').dblclick()
+    await page.waitForURL(url => !url.pathname.endsWith('/plan'))
+    await page.goto('/settings/routes')
     await expect(page.getByRole('radio', { name: 'Big day' })).toBeChecked()
 
     await openTab(page, 'Fly')
