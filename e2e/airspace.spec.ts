@@ -55,19 +55,41 @@ test('acceptance check 10: a replay toward an imported airspace warns at 200 m',
     await page.goto('/')
     await startReplay(page, 3, flightNorth(330))
     const first = await page.waitForFunction(
-        () =>
-            /Airspace (\d+) m away: Vallée CTR \(D\)/.exec(
-                document.body.innerText,
-            )?.[1],
+        () => /Class D (\d+) m ahead/.exec(document.body.innerText)?.[1],
     )
     // The screen may miss a few fixes on a busy machine, but can never be early.
     expect(Number(await first.jsonValue())).toBeGreaterThanOrEqual(150)
     expect(Number(await first.jsonValue())).toBeLessThanOrEqual(200)
     await expect(page.getByText('D GND–FL95').first()).toBeVisible()
 
-    await expect(banner(page, /Inside airspace: Vallée CTR/)).toBeVisible()
+    await expect(banner(page, /Inside Class D.*Vallée CTR/)).toBeVisible()
     await button(page, 'Acknowledge').click()
-    await expect(banner(page, /airspace/i)).toBeHidden()
+    await expect(banner(page, /Class D/)).toBeHidden()
+})
+
+test('a tap on the map switches one airspace off, and Settings switches it on again', async ({
+    page,
+}) => {
+    await importFiles(page, upload('alps.txt', OPENAIR_SAMPLE))
+    await expect(
+        button(page, /import those where you fly: N4[56]E007/),
+    ).toBeVisible()
+    await goBack(page)
+    await startReplay(page, 1, flightNorth(-100))
+    await expect(banner(page, /Inside Class D/)).toBeVisible()
+    await button(page, 'Terrain').click()
+    await page.getByRole('radio', { name: 'Map', exact: true }).click()
+    await page.getByTestId('map').filter({ visible: true }).click()
+    await button(page, /^Vallée CTR|airspaces here/).click()
+    await expect(page.getByText('Class D · GND–FL95')).toBeVisible()
+    await page.getByRole('radio', { name: 'Off today' }).first().click()
+    await expect(banner(page, /Inside Class D/)).toBeHidden()
+
+    await page.goto('/')
+    await openSetting(page, 'Airspace')
+    await expect(page.getByText('Class D · off today')).toBeVisible()
+    await button(page, 'Switch on').click()
+    await expect(page.getByText('Switched off')).toBeHidden()
 })
 
 test('acceptance check 12: the waypoint field opens only when waypoints are enabled', async ({

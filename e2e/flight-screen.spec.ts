@@ -71,7 +71,7 @@ test('every field stays readable under a banner, with a target, in feet and knot
     await page.getByTestId('required-glide').click()
     await button(page, /Far meadow/).click()
 
-    await expect(page.getByText(/^Inside airspace/)).toBeVisible()
+    await expect(page.getByText(/^Inside /)).toBeVisible()
     await expectReadable(page, FIELDS)
 })
 

@@ -182,7 +182,7 @@ test('a landing site is a target, with airspace in its profile and alerts in vie
     await expect(
         page.getByRole('alert').filter({ hasText: 'Here', visible: true }),
     ).toBeVisible()
-    await button(page, /^Target: Choose/).click()
+    await button(page, /^Target: Where can I land/).click()
     await button(page, /^Meadow/).click()
     await show(page, 'Profile')
     await expect(page.getByTestId('terrain-profile')).toContainText('Overhead')

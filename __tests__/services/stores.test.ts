@@ -121,6 +121,9 @@ const NEWER_SETTINGS = {
         hasLargeField: true,
     },
     mapPage: { trackUp: true, spanM: 16_000 },
+    airspaceZonesOff: [
+        { id: 'Range|R', name: 'Range', class: 'R', untilT: null },
+    ],
     scoringRules: 'ffvl',
     alertsOnly: true,
 }

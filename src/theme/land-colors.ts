@@ -15,8 +15,8 @@ export const DAY_LAND: LandColors = {
     water: [104, 168, 218],
     haze: [196, 216, 234],
     shadow: [30, 48, 72],
-    above: [222, 96, 82],
-    near: [246, 190, 70],
+    above: [150, 116, 84],
+    near: [244, 212, 96],
 }
 
 /** The same land at dusk, dark enough for the bright lines and numbers drawn over it. */
@@ -34,8 +34,8 @@ export const DUSK_LAND: LandColors = {
     water: [38, 84, 130],
     haze: [66, 88, 120],
     shadow: [4, 8, 18],
-    above: [168, 56, 50],
-    near: [190, 136, 30],
+    above: [74, 48, 26],
+    near: [168, 140, 36],
 }
 
 export const cssColor = (color: Rgb): string =>

@@ -1,15 +1,17 @@
 import type { Course } from '@vario/engine/navigation/course'
 import { METRES_PER_FOOT } from '@vario/engine/geo/atmosphere'
-import type { ObstacleAlert } from '@vario/engine/obstacles/watch'
 import { UNLIMITED_M } from '@vario/engine/airspace/limits'
-import type { Airspace, ImportedFile, LimitRef } from '@vario/types/aero'
-import type { AirspaceAlert, Doubt } from '@vario/engine/airspace/watch'
+import dayjs from 'dayjs'
+import type {
+    Airspace,
+    ImportedFile,
+    LimitRef,
+    Period,
+} from '@vario/types/aero'
 import { DASH, type Units, bearingText } from './units'
 
 export const OBSTACLE_CAUTION =
     'Obstacle data is beta and may contain errors. Keep looking out.'
-
-const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW']
 
 const limitText = (metres: number, ref: LimitRef, units: Units): string => {
     if (metres >= UNLIMITED_M) return 'UNL'
@@ -22,12 +24,6 @@ const limitText = (metres: number, ref: LimitRef, units: Units): string => {
 export const limitsText = (airspace: Airspace, units: Units): string =>
     `${limitText(airspace.floorM, airspace.floorRef, units)}–${limitText(airspace.ceilingM, airspace.ceilingRef, units)}`
 
-/** Rounded down to tens: the last digit is noise, and less is the safe side. */
-const gapText = (metres: number, { altitude }: Units): string => {
-    const shown = altitude.fromStored(metres)
-    return `${shown < 10 ? Math.ceil(shown) : Math.floor(shown / 10) * 10} ${altitude.unit}`
-}
-
 /** Brackets, or a word that is no unit or datum, such as NOTAM. */
 const REMARK = /\(|\b(?!UNLIM|GROUND|SURFACE|MET[ER])[A-Z]{5}/i
 
@@ -38,57 +34,28 @@ const limitRemarks = ({ floorText, ceilingText }: Airspace): string =>
         .map(text => ` [${text}]`)
         .join('')
 
-const others = (more: number): string => (more > 0 ? `; ${more} more here` : '')
+/** "Vallée CTR (D), GND–FL95". */
+export const airspaceText = (airspace: Airspace, units: Units): string =>
+    `${airspace.name} (${airspace.class}), ${limitsText(airspace, units)}${limitRemarks(airspace)}`
 
-const CAUSES = {
-    void: 'the terrain has a gap here',
-    altitude: 'no altitude',
-    barometer: 'no barometer for flight levels',
-}
+const MOMENT = 'D MMM YYYY HH:mm'
 
-/** Why an alert is only possible, and what would settle it. */
-export const doubtText = (doubt: Doubt): string =>
-    doubt.cause === 'coarse'
-        ? `ground unsure without tile ${doubt.tile}`
-        : CAUSES[doubt.cause]
+const periodText = ({ fromT, toT }: Period): string =>
+    [
+        fromT !== null && `from ${dayjs(fromT).format(MOMENT)}`,
+        toT !== null && `until ${dayjs(toT).format(MOMENT)}`,
+    ]
+        .filter(Boolean)
+        .join(' ') || 'by NOTAM, so it counts as always active'
 
-/** "Inside airspace", "Airspace 150 m away", "Possibly inside airspace". */
-export const airspaceWhereText = (
-    { level, sidewaysM, verticalM, doubt }: AirspaceAlert,
-    units: Units,
-): string => {
-    if (level === 'inside') return 'Inside airspace'
-    const gaps = [
-        sidewaysM > 0 && `${gapText(sidewaysM, units)} away`,
-        verticalM !== 0 &&
-            `${gapText(Math.abs(verticalM), units)} ${verticalM > 0 ? 'above' : 'below'}`,
-    ].filter(Boolean)
-    if (gaps.length === 0) return 'Possibly inside airspace'
-    return `${doubt ? 'Airspace possibly' : 'Airspace'} ${gaps.join(', ')}`
-}
+/** The stated times, in the phone's time zone. Null when there are none. */
+export const activeTimesText = ({ activeTimes }: Airspace): string | null =>
+    activeTimes ? `Active ${activeTimes.map(periodText).join('; ')}` : null
 
-export const airspaceAlertText = (
-    alert: AirspaceAlert,
-    more: number,
-    units: Units,
-): string => {
-    const { airspace, doubt } = alert
-    const why = doubt ? `; ${doubtText(doubt)}` : ''
-    return `${airspaceWhereText(alert, units)}: ${airspace.name} (${airspace.class}), ${limitsText(airspace, units)}${limitRemarks(airspace)}${why}${others(more)}`
-}
-
-export const obstacleAlertText = (
-    { obstacle, distanceM, bearingDeg, approximate }: ObstacleAlert,
-    more: number,
-    units: Units,
-): string => {
-    const direction = COMPASS[Math.round(bearingDeg / 45) % 8]
-    const top =
-        obstacle.topMslM === null
-            ? ''
-            : `, top ${units.altitude.text(obstacle.topMslM)}`
-    return `Obstacle ${gapText(distanceM, units)} ${direction}${approximate ? ', approximate' : ''}: ${obstacle.type.toLowerCase().replace(/_/g, ' ')}${top} (beta data)${others(more)}`
-}
+/** "Cable car" for CABLE_CAR. */
+export const obstacleName = (type: string): string =>
+    type.charAt(0).toUpperCase() +
+    type.slice(1).toLowerCase().replace(/_/g, ' ')
 
 /** "1 route", "2 routes". */
 export const counted = (count: number, noun: string): string =>

@@ -74,7 +74,7 @@ export const airspaceStyle = (
     return {
         color: INKS[ink][shade],
         dash,
-        fill: tint && `${INKS[tint][shade]}24`,
+        fill: tint && `${INKS[tint][shade]}38`,
     }
 }
 
@@ -84,3 +84,13 @@ export const classRank = (airspaceClass: string): number =>
 
 export const classTitle = (airspaceClass: string): string =>
     STYLES.get(airspaceClass)?.title ?? airspaceClass
+
+/** What a banner's first line has room for, beside a distance and a side. */
+export const LABEL_LETTERS = 10
+
+/** "Prohibited", "Class D", "CTR". */
+export const classLabel = (airspaceClass: string): string => {
+    const title = classTitle(airspaceClass)
+    if (title.length <= LABEL_LETTERS) return title
+    return airspaceClass === 'UNC' ? 'Airspace' : airspaceClass
+}

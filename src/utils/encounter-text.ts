@@ -1,5 +1,5 @@
 import type { Units } from './units'
-import { doubtText } from './aero-text'
+import { doubtText } from './alert-words'
 import type { Encounter, Verdict } from '@vario/engine/book/airspace-check'
 
 export const VERDICT_NAMES: Record<Verdict, string> = {

@@ -19,7 +19,7 @@ const STEP_M = 250
 const OVERHEAD_M = 1000
 
 export const scaleFor = (
-    section: GlideSection & { airspaces: readonly { floorM: number }[] },
+    section: GlideSection & { airspaces: readonly { floorsM: number[] }[] },
     { width, height }: Size,
 ): ProfileScale => {
     const known = [
@@ -29,7 +29,7 @@ export const scaleFor = (
     const lowest = Math.min(...known, section.glide?.targetElevM ?? Infinity)
     const lowM = Math.floor((lowest - 100) / STEP_M) * STEP_M
     const floors = section.airspaces
-        .map(({ floorM }) => floorM)
+        .map(({ floorsM }) => Math.min(...floorsM))
         .filter(floorM => floorM < section.pilot.altitudeM + OVERHEAD_M)
     const highest = Math.max(...known, ...floors)
     // The room above is for labels.

@@ -1,11 +1,11 @@
 import { ACKNOWLEDGED_S } from '@vario/engine/airspace/approach'
 import type { Airspace } from '@vario/types/aero'
 import { AirspaceWatch } from '@vario/engine/airspace/watch'
+import type { GroundSource } from '@vario/types/geo'
 import { chartAirspaces } from '@vario/engine/airspace/chart'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
 import { indexAirspaces } from '@vario/engine/airspace/airspace-index'
-import { zoneKey } from '@vario/engine/airspace/standing'
 import {
     ORIGIN,
     airspaceFactory,
@@ -15,7 +15,9 @@ import {
     stateAt,
     vertex,
 } from '../../../fixtures/aero'
-import { airspacesAlong, limitsAboveSea } from '@vario/engine/airspace/section'
+import { type Sky, zoneKey } from '@vario/engine/airspace/standing'
+import { airspaceAbove, airspaceOnLeg } from '@vario/engine/airspace/ahead'
+import { airspaceSlabs, airspacesAlong } from '@vario/engine/airspace/section'
 import { boundsAround, travel } from '@vario/engine/geo/sphere'
 
 const indexOf = (airspace: Partial<Airspace> = {}) =>
@@ -314,13 +316,66 @@ it('cuts a line where it passes through each arm of an airspace', () => {
         [0, 500],
         [1500, 2500],
     ])
-    const airspace = airspaceFactory.build({
-        floorRef: 'AGL',
-        ceilingRef: 'FL',
+})
+
+const skyOf = (airspace: Partial<Airspace>, ground = flatGround(500)): Sky => ({
+    index: indexOf(airspace),
+    rules: { hiddenClasses: [], zonesOff: [] },
+    ground,
+    t: 0,
+    pressureOffsetM: 80,
+})
+
+it('lays an AGL floor along the ground in a side view, at its lowest where the ground is unsure', () => {
+    const limits = { floorRef: 'AGL', ceilingRef: 'FL' } as const
+    const slabOver = (ground: GroundSource) =>
+        finishJob(
+            airspaceSlabs(skyOf(limits, ground), offset(-1000), 0, 5000),
+        )[0]
+    const { floorsM, ceilingsM, isRough } = slabOver({
+        groundAt: (lat, lon) =>
+            flatGround(lat > MIDDLE.lat ? 1500 : 500).groundAt(lat, lon),
     })
+    expect([floorsM[0], floorsM.at(-1), ceilingsM[0], isRough]).toEqual([
+        1500,
+        2500,
+        2080,
+        false,
+    ])
+    const rough = slabOver(flatGround(700, false))
+    expect([rough.floorsM[0], rough.isRough]).toEqual([1200, true])
+})
+
+it('tells the height to the airspace above, and the distance to the one ahead', () => {
+    const above = (
+        altitudeM: number,
+        limits: Partial<Airspace> = {},
+        ground = flatGround(500),
+    ) =>
+        finishJob(
+            airspaceAbove(skyOf(limits, ground), { ...MIDDLE, altitudeM }),
+        )
+    expect(above(700)).toMatchObject({ gapM: 300, isRough: false })
+    expect(above(700, { floorRef: 'FL' })).toMatchObject({ gapM: 380 })
     expect(
-        limitsAboveSea(airspace, flatGround(700, false).groundAt(0, 0), 80),
-    ).toEqual({ floorM: 1200, ceilingM: 2080 })
+        above(1200, { floorRef: 'AGL' }, flatGround(500, false)),
+    ).toMatchObject({ gapM: 0, isRough: true })
+    expect([above(1500), above(2500)]).toEqual([null, null])
+
+    const ahead = (altitudeM: number) =>
+        finishJob(
+            airspaceOnLeg(skyOf({}), {
+                from: { ...offset(-3000), altitudeM },
+                bearingDeg: 0,
+                lengthM: 10_000,
+                ratio: Infinity,
+            }),
+        )?.gapM
+    expect([900, 1500, 2100].map(ahead)).toEqual([
+        undefined,
+        expect.closeTo(3000, 0),
+        undefined,
+    ])
 })
 
 it('charts only what is in the window, with a label inside the border', () => {

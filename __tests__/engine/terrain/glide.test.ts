@@ -9,7 +9,7 @@ import {
     driftDeg,
     ratioOverGround,
 } from '@vario/engine/terrain/wing'
-import { checkGlide, traceGlide } from '@vario/engine/terrain/glide'
+import { checkGlide, marginFor, traceGlide } from '@vario/engine/terrain/glide'
 import { distanceM, travel } from '@vario/engine/geo/sphere'
 import { makeTile, storeOf } from '../../../fixtures/terrain'
 
@@ -23,8 +23,12 @@ const check = (
     altitudeM: number,
     to: Parameters<typeof checkGlide>[2],
     marginM = 100,
-) =>
-    finishJob(checkGlide(store, { ...at(560, 600), altitudeM }, to, 8, marginM))
+) => {
+    const pilot = { ...at(560, 600), altitudeM }
+    return finishJob(
+        checkGlide(store, pilot, to, 8, marginFor(store, pilot, marginM)),
+    )
+}
 
 const plain = storeOf(makeTile('N45E006', () => 500))
 const wall = storeOf(
@@ -136,7 +140,7 @@ describe('a glide to a target', () => {
         ['from the south edge to it', at(500, 1200), at(560, 1200)],
     ])('is checked %s of a lone tile', (_way, from, to) => {
         const glide = (altitudeM: number) =>
-            finishJob(checkGlide(plain, { ...from, altitudeM }, to, 8, 0))
+            finishJob(checkGlide(plain, { ...from, altitudeM }, to, 8))
         expect(glide(3000)).toMatchObject({ verdict: 'clear', certain: true })
         expect(glide(600).blockedAtM).toBeCloseTo(800, 1)
     })
@@ -156,7 +160,6 @@ describe('a glide to a target', () => {
                     from,
                     { lat: -0.03 * way, lon: -179.96 * way },
                     8,
-                    0,
                 ),
             )
             expect(glide).toMatchObject({ verdict: 'ridge', certain: true })
@@ -280,7 +283,6 @@ describe('wind', () => {
                     { ...at(560, 600), altitudeM: 5000 },
                     goal,
                     0,
-                    100,
                 ),
             ),
         ).toMatchObject({ verdict: 'short', arrivalM: null })

@@ -68,9 +68,14 @@ describe('the map', () => {
     const relief = finishJob(
         shadeRelief(finishJob(sampleGrid(store, emptyGrid(bounds, 101, 101)))),
     )
-    const colorAt = (altitudeM: number, column: number, row: number) => {
+    const colorAt = (
+        altitudeM: number,
+        column: number,
+        row: number,
+        land = relief,
+    ) => {
         const { pixels, palette } = finishJob(
-            paintRelief(relief, DAY_LAND, { altitudeM, marginM: 100 }),
+            paintRelief(land, DAY_LAND, { altitudeM, marginM: 100 }),
         )
         const [red, green] = palette!.colors.subarray(
             3 * pixels[row * 101 + column],
@@ -78,13 +83,17 @@ describe('the map', () => {
         return { red, green }
     }
 
-    it('is red only above the pilot', () => {
-        expect(colorAt(1200, 50, 30).red).toBeGreaterThan(
-            1.5 * colorAt(1200, 50, 30).green,
+    it('marks ground as above the pilot only where it is surveyed', () => {
+        const unsure = {
+            ...relief,
+            grid: { ...relief.grid, certain: new Uint8Array(101 * 101) },
+        }
+        const within = colorAt(relief.grid.heights[31 * 101 + 50] + 50, 50, 31)
+        expect(colorAt(4000, 50, 31).red).toBeLessThan(
+            colorAt(4000, 50, 31).green,
         )
-        expect(colorAt(1600, 50, 30).red).toBeLessThan(
-            colorAt(1600, 50, 30).green,
-        )
+        expect(colorAt(600, 50, 31).green).toBeLessThan(within.green - 50)
+        expect(colorAt(600, 50, 31, unsure)).toEqual(within)
     })
 
     it('is lit from the north-west', () => {

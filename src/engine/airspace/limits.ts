@@ -62,11 +62,17 @@ export const heightsByRef = (
 /** Nothing flies under such a floor, whatever the altimeter says. */
 export const startsAtSurface = ({ floorM }: Airspace): boolean => floorM <= 0
 
+export const followsGround = (airspace: Airspace): boolean =>
+    airspace.ceilingRef === 'AGL' ||
+    (airspace.floorRef === 'AGL' && !startsAtSurface(airspace))
+
 export interface Clearance {
     /** Metres that the airspace is above the pilot (positive) or below (negative), at least; 0 if the pilot may be within its limits. */
     verticalM: number
     /** The most that it can be above or below; 0 when the pilot is sure to be within its limits. */
     farthestM: number
+    /** The pilot may be under its floor. */
+    mayBeAbove: boolean
     /** How the limit is measured that leaves those two apart. Null when they agree. */
     unsureRef: LimitRef | null
 }
@@ -87,6 +93,7 @@ export const clearanceFrom = (
     return {
         verticalM,
         farthestM,
+        mayBeAbove: mostUnderM > 0,
         unsureRef:
             farthestM === Math.abs(verticalM)
                 ? null

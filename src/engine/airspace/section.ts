@@ -1,10 +1,11 @@
 import type { AirspaceIndex } from './airspace-index'
 import type { Job } from '@vario/engine/job'
-import { groundRange } from '@vario/engine/terrain/ground'
-import { startsAtSurface } from './limits'
+import type { LatLon } from '@vario/types/geo'
 import type { Airspace, LimitRef } from '@vario/types/aero'
-import type { Ground, LatLon } from '@vario/types/geo'
-import { distanceM, wrap180 } from '@vario/engine/geo/sphere'
+import { LOWEST_GROUND_M, groundRange } from '@vario/engine/terrain/ground'
+import { type Sky, standingOf } from './standing'
+import { distanceM, travel, wrap180 } from '@vario/engine/geo/sphere'
+import { followsGround, startsAtSurface } from './limits'
 import { lonBeside, outlineOf } from '@vario/engine/geo/outline'
 
 /** A stretch of a line that lies in an airspace, in metres from the line's start. */
@@ -69,22 +70,67 @@ export function* airspacesAlong(
     return cuts.sort((a, b) => a.fromM - b.fromM)
 }
 
-/**
- * An airspace's limits above sea level at one place, widened as the alert widens them where the ground is unsure.
- * `flightLevelOffsetM` is height above sea level less pressure altitude. A floor at the surface is -Infinity.
- */
-export const limitsAboveSea = (
-    airspace: Airspace,
-    ground: Ground | null,
-    flightLevelOffsetM = 0,
-): { floorM: number; ceilingM: number } => {
-    const { lowM, highM } = groundRange(ground)
-    const base = (ref: LimitRef, groundM: number): number =>
-        ref === 'AGL' ? groundM : ref === 'FL' ? flightLevelOffsetM : 0
-    return {
-        floorM: startsAtSurface(airspace)
-            ? -Infinity
-            : airspace.floorM + base(airspace.floorRef, lowM),
-        ceilingM: airspace.ceilingM + base(airspace.ceilingRef, highM),
+/** An airspace in a side view: metres along the line, and above sea level at even steps from `fromM` to `toM`. */
+export interface AirspaceSlab extends AirspaceCut {
+    floorsM: number[]
+    ceilingsM: number[]
+    /** It gives no alert. */
+    isSilent: boolean
+    /** A limit is drawn at the edge of the ground's range. */
+    isRough: boolean
+}
+
+/** As many as a profile has points for. */
+const STEPS_PER_LINE = 150
+
+/** The airspaces along a bearing, widened as the alert widens them where the ground is unsure. */
+export function* airspaceSlabs(
+    { index, rules, ground, t, pressureOffsetM }: Sky,
+    from: LatLon,
+    bearingDeg: number,
+    lengthM: number,
+): Job<AirspaceSlab[]> {
+    const slabs: AirspaceSlab[] = []
+    for (const cut of yield* airspacesAlong(
+        index,
+        from,
+        travel(from, bearingDeg, lengthM),
+    )) {
+        const { airspace, fromM, toM } = cut
+        const standing = standingOf(airspace, rules, t)
+        if (standing === 'hidden') continue
+        const slab: AirspaceSlab = {
+            ...cut,
+            floorsM: [],
+            ceilingsM: [],
+            isSilent: standing !== 'inForce',
+            isRough: false,
+        }
+        const isLevel = !followsGround(airspace)
+        const steps = isLevel
+            ? 1
+            : Math.ceil((STEPS_PER_LINE * (toM - fromM)) / lengthM)
+        const baseOf = (ref: LimitRef, groundM: number): number =>
+            ref === 'AGL' ? groundM : ref === 'FL' ? (pressureOffsetM ?? 0) : 0
+        for (let step = 0; step <= steps; step++) {
+            const { lat, lon } = travel(
+                from,
+                bearingDeg,
+                fromM + ((toM - fromM) * step) / steps,
+            )
+            const { lowM, highM } = groundRange(ground.groundAt(lat, lon))
+            slab.floorsM.push(
+                startsAtSurface(airspace)
+                    ? LOWEST_GROUND_M
+                    : airspace.floorM + baseOf(airspace.floorRef, lowM),
+            )
+            slab.ceilingsM.push(
+                airspace.ceilingM + baseOf(airspace.ceilingRef, highM),
+            )
+            slab.isRough ||= !isLevel && highM > lowM
+            if (step % 20 === 0) yield
+        }
+        slabs.push(slab)
     }
+    return slabs
 }

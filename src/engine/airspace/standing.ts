@@ -1,4 +1,6 @@
 import type { Airspace } from '@vario/types/aero'
+import type { AirspaceIndex } from './airspace-index'
+import type { GroundSource } from '@vario/types/geo'
 
 /** What the pilot has switched off. */
 export interface AirspaceRules {
@@ -6,6 +8,17 @@ export interface AirspaceRules {
     hiddenClasses: readonly string[]
     /** Drawn but silent, by `zoneKey`. */
     zonesOff: readonly string[]
+}
+
+/** The airspace as it stands at one moment. */
+export interface Sky {
+    index: AirspaceIndex
+    rules: AirspaceRules
+    ground: GroundSource
+    /** UTC, in epoch ms. */
+    t: number | null
+    /** Height above sea level less pressure altitude. Null without a barometer. */
+    pressureOffsetM: number | null
 }
 
 /** Tells a zone from its namesakes, and finds it again in the file's next edition unless it has changed. */
@@ -22,7 +35,10 @@ export const zoneKey = (airspace: Airspace): string =>
 export const isGlidingSector = (airspaceClass: string): boolean =>
     airspaceClass === 'GSEC' || airspaceClass === 'GS'
 
-const isActive = ({ activeTimes }: Airspace, t: number | null): boolean =>
+export const isActive = (
+    { activeTimes }: Airspace,
+    t: number | null,
+): boolean =>
     !activeTimes ||
     t === null ||
     activeTimes.some(({ fromT, toT }) => t >= (fromT ?? t) && t <= (toT ?? t))

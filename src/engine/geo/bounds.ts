@@ -1,5 +1,5 @@
-import { wrap180 } from './sphere'
 import type { Bounds, LatLon } from '@vario/types/geo'
+import { wrap180, wrap360 } from './sphere'
 
 /** The box around some points, across the date line if they lie that way. Null for no points. */
 export const boundsOf = (points: readonly LatLon[]): Bounds | null => {
@@ -31,3 +31,8 @@ export const boundsOverlap = (a: Bounds, b: Bounds): boolean =>
     b.south <= a.north &&
     Math.abs(wrap180((a.west + a.east - b.west - b.east) / 2)) <=
         (a.east - a.west + b.east - b.west) / 2
+
+export const isInBounds = ({ lat, lon }: LatLon, bounds: Bounds): boolean =>
+    lat >= bounds.south &&
+    lat <= bounds.north &&
+    wrap360(lon - bounds.west) <= bounds.east - bounds.west

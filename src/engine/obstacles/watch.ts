@@ -1,16 +1,16 @@
 import { BoxIndex } from '@vario/engine/geo/box-index'
 import type { FlightState } from '@vario/types/flight'
 import type { Obstacle } from '@vario/types/aero'
-import { groundRange } from '@vario/engine/terrain/ground'
 import { nearnessTo } from '@vario/engine/geo/outline'
 import { shifted } from '@vario/engine/geo/local-plane'
-import type { GroundSource, HeightRange, LatLon } from '@vario/types/geo'
+import { topOf } from './top'
+import type { GroundSource, LatLon } from '@vario/types/geo'
 import { type ObstacleIndex, courseOf } from './obstacle-index'
 import { RAD, boundsAround, wrap360 } from '@vario/engine/geo/sphere'
 import { RecentHeights, altitudeRange } from '@vario/engine/airspace/limits'
 
 const ALERT_SIDEWAYS_M = 500
-const ALERT_ABOVE_TOP_M = 50
+export const ALERT_ABOVE_TOP_M = 50
 /** An approach ends only this far out, so that circling at the alert's edge does not sound with each turn. */
 const RELEASE_SIDEWAYS_M = 700
 const RELEASE_ABOVE_TOP_M = 100
@@ -63,7 +63,7 @@ export class ObstacleWatch {
         for (const { obstacle } of this.index.search(
             boundsAround(position, RELEASE_SIDEWAYS_M),
         )) {
-            const top = this.topOf(obstacle)
+            const top = topOf(obstacle, this.ground)
             const aboveM = altitude.lowM - top.highM
             if (aboveM >= RELEASE_ABOVE_TOP_M) continue
             const { distanceM, eastM, northM } = nearnessTo(
@@ -91,28 +91,5 @@ export class ObstacleWatch {
         }
         this.approaches = going
         return alerts.sort((a, b) => a.distanceM - b.distanceM)
-    }
-
-    /** The file's top, or else the height on the highest ground that it stands on. */
-    private topOf({
-        topMslM,
-        heightAglM,
-        heightAssumed,
-        span,
-        lat,
-        lon,
-    }: Obstacle): HeightRange {
-        if (topMslM !== null && !heightAssumed)
-            return { lowM: topMslM, highM: topMslM }
-        const { lowM, highM } = (span ?? [[lat, lon]])
-            .map(vertex =>
-                groundRange(this.ground.groundAt(vertex[0], vertex[1])),
-            )
-            .reduce((a, b) => (a.highM >= b.highM ? a : b))
-        if (topMslM === null)
-            return { lowM: lowM + heightAglM, highM: highM + heightAglM }
-        // Where nobody measured the height, the listed top may be only the ground's.
-        const topM = Math.max(topMslM, lowM + heightAglM)
-        return { lowM: topM, highM: topM }
     }
 }

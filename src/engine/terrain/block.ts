@@ -30,7 +30,7 @@ export interface Block {
 }
 
 /** About 700 m a side: a glide meets few patches, and clears most of them whole. */
-const PATCHES = 15
+export const PATCHES = 15
 /** Farther than this from surveyed ground, a void fades into the coarse layer. */
 const TRUSTED_CELLS = 16
 /** How far each pass of smoothing reaches. */

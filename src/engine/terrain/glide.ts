@@ -16,12 +16,29 @@ export interface Pilot extends LatLon {
     altitudeM: number
 }
 
+/** Somewhere to glide to. */
+export type Place = LatLon & { elevM?: number | null; kind?: string }
+
 export interface Margin {
     startM: number
     fullM: number
+    /** How far out the full margin applies. */
+    rampM: number
 }
 
-const NO_MARGIN: Margin = { startM: 0, fullM: 0 }
+const NO_MARGIN: Margin = { startM: 0, fullM: 0, rampM: 0 }
+
+export const marginAt = (
+    { startM, fullM, rampM }: Margin,
+    atM: number,
+): number => (atM < rampM ? startM + ((fullM - startM) * atM) / rampM : fullM)
+
+/** The margin for a leg that begins `flownM` along the way. */
+export const marginAfter = (margin: Margin, flownM: number): Margin => ({
+    startM: marginAt(margin, flownM),
+    fullM: margin.fullM,
+    rampM: Math.max(0, margin.rampM - flownM),
+})
 
 export const marginFor = (
     store: ElevationStore,
@@ -31,7 +48,11 @@ export const marginFor = (
     const heightM =
         pilot.altitudeM -
         (store.groundAt(pilot.lat, pilot.lon)?.elevM ?? -Infinity)
-    return { startM: Math.max(0, Math.min(fullM, heightM / 2)), fullM }
+    return {
+        startM: Math.max(0, Math.min(fullM, heightM / 2)),
+        fullM,
+        rampM: MARGIN_RAMP_M,
+    }
 }
 
 export interface Trace {
@@ -55,12 +76,7 @@ class GlideTracer implements GroundVisitor, Trace {
     ) {}
 
     private floorAt(atM: number): number {
-        const { startM, fullM } = this.margin
-        const marginM =
-            atM < MARGIN_RAMP_M
-                ? startM + ((fullM - startM) * atM) / MARGIN_RAMP_M
-                : fullM
-        return this.altitudeM - atM / this.ratio - marginM
+        return this.altitudeM - atM / this.ratio - marginAt(this.margin, atM)
     }
 
     skips(
@@ -81,14 +97,14 @@ class GlideTracer implements GroundVisitor, Trace {
         toElevM: number,
         certain: boolean,
     ): boolean {
-        if (fromM < MARGIN_RAMP_M && toM > MARGIN_RAMP_M) {
+        const { rampM } = this.margin
+        if (fromM < rampM && toM > rampM) {
             const elevM =
                 fromElevM +
-                ((toElevM - fromElevM) * (MARGIN_RAMP_M - fromM)) /
-                    (toM - fromM)
+                ((toElevM - fromElevM) * (rampM - fromM)) / (toM - fromM)
             return (
-                this.slope(fromM, MARGIN_RAMP_M, fromElevM, elevM, certain) ||
-                this.slope(MARGIN_RAMP_M, toM, elevM, toElevM, certain)
+                this.slope(fromM, rampM, fromElevM, elevM, certain) ||
+                this.slope(rampM, toM, elevM, toElevM, certain)
             )
         }
         if (!certain) this.doubtM ??= fromM
@@ -125,8 +141,10 @@ export function* traceGlide(
  * - `ridge`: there is height for the distance, but ground stands in the way.
  * - `short`: there is not height for the distance.
  * - `unchecked`: nothing known stands in the way, but not all is known.
+ * - `calmOnly`: clear in still air, but the wind is not known and could undo it.
  */
-export type Verdict = 'clear' | 'tight' | 'ridge' | 'short' | 'unchecked'
+export type Verdict =
+    'clear' | 'tight' | 'ridge' | 'short' | 'unchecked' | 'calmOnly'
 
 export interface GlideCheck {
     verdict: Verdict
@@ -147,9 +165,9 @@ export interface GlideCheck {
 export function* checkGlide(
     store: ElevationStore,
     pilot: Pilot,
-    target: LatLon & { elevM?: number | null },
+    target: Place,
     ratio: number,
-    marginM: number,
+    margin = NO_MARGIN,
 ): Job<GlideCheck> {
     const lengthM = distanceM(pilot, target)
     const bearing = bearingDeg(pilot, target)
@@ -187,14 +205,14 @@ export function* checkGlide(
         bearing,
         ratio,
         lengthM,
-        marginFor(store, pilot, marginM),
+        margin,
     )
 
     const judge = (): Verdict => {
         if (!(ratio > 0) || (arrivalM !== null && arrivalM < 0)) return 'short'
         if (meetsSurveyed) return arrivalM === null ? 'short' : 'ridge'
         if (!certain || arrivalM === null) return 'unchecked'
-        return kept.hitM !== null || arrivalM < marginM ? 'tight' : 'clear'
+        return kept.hitM !== null || arrivalM < margin.fullM ? 'tight' : 'clear'
     }
     return {
         verdict: judge(),

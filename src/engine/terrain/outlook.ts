@@ -2,25 +2,22 @@ import type { ElevationStore } from './elevation-store'
 import type { Job } from '@vario/engine/job'
 import type { Target } from '@vario/types/geo'
 import type { Wind } from '@vario/types/flight'
-import type { Wing } from '@vario/types/terrain'
 import { bearingDeg } from '@vario/engine/geo/sphere'
-import { ratioOverGround } from './wing'
 import {
-    type GlideCheck,
-    type Pilot,
-    RANGE_M,
-    checkGlide,
-    traceGlide,
-} from './glide'
+    type Basis,
+    type Conditions,
+    type Glide,
+    judgeGlide,
+    ratioOn,
+} from './verdict'
 import { type GroundProfile, profileGround } from './profile'
+import { type Pilot, RANGE_M, traceGlide } from './glide'
 
 /** What the terrain view works from. */
-export interface Situation {
-    pilot: Pilot
+export interface Situation extends Conditions {
     /** Null while standing still. */
     trackDeg: number | null
     wind: Wind | null
-    wing: Wing
     /** The glide being flown over the ground. Null while climbing, level or circling. */
     flownRatio: number | null
     target: Target | null
@@ -35,7 +32,7 @@ export interface Touchdown {
 export interface Outlook {
     /** Where the glide being flown meets the ground. */
     touchdown: Touchdown | null
-    glide: GlideCheck | null
+    glide: Glide | null
 }
 
 function* findTouchdown(
@@ -54,40 +51,33 @@ function* findTouchdown(
     return hitM === null ? null : { atM: hitM, certain: doubtM === null }
 }
 
-/** The two answers: where the present glide ends, and whether the wing makes the target. */
+/** The two answers: where the present glide ends, and whether a straight glide makes the target. */
 export function* findOutlook(
     store: ElevationStore,
     situation: Situation,
 ): Job<Outlook> {
-    const { pilot, trackDeg, wind, wing, flownRatio, target } = situation
+    const { pilot, trackDeg, flownRatio, target } = situation
     return {
         touchdown:
             trackDeg === null || flownRatio === null
                 ? null
                 : yield* findTouchdown(store, pilot, trackDeg, flownRatio),
-        glide:
-            target &&
-            (yield* checkGlide(
-                store,
-                pilot,
-                target,
-                ratioOverGround(wing, wind, bearingDeg(pilot, target)),
-                wing.marginM,
-            )),
+        glide: target && (yield* judgeGlide(store, situation, target)),
     }
 }
 
 export interface GlideSection extends GroundProfile {
     pilot: Pilot
     bearingDeg: number
-    /** The wing's, over the ground on this bearing. */
+    /** Over the ground on this bearing. */
     ratio: number
+    basis: Basis
     /** Where the wing's glide meets the ground. */
     end: Touchdown | null
     /** Along the track, the glide being flown, up to the ground or the profile's end. */
     flown: { ratio: number; lengthM: number } | null
     /** Only on the way to the target. */
-    glide: GlideCheck | null
+    glide: Glide | null
 }
 
 /** Lengths that the profile snaps to, so that its scale does not creep with every fix. */
@@ -99,7 +89,7 @@ export function* cutSection(
     situation: Situation,
     along: 'track' | 'target',
 ): Job<GlideSection | null> {
-    const { pilot, wind, wing } = situation
+    const { pilot } = situation
     const target = along === 'target' ? situation.target : null
     const bearing = target
         ? bearingDeg(pilot, target)
@@ -107,9 +97,12 @@ export function* cutSection(
           ? situation.trackDeg
           : null
     if (bearing === null) return null
-    const ratio = ratioOverGround(wing, wind, bearing)
-    const glide =
-        target && (yield* checkGlide(store, pilot, target, ratio, wing.marginM))
+    // Along the track, the glide being flown has a line of its own.
+    const { ratio, basis } = ratioOn(
+        target ? situation : { ...situation, held: null },
+        bearing,
+    )
+    const glide = target && (yield* judgeGlide(store, situation, target))
     const end = yield* findTouchdown(store, pilot, bearing, ratio)
     const flownRatio = target ? null : situation.flownRatio
     const flownEnd =
@@ -137,6 +130,7 @@ export function* cutSection(
         pilot,
         bearingDeg: bearing,
         ratio,
+        basis,
         end,
         flown:
             flownRatio === null

@@ -122,7 +122,7 @@ const paletteOf = (colors: LandColors): Picture['palette'] => {
     return { colors: entries, opacities }
 }
 
-/** The relief as a picture. With a pilot's height, ground above it or within the margin stands out, and ground that is not surveyed is hatched. */
+/** The relief as a picture. With a pilot's height, ground above it or within the margin stands out, and ground that is not surveyed is hatched and never more than near. */
 export function* paintRelief(
     { grid, pixels: plain }: Relief,
     colors: LandColors,
@@ -138,7 +138,8 @@ export function* paintRelief(
                 const heightM = heights[at]
                 if (heightM > nearM)
                     pixels[at] =
-                        (heightM > altitudeM ? ABOVE : NEAR) * LIGHTS +
+                        (heightM > altitudeM && certain[at] ? ABOVE : NEAR) *
+                            LIGHTS +
                         (pixels[at] % LIGHTS)
                 if (
                     !certain[at] &&

@@ -18,7 +18,7 @@ export const WING_PRESETS: Record<Wing['kind'], Wing> = {
     },
 }
 
-type Air = Pick<Wind, 'dirDeg' | 'speedKmh'> | null
+export type Air = Pick<Wind, 'dirDeg' | 'speedKmh'> | null
 
 /** Metres over the ground for a metre of height, holding a track at trim speed. 0 where the wind forbids that track. */
 export const ratioOverGround = (
@@ -32,6 +32,25 @@ export const ratioOverGround = (
     const head = (wind.speedKmh * Math.cos(angle)) / wing.trimKmh
     if (Math.abs(cross) >= 1) return 0
     return wing.glideRatio * Math.max(0, Math.sqrt(1 - cross * cross) - head)
+}
+
+/** The height lost over a stretch of ground. Infinity where the wind forbids that track. */
+export type Sink = (eastM: number, northM: number) => number
+
+/** `ratioOverGround` without angles, for a search that asks it of every cell. */
+export const sinkOf = (wing: Wing, wind: Air): Sink => {
+    const { glideRatio } = wing
+    const share = (wind?.speedKmh ?? 0) / wing.trimKmh
+    const east = -share * Math.sin((wind?.dirDeg ?? 0) * RAD)
+    const north = -share * Math.cos((wind?.dirDeg ?? 0) * RAD)
+    const spare = 1 - share * share
+    const { sqrt } = Math
+    return (eastM, northM) => {
+        const square = eastM * eastM + northM * northM
+        const tail = eastM * east + northM * north
+        const gain = tail + sqrt(tail * tail + spare * square)
+        return gain > 0 ? square / gain / glideRatio : square && Infinity
+    }
 }
 
 /** How far the track lies to the right of where the wing points, in degrees. */

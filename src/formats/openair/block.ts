@@ -52,7 +52,7 @@ const classOf = ({ icaoClass = '', type }: Block): string => {
     return /^[EFG]$/.test(own) && !PLAIN_TYPES.includes(kind) ? kind : own
 }
 
-const settleLimit = (
+const limitOf = (
     block: Block,
     which: 'floor' | 'ceiling',
 ): Limit & { text: string } => {
@@ -75,10 +75,7 @@ const settleLimit = (
 }
 
 /** One line that cannot be read might name any hour, so the airspace is then always active. */
-const settleTimes = ({
-    times,
-    notes,
-}: Block): Pick<Airspace, 'activeTimes'> => {
+const timesOf = ({ times, notes }: Block): Pick<Airspace, 'activeTimes'> => {
     const activeTimes: Period[] = []
     for (const { text, line } of times) {
         const period = readPeriod(text)
@@ -149,8 +146,8 @@ export const commitBlock = (block: Block, findings: Findings): void => {
                 block.line,
                 'it has no AC line, so its class is unknown',
             ])
-        let floor = settleLimit(block, 'floor')
-        let ceiling = settleLimit(block, 'ceiling')
+        let floor = limitOf(block, 'floor')
+        let ceiling = limitOf(block, 'ceiling')
         // Pressure moves a flight level by a few hundred metres at most; ground only raises an AGL limit.
         const slackM =
             floor.ref === ceiling.ref
@@ -166,7 +163,7 @@ export const commitBlock = (block: Block, findings: Findings): void => {
             floor = { ...floor, ...SURFACE }
             ceiling = { ...ceiling, ...UNLIMITED }
         }
-        const times = settleTimes(block)
+        const times = timesOf(block)
         for (const polygon of shapes) {
             findings.airspaces.push({
                 id: `a${findings.airspaces.length + 1}`,

@@ -1,5 +1,5 @@
 import { runtime } from '@vario/services/data/instance'
-import { switchClass } from '@vario/services/data/airspace/classes'
+import { switchClass } from '@vario/services/data/airspace/switches'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
 
 export const useSwitchClass = (): UseMutationResult<

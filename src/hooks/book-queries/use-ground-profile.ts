@@ -1,6 +1,7 @@
 import type { Ground } from '@vario/types/geo'
 import { groundUnder } from '@vario/services/data/map/ground-profile'
 import { runtime } from '@vario/services/data/instance'
+import { useWatched } from '@vario/hooks/use-watched'
 import type { FlightProfile, GroundSample } from '@vario/types/analysis'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
@@ -10,7 +11,13 @@ export const useGroundProfile = (
     to: number,
 ): UseQueryResult<GroundSample[]> =>
     useQuery({
-        queryKey: ['ground-profile', profile.t[from], profile.lat[from], to],
+        queryKey: [
+            'ground-profile',
+            profile.t[from],
+            profile.lat[from],
+            to,
+            useWatched(runtime.elevation.revision),
+        ],
         queryFn: () => groundUnder(runtime.elevation, profile, from, to),
         gcTime: 0,
     })

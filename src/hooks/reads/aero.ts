@@ -1,7 +1,9 @@
 import type { AeroLibrary } from '@vario/services/data/imports/library'
 import type { ImportedFile } from '@vario/types/aero'
 import type { ParseProblem } from '@vario/types/files'
+import type { ZoneOff } from '@vario/models/settings/airspace'
 import { runtime } from '@vario/services/data/instance'
+import { stillOff } from '@vario/services/data/airspace/switches'
 import { useWatched } from '@vario/hooks/use-watched'
 import { type UseQueryResult, useQuery } from '@tanstack/react-query'
 
@@ -13,6 +15,9 @@ export const useImportedFiles = (): ImportedFile[] =>
 
 export const useHiddenClasses = (): string[] =>
     useWatched(runtime.settings.hiddenAirspaceClasses)
+
+export const useZonesOff = (): ZoneOff[] =>
+    stillOff(useWatched(runtime.settings.airspaceZonesOff))
 
 export const useImportProblems = (
     file: ImportedFile,

@@ -1,12 +1,12 @@
 import type { Job } from '@vario/engine/job'
-import { REFRESH_MS } from './use-outlook'
+import { REFRESH_MS } from './use-touchdown'
 import { runJob } from '@vario/services/core/jobs'
 import { runtime } from '@vario/services/data/instance'
 import { useLiveResult } from './use-live-result'
 import {
     type AirspaceSlab,
-    airspaceSection,
-} from '@vario/services/data/airspace/section'
+    airspaceSlabs,
+} from '@vario/engine/airspace/section'
 import {
     type GlideSection,
     type Situation,
@@ -20,8 +20,8 @@ function* withAirspace(cut: Job<GlideSection | null>): Job<FullSection | null> {
     return (
         section && {
             ...section,
-            airspaces: yield* airspaceSection(
-                runtime,
+            airspaces: yield* airspaceSlabs(
+                runtime.airspaceAlerts.sky(),
                 section.pilot,
                 section.bearingDeg,
                 section.lengthM,

@@ -31,6 +31,7 @@ export const useSituation = (): (Situation & Motion) | null => {
         trackDeg,
         wind,
         wing,
+        held: runtime.glides.held,
         flownRatio,
         target,
         speedKmh,

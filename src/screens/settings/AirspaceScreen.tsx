@@ -1,12 +1,15 @@
 import { ACKNOWLEDGED_S } from '@vario/engine/airspace/approach'
 import ActionButton from '@vario/components/atoms/ActionButton'
+import AglTilesNotice from '@vario/components/organisms/airspace/AglTilesNotice'
 import Copy from '@vario/components/atoms/Copy'
 import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
+import ZonesOffCard from '@vario/components/organisms/airspace/ZonesOffCard'
 import { counted } from '@vario/utils/aero-text'
+import { isGlidingSector } from '@vario/engine/airspace/standing'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useSwitchClass } from '@vario/hooks/aero-actions/use-switch-class'
 import { useUnits } from '@vario/hooks/reads/preferences'
@@ -52,8 +55,11 @@ const AirspaceScreen: React.FC = () => {
                 An alert comes {altitude.text(ALERT_SIDEWAYS_M)} beside an
                 airspace, or {altitude.text(ALERT_VERTICAL_M)} above or below
                 it. Acknowledging quiets that airspace for {ACKNOWLEDGED_S / 60}{' '}
-                minutes, unless you then enter it.
+                minutes, unless you then enter it, or enter it again. To switch
+                one airspace off, tap it on the map.
             </Copy>
+            <AglTilesNotice />
+            <ZonesOffCard />
             <TitledCard
                 flush
                 title="Classes"
@@ -64,7 +70,7 @@ const AirspaceScreen: React.FC = () => {
                         <ToggleRow
                             key={airspaceClass}
                             title={classTitle(airspaceClass)}
-                            detail={`${airspaceClass} · ${counted(count, 'airspace')}`}
+                            detail={`${airspaceClass} · ${counted(count, 'airspace')}${isGlidingSector(airspaceClass) ? ' · drawn, but silent' : ''}`}
                             value={!hidden.includes(airspaceClass)}
                             onChange={on => switchClass({ airspaceClass, on })}
                         />

@@ -1,3 +1,4 @@
+import AglTilesNotice from '@vario/components/organisms/airspace/AglTilesNotice'
 import Copy from '@vario/components/atoms/Copy'
 import ImportButton from '@vario/components/organisms/imports/ImportButton'
 import ImportResults from '@vario/components/organisms/imports/ImportResults'
@@ -47,6 +48,7 @@ const DataImportScreen: React.FC = () => {
     return (
         <Page footer={<ImportButton label="Import files" />}>
             <ImportResults />
+            <AglTilesNotice />
             {SECTIONS.map(({ kind, title, icon, formats, hint }) => {
                 const ofKind = files.filter(file => file.kind === kind)
                 return (

@@ -1,4 +1,5 @@
 import { AirspaceAlerts } from './airspace/alerts'
+import { AlertPause } from './airspace/pause'
 import { Altimeter } from './altimeter/altimeter'
 import type { Base } from './base'
 import { Battery } from './cockpit/battery'
@@ -10,6 +11,7 @@ import { ExternalVario } from './external/external-vario'
 import { FaultLog } from '@vario/services/local/fault-log'
 import { FlightComputer } from '@vario/engine/flight/computer'
 import { FlightStatus } from './status'
+import { Glides } from './glide/glides'
 import { GroundBelow } from './terrain/ground-below'
 import { Guard } from '@vario/services/core/guard'
 import { Importer } from './importer/importer'
@@ -56,6 +58,7 @@ export class Runtime implements Base {
     readonly altimeter
     readonly elevation
     readonly groundBelow
+    readonly glides
     readonly library
     readonly dataFiles
     readonly importer
@@ -114,11 +117,18 @@ export class Runtime implements Base {
             )),
             this.quiet,
             (this.whereabouts = new Whereabouts(this)),
+            new AlertPause(this, library),
             new SensorAlarm(this, cues),
             (this.thermals = new Thermals()),
             new PhoneMemory(this),
             (this.altimeter = new Altimeter(this)),
             (this.groundBelow = new GroundBelow(this, elevation)),
+            (this.glides = new Glides(
+                this,
+                library,
+                elevation,
+                this.airspaceAlerts,
+            )),
             (this.scoring = new LiveScoring(this, cues)),
             (this.navigator = new Navigator(this, library, cues)),
             (this.trail = new Trail(this)),

@@ -71,7 +71,7 @@ export const glide = async (options: {
         boundsAround(middle, lengthM / 2 + 1),
     )
     const ground = store.groundAt(lat, lon)
-    const check = finishJob(checkGlide(store, pilot, target, ratio, 0))
+    const check = finishJob(checkGlide(store, pilot, target, ratio))
     console.log(
         JSON.stringify({
             groundM: rounded(ground?.certain ? ground.elevM : null, 1),

@@ -1,12 +1,5 @@
 import { Phone } from '../../../support/phone'
-import {
-    CUP_SAMPLE,
-    OBSTACLE_CSV,
-    OPENAIR_SAMPLE,
-    fileOf,
-    offset,
-    stateAt,
-} from '../../../../fixtures/aero'
+import { CUP_SAMPLE, OPENAIR_SAMPLE, fileOf } from '../../../../fixtures/aero'
 import { activateRoute, saveRoute } from '@vario/services/data/waypoints/routes'
 
 let phone: Phone
@@ -16,7 +9,6 @@ const launch = async () => {
     const app = await phone.launch()
     return Object.assign(app, {
         classes: () => [...app.library.contents.get().classCounts.keys()],
-        at: (northM: number) => app.second(stateAt(offset(northM), 1500)),
     })
 }
 const OTHER = fileOf(OPENAIR_SAMPLE.replace('AC D', 'AC C'))
@@ -147,36 +139,6 @@ it('reports parse failures without the name or content of the file', async () =>
     ])
     expect(app.faults()).toHaveLength(2)
     expect(String(app.faults())).not.toContain('secret')
-})
-
-it('raises banners and sounds for airspace, and takes an acknowledgement', async () => {
-    const app = await launch()
-    await app.dataFiles.add(fileOf(OPENAIR_SAMPLE))
-    app.at(-195)
-    app.at(-185)
-    expect(app.bannerTexts()).toEqual([
-        'Airspace 180 m away: Vallée CTR (D), GND–FL95',
-    ])
-    app.notices.act('airspace-near')
-    expect(app.bannerTexts()).toEqual([])
-    app.at(10)
-    expect(app.notices.banners.get()).toMatchObject([
-        { level: 'danger', text: expect.stringMatching(/^Inside airspace/) },
-    ])
-    expect(app.heard()).toEqual(['airspaceNear', 'airspaceInside'])
-    app.computer.reset()
-    expect(app.bannerTexts()).toEqual([])
-})
-
-it('cautions that obstacles are beta, and alerts near one', async () => {
-    const app = await launch()
-    await app.dataFiles.add(fileOf(OBSTACLE_CSV))
-    app.at(-556)
-    expect(app.bannerTexts()).toEqual([
-        expect.stringContaining('beta and may contain errors'),
-        'Obstacle 230 m E: pylon, top 1520 m (beta data)',
-    ])
-    expect(app.heard()).toEqual(['obstacle'])
 })
 
 it('keeps an edited task, and keeps it active, after its file is removed', async () => {

@@ -1,10 +1,11 @@
-import type { AirspaceSlab } from '@vario/services/data/airspace/section'
+import type { AirspaceSlab } from '@vario/engine/airspace/section'
 import HaloText from '@vario/components/atoms/HaloText'
 import type { ProfileScale } from '@vario/utils/profile-scale'
 import React from 'react'
 import { airspaceStyle } from '@vario/utils/airspace-style'
+import { lineThrough } from '@vario/utils/svg-line'
 import { usePalette } from '@vario/theme'
-import { G, Rect } from 'react-native-svg'
+import { G, Path } from 'react-native-svg'
 
 interface ProfileAirspaceProps {
     airspaces: readonly AirspaceSlab[]
@@ -14,7 +15,7 @@ interface ProfileAirspaceProps {
 const LETTER_POINTS = 7
 const LABEL_POINTS = 16
 
-/** The airspace that a profile passes through, over or under. */
+/** The airspace that a profile passes through, over or under. A limit on unsure ground is dashed. */
 const ProfileAirspace: React.FC<ProfileAirspaceProps> = ({
     airspaces,
     scale,
@@ -23,16 +24,22 @@ const ProfileAirspace: React.FC<ProfileAirspaceProps> = ({
     const { dark, panel } = usePalette()
     const labelled: { left: number; right: number; top: number }[] = []
     return airspaces
-        .filter(({ floorM, ceilingM }) => floorM < highM && ceilingM > lowM)
-        .map(cut => {
-            const { color } = airspaceStyle(cut.class, dark)
-            const box = {
-                left: x(cut.fromM),
-                right: x(cut.toM),
-                // Just outside the drawing, so that a higher ceiling shows no line.
-                top: Math.max(-2, y(cut.ceilingM)),
-            }
-            const height = y(Math.max(lowM, cut.floorM)) - box.top
+        .filter(
+            ({ floorsM, ceilingsM }) =>
+                Math.min(...floorsM) < highM && Math.max(...ceilingsM) > lowM,
+        )
+        .map((slab, index) => {
+            const { airspace, fromM, toM, floorsM, ceilingsM } = slab
+            const { color } = airspaceStyle(airspace.class, dark)
+            const edge = (heightsM: number[]): number[][] =>
+                heightsM.map((heightM, step) => [
+                    x(fromM + ((toM - fromM) * step) / (heightsM.length - 1)),
+                    // Just outside the drawing, so that a higher limit shows no line.
+                    Math.max(-2, y(Math.max(lowM, heightM))),
+                ])
+            const [ceiling, floor] = [edge(ceilingsM), edge(floorsM)]
+            const box = { left: x(fromM), right: x(toM), top: ceiling[0][1] }
+            const height = floor[0][1] - box.top
             const letters = Math.floor(
                 (box.right - box.left - 6) / LETTER_POINTS,
             )
@@ -47,16 +54,16 @@ const ProfileAirspace: React.FC<ProfileAirspaceProps> = ({
                 )
             if (hasRoom) labelled.push(box)
             return (
-                <G key={`${cut.id}-${cut.fromM}`}>
-                    <Rect
-                        x={box.left}
-                        y={box.top}
-                        width={box.right - box.left}
-                        height={height}
+                <G key={index}>
+                    <Path
+                        d={`${lineThrough([...ceiling, ...floor.reverse()].flat())}Z`}
                         fill={color}
-                        fillOpacity={0.16}
+                        fillOpacity={
+                            slab.isSilent ? 0.04 : slab.isRough ? 0.08 : 0.16
+                        }
                         stroke={color}
-                        strokeWidth={1.5}
+                        strokeWidth={slab.isSilent ? 0.75 : 1.5}
+                        strokeDasharray={slab.isRough ? [5, 4] : undefined}
                     />
                     {hasRoom && (
                         <HaloText
@@ -65,9 +72,9 @@ const ProfileAirspace: React.FC<ProfileAirspaceProps> = ({
                             size={11}
                             anchor="start"
                             text={
-                                cut.name.length > letters
-                                    ? `${cut.name.slice(0, letters - 1)}…`
-                                    : cut.name
+                                airspace.name.length > letters
+                                    ? `${airspace.name.slice(0, letters - 1)}…`
+                                    : airspace.name
                             }
                             color={color}
                             halo={panel}

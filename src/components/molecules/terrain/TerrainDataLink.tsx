@@ -16,6 +16,7 @@ const useStyles = themedStyles(palette => ({
         gap: space.s,
         minHeight: touch.flight,
         paddingHorizontal: space.m,
+        paddingVertical: space.xs,
         borderRadius: corner.m,
         borderWidth: 2,
         borderColor: palette.caution,

@@ -1,20 +1,25 @@
-import { FIELDS } from './fields'
 import React from 'react'
-import Instrument, {
-    type CellProps,
-    type Readout,
-} from '@vario/components/atoms/Instrument'
+import { FIELDS, type FieldReadout } from './fields'
+import Instrument, { type CellProps } from '@vario/components/atoms/Instrument'
 
 interface FieldProps extends CellProps {
     /** A key of `FIELDS`. Any other leaves its place to the neighbours. */
     id: string
 }
 
-const ReadField: React.FC<CellProps & { useReadout: () => Readout }> = ({
+const ReadField: React.FC<CellProps & { useReadout: () => FieldReadout }> = ({
     useReadout,
     leading,
     style,
-}) => <Instrument {...useReadout()} leading={leading} style={style} />
+}) => {
+    const { dialog, ...readout } = useReadout()
+    return (
+        <>
+            <Instrument {...readout} leading={leading} style={style} />
+            {dialog}
+        </>
+    )
+}
 
 /** The key gives each entry's hooks a component of their own. */
 const Field: React.FC<FieldProps> = ({ id, ...cell }) =>

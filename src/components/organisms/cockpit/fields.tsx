@@ -1,4 +1,6 @@
 import type { FlightState } from '@vario/types/flight'
+import { GLIDE_FIELDS } from '@vario/components/organisms/terrain/glide-fields'
+import type React from 'react'
 import type { Readout } from '@vario/components/atoms/Instrument'
 import { flightLevel } from '@vario/engine/altimeter/altimeter'
 import { heightAbove } from '@vario/engine/flight/height-above'
@@ -24,12 +26,15 @@ import {
 } from '@vario/components/organisms/scoring/guide-readouts'
 import { useCourse, useTarget } from '@vario/hooks/reads/waypoints'
 
-interface FieldEntry {
+/** `dialog` is for a field whose tap opens one. */
+export type FieldReadout = Readout & { dialog?: React.ReactNode }
+
+export interface FieldEntry {
     /** For the pilot who chooses it. */
     name: string
     about: string
     /** It should select what it shows, not the raw value, so that it renders only when that changes. */
-    useReadout: () => Readout
+    useReadout: () => FieldReadout
 }
 
 const windReadout = (
@@ -87,7 +92,11 @@ export const FIELDS: Record<string, FieldEntry> = {
                 label: 'AGL',
                 unit: altitude.unit,
                 value: altitude.number(isCoarse ? null : ground?.heightM),
-                note: isCoarse ? 'no tile' : undefined,
+                note: isCoarse
+                    ? ground.hasTile
+                        ? 'tile has gap'
+                        : 'no tile'
+                    : undefined,
                 noteTone: 'caution',
                 digits: 4,
             }
@@ -110,6 +119,7 @@ export const FIELDS: Record<string, FieldEntry> = {
             }
         },
     },
+    ...GLIDE_FIELDS,
     flightLevel: {
         name: 'Flight level',
         about: 'Pressure altitude in hundreds of feet, as airspace uses it',

@@ -3,9 +3,10 @@ import Copy from '@vario/components/atoms/Copy'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import type { Insets } from '@vario/types/scene'
 import { View } from 'react-native'
+import ZonesAtPlace from '@vario/components/organisms/airspace/ZonesAtPlace'
 import { distanceM } from '@vario/engine/geo/sphere'
+import { useFieldsAt } from '@vario/hooks/terrain-view/use-glides'
 import { useGlideTarget } from '@vario/hooks/terrain-actions/use-glide-target'
-import { useSites } from '@vario/hooks/reads/altimeter'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import type { LatLon, Target } from '@vario/types/geo'
 import React, { useEffect, useMemo, useState } from 'react'
@@ -54,11 +55,11 @@ const useStyles = themedStyles(palette => ({
 
 /** The site or the route's waypoint under the finger, or else the bare point. */
 const useTappedTarget = ({ at, reachM }: TappedPlace): Target => {
-    const sites = useSites()
+    const fields = useFieldsAt(at, reachM)
     const { enabled, active } = useRoutes()
     return useMemo(() => {
         const named: Target[] = [
-            ...sites.map(site => ({ ...site, kind: 'site' as const })),
+            ...fields.map(({ target }) => target),
             ...(enabled && active ? active.waypoints : []).map(point => ({
                 ...point,
                 kind: 'waypoint' as const,
@@ -70,7 +71,7 @@ const useTappedTarget = ({ at, reachM }: TappedPlace): Target => {
         return (
             nearest ?? { ...at, name: 'Map point', elevM: null, kind: 'point' }
         )
-    }, [at, reachM, sites, enabled, active])
+    }, [at, reachM, fields, enabled, active])
 }
 
 /** What is at a tapped place. Only its button makes that the target, and it opens away from the finger, so that no double tap can. */
@@ -129,6 +130,7 @@ const PlaceCard: React.FC<PlaceCardProps> = ({ place, covered, onClose }) => {
                         onPress={onClose}
                     />
                 </View>
+                <ZonesAtPlace at={place.at} reachM={place.reachM} />
             </View>
         </View>
     )

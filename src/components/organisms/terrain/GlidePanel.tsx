@@ -7,11 +7,17 @@ import Tappable from '@vario/components/atoms/Tappable'
 import { View } from 'react-native'
 import { useGlideTarget } from '@vario/hooks/terrain-actions/use-glide-target'
 import { useHeightAboveGround } from '@vario/hooks/reads/terrain'
-import { useOutlook } from '@vario/hooks/terrain-view/use-outlook'
 import { useSize } from '@vario/hooks/use-size'
+import { useTargetPlan } from '@vario/hooks/terrain-view/use-glides'
+import { useTouchdown } from '@vario/hooks/terrain-view/use-touchdown'
 import { useUnits } from '@vario/hooks/reads/preferences'
+import {
+    arrivalReadout,
+    roughUnless,
+    verdictWords,
+    wayText,
+} from '@vario/utils/glide-words'
 import { corner, space, themedStyles, touch, usePalette } from '@vario/theme'
-import { roughUnless, signed, verdictWords } from '@vario/utils/glide-words'
 
 interface GlidePanelProps {
     situation: Situation | null
@@ -53,7 +59,8 @@ const GlidePanel: React.FC<GlidePanelProps> = ({
     const units = useUnits()
     const [target] = useGlideTarget()
     const above = useHeightAboveGround()
-    const { glide, touchdown } = useOutlook(situation) ?? {}
+    const touchdown = useTouchdown(situation)
+    const glide = useTargetPlan()
     const [room, onLayout] = useSize()
     // Sideways there is height to spare, and the arrival gets a row of its own.
     const isStacked = room.height >= 1.8 * ROW_HEIGHT
@@ -61,12 +68,12 @@ const GlidePanel: React.FC<GlidePanelProps> = ({
     const tone = words ? 'onFill' : 'ink'
     const headline =
         words?.headline ??
-        (target ? 'Waiting for a position' : 'Choose a target')
+        (target ? 'Waiting for a position' : 'Where can I land?')
     const detail = target
-        ? [glide && units.distance.text(glide.distanceM / 1000), target.name]
+        ? [target.name, glide && wayText(glide, units)]
               .filter(Boolean)
-              .join(' to ')
-        : 'A landing site or a map point'
+              .join(' · ')
+        : 'Choose a landing or another target'
 
     return (
         <View style={styles.panel}>
@@ -111,16 +118,7 @@ const GlidePanel: React.FC<GlidePanelProps> = ({
                     label="Arrival"
                     testID="terrain-arrival"
                     digits={4}
-                    unit={units.altitude.unit}
-                    value={signed(units.altitude.number(glide?.arrivalM))}
-                    tone={words?.tone}
-                    note={
-                        glide?.verdict === 'ridge'
-                            ? 'behind a ridge'
-                            : glide && !glide.certain
-                              ? 'unchecked'
-                              : undefined
-                    }
+                    {...arrivalReadout(glide, units)}
                 />
             </View>
             <Tappable

@@ -18,6 +18,8 @@ interface ProfileViewProps {
     situation: Situation
 }
 
+const BASES = { wind: 'in this wind', flown: 'as flown', calm: 'if calm' }
+
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     drawing: { position: 'absolute' },
@@ -31,13 +33,14 @@ const styles = StyleSheet.create({
 
 /** The ground to the target or along the track, seen from the side. */
 const ProfileView: React.FC<ProfileViewProps> = ({ situation }) => {
-    const { target, trackDeg, wing, wind } = situation
+    const { target, trackDeg, wing } = situation
     const [size, onLayout] = useSize()
     const [prefersTrack, setPrefersTrack] = useState(false)
     const along = target && !prefersTrack ? 'target' : 'track'
     const section = useSection(situation, along)
     const scale = section && size.height > 0 ? scaleFor(section, size) : null
-    const title = along === 'target' ? `To ${target?.name}` : 'Along your track'
+    const title =
+        along === 'target' ? `Straight to ${target?.name}` : 'Along your track'
 
     return (
         <View style={styles.fill}>
@@ -54,7 +57,7 @@ const ProfileView: React.FC<ProfileViewProps> = ({ situation }) => {
                             variant="caption"
                             numberOfLines={1}
                             maxFontSizeMultiplier={1.2}>
-                            {`${bearingText(section.bearingDeg)} · wing ${section.ratio.toFixed(1)}:1 ${wind ? 'in wind' : 'in still air'}`}
+                            {`${bearingText(section.bearingDeg)} · ${section.ratio.toFixed(1)}:1 ${BASES[section.basis]}`}
                             {section.flown &&
                                 ` · flown ${section.flown.ratio.toFixed(1)}:1, dashed`}
                         </Copy>

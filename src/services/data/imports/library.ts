@@ -1,6 +1,7 @@
 import { BoxIndex } from '@vario/engine/geo/box-index'
 import { observable } from '@vario/services/core/observable'
 import { runJob } from '@vario/services/core/jobs'
+import { tilesForAglLimits } from '@vario/engine/airspace/agl-tiles'
 import type { AeroData, DataKind, Route, Waypoint } from '@vario/types/aero'
 import {
     type AirspaceIndex,
@@ -15,6 +16,8 @@ import {
 export interface AeroLibrary {
     airspaces: AirspaceIndex
     classCounts: ReadonlyMap<string, number>
+    /** The tiles under airspaces with a limit above the ground, and how many each has. */
+    aglTiles: ReadonlyMap<string, number>
     obstacles: ObstacleIndex
     obstacleCount: number
     waypoints: readonly Waypoint[]
@@ -33,6 +36,7 @@ export class Library {
     readonly contents = observable<AeroLibrary>({
         airspaces: new BoxIndex(),
         classCounts: new Map(),
+        aglTiles: new Map(),
         obstacles: new BoxIndex(),
         obstacleCount: 0,
         waypoints: [],
@@ -58,6 +62,7 @@ export class Library {
             this.change({
                 airspaces: await runJob(indexAirspaces(airspaces)),
                 classCounts,
+                aglTiles: await runJob(tilesForAglLimits(airspaces)),
             })
         } else if (kind === 'obstacles') {
             const obstacles = joined(contents.map(data => data.obstacles))

@@ -3,10 +3,12 @@ import type { Cues } from '@vario/services/data/sound/cues'
 import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { FlightState } from '@vario/types/flight'
 import type { Library } from '@vario/services/data/imports/library'
+import { OBSTACLE_CAUTION } from '@vario/utils/aero-text'
 import type { Unit } from '@vario/services/data/unit'
 import { observable } from '@vario/services/core/observable'
+import { obstacleAlertWords } from '@vario/utils/alert-words'
+import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { unitsFor } from '@vario/utils/units'
-import { OBSTACLE_CAUTION, obstacleAlertText } from '@vario/utils/aero-text'
 import {
     type ObstacleAlert,
     ObstacleWatch,
@@ -69,11 +71,12 @@ export class ObstacleAlerts implements Unit {
             {
                 id: 'obstacle',
                 level: 'danger',
-                text: obstacleAlertText(
-                    alerts[0],
-                    alerts.length - 1,
+                ...obstacleAlertWords(
+                    alerts,
+                    steadyTrack(state),
                     unitsFor(settings.units.get()),
                 ),
+                place: alerts[0].at,
                 actionLabel: 'Acknowledge',
             },
             () => {

@@ -1,11 +1,11 @@
 import type { Base } from '@vario/services/data/base'
-import { COARSE_RESOLUTION_M } from '@vario/engine/terrain/coarse-layer'
 import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { FlightState } from '@vario/types/flight'
 import type { LatLon } from '@vario/types/geo'
 import { RANGE_M } from '@vario/engine/terrain/glide'
 import type { Unit } from '@vario/services/data/unit'
 import { distanceM } from '@vario/engine/geo/sphere'
+import { lacksTile } from '@vario/engine/terrain/ground'
 import { observable } from '@vario/services/core/observable'
 import { reportError } from '@vario/services/core/faults'
 import { tileNameAt } from '@vario/engine/terrain/lattice'
@@ -13,14 +13,19 @@ import { tileNameAt } from '@vario/engine/terrain/lattice'
 /** The terrain is loaded this much farther than the views look, and again after a move of this length. */
 const SLACK_M = 3000
 
+/** Where `certain` is false the ground is coarse or void: never show that height as a plain number. */
+export interface HeightAboveGround {
+    heightM: number
+    certain: boolean
+    /** Then what is not certain is a void. */
+    hasTile: boolean
+}
+
 /** Keeps the terrain around the pilot in memory, and the height above it. Nothing is read before the first fix. */
 export class GroundBelow implements Unit {
     readonly name = 'Height above ground'
     readonly readings = {
-        heightAboveGround: observable<{
-            heightM: number
-            certain: boolean
-        } | null>(null),
+        heightAboveGround: observable<HeightAboveGround | null>(null),
         /** The tile under the pilot, when only coarse terrain covers that place. */
         missingTile: observable<string | null>(null),
     }
@@ -67,13 +72,16 @@ export class GroundBelow implements Unit {
             position && this.elevation.groundAt(position.lat, position.lon)
         readings.heightAboveGround.set(
             ground && altitudeM !== null
-                ? { heightM: altitudeM - ground.elevM, certain: ground.certain }
+                ? {
+                      heightM: Math.max(0, altitudeM - ground.elevM),
+                      certain: ground.certain,
+                      hasTile: !lacksTile(ground),
+                  }
                 : null,
         )
         if (!position) return
-        const isCoarse = !ground || ground.resolutionM >= COARSE_RESOLUTION_M
         readings.missingTile.set(
-            isCoarse && this.isLoaded ? tileNameAt(position) : null,
+            lacksTile(ground) && this.isLoaded ? tileNameAt(position) : null,
         )
     }
 

@@ -1,0 +1,94 @@
+import type { AirspaceAlerts } from '@vario/services/data/airspace/alerts'
+import type { Base } from '@vario/services/data/base'
+import type { Conditions } from '@vario/engine/terrain/verdict'
+import type { Elevation } from '@vario/services/data/terrain/elevation'
+import type { FlightState } from '@vario/types/flight'
+import type { Job } from '@vario/engine/job'
+import type { Library } from '@vario/services/data/imports/library'
+import type { Unit } from '@vario/services/data/unit'
+import { findHazard } from '@vario/engine/terrain/hazards'
+import {
+    type Area,
+    type Field,
+    type Landing,
+    fieldsNear,
+    rankLandings,
+} from '@vario/engine/terrain/landings'
+import { GlideMeter, type HeldGlide } from '@vario/engine/terrain/held-glide'
+import {
+    type GlidePlan,
+    GlidePlanner,
+} from '@vario/engine/terrain/glide-planner'
+
+/** Follows the glide being flown, and plans glides when a screen asks. A plan is null without a position and a height. */
+export class Glides implements Unit {
+    readonly name = 'The final glide'
+    held: HeldGlide | null = null
+    private readonly meter = new GlideMeter()
+    private readonly planner: GlidePlanner
+
+    constructor(
+        private readonly base: Base,
+        private readonly library: Library,
+        private readonly elevation: Elevation,
+        airspace: AirspaceAlerts,
+    ) {
+        this.planner = new GlidePlanner(elevation.store, legs =>
+            findHazard(airspace.sky(), library.contents.get().obstacles, legs),
+        )
+    }
+
+    start(): void {
+        this.elevation.revision.watch(() => this.planner.forget())
+        this.base.settings.wing.watch(() => this.planner.forget())
+    }
+
+    update(state: FlightState): void {
+        this.held = this.meter.update(state)
+    }
+
+    reset(): void {
+        this.meter.reset()
+        this.planner.forget()
+        this.held = null
+    }
+
+    conditions(): Conditions | null {
+        const { position, altitudeM, wind } = this.base.status.state.get()
+        if (!position || altitudeM === null) return null
+        return {
+            pilot: { ...position, altitudeM },
+            wing: this.base.settings.wing.get(),
+            wind,
+            held: this.held,
+        }
+    }
+
+    *planToTarget(): Job<GlidePlan | null> {
+        const conditions = this.conditions()
+        const target = this.base.status.target.get()
+        return (
+            conditions &&
+            target &&
+            (yield* this.planner.plan(conditions, target))
+        )
+    }
+
+    fields(kind: Field['kind'], area: Area): Job<Field[]> {
+        return fieldsNear(
+            this.base.settings.sites.get(),
+            this.library.contents.get().waypoints,
+            kind,
+            area,
+        )
+    }
+
+    /** The best first. */
+    *landings(area: Area): Job<Landing[]> {
+        const fields = yield* this.fields('landing', area)
+        const conditions = this.conditions()
+        return conditions
+            ? yield* rankLandings(this.planner, conditions, fields)
+            : fields.map(field => ({ ...field, plan: null }))
+    }
+}
