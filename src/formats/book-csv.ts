@@ -1,10 +1,10 @@
 import type { Flight } from '@vario/types/book'
 import type { Job } from '@vario/engine/job'
 import Papa from 'papaparse'
-import { countsAsFlown } from '@vario/engine/book/totals'
 import { fileIdsOf } from '@vario/engine/book/merge'
 import { localTime } from '@vario/utils/time-text'
 import { placeText } from '@vario/utils/flight-text'
+import { countsAsFlown, isDated } from '@vario/engine/book/totals'
 
 /** Tells Excel that the file is UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff'
@@ -37,7 +37,8 @@ const statusOf = (flight: Flight): string => {
 }
 
 const COLUMNS: Record<string, (flight: Flight) => string | number | null> = {
-    date: flight => local(flight.startedAt, flight, 'YYYY-MM-DD'),
+    date: flight =>
+        isDated(flight) ? local(flight.startedAt, flight, 'YYYY-MM-DD') : null,
     takeoff: flight => local(flight.startedAt, flight, 'HH:mm:ss'),
     landing: flight => local(flight.endedAt, flight, 'HH:mm:ss'),
     utc_offset_h: ({ utcOffsetMin }) => utcOffsetMin && utcOffsetMin / 60,

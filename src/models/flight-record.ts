@@ -7,6 +7,9 @@ import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js'
 
 const FORMAT_VERSION = 1
 
+/** Raise it when the rules for what counts as flown change: every flight in a book is then judged again. */
+export const JUDGING = 1
+
 const figure = z.number().nullable()
 
 const summarySchema: z.ZodType<FlightSummary> = z.object({
@@ -48,6 +51,12 @@ const pilotsSchema = z.object({
     isApart: z.boolean(),
     /** Of a flight's logs, the highest counts. */
     preference: z.number(),
+    /** The days to add to the log's times, where its date is missing or wrong. */
+    shiftDays: z.int().min(-40_000).max(40_000),
+    /** Take-off and landing as the pilot has set them, by the log's own date. */
+    trim: z.object({ fromT: z.number(), toT: z.number() }).nullable(),
+    /** The `JUDGING` that made entries of its file, so that those the pilot deletes stay deleted. 0 for none yet. */
+    judgedBy: z.number(),
 })
 
 const recordSchema = pilotsSchema.extend({
@@ -87,6 +96,9 @@ export const blankRecord = (id: string): FlightRecord => ({
     isOthers: null,
     isApart: false,
     preference: 0,
+    shiftDays: 0,
+    trim: null,
+    judgedBy: 0,
     signature: 'none',
     twins: null,
     stage: 'unread',

@@ -1,6 +1,7 @@
 import type { Flight } from '@vario/types/book'
 import type { Units } from './units'
 import { fold } from '@vario/engine/book/text'
+import { isDated } from '@vario/engine/book/totals'
 import { localTime } from './time-text'
 import { marksOf, rowTexts } from './flight-text'
 
@@ -29,9 +30,10 @@ const textOf = (flight: Flight, units: Units): string => {
         [
             ...Object.values(rowTexts(flight, units)),
             ...marksOf(flight).map(({ label }) => label),
-            localTime(flight.startedAt, flight.utcOffsetMin).format(
-                'YYYY-MM-DD DD.MM.YYYY D.M.YYYY DD/MM/YYYY D/M/YYYY, dddd MMMM',
-            ),
+            isDated(flight) &&
+                localTime(flight.startedAt, flight.utcOffsetMin).format(
+                    'YYYY-MM-DD DD.MM.YYYY D.M.YYYY DD/MM/YYYY D/M/YYYY, dddd MMMM',
+                ),
             flight.headerSite,
             flight.notes,
             flight.pilot,

@@ -1,5 +1,6 @@
 import type { Flight } from '@vario/types/book'
 import { KIND_NAMES } from './route-names'
+import { isDated } from '@vario/engine/book/totals'
 import { DASH, type Units } from './units'
 import { durationText, localTime, zoneText } from './time-text'
 
@@ -27,16 +28,20 @@ export const placeText = ({ siteName, takeoff, state }: Flight): string =>
           ? 'New flight'
           : 'No position')
 
+export const NO_DATE = 'Date unknown'
+
 /** The day at the take-off's place. */
 export const dayText = ({ startedAt, utcOffsetMin }: Flight): string =>
-    localTime(startedAt, utcOffsetMin).format('D MMM YYYY')
+    isDated({ startedAt })
+        ? localTime(startedAt, utcOffsetMin).format('D MMM YYYY')
+        : NO_DATE
 
 /** The take-off by the local clock, with its zone if that is not the phone's. */
 export const whenText = (
     { startedAt, utcOffsetMin }: Flight,
     format: string,
 ): string =>
-    `${localTime(startedAt, utcOffsetMin).format(format)} ${zoneText(startedAt, utcOffsetMin)}`.trim()
+    `${localTime(startedAt, utcOffsetMin).format(isDated({ startedAt }) ? format : 'HH:mm')} ${zoneText(startedAt, utcOffsetMin)}`.trim()
 
 /** A flight in one line, for a message to friends. */
 export const summaryText = (flight: Flight, units: Units): string =>
@@ -84,6 +89,7 @@ export const marksOf = (flight: Flight): FlightMark[] => {
         state === 'recording' && { label: 'Recording', tone: 'danger' },
         state === 'corrupt' && { label: 'Corrupt', tone: 'danger' },
         flight.origin === 'replay' && { label: 'Replay', tone: 'caution' },
+        !isDated(flight) && { label: 'No date', tone: 'caution' },
         flight.isRide && { label: 'Ride' },
         flight.isOthers && {
             label: flight.pilot || 'Other pilot',

@@ -1,8 +1,8 @@
 import type { IgcHeader } from '@vario/formats/igc/header'
 import type { Job } from '@vario/engine/job'
-import { cleanTrack } from '@vario/engine/logging/clean-track'
 import { fingerprintOf } from './summary'
 import { readIgc } from '@vario/formats/igc/read'
+import { type CleanTrack, cleanTrack } from '@vario/engine/logging/clean-track'
 import {
     type FoundFlight,
     findFlights,
@@ -17,6 +17,8 @@ const LONG_RIDE_MS = 5 * 60_000
 export interface LogContents {
     header: IgcHeader
     fingerprint: string
+    /** All of it, on the ground too. */
+    track: CleanTrack
     /** The log as one entry. */
     main: FoundFlight
     /** Each flight and long ride as an entry of its own; a log without a flight is still one entry. */
@@ -37,7 +39,8 @@ export function* readLog(bytes: Uint8Array): Job<LogContents> {
     )
     return {
         header,
-        fingerprint: fingerprintOf(track),
+        fingerprint: fingerprintOf(logged),
+        track,
         main,
         flights: flights ?? [main],
     }

@@ -26,8 +26,14 @@ export const countsAsFlown = (flight: Flight): boolean =>
     !flight.isRide &&
     !flight.isOthers
 
+/** A log with no date counts its times from 1970, and its flights are kept under that year's January. */
+export const UNDATED_YEAR = 1970
+export const isDated = ({ startedAt }: Pick<Flight, 'startedAt'>): boolean =>
+    startedAt >= '1980'
+
 /** The month at the take-off's place, counted from January of the year 0. */
 export const monthOf = ({ startedAt, utcOffsetMin }: Flight): number => {
+    if (!isDated({ startedAt })) return 12 * UNDATED_YEAR
     const date = new Date(
         Date.parse(startedAt) +
             60_000 * (utcOffsetMin ?? phoneOffsetMin(startedAt)),
@@ -92,7 +98,12 @@ export interface Season {
 export const bestOfSeasons = (flights: readonly Flight[]): Season[] => {
     const seasons = new Map<number, Season>()
     const ranked = flights
-        .filter(flight => countsAsFlown(flight) && flight.xcontestPoints > 0)
+        .filter(
+            flight =>
+                countsAsFlown(flight) &&
+                isDated(flight) &&
+                flight.xcontestPoints > 0,
+        )
         .sort((a, b) => b.xcontestPoints - a.xcontestPoints)
     for (const flight of ranked) {
         const year = Math.floor((monthOf(flight) + MONTHS_AHEAD) / 12)

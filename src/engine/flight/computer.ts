@@ -81,8 +81,12 @@ export class FlightComputer
                 ? null
                 : fix.ellM - this.geoid(fix.lat, fix.lon)
         if (fix.ellM !== null) this.variometer.gnssAltitude(clockS, fix.ellM)
-        if (fix.speedMs !== null && fix.trackDeg !== null) {
-            this.windEstimator.update(fix.t, fix.speedMs * 3.6, fix.trackDeg)
+        if (fix.speedMs !== null) {
+            this.windEstimator.update(
+                fix.t,
+                fix.speedMs * 3.6,
+                fix.trackDeg ?? NaN,
+            )
         }
         this.trueAltitude.update(
             clockS,

@@ -270,7 +270,8 @@ export class FlightDetector {
     private wasSwitchedOff({ calm }: MaybeLanded, now: Motion): boolean {
         return (
             calm !== null &&
-            (calm.cameDown || calm.flatS >= LIMITS.steepS) &&
+            ((calm.cameDown && calm.flatS >= LIMITS.burstS) ||
+                calm.inBandS >= LIMITS.steepS) &&
             now.t - calm.last.t > LIMITS.switchedOffS * 1000
         )
     }

@@ -16,7 +16,6 @@ const CIRCLING_DEG = 500
 /** Less than this is a jog, or a GNSS height settling. */
 const SHORTEST_FLIGHT_S = 20
 const SHORTEST_FLIGHT_M = 60
-const SHORTEST_CLIMB_M = 25
 /** A vehicle only goes up. So does a glider just launched into ridge lift, but neither this high nor for this far. */
 const RIDE_UP_M = 400
 const LONG_RIDE = { upM: 150, pathM: 2500 }
@@ -75,7 +74,7 @@ export class RideJudge {
         if (last.t - first.t < SHORTEST_FLIGHT_S * 1000) return true
         // A launch into a strong wind goes straight up, which only a barometer can tell from noise.
         if (!start || !stride || pathM < SHORTEST_FLIGHT_M)
-            return !this.level?.isBarometric || upM + downM < SHORTEST_CLIMB_M
+            return !this.level?.isBarometric || upM + downM === 0
         // A log without heights says nothing more.
         if (!this.level) return false
         if (this.uTurns.beatenM > BEATS_SHARE * pathM) return false

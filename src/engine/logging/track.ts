@@ -44,6 +44,12 @@ export const indexFrom = (
     return low
 }
 
+export const DAY_MS = 86_400_000
+
+/** The same track, on another day. */
+export const daysLater = (track: Track, days: number): Track =>
+    days === 0 ? track : { ...track, t: track.t.map(t => t + days * DAY_MS) }
+
 /** The fixes of a clean track from one time to another, both included. */
 export const trackBetween = (track: Track, fromT: number, toT: number): Track =>
     sliceTrack(track, indexFrom(track.t, fromT), indexFrom(track.t, toT + 1))

@@ -173,13 +173,11 @@ export const trackFeed = (logged: Track, geoid: Geoid): SampleFeed => {
             known[3] ?? 2 * next - here,
         ]
         const fix = fixOf(window)
+        if (!fix) return null
         // A frozen receiver repeats all of its last fix.
-        const isFrozen =
-            window[1]?.isFalse &&
-            fix?.lat === lastFix?.lat &&
-            fix?.lon === lastFix?.lon
-        return (lastFix =
-            fix && lastFix && isFrozen ? { ...lastFix, t: fix.t } : fix)
+        const last = window[1]?.isFalse ? lastFix : null
+        const isFrozen = last?.lat === fix.lat && last.lon === fix.lon
+        return (lastFix = isFrozen ? { ...last, t: fix.t } : fix)
     }
 
     return {

@@ -76,9 +76,14 @@ export class WindEstimator {
 
     /** Takes a fix, which is cheap. True while turning, when `estimate` may find something new. */
     add(t: number, speedKmh: number, trackDeg: number): boolean {
-        if (!Number.isFinite(t + speedKmh + trackDeg)) return false
+        // A receiver that stands still gives no track.
+        if (speedKmh < MIN_TRACK_KMH) this.run = 'due'
+        if (!(
+            speedKmh >= MIN_TRACK_KMH &&
+            Number.isFinite(t + speedKmh + trackDeg)
+        ))
+            return false
         if (this.isLaunching(speedKmh, trackDeg)) this.recent = []
-        if (speedKmh < MIN_TRACK_KMH) return false
         const { recent } = this
         while (recent.length > 0 && recent[recent.length - 1].t >= t)
             recent.pop()
@@ -123,8 +128,7 @@ export class WindEstimator {
     /** Gathering speed on a rope draws a line through the velocities, which a turn after it would close to a false circle. */
     private isLaunching(speedKmh: number, trackDeg: number): boolean {
         const { run } = this
-        if (speedKmh < MIN_TRACK_KMH) this.run = 'due'
-        else if (run === 'due') {
+        if (run === 'due') {
             if (speedKmh > LAUNCH.fromKmh) this.run = { speedKmh, trackDeg }
         } else if (run) {
             if (Math.abs(wrap180(trackDeg - run.trackDeg)) <= LAUNCH.withinDeg)

@@ -32,7 +32,7 @@ const TEXT_FIELDS = { PLT: 'pilot', GTY: 'glider', SIT: 'site' } as const
 const MAX_TEXT_LENGTH = 100
 /** GNSS loggers date from the 1990s. One that knows no date writes 1970, 1980 or the first day of 2000. */
 const FIRST_YEAR = 90
-const FIRST_UNSET_YEAR = 70
+const FIRST_UNSET_YEAR = 50
 const UNSET_DATE_T = Date.UTC(2000, 0, 1)
 
 export const emptyHeader = (): IgcHeader => ({

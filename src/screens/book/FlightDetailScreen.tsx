@@ -7,6 +7,7 @@ import type { Flight } from '@vario/types/book'
 import FlightHeadline from '@vario/components/molecules/review/FlightHeadline'
 import FlightPages from '@vario/components/organisms/review/FlightPages'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
+import LogNotice from '@vario/components/organisms/review/LogNotice'
 import NotesDialog from '@vario/components/organisms/book/NotesDialog'
 import Page from '@vario/components/atoms/Page'
 import PictureDialog from '@vario/components/organisms/book/PictureDialog'
@@ -105,6 +106,7 @@ const FlightDetailScreen: React.FC = () => {
         if (review && hasTrack)
             return (
                 <ShownFlightContext value={flight}>
+                    <LogNotice flight={flight} faults={review.faults} />
                     <FlightPages
                         key={flightId}
                         {...{ flight, review }}

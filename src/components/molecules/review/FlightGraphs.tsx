@@ -1,6 +1,7 @@
 import type { Encounter } from '@vario/engine/book/airspace-check'
 import GraphDrawing from './GraphDrawing'
 import GraphSurface from './GraphSurface'
+import type { Period } from '@vario/types/flight'
 import { ShownFlightContext } from '@vario/context/shown-flight-context'
 import { indexAtTime } from '@vario/engine/analysis/series'
 import { layOutGraphs } from '@vario/utils/graph-layout'
@@ -19,6 +20,8 @@ interface FlightGraphsProps {
     range: readonly [number, number]
     ground: readonly GroundSample[]
     encounters: readonly Encounter[]
+    /** What lies outside it is veiled. */
+    counted?: Period
     cursor: number
     onCursor: (fix: number) => void
 }
@@ -28,7 +31,8 @@ const MIN_BAND_WIDTH = 2
 
 /** Altitude and vario over time, with a band for each airspace met. A touch moves the cursor. */
 const FlightGraphs: React.FC<FlightGraphsProps> = props => {
-    const { profile, range, ground, encounters, cursor, onCursor } = props
+    const { profile, range, ground, encounters, counted, cursor, onCursor } =
+        props
     const palette = usePalette()
     const units = useUnits()
     const clock = useFlightClock()
@@ -84,6 +88,23 @@ const FlightGraphs: React.FC<FlightGraphsProps> = props => {
                 <>
                     {bands}
                     <GraphDrawing layout={layout} />
+                    {counted &&
+                        [
+                            [profile.t[range[0]], counted.fromT],
+                            [counted.toT, profile.t[range[1]]],
+                        ].map(([fromT, toT], side) => (
+                            <Rect
+                                key={side}
+                                x={layout.xOf(fromT)}
+                                width={Math.max(
+                                    0,
+                                    layout.xOf(toT) - layout.xOf(fromT),
+                                )}
+                                height={layout.bottom}
+                                fill={palette.inkSoft}
+                                opacity={0.35}
+                            />
+                        ))}
                     <Circle
                         cx={layout.xOf(t)}
                         cy={layout.altitudeY(profile.altM[cursor])}

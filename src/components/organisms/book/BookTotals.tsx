@@ -11,10 +11,14 @@ import SeasonBests from './SeasonBests'
 import Stepper from '@vario/components/molecules/book/Stepper'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { durationText } from '@vario/utils/time-text'
-import { placeText } from '@vario/utils/flight-text'
 import { useUnits } from '@vario/hooks/reads/preferences'
+import { NO_DATE, placeText } from '@vario/utils/flight-text'
 import React, { useMemo, useState } from 'react'
-import { type Totals, yearTotals } from '@vario/engine/book/totals'
+import {
+    type Totals,
+    UNDATED_YEAR,
+    yearTotals,
+} from '@vario/engine/book/totals'
 
 interface BookTotalsProps {
     flights: readonly Flight[]
@@ -69,7 +73,9 @@ const BookTotals: React.FC<BookTotalsProps> = ({ flights }) => {
                     back={shown}
                     count={years.length}
                     onChange={setYearsBack}>
-                    <Copy variant="title">{year.year}</Copy>
+                    <Copy variant="title">
+                        {year.year === UNDATED_YEAR ? NO_DATE : year.year}
+                    </Copy>
                 </Stepper>
                 <FigureGrid figures={figuresOf(year)} />
                 <MonthBars

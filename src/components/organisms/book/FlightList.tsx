@@ -8,11 +8,12 @@ import RecordingActions from '@vario/components/molecules/book/RecordingActions'
 import RideActions from '@vario/components/molecules/book/RideActions'
 import SearchField from '@vario/components/atoms/SearchField'
 import Tappable from '@vario/components/atoms/Tappable'
-import { countText } from '@vario/utils/flight-text'
 import dayjs from 'dayjs'
 import { durationText } from '@vario/utils/time-text'
+import { isDated } from '@vario/engine/book/totals'
 import { sortIntoMonths } from '@vario/engine/book/months'
 import { useFlightSearch } from '@vario/hooks/book-queries/use-flight-search'
+import { NO_DATE, countText } from '@vario/utils/flight-text'
 import { READABLE_WIDTH, space, themedStyles, touch } from '@vario/theme'
 import React, { useMemo, useState } from 'react'
 import { SectionList, View } from 'react-native'
@@ -57,9 +58,11 @@ const groupsOf = (flights: readonly Flight[], showRides: boolean): Group[] => {
     const { open, rides, months } = sortIntoMonths(flights)
     const groups = months.map(month => ({
         key: String(month.index),
-        title: dayjs(
-            new Date(Math.floor(month.index / 12), month.index % 12),
-        ).format('MMMM YYYY'),
+        title: !isDated(month.flights[0])
+            ? NO_DATE
+            : dayjs(
+                  new Date(Math.floor(month.index / 12), month.index % 12),
+              ).format('MMMM YYYY'),
         detail:
             month.flown > 0
                 ? `${countText(month.flown, 'flight')} · ${durationText(month.durationS)}`

@@ -1,4 +1,5 @@
 import Copy from '@vario/components/atoms/Copy'
+import FaultList from '@vario/components/molecules/review/FaultList'
 import FigureGrid from '@vario/components/molecules/common/FigureGrid'
 import type { Flight } from '@vario/types/book'
 import FlightFacts from '@vario/components/organisms/book/FlightFacts'
@@ -9,6 +10,7 @@ import Page from '@vario/components/atoms/Page'
 import React from 'react'
 import { StyleSheet } from 'react-native'
 import Tappable from '@vario/components/atoms/Tappable'
+import TimesCard from './TimesCard'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { endName } from '@vario/utils/flight-text'
 import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
@@ -69,6 +71,14 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                     ]}
                 />
             </TitledCard>
+            {flight.state !== 'recording' && (
+                <TimesCard {...{ flight, review }} />
+            )}
+            {review.faults.length > 0 && (
+                <TitledCard title="Left out or mended">
+                    <FaultList faults={review.faults} />
+                </TitledCard>
+            )}
             <TitledCard
                 title="Height and climb"
                 hint="Heights are above sea level. Climb and sink are means over ten seconds.">

@@ -4,6 +4,7 @@ import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { OutputFile } from '@vario/types/files'
 import { encodeTextInSteps } from '@vario/formats/text'
 import { endName } from '@vario/utils/flight-text'
+import { isDated } from '@vario/engine/book/totals'
 import { localTime } from '@vario/utils/time-text'
 import { runJob } from '@vario/services/core/jobs'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
@@ -23,7 +24,9 @@ const titleOf = ({
     origin,
 }: Flight): string =>
     [
-        localTime(startedAt, utcOffsetMin).format('YYYY-MM-DD HH:mm'),
+        localTime(startedAt, utcOffsetMin).format(
+            isDated({ startedAt }) ? 'YYYY-MM-DD HH:mm' : 'HH:mm',
+        ),
         siteName,
         origin === 'replay' && '(replay)',
     ]

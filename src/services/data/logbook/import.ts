@@ -1,8 +1,8 @@
 import type { Book } from './book'
+import { DAY_MS } from '@vario/engine/logging/track'
 import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { InputFile } from '@vario/types/files'
-import type { RecordChange } from '@vario/models/flight-record'
 import { findTwins } from './twins'
 import { igcPathOf } from '@vario/services/local/flight-files'
 import { listFlights } from './flights'
@@ -19,9 +19,10 @@ import type {
     ImportReport,
     ImportTally,
 } from '@vario/types/book'
+import { JUDGING, type RecordChange } from '@vario/models/flight-record'
 import { type LogContents, readLog } from '@vario/engine/book/log-contents'
+import { flightFor, partFor, partsOf, studyPart } from './study'
 import { newFlightId, originOf } from '@vario/models/flight-id'
-import { partFor, studyPart } from './study'
 
 interface NewEntry {
     id: string
@@ -55,11 +56,13 @@ const copyOf = async (
     isReplay: boolean,
 ): Promise<IndexEntry | undefined> =>
     (await book.all()).find(
-        ({ id, record: { summary } }) =>
+        ({ id, record: { summary, shiftDays } }) =>
             summary.fingerprint === log.fingerprint &&
             (originOf(id) === 'replay') === isReplay &&
-            Date.parse(summary.startedAt) <= t[t.length - 1] &&
-            Date.parse(summary.endedAt ?? summary.startedAt) >= t[0],
+            Date.parse(summary.startedAt) <=
+                t[t.length - 1] + shiftDays * DAY_MS &&
+            Date.parse(summary.endedAt ?? summary.startedAt) >=
+                t[0] + shiftDays * DAY_MS,
     )
 
 const importLog = async (book: Book, file: InputFile): Promise<string[]> => {
@@ -67,18 +70,17 @@ const importLog = async (book: Book, file: InputFile): Promise<string[]> => {
     const log = await runJob(readLog(bytes))
     const { isReplay } = log.header
     const entries: NewEntry[] = []
-    for (const flight of isReplay ? [log.main] : log.flights)
+    const origin = isReplay ? 'replay' : 'imported'
+    for (const flight of partsOf(origin, log))
         if (!(await copyOf(book, log, flight, isReplay)))
             entries.push({
-                id: newFlightId(
-                    isReplay ? 'replay' : 'imported',
-                    flight.track.t[0],
-                ),
+                id: newFlightId(origin, flight.track.t[0]),
                 figures: await studyPart(book, log, flight),
             })
     return store(book, bytes, entries, {
         state: 'finished',
         fileName: file.name,
+        judgedBy: JUDGING,
     })
 }
 
@@ -100,7 +102,9 @@ const restoreLog = async (
         if (flight && originOf(id) !== 'replay')
             copy = await copyOf(book, log, flight, false)
         if (!copy) {
-            const figures = flight ? await studyPart(book, log, flight) : {}
+            const figures = log
+                ? await studyPart(book, log, flightFor(id, log, marks))
+                : {}
             return store(book, bytes, [{ id, figures }], marks)
         }
     }

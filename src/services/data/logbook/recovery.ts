@@ -11,7 +11,7 @@ export const closeFlight = async (
     id: string,
     state: 'finished' | 'corrupt',
 ): Promise<void> => {
-    await book.put(id, { ...(await studyFlight(book, id)), state })
+    await book.put(id, await studyFlight(book, id, { state }))
     void findTwins(book)
     void refineFlights(book)
 }
