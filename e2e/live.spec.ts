@@ -1,4 +1,5 @@
 import type { FixMessage } from '@vario/formats/live/messages'
+import { invitation } from '@vario/formats/live/invitation'
 import { io } from 'socket.io-client'
 import { type Browser, type Page, expect, test } from '@playwright/test'
 import {
@@ -58,12 +59,26 @@ test('acceptance check 9: a share code shows the pilot’s marker with altitude 
     )
     await expect(viewer.getByText('No position under this code')).toBeVisible()
 
+    await viewer
+        .context()
+        .grantPermissions(['clipboard-read', 'clipboard-write'])
+    await button(viewer, `More about ${code}`).click()
+    await button(viewer, 'Copy').click()
+    expect(await viewer.evaluate(() => navigator.clipboard.readText())).toMatch(
+        /^36\.484\d\d,-84\.229\d\d$/,
+    )
+    await button(viewer, `More about ${code}`).click()
+    await viewer.getByLabel('Nickname').fill('<b>Ana')
+    await button(viewer, 'Save').click()
+
     // With every read refused, the last known fix stays, also after a restart.
     await viewer.routeWebSocket(/socket\.io/, socket => socket.close())
     await viewer.route('**/live/*', route => route.fulfill({ status: 401 }))
     await viewer.reload()
     await expect(viewer.getByText('The server refused the read')).toHaveCount(2)
-    await expect(marker(viewer, code)).toHaveText(/ · 10[4-9]\d m · /)
+    await expect(viewer.getByTestId('map')).toContainText(
+        /<b>Ana · 10[4-9]\d m · /,
+    )
     await viewer.context().close()
 })
 
@@ -76,7 +91,7 @@ test('acceptance check 8: fixes queued offline arrive, and the viewer shows the 
     const code = await flyTracked(page, 10)
     const viewer = await newViewer(browser)
     await viewer.goto('/tracking')
-    await follow(viewer, code)
+    await follow(viewer, invitation(code, baseURL!))
     await expect(marker(viewer, code)).toBeVisible()
 
     await openTab(page, 'Fly')
@@ -107,6 +122,34 @@ test('acceptance check 8: fixes queued offline arrive, and the viewer shows the 
     )
     witness.close()
     await viewer.context().close()
+})
+
+test('the off screen says so until the last position has gone out', async ({
+    page,
+}) => {
+    const fix = { t: Date.now(), lat: 46, lon: 8, altM: 500, distKm: 12 }
+    await page.goto('/')
+    const shareCode = await shownCode(page)
+    await page.evaluate(
+        value =>
+            localStorage.setItem(
+                'setting/liveQueue',
+                JSON.stringify({ version: 1, value }),
+            ),
+        { shareCode, pending: [fix], lastSentAt: null },
+    )
+    await page.goto('/')
+    await page.context().setOffline(true)
+    await button(page, 'Live track off').click()
+    await button(page, 'More').click()
+    await button(page, /^Switch off/).click()
+    const unsent = page.getByText('has not sent your last position')
+    await expect(unsent).toBeVisible()
+    await page.context().setOffline(false)
+    await expect(unsent).toBeHidden()
+    expect(
+        await (await page.request.get(`/live/${shareCode}`)).json(),
+    ).toMatchObject({ lat: 46, distKm: 12 })
 })
 
 test('a refused write stops live tracking with a banner', async ({ page }) => {

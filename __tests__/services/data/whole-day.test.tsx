@@ -25,8 +25,8 @@ const { disk } = require('@dr.pogodin/react-native-fs')
 /** `LAPS=120` makes the first flight eight hours long. */
 const LAPS = Number(process.env.LAPS ?? 3)
 const LAP: Phase[] = [
-    glide(150),
-    { kind: 'circle', durationS: 90, climbMs: 1.9 },
+    { kind: 'straight', durationS: 150, climbMs: -1.2 },
+    { kind: 'circle', durationS: 90, climbMs: 2 },
 ]
 const TAKEOFF_S = 60
 const DESCENT: Phase[] = [

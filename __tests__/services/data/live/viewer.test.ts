@@ -1,20 +1,29 @@
-import { Phone } from '../../../support/phone'
 import type { ReadOutcome } from '@vario/types/live'
 import type { Settings } from '@vario/services/local/settings'
 import { liveFixFactory } from '../../../../fixtures/live'
+import { watchFollowed } from '@vario/services/data/live/viewers'
+import { type App, Phone } from '../../../support/phone'
 import {
     FakeBackend,
     FakeSocket,
     fixMessage,
 } from '../../../support/live-stand-ins'
 import { POLL_MS, Viewer } from '@vario/services/data/live/viewer'
-import { followCodes, noteFix } from '@vario/services/data/live/followed'
+import {
+    followCodes,
+    namePilot,
+    noteFix,
+} from '@vario/services/data/live/followed'
 
 let mockBackend: FakeBackend
 let mockSocket: FakeSocket
+const mockAsked: string[] = []
 
 jest.mock('@vario/services/network/live', () => ({
-    getLatestFix: (_: string, code: string) => mockBackend.getLatestFix(code),
+    getLatestFix: (url: string, code: string) => {
+        mockAsked.push(`${url} ${code}`)
+        return mockBackend.getLatestFix(code)
+    },
     openViewerSocket: () => mockSocket,
 }))
 
@@ -23,13 +32,15 @@ const [first, second, third] = liveFixFactory.buildList(3)
 const lastKnown = () => settings.followedPilots.get()[0].fix
 const wait = (polls: number) => jest.advanceTimersByTimeAsync(polls * POLL_MS)
 
+let app: App
 let settings: Settings
 let viewer: Viewer
 let outcome: ReadOutcome | null
 
 beforeEach(async () => {
     jest.useRealTimers()
-    ;({ settings } = await new Phone().launch())
+    app = await new Phone().launch()
+    settings = app.settings
     jest.useFakeTimers()
     mockBackend = new FakeBackend()
     mockSocket = new FakeSocket()
@@ -107,4 +118,33 @@ it('joins again after a join was refused', async () => {
     mockSocket.joinStatus = 404
     await wait(1)
     expect(mockSocket.rooms).toEqual(new Set([CODE]))
+})
+
+it("asks each pilot's own server, and no other, and keeps a nickname through fixes and invitations", async () => {
+    await settings.liveTracking.set({
+        intervalS: 30,
+        serverUrl: 'https://own.test',
+    })
+    await namePilot(settings, CODE, 'Ana')
+    await followCodes(settings, [
+        { shareCode: 'WXYZ6789', serverUrl: 'https://theirs.test' },
+    ])
+    mockBackend.tracks.set(CODE, [first])
+    mockAsked.length = 0
+    const stop = watchFollowed(app, () => {})
+    await wait(0)
+    await followCodes(settings, [
+        { shareCode: CODE, serverUrl: 'https://theirs.test' },
+    ])
+    stop()
+    await wait(10)
+    expect(mockAsked).toEqual([
+        `https://own.test ${CODE}`,
+        'https://theirs.test WXYZ6789',
+        `https://theirs.test ${CODE}`,
+    ])
+    expect(settings.followedPilots.get()[0]).toMatchObject({
+        nickname: 'Ana',
+        fix: first,
+    })
 })

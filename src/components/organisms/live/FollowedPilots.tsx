@@ -30,6 +30,9 @@ interface FollowedPilotsProps {
     form: React.ReactNode
 }
 
+/** With more of a nickname, a marker's label would lose the age of its fix. */
+const LABEL_LETTERS = 8
+
 const NOTES: Record<ReadOutcome, string | null> = {
     found: null,
     unknown: 'No position under this code now',
@@ -85,7 +88,7 @@ const FollowedPilots: React.FC<FollowedPilotsProps> = ({
             symbol: 'pilot',
             at: fix,
             color: isStale(fix, now) ? palette.inkSoft : palette.accent,
-            label: `${nickname ?? shareCode.slice(0, 4)} · ${summary(fix, now, units)}`,
+            label: `${nickname ? [...nickname].slice(0, LABEL_LETTERS).join('') : shareCode.slice(0, 4)} · ${summary(fix, now, units)}`,
         }))
     if (me)
         markers.unshift({

@@ -18,8 +18,7 @@ interface PilotDialogProps {
     onClose: () => void
 }
 
-/** With more, a marker's label would lose the age of its fix. */
-const NICKNAME_LETTERS = 12
+const NICKNAME_LETTERS = 30
 const typedNickname = z
     .string()
     .trim()

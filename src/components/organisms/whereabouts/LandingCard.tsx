@@ -43,14 +43,15 @@ const linesOf = (
     flight: Flight | undefined,
     { distance }: Units,
 ): [string, string] => {
-    if (!flight || flight.state === 'recording') return ['Log ended', 'Saving…']
+    if (!flight) return ['Log ended', '']
+    if (flight.state === 'recording') return ['Log ended', 'Saving…']
     const time = durationText(flight.durationS)
     if (flight.isRide)
         return [`Log saved · ${time}`, 'Kept as a ride, not a flight']
     return [
         `Landed · ${time}`,
         hasDistance(flight)
-            ? `${SCORED_AS_NAMES[flight.scoredAs]} ${distance.text(flight.scoredKm)} · ${flight.xcontestPoints.toFixed(1)} points`
+            ? `${SCORED_AS_NAMES[flight.scoredAs]} ${distance.text(flight.scoredKm)} · ${flight.xcontestPoints.toFixed(2)} XC points`
             : 'Saved in the flight book',
     ]
 }
@@ -72,6 +73,7 @@ const LandingCard: React.FC<LandingCardProps> = ({ landing, onClose }) => {
                 <Tappable
                     aria-label={`${title}. ${score}. Open the flight`}
                     style={[styles.row, styles.flight]}
+                    disabled={!flight}
                     onPress={() =>
                         navigate('BookTab', {
                             screen: 'FlightDetail',
@@ -90,7 +92,7 @@ const LandingCard: React.FC<LandingCardProps> = ({ landing, onClose }) => {
                         <Copy
                             variant="label"
                             tone="ink"
-                            numberOfLines={1}
+                            numberOfLines={2}
                             maxFontSizeMultiplier={1.2}>
                             {score}
                         </Copy>
