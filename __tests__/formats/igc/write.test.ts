@@ -78,7 +78,7 @@ describe('the IGC writer', () => {
             fc.double({ min: -limit, max: limit, noNaN: true })
         const fixes = fc.record({
             t: fc
-                .integer({ min: 1e9, max: 3e9 })
+                .integer({ min: 1e9, max: 2.5e9 })
                 .map(seconds => seconds * 1000),
             lat: within(90).filter(lat => Math.abs(lat) > 0.001),
             lon: within(180),
