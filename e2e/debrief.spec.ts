@@ -146,7 +146,7 @@ test("a friend's flight stays out of the totals, and is flown again beside the p
     await expect(
         button(page, /^Follow Muster: 10\d\d m, \+2\.0 m\/s/),
     ).toBeVisible()
-    await expect(button(page, /^Follow Ben.*Not off/)).toBeVisible()
+    await expect(button(page, /^Follow Ben.*Waiting/)).toBeVisible()
     await button(page, /^By the clock, 12:03:4/).click()
     await expect(button(page, /^From take-off, \+0:03:40/)).toBeVisible()
     await expect(

@@ -60,7 +60,9 @@ export const drawFlight = (
         track(
             {
                 widthPx: 1.2,
-                paint: 'vec4(mix(color, vec3(1.0), 0.6), 0.7)',
+                paint: pilot
+                    ? 'vec4(color, 0.45)'
+                    : 'vec4(mix(color, vec3(1.0), 0.6), 0.7)',
                 showsThroughGround: true,
             },
             hinted,

@@ -60,7 +60,8 @@ export interface FollowingCamera {
     anchor?: [x: number, y: number]
 }
 
-export type MapCamera = FollowingCamera | { fit: Bounds }
+/** `clearRight` is the width, in points, that a fitted view leaves free at its right edge. */
+export type MapCamera = FollowingCamera | { fit: Bounds; clearRight?: number }
 
 /** What a map shows, with a margin. It changes only after a real move or zoom, so layers can cull by it. */
 export interface MapWindow {

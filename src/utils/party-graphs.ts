@@ -52,6 +52,11 @@ export const layOutPartyGraphs = (
     )
     return {
         ...axes,
+        // Lines, unlike bars, do not show where zero is.
+        ticks: {
+            ...axes.ticks,
+            climb: [...axes.ticks.climb, { value: 0, at: axes.climbY(0) }],
+        },
         lines: profiles.map((_, i) => ({
             altitude: altitudeLines(heights[i], axes).map(pathThrough).join(''),
             climb: splitRuns(climbs[i], column => column.startsRun)

@@ -111,9 +111,14 @@ export const viewOf = (
     size: Size,
     chosenScale?: number,
 ): MapView => {
+    const clearRight = ('fit' in camera && camera.clearRight) || 0
     const { centre, metresPerPoint } =
         'fit' in camera
-            ? viewFitting(camera.fit, size, FIT_PADDING)
+            ? viewFitting(
+                  camera.fit,
+                  { ...size, width: size.width - clearRight },
+                  FIT_PADDING,
+              )
             : {
                   centre: camera.centre,
                   metresPerPoint:
@@ -123,7 +128,7 @@ export const viewOf = (
         centre: { lat: clampLat(centre.lat), lon: centre.lon },
         metresPerPoint: clampScale(chosenScale ?? metresPerPoint),
     }
-    if ('fit' in camera) return view
+    if ('fit' in camera) return panned(view, [-clearRight / 2, 0])
     if (camera.upDeg !== undefined) view.upDeg = camera.upDeg
     return camera.anchor ? panned(view, camera.anchor) : view
 }

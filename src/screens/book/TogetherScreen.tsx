@@ -3,10 +3,12 @@ import { MOST_TOGETHER } from '@vario/utils/pilot-colors'
 import Page from '@vario/components/atoms/Page'
 import PartyViewer from '@vario/components/organisms/together/PartyViewer'
 import Placard from '@vario/components/molecules/common/Placard'
-import React from 'react'
 import type { RootRoutes } from '@vario/types/navigation'
 import { messageOf } from '@vario/utils/errors'
+import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useParty } from '@vario/hooks/together/use-party'
+import { whenText } from '@vario/utils/flight-text'
+import React, { useLayoutEffect } from 'react'
 import { type RouteProp, useRoute } from '@react-navigation/native'
 
 const TogetherScreen: React.FC = () => {
@@ -16,6 +18,13 @@ const TogetherScreen: React.FC = () => {
         error,
         refetch,
     } = useParty(flightIds.split(',', MOST_TOGETHER))
+    const navigation = useAppNavigation()
+    // The clock is that of the first flight's take-off.
+    const title = party && whenText(party[0].flight, 'D MMM YYYY')
+    useLayoutEffect(() => {
+        if (title) navigation.setOptions({ title })
+    }, [navigation, title])
+
     if (error)
         return (
             <Placard

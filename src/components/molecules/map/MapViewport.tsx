@@ -26,9 +26,18 @@ export interface MapViewportProps
     onWindowChange?: (window: MapWindow) => void
 }
 
+/** With the fitted view's own padding, this keeps a track and its markers from under the zoom buttons. */
+const BUTTONS_WIDTH = 38
+
 const MapViewport: React.FC<MapViewportProps> = props => {
     const { camera, size, interactive = false, onPress } = props
-    const { view, frame, isMoved, actions } = useMapView(camera, size, props)
+    const { view, frame, isMoved, actions } = useMapView(
+        interactive && 'fit' in camera
+            ? { ...camera, clearRight: BUTTONS_WIDTH }
+            : camera,
+        size,
+        props,
+    )
 
     const onWindowChange = useRef(props.onWindowChange)
     onWindowChange.current = props.onWindowChange

@@ -18,7 +18,7 @@ interface PartyReadoutProps {
     onFollow: (leader: number) => void
 }
 
-const PHASES = { waiting: 'Not off', unlogged: 'No log', landed: 'Landed' }
+const PHASES = { waiting: 'Waiting', unlogged: 'No log', landed: 'Landed' }
 
 const useStyles = themedStyles(palette => ({
     row: { flexDirection: 'row', paddingHorizontal: space.xs },
