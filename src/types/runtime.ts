@@ -41,6 +41,8 @@ export interface Devices {
     noSoundAdvice: string
     /** From the system's secure generator. */
     randomBytes(count: number): Uint8Array
+    /** The publisher's key and maker's code, as typed. Without them, logs are unsigned. */
+    signingSettings: { key?: string; maker?: string }
     /** Gives the way to send a fault to the publisher, where the build has one. */
     openCrashReports(): Promise<((fault: Error) => void) | null>
 }

@@ -59,6 +59,7 @@ const deskDevices = (onStart: (sink: SampleSink) => void): Devices => ({
     openToneEngine: () => SILENCE,
     noSoundAdvice: '',
     randomBytes,
+    signingSettings: {},
     openCrashReports: async () => null,
 })
 

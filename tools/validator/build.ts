@@ -1,17 +1,14 @@
 import { existsSync } from 'node:fs'
 import { messageOf } from '@vario/utils/errors'
+import { readSignatory } from '@vario/formats/igc/signing/key'
 import { WINDOWS_32, compileValidator } from './compile'
-import { readKey, readMaker } from '@vario/formats/igc/signing/key'
-
-const KEY = 'EXPO_PUBLIC_SIGNING_KEY'
-const MAKER = 'EXPO_PUBLIC_IGC_MAKER'
 
 try {
     if (existsSync('.env')) process.loadEnvFile('.env')
-    const signatory = {
-        key: readKey(process.env[KEY], KEY),
-        maker: readMaker(process.env[MAKER], MAKER),
-    }
+    const signatory = readSignatory({
+        key: process.env.EXPO_PUBLIC_SIGNING_KEY,
+        maker: process.env.EXPO_PUBLIC_IGC_MAKER,
+    })
     const path = `dist/validator/vali-${signatory.maker.toLowerCase()}`
     compileValidator(signatory, `${path}.exe`, WINDOWS_32)
     console.log(`${path}.exe`)

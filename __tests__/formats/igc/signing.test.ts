@@ -13,7 +13,7 @@ import { WINDOWS_32, compileValidator } from '../../../tools/validator/compile'
 import { createHmac, randomBytes } from 'node:crypto'
 import { gpsBabel, itWithGpsBabel } from '../../support/gpsbabel'
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
-import { readKey, readMaker } from '@vario/formats/igc/signing/key'
+import { readKey, readSignatory } from '@vario/formats/igc/signing/key'
 
 const key = new Uint8Array(randomBytes(32))
 const fixes = Array.from({ length: 80 }, (_, i) => ({
@@ -174,9 +174,12 @@ it("names what is wrong with the publisher's settings", () => {
     expect(() => readKey('', 'KEY')).toThrow('KEY is not set')
     expect(() => readKey('abc', 'KEY')).toThrow('KEY must be 64 hex digits')
     expect(readKey(` ${'Ab'.repeat(32)}\n`, 'KEY')).toHaveLength(32)
+    const hex = 'ab'.repeat(32)
     for (const maker of ['XXX', 'ABC', 'XABC', undefined])
-        expect(() => readMaker(maker, 'MAKER')).toThrow('MAKER must be X and')
-    expect(readMaker('xvt', 'MAKER')).toBe('XVT')
+        expect(() => readSignatory({ key: hex, maker })).toThrow(
+            'MAKER must be X and',
+        )
+    expect(readSignatory({ key: hex, maker: 'xvt' }).maker).toBe('XVT')
 })
 
 const withGo = spawnSync('go', ['version']).error ? describe.skip : describe

@@ -1,10 +1,12 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
+import Copy from '@vario/components/atoms/Copy'
 import FormField from '@vario/components/atoms/FormField'
 import Page from '@vario/components/atoms/Page'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import UnsavedGuard from '@vario/components/molecules/common/UnsavedGuard'
 import { useForm } from 'react-hook-form'
 import { usePilot } from '@vario/hooks/reads/preferences'
+import { useSigningText } from '@vario/hooks/book-queries/use-signing'
 import React, { useState } from 'react'
 
 /** An IGC line holds 99 characters, and spelling out accents may lengthen a name. */
@@ -25,7 +27,7 @@ const PilotScreen: React.FC = () => {
 
     return (
         <Page footer={<ActionButton label="Save" onPress={submit} />}>
-            <TitledCard hint="They go into the header of each new IGC file, which allows only plain Latin letters.">
+            <TitledCard hint="They go into the header of each new IGC file, which allows only plain Latin letters. An imported flight with another name stays out of your totals.">
                 <FormField
                     control={control}
                     name="name"
@@ -40,6 +42,9 @@ const PilotScreen: React.FC = () => {
                     autoCapitalize="words"
                     maxLength={MAX_LENGTH}
                 />
+            </TitledCard>
+            <TitledCard title="Signature">
+                <Copy>{useSigningText()}</Copy>
             </TitledCard>
             <UnsavedGuard dirty={formState.isDirty} saved={saved} />
         </Page>

@@ -12,6 +12,7 @@ import { phone } from '@vario/services/device/phone'
 import { postBatch } from '@vario/services/network/live'
 import { readGeoidGrid } from '@vario/services/device/bundled-geoid'
 import { sensorSource } from '@vario/services/device/sensor-source'
+import { signingSettings } from '@vario/services/device/signing-settings'
 import { varioLinks } from '@vario/services/device/vario-links'
 import { visibility } from '@vario/services/device/visibility'
 import {
@@ -42,6 +43,7 @@ export const runtime = new Runtime(
         openToneEngine,
         noSoundAdvice: NO_SOUND_ADVICE,
         randomBytes,
+        signingSettings,
         openCrashReports,
     },
     {

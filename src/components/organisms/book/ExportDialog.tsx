@@ -5,10 +5,11 @@ import ListRow from '@vario/components/atoms/ListRow'
 import Popup from '@vario/components/atoms/Popup'
 import React from 'react'
 import { View } from 'react-native'
+import { fileTitle } from '@vario/utils/flight-text'
 import { messageOf } from '@vario/utils/errors'
 import { useExportFlight } from '@vario/hooks/book-actions/use-export-flight'
+import { useIgcText } from '@vario/hooks/book-queries/use-signing'
 import { useShareSummary } from '@vario/hooks/book-actions/use-share-summary'
-import { fileTitle, igcText } from '@vario/utils/flight-text'
 
 interface ExportDialogProps {
     flight: Flight
@@ -24,6 +25,7 @@ const ExportDialog: React.FC<ExportDialogProps> = ({
     onClose,
 }) => {
     const file = useExportFlight(flight.id)
+    const igcText = useIgcText(flight)
     const summary = useShareSummary()
     const error = file.error ?? summary.error
     const fileRow = (
@@ -54,7 +56,7 @@ const ExportDialog: React.FC<ExportDialogProps> = ({
                     'file-document-outline',
                     flight.otherFiles.length > 0
                         ? `${fileTitle(flight)}: the log that counts. The others are under Stats.`
-                        : igcText(flight),
+                        : igcText,
                 )}
                 {fileRow('kml', 'earth', 'For Google Earth, coloured by climb')}
                 {onPicture && (

@@ -4,10 +4,11 @@ import ListRow from '@vario/components/atoms/ListRow'
 import Popup from '@vario/components/atoms/Popup'
 import React from 'react'
 import { View } from 'react-native'
+import { fileTitle } from '@vario/utils/flight-text'
 import { messageOf } from '@vario/utils/errors'
 import { useArrangeFiles } from '@vario/hooks/book-actions/use-arrange-files'
 import { useExportFlight } from '@vario/hooks/book-actions/use-export-flight'
-import { fileTitle, igcText } from '@vario/utils/flight-text'
+import { useIgcText } from '@vario/hooks/book-queries/use-signing'
 
 interface FileDialogProps {
     /** One of a flight's several logs. */
@@ -19,6 +20,7 @@ interface FileDialogProps {
 const FileDialog: React.FC<FileDialogProps> = ({ file, counts, onClose }) => {
     const arrange = useArrangeFiles()
     const exporting = useExportFlight(file.id)
+    const igcText = useIgcText(file)
     const done = { onSuccess: onClose }
     return (
         <Popup visible title={fileTitle(file)} onClose={onClose}>
@@ -36,7 +38,7 @@ const FileDialog: React.FC<FileDialogProps> = ({ file, counts, onClose }) => {
                 <ListRow
                     icon="share-variant"
                     title="Export IGC"
-                    detail={igcText(file)}
+                    detail={igcText}
                     onPress={() =>
                         exporting.isPending || exporting.mutate('igc', done)
                     }

@@ -10,6 +10,7 @@ import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFlightState } from '@vario/hooks/reads/flight'
 import { useOpenSystemSettings } from '@vario/hooks/cockpit-actions/use-open-system-settings'
 import { usePreflightItems } from '@vario/hooks/reads/notices'
+import { useUnsignedNotice } from '@vario/hooks/book-queries/use-signing'
 import React, { useState } from 'react'
 import { space, touch } from '@vario/theme'
 
@@ -32,7 +33,7 @@ const styles = StyleSheet.create({
 
 /** What is not ready for flight; a tap explains each item. */
 const PreflightLine: React.FC<PreflightLineProps> = ({ compact }) => {
-    const items = usePreflightItems()
+    const items = [...usePreflightItems(), ...useUnsignedNotice()]
     const satellites = useFlightState(state => state.satCount)
     const navigation = useAppNavigation()
     const openSystemSettings = useOpenSystemSettings()

@@ -22,7 +22,7 @@ export const readKey = (text: string | undefined, name: string): Uint8Array => {
     return hexToBytes(hex)
 }
 
-export const readMaker = (text: string | undefined, name: string): string => {
+const readMaker = (text: string | undefined, name: string): string => {
     const maker = text?.trim().toUpperCase() ?? ''
     // XXX stands for every maker that has no code, so no validator can be listed under it.
     if (!/^X[0-9A-Z]{2}$/.test(maker) || maker === 'XXX')
@@ -31,3 +31,15 @@ export const readMaker = (text: string | undefined, name: string): string => {
         )
     return maker
 }
+
+/** From the two settings in the publisher's `.env`. */
+export const readSignatory = ({
+    key,
+    maker,
+}: {
+    key?: string
+    maker?: string
+}): Signatory => ({
+    key: readKey(key, 'EXPO_PUBLIC_SIGNING_KEY'),
+    maker: readMaker(maker, 'EXPO_PUBLIC_IGC_MAKER'),
+})

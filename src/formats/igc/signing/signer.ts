@@ -1,6 +1,6 @@
 import type { Job } from '@vario/engine/job'
 import { bytesToHex } from '@noble/hashes/utils.js'
-import { LINE_END, SEAL_FIELD } from '@vario/formats/igc/write'
+import { LINE_END, SEAL_FIELD, wholeLines } from '@vario/formats/igc/write'
 import { type Mac, startMac } from './key'
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js'
 
@@ -79,4 +79,14 @@ export class LogSigner {
             ? `G${bytesToHex(this.mac.clone().digest()).toUpperCase()}${LINE_END}`
             : ''
     }
+}
+
+/** For one of our own logs, byte for byte as it was written. */
+export function* signatureHolds(
+    log: Uint8Array,
+    key: Uint8Array,
+): Job<boolean> {
+    const signed = wholeLines(log.subarray(0, -1))
+    const signer = yield* LogSigner.resume(signed, key)
+    return signer?.signature() === latin1toString(log.subarray(signed.length))
 }

@@ -4,15 +4,17 @@ import type { Cues } from '@vario/services/data/sound/cues'
 import type { Elevation } from '@vario/services/data/terrain/elevation'
 import { FlightLogger } from '@vario/engine/logging/flight-logger'
 import type { FlightState } from '@vario/types/flight'
-import { Recorder } from './recorder'
 import type { Source } from '@vario/services/data/cockpit/source'
 import type { Unit } from '@vario/services/data/unit'
 import { igcHeading } from '@vario/formats/igc/write'
 import { listFlightFiles } from '@vario/services/local/flight-files'
 import { messageOf } from '@vario/utils/errors'
+import { observable } from '@vario/services/core/observable'
 import { reportError } from '@vario/services/core/faults'
+import { Recorder, type RecorderHost } from './recorder'
+import { type Signing, keyFor, settleSignature, signingOf } from './signing'
 import { closeFlight, findInterrupted, studyUnfinished } from './recovery'
-import { flightOfDay, newFlightId } from '@vario/models/flight-id'
+import { flightOfDay, newFlightId, originOf } from '@vario/models/flight-id'
 
 const FAILURE_BANNER = 'log failed'
 
@@ -22,6 +24,9 @@ export class Logging implements Unit {
     readonly isVital = true
     readonly logger: FlightLogger
     readonly recorder: Recorder
+    readonly signing: Signing
+    /** Whether this phone has ever logged a real flight. Null until that is known. */
+    readonly hasLogged = observable<boolean | null>(null)
     /** The ids on disk at start-up and those made since, for numbering a day's flights without waiting for the book. */
     private readonly knownIds: string[] = []
     /** The seconds that come while the last log is being read wait here, so that they can go into it. */
@@ -35,10 +40,12 @@ export class Logging implements Unit {
         elevation: Elevation,
         cues: Cues,
     ) {
+        this.signing = signingOf(base.devices.signingSettings)
         this.logger = new FlightLogger(elevation)
         this.recorder = new Recorder(this.logger, base.stores.files, {
             begin: firstT => this.begin(firstT),
             conclude: async id => {
+                await settleSignature(book, this.signing, id)
                 await closeFlight(book, id, 'finished')
                 base.status.savedFlightId.set(id)
             },
@@ -115,6 +122,8 @@ export class Logging implements Unit {
         const ending = this.recorder[how](id)
         this.publish()
         await ending
+        if (how === 'release')
+            await settleSignature(this.book, this.signing, id)
     }
 
     /** Shows and saves what the logger decides, also if it fails half-way. */
@@ -141,15 +150,22 @@ export class Logging implements Unit {
             logging.set(status)
     }
 
-    private begin(firstT: number): { id: string; heading: string } {
+    private begin(firstT: number): ReturnType<RecorderHost['begin']> {
         const { settings, status, devices } = this.base
         const isReplay = status.replay.get() !== null
         const id = newFlightId(isReplay ? 'replay' : 'logged', firstT)
         const { name, glider } = settings.pilot.get()
         const { appVersion, model } = devices.phone.describe()
+        const signatory = isReplay ? null : this.signing.signatory
         this.knownIds.push(id)
+        if (!isReplay) this.hasLogged.set(true)
         // If this fails, so does the log's own first write, which raises the banner.
-        this.book.put(id, { state: 'recording' }).catch(reportError)
+        this.book
+            .put(id, {
+                state: 'recording',
+                signature: signatory ? 'due' : 'none',
+            })
+            .catch(reportError)
         return {
             id,
             heading: igcHeading({
@@ -160,7 +176,9 @@ export class Logging implements Unit {
                 appVersion,
                 device: model,
                 isReplay,
+                signedBy: signatory?.maker,
             }),
+            key: signatory?.key,
         }
     }
 
@@ -169,7 +187,13 @@ export class Logging implements Unit {
         const { stores, loadGeoid } = this.base
         const ids = (await listFlightFiles(stores.files)).map(({ id }) => id)
         this.knownIds.push(...ids)
+        this.hasLogged.set(this.knownIds.some(id => originOf(id) === 'logged'))
         const id = await findInterrupted(this.book, ids)
-        if (id) await this.recorder.offerResume(id, await loadGeoid())
+        if (id)
+            await this.recorder.offerResume(
+                id,
+                await loadGeoid(),
+                await keyFor(this.book, this.signing, id),
+            )
     }
 }

@@ -1,16 +1,18 @@
 import type { FlightLogger } from '@vario/engine/logging/flight-logger'
 import type { Geoid } from '@vario/engine/geo/geoid'
+import type { Job } from '@vario/engine/job'
 import type { LogStore } from '@vario/types/log-store'
 import { LogWriter } from '@vario/services/local/log-writer'
 import { igcPathOf } from '@vario/services/local/flight-files'
 import { recallLog } from '@vario/engine/logging/interrupted-log'
 import { runJob } from '@vario/services/core/jobs'
+import { LogSigner, endsSigned } from '@vario/formats/igc/signing/signer'
 import { igcFixLine, wholeLines } from '@vario/formats/igc/write'
 import { nullIfNoFlight, readIgc } from '@vario/formats/igc/read'
 
 export interface RecorderHost {
-    /** Names a new log, and gives the lines that it begins with. */
-    begin(firstT: number): { id: string; heading: string }
+    /** Names a new log, and gives the lines that it begins with, and the key if it is to be signed. */
+    begin(firstT: number): { id: string; heading: string; key?: Uint8Array }
     /** The log has ended, and all of it is on disk. If this fails, it is called again. */
     conclude(id: string): Promise<void>
     /** A write has failed. It is tried again at each `flush`. */
@@ -22,8 +24,24 @@ export interface RecorderHost {
 interface Recording {
     id: string
     writer: LogWriter
+    signer: LogSigner | null
+    /** Fixes that wait for their seals. */
+    unsealed: string[]
     isFailing?: boolean
     saving?: Promise<void>
+}
+
+/** A log opens with a minute of fixes or more, and sealing those at once would hold up the tone. */
+function* seal(recording: Recording, hasEnded: boolean): Job<void> {
+    const { signer, unsealed, writer } = recording
+    if (!signer) return
+    for (let line; (line = unsealed.shift());) {
+        writer.add(signer.seal(line))
+        if (unsealed.length > 0) yield
+    }
+    if (!hasEnded) return
+    writer.add(signer.signature())
+    recording.signer = null
 }
 
 /** Writes what the logger decides to files. A failed write loses nothing, and never reaches the flight computer. */
@@ -39,15 +57,18 @@ export class Recorder {
         private readonly host: RecorderHost,
     ) {
         logger.on('opened', firstT => {
-            const { id, heading } = host.begin(firstT)
+            const { id, heading, key } = host.begin(firstT)
             const writer = new LogWriter(store, igcPathOf(id))
             writer.add(heading)
-            this.use({ id, writer })
+            const signer = key ? LogSigner.begin(heading, key) : null
+            this.use({ id, writer, signer, unsealed: [] })
         })
         logger.on('resumed', () => this.offered && this.use(this.offered))
-        logger.on('records', records =>
-            this.open?.writer.add(records.map(igcFixLine).join('')),
-        )
+        logger.on('records', records => {
+            const lines = records.map(igcFixLine)
+            if (this.open?.signer) this.open.unsealed.push(...lines)
+            else this.open?.writer.add(lines.join(''))
+        })
         logger.on('closed', () => (this.open = null))
     }
 
@@ -59,16 +80,22 @@ export class Recorder {
         return [...this.unsaved.values()].some(each => each.isFailing)
     }
 
-    /** Lets the logger go on with a log that a crash cut short. */
-    async offerResume(id: string, geoid: Geoid): Promise<void> {
+    /** Lets the logger go on with a log that a crash cut short. Without `key`, it will not be signed. */
+    async offerResume(
+        id: string,
+        geoid: Geoid,
+        key: Uint8Array | null = null,
+    ): Promise<void> {
         const bytes = wholeLines(
             (await this.store.read(igcPathOf(id))) ?? new Uint8Array(),
         )
         const file = await runJob(readIgc(bytes)).catch(nullIfNoFlight)
-        if (!file) return
+        if (!file || endsSigned(bytes)) return
         this.offered = {
             id,
             writer: new LogWriter(this.store, igcPathOf(id), bytes.length),
+            signer: await runJob(LogSigner.resume(bytes, key)),
+            unsealed: [],
         }
         this.logger.offerResume(await runJob(recallLog(file.track, geoid)))
     }
@@ -108,8 +135,17 @@ export class Recorder {
 
     private async write(recording: Recording): Promise<void> {
         try {
-            await recording.writer.flush()
-            if (recording !== this.open && recording.writer.isFlushed) {
+            let hasEnded
+            do {
+                hasEnded = recording !== this.open
+                if (recording.signer) await runJob(seal(recording, hasEnded))
+                await recording.writer.flush()
+                // More fixes, or the end, may have come meanwhile.
+            } while (
+                recording.unsealed.length > 0 ||
+                hasEnded !== (recording !== this.open)
+            )
+            if (hasEnded) {
                 await recording.writer.sync()
                 await this.host.conclude(recording.id)
                 this.unsaved.delete(recording.id)
