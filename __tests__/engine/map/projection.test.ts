@@ -169,3 +169,11 @@ describe('paths', () => {
         ])
     })
 })
+
+it('fits bounds into what the buttons leave free', () => {
+    const fit = { south: 46, north: 46.01, west: 8, east: 8.2 }
+    const view = viewOf({ fit, clearRight: 40 }, { width: 360, height: 240 })
+    expect(
+        [fit.west, fit.east].map(lon => offsetOf(view, { lat: 46, lon })[0]),
+    ).toEqual([expect.closeTo(-152, 1), expect.closeTo(112, 1)])
+})
