@@ -1,3 +1,4 @@
+import { WindEstimator } from '@vario/engine/wind/wind-estimator'
 import type { WindSample } from '@vario/types/analysis'
 import { finishJob } from '@vario/engine/job'
 import {
@@ -20,6 +21,20 @@ describe('wind from a log', () => {
             expect(altM).toBeGreaterThanOrEqual(880)
             expect(altM).toBeLessThanOrEqual(1505)
         }
+    })
+
+    it('takes about one fit for each minute of circling', () => {
+        const estimate = jest.spyOn(WindEstimator.prototype, 'estimate')
+        const circles = trackOfLegs(
+            [{ seconds: 1800, climbMs: 1, circling: true }],
+            undefined,
+            4,
+        )
+        expect(
+            finishJob(findWinds(profileOf(circles))).length,
+        ).toBeGreaterThanOrEqual(29)
+        expect(estimate.mock.calls.length).toBeLessThan(35)
+        estimate.mockRestore()
     })
 
     it('is not guessed from a straight glide', () => {

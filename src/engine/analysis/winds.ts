@@ -13,8 +13,10 @@ import { eachIndex, indexAtTime } from './series'
 const SAMPLE_MS = 60_000
 /** Ten steps a circle are enough. Longer steps than a log's also halve the noise of its rounded positions. */
 const STEP_MS = 2000
-/** An update fits a circle, which is most of a step's work. */
-const FIXES_PER_STEP = 2
+/** The fits are most of the work, so a circle is fitted only after this much more turning: within a turn, and as it ends. */
+const FIT_AFTER_MS = { turning: 20_000, ended: 8000 }
+/** They hold two fits at most. */
+const FIXES_PER_STEP = 30
 
 /** The wind as the flight computer would have measured it: the best estimate of each minute that has one. */
 export function* findWinds(profile: FlightProfile): Job<WindSample[]> {
@@ -22,20 +24,25 @@ export function* findWinds(profile: FlightProfile): Job<WindSample[]> {
     const estimator = new WindEstimator()
     const byMinute = new Map<number, WindSample>()
     let from = 0
+    let turnedMs = 0
     const visit = (i: number): void => {
-        if (t[i] - t[from] < STEP_MS) return
+        const stepMs = t[i] - t[from]
+        if (stepMs < STEP_MS) return
         const motion = motionBetween(profile, from, i)
         from = i
         if (motion?.trackDeg === undefined) return
         const before = estimator.wind
-        estimator.update(t[i], motion.speedKmh, motion.trackDeg)
-        const { wind } = estimator
-        if (!wind || wind === before) return
         const minute = Math.floor((t[i] - t[0]) / SAMPLE_MS)
-        if (
-            wind.quality === 'fullCircle' ||
-            byMinute.get(minute)?.quality !== 'fullCircle'
-        )
+        const isKnown = byMinute.get(minute)?.quality === 'fullCircle'
+        const isTurning = estimator.add(t[i], motion.speedKmh, motion.trackDeg)
+        if (isTurning) turnedMs += stepMs
+        if (isKnown) return
+        if (turnedMs >= FIT_AFTER_MS[isTurning ? 'turning' : 'ended']) {
+            estimator.estimate()
+            turnedMs = 0
+        }
+        const { wind } = estimator
+        if (wind && wind !== before)
             byMinute.set(minute, {
                 ...wind,
                 altM: altM[indexAtTime(t, t[i] - SAMPLE_MS / 2)],

@@ -1,8 +1,9 @@
-import { LeastSquares } from './least-squares'
-import { wrap360 } from '@vario/engine/geo/sphere'
 import { type Velocity, airspeedKmh, headingDeg } from './velocity'
 
+const { abs, floor } = Math
+
 const SECTOR_DEG = 30
+const SECTORS = 360 / SECTOR_DEG
 /** A velocity this far off the circle, as a share of its radius, counts half. */
 const HALF_WEIGHT_MISS = 0.2
 const REFITS = 3
@@ -19,36 +20,69 @@ export interface CircleFit {
 
 type Circle = Pick<CircleFit, 'centre' | 'radiusKmh'>
 
+/** Least squares on the circle's equation. About the weighted mean, that leaves two equations for the centre. */
 const fitWeighted = (
     velocities: readonly Velocity[],
     weights: readonly number[],
 ): Circle | null => {
-    const fit = new LeastSquares(3)
-    velocities.forEach(({ east, north }, index) =>
-        fit.add([1, east, north], east * east + north * north, weights[index]),
-    )
-    const factors = fit.solve()
-    if (!factors) return null
-    const centre = { east: factors[1] / 2, north: factors[2] / 2 }
-    const square = factors[0] + centre.east ** 2 + centre.north ** 2
-    return { centre, radiusKmh: Math.sqrt(square) }
+    const { length } = velocities
+    let total = 0
+    let meanEast = 0
+    let meanNorth = 0
+    for (let at = 0; at < length; at++) {
+        total += weights[at]
+        meanEast += weights[at] * velocities[at].east
+        meanNorth += weights[at] * velocities[at].north
+    }
+    meanEast /= total
+    meanNorth /= total
+
+    let [xx, xy, yy, xr, yr] = [0, 0, 0, 0, 0]
+    for (let at = 0; at < length; at++) {
+        const x = velocities[at].east - meanEast
+        const y = velocities[at].north - meanNorth
+        const wx = weights[at] * x
+        const wy = weights[at] * y
+        xx += wx * x
+        xy += wx * y
+        yy += wy * y
+        xr += wx * (x * x + y * y)
+        yr += wy * (x * x + y * y)
+    }
+    // Velocities on one line, or on one spot, fit no circle.
+    const spread = xx * yy - xy * xy
+    if (!(spread > 1e-9 * (xx + yy) ** 2 && xx + yy > 1e-9 * total)) return null
+    const x = (xr * yy - yr * xy) / (2 * spread)
+    const y = (yr * xx - xr * xy) / (2 * spread)
+    return {
+        centre: { east: meanEast + x, north: meanNorth + y },
+        radiusKmh: Math.sqrt(x * x + y * y + (xx + yy) / total),
+    }
 }
 
 /** Gives every heading the same say, so that a long glide, perhaps on speed bar, cannot outvote a turn. */
 const weigh = (velocities: readonly Velocity[], circle: Circle) => {
-    const counts = new Array<number>(360 / SECTOR_DEG).fill(0)
-    const sectorOf = velocities.map(each =>
-        Math.floor(wrap360(headingDeg(each, circle.centre)) / SECTOR_DEG),
-    )
-    sectorOf.forEach(sector => counts[sector]++)
-    const sectors = counts.filter(count => count > 0).length
+    const { centre, radiusKmh } = circle
+    const { length } = velocities
+    const counts = new Array<number>(SECTORS).fill(0)
+    const sectorOf = new Array<number>(length)
+    let sectors = 0
+    for (let at = 0; at < length; at++) {
+        const sector =
+            floor(headingDeg(velocities[at], centre) / SECTOR_DEG + SECTORS) %
+            SECTORS
+        sectorOf[at] = sector
+        if (counts[sector]++ === 0) sectors++
+    }
+    const weights = new Array<number>(length)
     let miss = 0
-    const weights = velocities.map((each, index) => {
-        const off = airspeedKmh(each, circle.centre) / circle.radiusKmh - 1
-        const share = 1 / counts[sectorOf[index]]
-        miss += (Math.abs(off) * share) / sectors
-        return share / (1 + (off / HALF_WEIGHT_MISS) ** 2)
-    })
+    for (let at = 0; at < length; at++) {
+        const off = airspeedKmh(velocities[at], centre) / radiusKmh - 1
+        const share = 1 / counts[sectorOf[at]]
+        miss += (abs(off) * share) / sectors
+        weights[at] =
+            share / (1 + (off * off) / (HALF_WEIGHT_MISS * HALF_WEIGHT_MISS))
+    }
     return { weights, miss, sectors }
 }
 

@@ -18,10 +18,11 @@ export const velocityOf = (speedKmh: number, trackDeg: number): Velocity => ({
 export const driftOf = (wind: Wind | null): Velocity =>
     wind ? velocityOf(-wind.speedKmh, wind.dirDeg) : STILL
 
-export const airspeedKmh = (ground: Velocity, drift: Velocity): number =>
-    Math.sqrt(
-        (ground.east - drift.east) ** 2 + (ground.north - drift.north) ** 2,
-    )
+export const airspeedKmh = (ground: Velocity, drift: Velocity): number => {
+    const east = ground.east - drift.east
+    const north = ground.north - drift.north
+    return Math.sqrt(east * east + north * north)
+}
 
 export const headingDeg = (ground: Velocity, drift: Velocity): number =>
     Math.atan2(ground.east - drift.east, ground.north - drift.north) / RAD
