@@ -61,7 +61,7 @@ const SETTINGS = {
     liveSwitch: true,
     liveTracking: { intervalS: 60, serverUrl: 'https://example.org' },
     permissionsAsked: true,
-    phoneTraits: { baroDelayS: 0.3, baroSmoothingS: 0.1, turnError: 0.1 },
+    phoneTraits: { baroDelayS: 0.4 },
     pilot: { name: 'Test Pilot', glider: 'Test Wing' },
     routes: [
         {

@@ -44,6 +44,7 @@ export const varioRun = (flight?: SimulatedFlight): VarioRun => {
         steps,
         sink: {
             imu: vario.imu.bind(vario),
+            gyro: vario.gyro.bind(vario),
             pressure: vario.pressure.bind(vario),
             tick: vario.tick.bind(vario),
             fix: (clockS, { ellM }) => vario.gnssAltitude(clockS, ellM ?? NaN),

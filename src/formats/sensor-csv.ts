@@ -1,10 +1,11 @@
+import type { MotionSink } from '@vario/types/samples'
 import Papa from 'papaparse'
-import type { SampleSink } from '@vario/types/samples'
 
 const TIME = 't_s'
 const PRESSURE = 'pressure_hpa'
 const IMU = ['ax', 'ay', 'az', 'qx', 'qy', 'qz', 'qw']
-const COLUMNS = [TIME, PRESSURE, ...IMU]
+const GYRO = ['gx', 'gy', 'gz']
+const COLUMNS = [TIME, PRESSURE, ...GYRO, ...IMU]
 
 /** The first line with a `t_s` cell; a title may stand above it. */
 const HEADER = /^(?:.*[,;\t|])?[ "]*t[_ -]s[ "]*(?:[,;\t|].*)?$/im
@@ -35,8 +36,10 @@ const findColumns = (names: string[]): number[] => {
         name => known.indexOf(name) !== known.lastIndexOf(name),
     )
     if (twice) throw new Error(`the header has two ${twice} columns`)
-    const hasImu = IMU.some(name => known.includes(name))
-    const missing = (hasImu ? COLUMNS : [TIME, PRESSURE]).filter(
+    const begun = [IMU, GYRO].filter(group =>
+        group.some(name => known.includes(name)),
+    )
+    const missing = [TIME, PRESSURE, ...begun.flat()].filter(
         name => !known.includes(name),
     )
     if (missing.length > 0)
@@ -45,10 +48,7 @@ const findColumns = (names: string[]): number[] => {
 }
 
 /** Gives a CSV of sensor samples to `sink`, in file order. Without the IMU's columns it is pressure alone. */
-export const readSensorCsv = (
-    saved: string,
-    sink: Pick<SampleSink, 'imu' | 'pressure'>,
-): void => {
+export const readSensorCsv = (saved: string, sink: MotionSink): void => {
     const text = saved.replace(/\r\n?/g, '\n')
     const header = HEADER.exec(text)
     if (!header)
@@ -67,11 +67,13 @@ export const readSensorCsv = (
         if (cells[0].startsWith('#') || /^[ "]*t[_ -]s/i.test(time)) return
         if (cells.slice(data[0].length).some(cell => cell.trim() !== ''))
             throw new Error(`line ${line} has more cells than the header`)
-        const [t, hPa, ax, ay, az, ...turned] = columns.map((column, index) =>
-            numberIn(cells[column] ?? '', COLUMNS[index], line),
+        const [t, hPa, gx, gy, gz, ax, ay, az, ...turned] = columns.map(
+            (column, index) =>
+                numberIn(cells[column] ?? '', COLUMNS[index], line),
         )
         if (!turned.some(Number.isNaN)) [attitude, attitudeS] = [turned, t]
         if (!Number.isNaN(hPa)) sink.pressure(t, hPa)
+        if (!Number.isNaN(gx)) sink.gyro?.(t, gx, gy, gz)
         const [qx, qy, qz, qw] = attitude
         if (!Number.isNaN(ax) && Math.abs(t - attitudeS) <= ATTITUDE_LASTS_S)
             sink.imu(t, ax, ay, az, qx, qy, qz, qw)

@@ -10,6 +10,8 @@ export type SensorBatch = {
     nowS: number
     /** Eight numbers a sample: seconds, acceleration x y z with gravity, quaternion x y z w. */
     imu: number[]
+    /** Four numbers a sample: seconds, and radians a second about x y z. */
+    gyro?: number[]
     /** Two numbers a sample: seconds, pressure. */
     pressure: number[]
 }

@@ -29,11 +29,16 @@ export interface SampleSink {
         qz: number,
         qw: number,
     ): void
+    /** Radians a second, anticlockwise about the device's axes. It comes before the `imu` of the same time. */
+    gyro?(clockS: number, gx: number, gy: number, gz: number): void
     pressure(clockS: number, hPa: number): void
     fix(clockS: number, fix: Fix): void
     /** Time has passed. Comes at least ten times a second, also while every sensor is silent. */
     tick(clockS: number): void
 }
+
+/** Takes the samples that the vario's filter works on. */
+export type MotionSink = Pick<SampleSink, 'imu' | 'gyro' | 'pressure'>
 
 /** A recorded or simulated flight. Its sample time starts at 0. */
 export interface SampleFeed {

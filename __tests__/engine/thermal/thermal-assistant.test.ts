@@ -1,6 +1,6 @@
 import type { Phase } from '@vario/engine/simulator/script'
 import { distanceM } from '@vario/engine/geo/sphere'
-import { assistedComputer, twoTurns } from '../../../tools/bench/vario/thermals'
+import { assistedComputer, twoTurns } from '../../../fixtures/vario/thermals'
 import { flightOf, largest } from '../../support/vario-run'
 
 const PHASES: Phase[] = [

@@ -1,7 +1,9 @@
 import { PRESETS } from '@vario/engine/tone/presets'
 import fc from 'fast-check'
+import { mean } from '../../../fixtures/vario/trial'
 import { pointAt } from '@vario/engine/tone/curve'
 import { toneZone } from '@vario/engine/tone/zone'
+import { AUDIO_PATHS, sampleToSoundS } from '../../../fixtures/vario/sound-lag'
 import { BeepPlanner, HORIZON_S, LEAD_S } from '@vario/engine/tone/beep-planner'
 import type { ToneRule, ToneZone, Voice } from '@vario/types/sound'
 
@@ -77,6 +79,31 @@ describe('the tone rule', () => {
 })
 
 describe('BeepPlanner', () => {
+    test('of the steps within one long audio buffer, the newest is heard', () => {
+        const voice = new Schedule()
+        const pitch = jest.spyOn(voice as Voice, 'pitch')
+        const planner = new BeepPlanner(voice)
+        for (let step = 0; step < 200; step++) {
+            const climbMs = 1 + step / 100
+            planner.update(Math.floor(step / 5) * 0.1, classic, climbMs, 1)
+            expect(
+                pitch.mock.lastCall![0] /
+                    pointAt(classic.points, climbMs).freqHz,
+            ).toBeGreaterThan(0.996)
+        }
+    })
+
+    test.each(Object.entries(AUDIO_PATHS))(
+        'lift is heard within 50 ms, as modelled for %s',
+        (_name, path) => {
+            const lagsS = Array.from({ length: 20 }, (_, seed) =>
+                sampleToSoundS(path, seed),
+            )
+            expect(Math.min(...lagsS)).toBeGreaterThan(LEAD_S)
+            expect(mean(lagsS)).toBeLessThan(0.05)
+        },
+    )
+
     test('pitfall audio-background: every plan is in order, fits a phone’s queue of 64 and ends in silence', () => {
         const point = fc.record({
             freqHz: fc.integer({ min: 100, max: 2000 }),

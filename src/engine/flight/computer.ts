@@ -52,6 +52,10 @@ export class FlightComputer
         this.variometer.imu(clockS, ax, ay, az, qx, qy, qz, qw)
     }
 
+    gyro(clockS: number, gx: number, gy: number, gz: number): void {
+        this.variometer.gyro(clockS, gx, gy, gz)
+    }
+
     pressure(clockS: number, hPa: number): void {
         this.variometer.pressure(clockS, hPa)
     }

@@ -12,6 +12,11 @@ export class Random {
         return low + ((high - low) * this.bits()) / 2 ** 32
     }
 
+    /** As likely in each octave of the range. */
+    logBetween(low: number, high: number): number {
+        return low * (high / low) ** this.between(0, 1)
+    }
+
     /** Close to a standard normal: the sum of four random bytes, centred and scaled. */
     normal(): number {
         const bits = this.bits()
@@ -53,5 +58,31 @@ export class Wander {
     next(): number {
         this.value = this.kept * this.value + this.fresh * this.random.normal()
         return this.value
+    }
+}
+
+/** A damped oscillator that noise keeps swinging, with a given standard deviation. */
+export class Sway {
+    value = 0
+    rate = 0
+    private readonly omega: number
+
+    constructor(
+        private readonly random: Random,
+        private readonly sd: number,
+        periodS: number,
+        private readonly damping: number,
+        private readonly stepS: number,
+    ) {
+        this.omega = (2 * Math.PI) / periodS
+    }
+
+    next(): number {
+        const { omega, damping, stepS } = this
+        const kick = 2 * this.sd * Math.sqrt(damping * omega ** 3 * stepS)
+        this.rate +=
+            kick * this.random.normal() -
+            (2 * damping * this.rate + omega * this.value) * omega * stepS
+        return (this.value += this.rate * stepS)
     }
 }

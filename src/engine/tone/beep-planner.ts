@@ -10,8 +10,10 @@ export const HORIZON_S = 0.5
 const MAX_BEEPS = 24
 /** A steady tone is planned anew this often, well inside the horizon even of the shortest cycle. */
 const REFRESH_S = 0.1
-/** Just under one 50 Hz step, so every step counts in flight and most are skipped in a fast replay. */
-const MIN_INTERVAL_S = 0.015
+/** A little over the vario's 50 steps, so every step counts in flight and most are skipped in a fast replay. */
+const PLANS_PER_S = 52
+/** The audio clock moves a buffer at a time, and of all the steps in the longest buffer the newest must count. */
+const MOST_SAVED_PLANS = 12
 /** The ear tells pitches apart from about 0.3 %. */
 const AUDIBLE_CHANGE = 0.003
 /** As in XC Tracer's editor. */
@@ -35,6 +37,9 @@ export const levelOfVolume = (volume: number): number => (volume / 100) ** 2
 export class BeepPlanner {
     private zone: ToneZone = 'silence'
     private readonly tone: Tone = { freqHz: 0, cycleMs: 0, dutyPct: 0 }
+
+    private savedPlans = MOST_SAVED_PLANS
+    private askedS = 0
 
     // The last plan.
     private startS = -Infinity
@@ -65,7 +70,7 @@ export class BeepPlanner {
 
         const ageS = atS - this.startS
         const restart = entered || atS >= this.endS
-        if (!restart && ageS < MIN_INTERVAL_S) return
+        if (!this.mayPlan(nowS) && !restart) return
 
         const { tone } = this
         readCurve(rule.points, climbMs, tone)
@@ -99,6 +104,15 @@ export class BeepPlanner {
         if (!restart && !sounding && duty < 1)
             this.phase = Math.max(this.phase, duty + 1e-9)
         this.schedule()
+    }
+
+    private mayPlan(nowS: number): boolean {
+        const earned = Math.max(0, nowS - this.askedS) * PLANS_PER_S
+        this.askedS = nowS
+        this.savedPlans = Math.min(MOST_SAVED_PLANS, this.savedPlans + earned)
+        if (this.savedPlans < 1) return false
+        this.savedPlans--
+        return true
     }
 
     private schedule(): void {

@@ -1,41 +1,43 @@
-/** The delays tried are 0, 0.2, ... 4.4 s. Between them, three neighbours are interpolated. */
-export const DELAY_STEP_S = 0.2
-export const DELAY_COUNT = 23
+import { surprise } from './kalman'
+
+const GRID_S = 0.2
+/** The delays tried. Between them, three neighbours are interpolated. */
+export const DELAYS_S = Array.from({ length: 23 }, (_, index) => index * GRID_S)
 
 /** Android barometers' usual delay; the first guess. */
-const USUAL_DELAY_S = 0.2
-// Costs are sums of squared errors in standard deviations. These are the head
-// starts of the first guess and of a remembered delay: chance does not overturn
-// them in a calm glide, and one real change of climb does.
-const GUESS_COST = 12
-const REMEMBERED_COST = 40
-/** A delay this far behind the best is no explanation for a surprising sample. */
-const RULED_OUT_COST = 80
-/** Until the delay is learned, one this close behind the best may well be the true one. */
-export const RIVAL_COST = 20
+const USUAL_DELAY_S = 0.15
+// The first costs are the surprise at each delay, given the guess or a remembered delay. Its tails are heavy:
+// chance does not overturn it in a calm glide, and real changes of climb do.
+const GUESS_SD_S = 0.07
+const REMEMBERED_SD_S = 0.04
+/** Samples closer than this share their errors, so each says less than it seems to. */
+const UNRELATED_S = 0.7
 /** Old evidence fades once the delay is known this well, so that new evidence always counts. */
-const FINEST_SD_S = 0.004
-const LEARNED_SD_S = 0.03
+const FINEST_SD_S = 0.01
+const LEARNED_SD_S = 0.07
+
+const curvatureFor = (sdS: number): number => 2 * (GRID_S / sdS) ** 2
 
 /** How well each possible delay of the barometer has agreed with the accelerometer. */
 export class DelayScores {
-    private readonly costs = new Float64Array(DELAY_COUNT)
+    /** Twice the negative log-likelihood of each delay, less that of the best. */
+    private readonly costs: number[]
     /** The best delay lies `offset` grid steps from index `centre`, within ±1. */
     private centre = 1
     private offset = 0
     private curvature = 0
 
     constructor(rememberedS: number | null) {
-        const most = rememberedS === null ? GUESS_COST : REMEMBERED_COST
-        this.costs.forEach((_, index) => {
-            const off = index - (rememberedS ?? USUAL_DELAY_S) / DELAY_STEP_S
-            this.costs[index] = most * Math.min(1, (off / 2) ** 2)
+        const sdS = rememberedS === null ? GUESS_SD_S : REMEMBERED_SD_S
+        this.costs = DELAYS_S.map(delayS => {
+            const offS = delayS - (rememberedS ?? USUAL_DELAY_S)
+            return surprise(offS, sdS ** 2)
         })
         this.findBest()
     }
 
     get delayS(): number {
-        return (this.centre + this.offset) * DELAY_STEP_S
+        return (this.centre + this.offset) * GRID_S
     }
 
     get learned(): boolean {
@@ -43,45 +45,37 @@ export class DelayScores {
     }
 
     /** The value at the best delay of something that is known for each delay tried. */
-    pick(valueAt: (index: number) => number): number {
+    pick(values: Float64Array): number {
         const { centre, offset } = this
-        const before = valueAt(centre - 1)
-        const middle = valueAt(centre)
-        const after = valueAt(centre + 1)
-        const bend = before - 2 * middle + after
-        return middle + (offset * (after - before + offset * bend)) / 2
+        const before = values[centre - 1]
+        const after = values[centre + 1]
+        const bend = before - 2 * values[centre] + after
+        return values[centre] + (offset * (after - before + offset * bend)) / 2
     }
 
-    /** The miss nearest to zero among the delays that are less than `cost` behind the best. */
-    leastMiss(misses: Float64Array, cost = RULED_OUT_COST): number {
-        let least = this.pick(index => misses[index])
-        for (let index = 0; index < DELAY_COUNT; index++) {
-            const miss = misses[index]
-            if (this.costs[index] < cost && miss * miss < least * least)
-                least = miss
-        }
-        return least
-    }
-
-    score(misses: Float64Array, variance: number): void {
+    /** Takes a sample's innovations under each hypothesis. A press counts too: it fits no delay, and so favours none. */
+    score(
+        hypotheses: readonly {
+            innovations: Float64Array
+            variance: number
+            weight: number
+        }[],
+        sinceS: number,
+    ): void {
         const { costs } = this
-        for (let index = 0; index < DELAY_COUNT; index++)
-            costs[index] += (misses[index] * misses[index]) / variance
-        this.findBest()
-    }
-
-    /** The filter has lost its way, and a wrong delay may be why. */
-    doubt(): void {
-        this.costs.forEach((cost, index) => (this.costs[index] = cost / 4))
+        const share = Math.min(1, sinceS / UNRELATED_S)
+        for (const { innovations, variance, weight } of hypotheses)
+            for (let index = 0; index < costs.length; index++)
+                costs[index] +=
+                    weight * share * surprise(innovations[index], variance)
         this.findBest()
     }
 
     private findBest(): void {
         const { costs } = this
-        let best = 0
-        for (let index = 1; index < DELAY_COUNT; index++)
-            if (costs[index] < costs[best]) best = index
-        const centre = Math.max(1, Math.min(DELAY_COUNT - 2, best))
+        const least = Math.min(...costs)
+        const best = costs.indexOf(least)
+        const centre = Math.max(1, Math.min(costs.length - 2, best))
         const slope = (costs[centre + 1] - costs[centre - 1]) / 2
         this.centre = centre
         this.curvature =
@@ -91,12 +85,9 @@ export class DelayScores {
                 ? Math.max(-1, Math.min(1, -slope / this.curvature))
                 : best - centre
 
-        const least = costs[best]
         const most = curvatureFor(FINEST_SD_S)
         const kept = this.curvature > most ? most / this.curvature : 1
-        for (let index = 0; index < DELAY_COUNT; index++)
+        for (let index = 0; index < costs.length; index++)
             costs[index] = (costs[index] - least) * kept
     }
 }
-
-const curvatureFor = (sdS: number): number => 2 * (DELAY_STEP_S / sdS) ** 2

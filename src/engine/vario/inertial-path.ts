@@ -1,6 +1,8 @@
 import { GRAVITY } from '@vario/engine/geo/atmosphere'
+import { GyroFrame } from './gyro-frame'
 import { JitterWatch } from './jitter-watch'
-import { SLOTS, STEP_HZ, Trace } from './trace'
+import { Integral, STEP_HZ, Trace } from './trace'
+import { Rotation, type Vector, vector } from '@vario/engine/geo/rotation'
 
 /** A sample stands for this long. After that the acceleration is unknown. */
 const HOLD_S = 0.12
@@ -8,68 +10,54 @@ const HOLD_S = 0.12
 const MAX_FORCE = 160
 /** A lone sample this far from the last is a knock or a glitch: summed, it would be a false climb. */
 const KNOCK_ACCEL = 25
-/** Force that lasts this long is a turn or a surge, not a shake. */
-const SWING_S = 0.7
-/** A surge of more than this is no error of the accelerometer. */
-const REAL_SURGE = 1.2
-/** About how long phones' attitude filters take to lean towards a banked vertical. */
-const LEAN_S = 8
+/** Faster changes of force are vibration. */
+const QUICK_S = 0.1
+/** Force that lasts this long is a turn or a surge, not a jolt. */
+const HELD_S = 0.7
+/** A rotation vector's lean goes on changing for about this long after the bank has changed. */
+const SETTLED_S = 8
 
-// How fast the errors of the integral grow, as variance per second.
-/** Climb: sensor noise, at several times that of a data sheet. */
-const CLIMB_NOISE = 5e-5
-/** Climb: a scale error of a few percent of an acceleration that lasts. */
-const CLIMB_NOISE_PER_ACCEL = 8e-4
-/** Climb: an iPhone shaken at 3 m/s² drifts by only 0.02 m/s, as the errors of a shake cancel. */
-const CLIMB_NOISE_PER_SHAKE = 1e-5
-/** Climb: unmeasured turbulence, while samples are missing. */
-const CLIMB_NOISE_BLIND = 0.5
-/** Climb: the seconds before the first sample, which are usually calm. */
-const CLIMB_NOISE_UNSEEN = 0.2
-/** Bias: warming and ageing. */
-const BIAS_NOISE = 1e-6
-/** Bias: the part of the attitude error that the turn term does not explain. */
-const BIAS_NOISE_PER_SIDEWAYS = 3e-6
-/** Bias: each axis has its own, so it changes as the phone tilts; per unit of tilt. */
-const BIAS_NOISE_PER_TILT = 0.012
-/** Tilt is averaged over this time, and counted in steps of this size (in radians), so that a swinging harness adds nothing. */
-const TILT_S = 1
-const LEAST_TILT = 0.25
-const TILT_STEPS = 10
+const follow = (slow: Vector, { x, y, z }: Vector, timeS: number): void => {
+    const fresh = 1 / (timeS * STEP_HZ)
+    slow.x += (x - slow.x) * fresh
+    slow.y += (y - slow.y) * fresh
+    slow.z += (z - slow.z) * fresh
+}
 
 /**
- * Integrates the phone's vertical acceleration, errors and all, and keeps the
- * last seconds, so that a late barometer is compared with the right moment.
+ * Integrates the phone's vertical acceleration, errors and all. It keeps the last seconds of that path, and of what
+ * causes its errors, so that a late barometer is compared with the right moment.
  */
 export class InertialPath {
     climbMs = 0
     readonly height = new Trace()
-    /** The integral of the false lift that a turn gives for a turn error of 1. */
-    readonly turn = new Trace()
-    readonly climbVariance = new Trace()
-    readonly biasVariance = new Trace()
+    /** The load beyond 1 g, in g. */
+    readonly load = new Trace()
+    /** Of what false lift grows with: time, the size of the level force, and the acceleration east, north and up. */
+    readonly causes = Array.from({ length: 5 }, () => new Integral())
+    /** Of the square of the force that is neither vibration nor held. */
+    readonly jolts = new Integral()
+    /** Of the square of the recent change in level force, while there is no gyroscope. */
+    readonly unsettled = new Integral()
+    /** Of the time without samples. */
+    readonly blind = new Integral()
+    readonly frame = new GyroFrame()
     /** The time of the last usable sample. */
     sampleS = -Infinity
-    /** When the climb last changed beyond doubt. */
-    surgedS = -Infinity
-    /** When the phone last tilted to stay, as it does into a turn. */
-    tiltedS = -Infinity
     /** What the accelerometer is believed to read at rest; it fills gaps. */
     restingAccel = 0
 
+    private heightM = 0
     private timeS = -Infinity
-    private accel = 0
+    private hasGyro = false
     private knocked = false
-    private east = 0
-    private north = 0
-    private swingEast = 0
-    private swingNorth = 0
-    private surge = 0
-    private lean = 0
-    /** Earth's "up" on the phone's axes: now, on average, and when the tilt was last counted. */
-    private readonly up = [0, 0, 0]
-    private readonly meanUp = [0, 0, 0]
-    private readonly countedUp = [0, 0, 0]
+    /** On the earth's axes, without gravity: the last sample, and two averages. */
+    private readonly accel = vector()
+    private readonly quick = vector()
+    private readonly held = vector()
+    private settledSideways = 0
+    private readonly force = vector()
+    private readonly rotationVector = new Rotation()
     private readonly jitter = new JitterWatch(0.001)
 
     /** Takes a sample in Android's conventions, unless it is impossible, out of order or stale. */
@@ -84,106 +72,89 @@ export class InertialPath {
         w: number,
     ): void {
         const norm = x * x + y * y + z * z + w * w
-        const force = ax * ax + ay * ay + az * az
+        const size = ax * ax + ay * ay + az * az
         const possible =
-            norm > 0.8 && norm < 1.2 && force > 0 && force < MAX_FORCE ** 2
+            norm > 0.8 && norm < 1.2 && size > 0 && size < MAX_FORCE * MAX_FORCE
         if (!possible || clockS <= this.sampleS) return
         if (this.jitter.isStale(ax + ay + az)) return
 
-        const s = 2 / norm
-        const { up } = this
-        up[0] = s * (x * z - w * y)
-        up[1] = s * (y * z + w * x)
-        up[2] = 1 - s * (x * x + y * y)
-        const accel = up[0] * ax + up[1] * ay + up[2] * az - GRAVITY
-        this.knocked =
-            !this.knocked && Math.abs(accel - this.accel) > KNOCK_ACCEL
+        const { force, accel, rotationVector } = this
+        force.x = ax
+        force.y = ay
+        force.z = az
+        this.hasGyro = this.frame.toEarth(
+            clockS,
+            force,
+            rotationVector.set(x, y, z, w),
+        )
+        if (!this.hasGyro) rotationVector.toEarth(ax, ay, az, force)
+        const change = force.z - GRAVITY - accel.z
+        this.knocked = !this.knocked && Math.abs(change) > KNOCK_ACCEL
         if (this.knocked) return
-        this.east =
-            ax +
-            s * ((x * y - w * z) * ay + (x * z + w * y) * az) -
-            s * (y * y + z * z) * ax
-        this.north =
-            ay +
-            s * ((x * y + w * z) * ax + (y * z - w * x) * az) -
-            s * (x * x + z * z) * ay
 
         this.integrate(clockS)
         const sinceS = clockS - this.sampleS
         // The last value was held until now; this makes it the mean of the two.
-        if (sinceS <= HOLD_S)
-            this.climbMs += ((accel - this.accel) * sinceS) / 2
-        this.accel = accel
+        if (sinceS <= HOLD_S) this.climbMs += (change * sinceS) / 2
+        accel.x = force.x
+        accel.y = force.y
+        accel.z += change
         this.sampleS = clockS
     }
 
     /** Starts the sums at `step`. What came before counts as unmeasured. */
     restart(step: number): void {
         this.timeS = step / STEP_HZ
-        this.climbMs = 0
+        this.climbMs = this.heightM = 0
+        const { load, causes, jolts, unsettled, blind } = this
+        for (const each of [load, ...causes, jolts, unsettled])
+            each.fill(step, () => 0)
+        for (const each of [causes[0], blind]) each.fill(step, agoS => -agoS)
         this.height.fill(step, agoS => (this.restingAccel * agoS ** 2) / 2)
-        this.turn.fill(step, () => 0)
-        this.biasVariance.fill(step, () => 0)
-        this.climbVariance.fill(step, agoS => -agoS * CLIMB_NOISE_UNSEEN)
-        this.meanUp.splice(0, 3, ...this.up)
-        this.countedUp.splice(0, 3, ...this.up)
     }
 
     /** Brings the sums to `step`, the one after the last, and records them. */
     record(step: number): void {
-        this.integrate(step / STEP_HZ)
-        const { east, north, accel, turn, climbVariance, biasVariance } = this
-        const dt = 1 / STEP_HZ
-        const sideways2 = east * east + north * north
-        const swingEast = (this.swingEast +=
-            ((east - this.swingEast) * dt) / SWING_S)
-        const swingNorth = (this.swingNorth +=
-            ((north - this.swingNorth) * dt) / SWING_S)
-        const held = Math.sqrt(swingEast * swingEast + swingNorth * swingNorth)
-        const surge = (this.surge += ((accel - this.surge) * dt) / SWING_S)
-        if (Math.abs(surge) > REAL_SURGE) this.surgedS = step / STEP_HZ
-        this.lean += ((held / GRAVITY - this.lean) * dt) / LEAN_S
+        const { accel, quick, held, causes } = this
+        const clockS = step / STEP_HZ
+        this.integrate(clockS)
+        follow(quick, accel, QUICK_S)
+        follow(held, accel, HELD_S)
+        const change = Math.hypot(held.x, held.y) - this.settledSideways
+        this.settledSideways += change / (SETTLED_S * STEP_HZ)
 
-        turn.now += Math.sqrt(sideways2) * this.lean * dt
-        climbVariance.now +=
-            dt *
-            (CLIMB_NOISE +
-                CLIMB_NOISE_PER_ACCEL * surge * surge +
-                CLIMB_NOISE_PER_SHAKE * (accel * accel + sideways2))
-        biasVariance.now +=
-            dt * (BIAS_NOISE + BIAS_NOISE_PER_SIDEWAYS * held * held)
-        if (step % TILT_STEPS === 0) this.countTilt()
-
-        const slot = step & (SLOTS - 1)
-        this.height.past[slot] = this.height.now
-        turn.past[slot] = turn.now
-        climbVariance.past[slot] = climbVariance.now
-        biasVariance.past[slot] = biasVariance.now
+        this.height.record(step, this.heightM)
+        this.load.record(
+            step,
+            Math.hypot(quick.x, quick.y, quick.z + GRAVITY) / GRAVITY - 1,
+        )
+        causes[0].add(step, 1)
+        causes[1].add(step, Math.hypot(quick.x, quick.y))
+        causes[2].add(step, accel.x)
+        causes[3].add(step, accel.y)
+        causes[4].add(step, accel.z - this.restingAccel)
+        this.jolts.add(
+            step,
+            Math.hypot(quick.x - held.x, quick.y - held.y, quick.z - held.z) **
+                2,
+        )
+        this.unsettled.add(step, this.hasGyro ? 0 : change * change)
+        this.blind.add(step, clockS - this.sampleS > HOLD_S ? 1 : 0)
     }
 
-    private countTilt(): void {
-        const { up, meanUp, countedUp } = this
-        for (let axis = 0; axis < 3; axis++)
-            meanUp[axis] +=
-                ((up[axis] - meanUp[axis]) * TILT_STEPS) / (TILT_S * STEP_HZ)
-        const tilt = Math.hypot(
-            meanUp[0] - countedUp[0],
-            meanUp[1] - countedUp[1],
-            meanUp[2] - countedUp[2],
-        )
-        if (tilt < LEAST_TILT) return
-        this.tiltedS = this.timeS
-        this.biasVariance.now += BIAS_NOISE_PER_TILT * tilt
-        countedUp.splice(0, 3, ...meanUp)
+    /** How far the mean of the heights `spanS` before and after a time lies above the height then, as smoothing would show it. */
+    bendAround(timeS: number, spanS: number): number {
+        const { height } = this
+        const sumM = height.at(timeS - spanS) + height.at(timeS + spanS)
+        return (sumM - this.restingAccel * spanS ** 2) / 2 - height.at(timeS)
     }
 
     private integrate(clockS: number): void {
         const dt = clockS - this.timeS
         if (!(dt > 0 && dt < 1)) return
         const blind = clockS - this.sampleS > HOLD_S
-        const gain = (blind ? this.restingAccel : this.accel) * dt
-        if (blind) this.climbVariance.now += CLIMB_NOISE_BLIND * dt
-        this.height.now += (this.climbMs + gain / 2) * dt
+        const gain = (blind ? this.restingAccel : this.accel.z) * dt
+        this.heightM += (this.climbMs + gain / 2) * dt
         this.climbMs += gain
         this.timeS = clockS
     }

@@ -15,11 +15,11 @@ export const IMU_LOST_S = 0.5
 const BARO_LOST_S = 3.6
 /** Pressure is averaged over about this time for the fusion: faster, its noise only repeats itself. */
 const AVERAGE_S = 0.18
-/** While the fusion settles, changes within this many standard deviations are held back, so that starting makes no beep. */
-const SETTLING_SD = { up: 4.5, down: 1.5 }
-const SETTLING_S = 30
-/** A restart in this much lift has no silence to keep. */
-const CLEAR_LIFT_MS = 0.5
+/** While the fusion finds its feet, changes within this many standard deviations are held back, so that starting makes no beep. */
+const QUIET_START_SD = { up: 4.5, down: 1.5 }
+const QUIET_START_S = 30
+/** In this much lift, or after a change of this size, there is no silence to keep. */
+const CLEAR_CHANGE_MS = 0.7
 // On pressure alone, noise would chirp at rest. Near zero, changes within this
 // play of the average wait for the average; in a glide or a climb there is no play.
 const REST_PLAY_MS = 0.45
@@ -53,11 +53,11 @@ export class PhoneSensors {
     private readonly sum = { count: 0, timeS: 0, metres: 0, closedS: -Infinity }
     private averageMs = 0
     private firstClimbMs = 0
-    private fusedSinceS = 0
+    private quietUntilS = 0
     private heightMissM = 0
 
     get traits(): PhoneTraits | null {
-        return this.fusion.best.traits
+        return this.fusion.traits
     }
 
     recall(traits: PhoneTraits | null): void {
@@ -97,7 +97,7 @@ export class PhoneSensors {
         const { fusion, path, tracker, waiting } = this
         const hasImu = clockS - path.sampleS <= IMU_LOST_S
         const fusing = hasImu && this.source === 'fused'
-        if (fusing) fusion.record(step)
+        if (fusing) path.record(step)
         while (waiting.length > 0 && waiting[0].timeS <= clockS + 1e-6) {
             const { timeS, metres } = waiting[0]
             waiting.shift()
@@ -109,7 +109,7 @@ export class PhoneSensors {
 
         if (clockS - this.heardS > BARO_LOST_S) this.source = 'none'
         else if (fusing) {
-            this.climbMs = this.settle(fusion.best.climbAt(clockS), clockS)
+            this.climbMs = this.quietStart(fusion.climbMs, clockS)
             const easedM = this.heightMissM / (HEIGHT_EASE_S * STEP_HZ)
             this.heightMissM -= easedM
             this.heightM += this.climbMs / STEP_HZ + easedM
@@ -133,20 +133,22 @@ export class PhoneSensors {
     private startFusion(step: number): void {
         this.fusion.restart(step, this.heightM, this.climbMs)
         this.firstClimbMs = this.climbMs
-        this.fusedSinceS = step / STEP_HZ
+        this.quietUntilS =
+            step / STEP_HZ +
+            (this.climbMs > CLEAR_CHANGE_MS ? 0 : QUIET_START_S)
         this.heightMissM = 0
         this.sum.count = this.sum.timeS = this.sum.metres = 0
     }
 
-    private settle(climbMs: number, clockS: number): number {
-        const left = 1 - ((clockS - this.fusedSinceS) / SETTLING_S) ** 2
-        if (left <= 0 || this.firstClimbMs > CLEAR_LIFT_MS) return climbMs
+    private quietStart(climbMs: number, clockS: number): number {
+        const left = (this.quietUntilS - clockS) / QUIET_START_S
+        if (left <= 0) return climbMs
         const change = climbMs - this.firstClimbMs
-        const sds = change > 0 ? SETTLING_SD.up : SETTLING_SD.down
-        const doubt = sds ** 2 * this.fusion.best.climbVariance * left
-        return change ** 2 > doubt
-            ? climbMs - doubt / change
-            : this.firstClimbMs
+        const sds = change > 0 ? QUIET_START_SD.up : QUIET_START_SD.down
+        const doubt = sds ** 2 * this.fusion.climbVariance * left * (2 - left)
+        const shown = change ** 2 > doubt ? change - doubt / change : 0
+        if (Math.abs(shown) > CLEAR_CHANGE_MS) this.quietUntilS = clockS
+        return this.firstClimbMs + shown
     }
 
     private average(timeS: number, metres: number, clockS: number): void {
@@ -162,8 +164,7 @@ export class PhoneSensors {
         sum.count = sum.timeS = sum.metres = 0
         sum.closedS = timeS
 
-        const sinceS = clockS - 1 / STEP_HZ - fusion.best.measuredS
-        this.heightMissM =
-            fusion.best.heightM + this.climbMs * sinceS - this.heightM
+        const sinceS = clockS - 1 / STEP_HZ - fusion.measuredS
+        this.heightMissM = fusion.heightM + this.climbMs * sinceS - this.heightM
     }
 }

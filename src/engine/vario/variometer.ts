@@ -89,6 +89,10 @@ export class Variometer {
         this.stepUntil(clockS * STEP_HZ + ROUNDING_STEPS)
     }
 
+    gyro(clockS: number, gx: number, gy: number, gz: number): void {
+        this.phone.path.frame.gyro(clockS, gx, gy, gz)
+    }
+
     pressure(clockS: number, hPa: number): void {
         const metres = pressureAltitude(hPa)
         if (metres === null || !this.admit(clockS)) return

@@ -6,13 +6,21 @@ import { type ExternalDevice, VARIO_PROTOCOLS } from '@vario/types/external'
 export const phoneTraits = setting<PhoneTraits | null>({
     title: 'barometer timing',
     owner: 'phone',
-    schema: z
-        .object({
-            baroDelayS: z.number(),
-            baroSmoothingS: z.number(),
-            turnError: z.number(),
-        })
-        .nullable(),
+    schema: z.object({ baroDelayS: z.number() }).nullable(),
+    migrations: [
+        // Version 1 kept the smoothing apart from the delay.
+        old => {
+            const traits = z
+                .object({ baroDelayS: z.number(), baroSmoothingS: z.number() })
+                .nullable()
+                .parse(old)
+            return (
+                traits && {
+                    baroDelayS: traits.baroDelayS + traits.baroSmoothingS,
+                }
+            )
+        },
+    ],
     initial: null,
 })
 

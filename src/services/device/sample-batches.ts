@@ -3,6 +3,7 @@ import type { SensorBatch } from '@vario/specs/NativeFlightSensors'
 import { iosImu, iosPressure } from '@vario/engine/vario/ios-samples'
 
 const IMU_FIELDS = 8
+const GYRO_FIELDS = 4
 const PRESSURE_FIELDS = 2
 /** A sample is never from the future. */
 const LEAST_AGE_S = -0.05
@@ -11,17 +12,44 @@ const MOST_IMU_AGE_S = 0.4
 /** The iPhone's pressure can be 4 s old, and the vario drops it at 5 s. */
 const MOST_PRESSURE_AGE_S = 4.8
 
-/** Some Android sensors stamp their samples on a clock of their own. This moves such stamps onto the batch's. */
-class SensorClock {
+/** One sensor's samples in a batch. Some Android sensors stamp theirs on a clock of their own, which this moves onto the batch's. */
+class SensorRows {
+    /** The time of the next sample; infinite after the last. */
+    nextS = Infinity
+    private values: readonly number[] = []
+    private at = 0
     private offsetS = 0
 
-    constructor(private readonly mostAgeS: number) {}
+    constructor(
+        private readonly fields: number,
+        private readonly mostAgeS: number,
+        private readonly pass: (
+            clockS: number,
+            values: readonly number[],
+            at: number,
+        ) => void,
+    ) {}
 
-    align(newestStampS: number, nowS: number): number {
-        const ageS = nowS - (newestStampS + this.offsetS)
+    load(values: readonly number[], nowS: number): void {
+        const newestS = values[values.length - this.fields]
+        const ageS = nowS - (newestS + this.offsetS)
         if (ageS < LEAST_AGE_S || ageS > this.mostAgeS)
-            this.offsetS = nowS - newestStampS
-        return this.offsetS
+            this.offsetS = nowS - newestS
+        this.values = values
+        this.moveTo(0)
+    }
+
+    passNext(): void {
+        this.pass(this.nextS, this.values, this.at)
+        this.moveTo(this.at + this.fields)
+    }
+
+    private moveTo(at: number): void {
+        this.at = at
+        // A stamp that is no number goes first, and the vario drops it.
+        const stampS =
+            at < this.values.length ? this.values[at] + this.offsetS : Infinity
+        this.nextS = Number.isNaN(stampS) ? -Infinity : stampS
     }
 }
 
@@ -30,8 +58,6 @@ export const batchReader = (
     platform: 'android' | 'ios',
     sink: SampleSink,
 ): ((batch: SensorBatch) => void) => {
-    const imuClock = new SensorClock(MOST_IMU_AGE_S)
-    const pressureClock = new SensorClock(MOST_PRESSURE_AGE_S)
     const converted: Pick<SampleSink, 'imu' | 'pressure'> =
         platform === 'ios'
             ? {
@@ -39,46 +65,39 @@ export const batchReader = (
                   pressure: iosPressure.bind(null, sink),
               }
             : sink
+    // Both systems give the rate of turn alike.
+    const gyro = new SensorRows(GYRO_FIELDS, MOST_IMU_AGE_S, (clockS, v, at) =>
+        sink.gyro?.(clockS, v[at + 1], v[at + 2], v[at + 3]),
+    )
+    const imu = new SensorRows(IMU_FIELDS, MOST_IMU_AGE_S, (clockS, v, at) =>
+        converted.imu(
+            clockS,
+            v[at + 1],
+            v[at + 2],
+            v[at + 3],
+            v[at + 4],
+            v[at + 5],
+            v[at + 6],
+            v[at + 7],
+        ),
+    )
+    const pressure = new SensorRows(
+        PRESSURE_FIELDS,
+        MOST_PRESSURE_AGE_S,
+        (clockS, v, at) => converted.pressure(clockS, v[at + 1]),
+    )
 
-    return ({ nowS, imu, pressure }) => {
-        const imuOffsetS =
-            imu.length > 0
-                ? imuClock.align(imu[imu.length - IMU_FIELDS], nowS)
-                : 0
-        const pressureOffsetS =
-            pressure.length > 0
-                ? pressureClock.align(
-                      pressure[pressure.length - PRESSURE_FIELDS],
-                      nowS,
-                  )
-                : 0
-        let i = 0
-        let p = 0
-        while (i < imu.length || p < pressure.length) {
-            if (
-                p === pressure.length ||
-                (i < imu.length &&
-                    imu[i] + imuOffsetS <= pressure[p] + pressureOffsetS)
-            ) {
-                converted.imu(
-                    imu[i] + imuOffsetS,
-                    imu[i + 1],
-                    imu[i + 2],
-                    imu[i + 3],
-                    imu[i + 4],
-                    imu[i + 5],
-                    imu[i + 6],
-                    imu[i + 7],
-                )
-                i += IMU_FIELDS
-            } else {
-                converted.pressure(
-                    pressure[p] + pressureOffsetS,
-                    pressure[p + 1],
-                )
-                p += PRESSURE_FIELDS
-            }
+    return batch => {
+        gyro.load(batch.gyro ?? [], batch.nowS)
+        imu.load(batch.imu, batch.nowS)
+        pressure.load(batch.pressure, batch.nowS)
+        for (;;) {
+            let first = gyro
+            if (imu.nextS < first.nextS) first = imu
+            if (pressure.nextS < first.nextS) first = pressure
+            if (first.nextS === Infinity) break
+            first.passNext()
         }
-        sink.tick(nowS)
+        sink.tick(batch.nowS)
     }
 }

@@ -27,6 +27,7 @@ export const filterCsv = (text: string): string => {
     const seen = { pressures: 0, usable: 0, falling: 0, lastS: NaN }
     readSensorCsv(text, {
         imu: vario.imu.bind(vario),
+        gyro: vario.gyro.bind(vario),
         pressure: (clockS, hPa) => {
             seen.pressures++
             if (pressureAltitude(hPa) !== null) seen.usable++

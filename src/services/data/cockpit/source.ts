@@ -22,6 +22,9 @@ export class Source {
                 if (!this.pacer)
                     computer.imu(clockS, ax, ay, az, qx, qy, qz, qw)
             },
+            gyro: (clockS, gx, gy, gz) => {
+                if (!this.pacer) computer.gyro(clockS, gx, gy, gz)
+            },
             pressure: (clockS, hPa) => {
                 if (!this.pacer) computer.pressure(clockS, hPa)
             },

@@ -1,0 +1,183 @@
+import { GRAVITY } from '@vario/engine/geo/atmosphere'
+import { Kalman } from './kalman'
+import { Rotation, type Vector, vector } from '@vario/engine/geo/rotation'
+
+// The states. The first three have an east and a north part; the bias has the phone's three axes.
+const TILT = 0
+const VELOCITY = 2
+const FLOWN = 4
+const BIAS = 6
+const SIZE = 9
+/** The measurement, east and north: velocity − flown velocity = 0. */
+const GAPS = [0, 1].map(axis =>
+    Array.from(
+        { length: SIZE },
+        (_, state) => +(state === VELOCITY + axis) - +(state === FLOWN + axis),
+    ),
+)
+
+// Standard deviations at the start.
+const FIRST_TILT = 0.03
+const FIRST_BIAS = 0.01
+const FIRST_SPEED_MS = 10
+
+// Variances a second.
+const TILT_NOISE = 3e-6
+/** For each (rad/s)² of turning: the gyroscope's scale error. */
+const TILT_NOISE_PER_RATE = 3e-5
+const BIAS_NOISE = 1e-9
+const WIND_NOISE = 0.02
+const AIRSPEED_NOISE = 0.01
+/** For each (m/s²)² of level force: a wing changes speed as it banks. */
+const AIRSPEED_NOISE_PER_FORCE = 0.05
+/** The measurement's, in (m/s)² over one second: the pilot's swing under the wing. */
+const SWING_NOISE = 2
+
+const LEVEL_EVERY_S = 0.25
+/** After this long without a sample, the turn since is unknown. */
+const LOST_S = 0.12
+/** Past the range of any phone's gyroscope (2000°/s). */
+const MAX_RATE = 35
+
+/**
+ * The phone's attitude, from the gyroscope. A phone's own rotation vector takes the force for the vertical, and so
+ * leans into a long turn. This one knows that a wing's velocity turns with it, so that the force of a turn is expected,
+ * and only what is left over tilts the frame. The equations are in docs/methods/vario.md.
+ */
+export class GyroFrame {
+    private readonly attitude = new Rotation()
+    private readonly kalman = new Kalman(SIZE)
+    private readonly rate = vector()
+    private rateS = -Infinity
+    private turnedS = -Infinity
+    private forceS = -Infinity
+    /** The attitude at the last levelling, and the velocity gained since. */
+    private readonly levelled = new Rotation()
+    private levelledS = 0
+    private readonly gained = vector()
+
+    constructor() {
+        for (let axis = 0; axis < 3; axis++)
+            this.kalman.widen(BIAS + axis, FIRST_BIAS ** 2)
+    }
+
+    gyro(clockS: number, x: number, y: number, z: number): void {
+        if (!(x * x + y * y + z * z < MAX_RATE * MAX_RATE)) return
+        const { rate } = this
+        const { states } = this.kalman
+        rate.x = x - states[BIAS][0]
+        rate.y = y - states[BIAS + 1][0]
+        rate.z = z - states[BIAS + 2][0]
+        this.rateS = clockS
+        if (clockS - this.forceS < LOST_S) this.turnUntil(clockS)
+    }
+
+    /** Turns `force` from the phone's axes to the earth's. Without a gyroscope it returns false, and leaves it. */
+    toEarth(clockS: number, force: Vector, rotationVector: Rotation): boolean {
+        if (!(Math.abs(clockS - this.rateS) < LOST_S)) return false
+        if (clockS - this.forceS > LOST_S) this.restart(clockS, rotationVector)
+        this.turnUntil(clockS)
+        this.attitude.toEarth(force.x, force.y, force.z, force)
+        this.gained.x += force.x * (clockS - this.forceS)
+        this.gained.y += force.y * (clockS - this.forceS)
+        this.forceS = clockS
+        if (clockS - this.levelledS >= LEVEL_EVERY_S) {
+            this.predict(clockS - this.levelledS)
+            this.level(clockS - this.levelledS)
+            this.mark(clockS)
+        }
+        return true
+    }
+
+    private turnUntil(clockS: number): void {
+        const { rate } = this
+        const dt = clockS - this.turnedS
+        if (!(dt > 0)) return
+        this.attitude.turn(rate.x * dt, rate.y * dt, rate.z * dt)
+        this.turnedS = clockS
+    }
+
+    private restart(clockS: number, rotationVector: Rotation): void {
+        const { kalman } = this
+        this.attitude.copy(rotationVector)
+        this.turnedS = this.forceS = clockS
+        this.mark(clockS)
+        for (let axis = 0; axis < 2; axis++) {
+            kalman.restart(TILT + axis, 0, FIRST_TILT ** 2)
+            kalman.restart(FLOWN + axis, 0, FIRST_SPEED_MS ** 2)
+            kalman.restart(VELOCITY + axis, 0, 0)
+            kalman.add(VELOCITY + axis, 1, FLOWN + axis)
+        }
+    }
+
+    private mark(clockS: number): void {
+        this.levelled.copy(this.attitude)
+        this.levelledS = clockS
+        this.gained.x = this.gained.y = 0
+    }
+
+    private predict(dt: number): void {
+        const { kalman, attitude, gained } = this
+        // The rates already allow for the estimated bias, so only its uncertainty tilts the frame.
+        for (let axis = 0; axis < 3; axis++) {
+            const along = attitude.toEarth(
+                +(axis === 0),
+                +(axis === 1),
+                +(axis === 2),
+                vector(),
+            )
+            kalman.add(TILT, -along.x * dt, BIAS + axis)
+            kalman.add(TILT + 1, -along.y * dt, BIAS + axis)
+            kalman.widen(BIAS + axis, BIAS_NOISE * dt)
+        }
+        kalman.states[TILT][0] = kalman.states[TILT + 1][0] = 0
+
+        kalman.states[VELOCITY][0] += gained.x
+        kalman.states[VELOCITY + 1][0] += gained.y
+        kalman.add(VELOCITY, GRAVITY * dt, TILT + 1)
+        kalman.add(VELOCITY + 1, -GRAVITY * dt, TILT)
+
+        // Three shears turn the flown velocity with the heading.
+        const turn = attitude.since(this.levelled)
+        const {
+            x,
+            y,
+            z: heading,
+        } = attitude.toEarth(turn.x, turn.y, turn.z, turn)
+        const tangent = heading / 2
+        kalman.add(FLOWN, -tangent, FLOWN + 1)
+        kalman.add(FLOWN + 1, heading / (1 + tangent ** 2), FLOWN)
+        kalman.add(FLOWN, -tangent, FLOWN + 1)
+
+        const rate2 = (x ** 2 + y ** 2 + heading ** 2) / dt ** 2
+        const force2 = (gained.x ** 2 + gained.y ** 2) / dt ** 2
+        for (let axis = 0; axis < 2; axis++) {
+            kalman.widen(
+                TILT + axis,
+                (TILT_NOISE + TILT_NOISE_PER_RATE * rate2) * dt,
+            )
+            kalman.widen(VELOCITY + axis, WIND_NOISE * dt)
+            kalman.widen(
+                FLOWN + axis,
+                (AIRSPEED_NOISE + AIRSPEED_NOISE_PER_FORCE * force2) * dt,
+            )
+        }
+    }
+
+    private level(dt: number): void {
+        const { kalman, attitude } = this
+        const { states } = kalman
+        for (let axis = 0; axis < 2; axis++)
+            kalman.correct(
+                [states[FLOWN + axis][0] - states[VELOCITY + axis][0]],
+                kalman.expect(GAPS[axis]) + SWING_NOISE / dt,
+            )
+        const { x, y, z } = attitude.toBody(
+            states[TILT][0],
+            states[TILT + 1][0],
+            0,
+            vector(),
+        )
+        attitude.turn(x, y, z)
+    }
+}
