@@ -25,7 +25,7 @@ const { disk } = require('@dr.pogodin/react-native-fs')
 /** `LAPS=120` makes the first flight eight hours long. */
 const LAPS = Number(process.env.LAPS ?? 3)
 const LAP: Phase[] = [
-    { kind: 'straight', durationS: 150, climbMs: -1.2 },
+    { kind: 'straight', durationS: 150, headingDeg: 180, climbMs: -1.2 },
     { kind: 'circle', durationS: 90, climbMs: 2 },
 ]
 const TAKEOFF_S = 60
