@@ -10,7 +10,7 @@ import {
 } from './support/book'
 import { type Page, expect, test } from '@playwright/test'
 import { TWO_THERMALS, trackOfLegs } from '../fixtures/profiles'
-import { button, goBack } from './support/app'
+import { button, goBack, pick } from './support/app'
 
 test.use({ timezoneId: 'Europe/Zurich' })
 
@@ -136,14 +136,18 @@ test('keeps notes, exports, deletes only when confirmed, and restores the book',
     await button(page, 'Cancel').click()
     await goBack(page)
     await button(page, 'Import and export').click()
-    const archive = await download(page, /^Export the whole book/)
+    await button(page, /^Back up and restore/).click()
+    const archive = await download(page, /^Make a backup/)
+    await goBack(page)
 
     await flightRows(page).click()
     await button(page, 'Delete flight').click()
     await button(page, 'Delete').click()
     await expect(page.getByText(EMPTY_BOOK)).toBeVisible()
 
-    expect(await importFlights(page, archive)).toContain('1 flight imported')
+    await pick(page, () => button(page, 'Import flights').click(), archive)
+    await expect(page.getByText(/^Added: 1 log/)).toBeVisible()
+    await goBack(page)
     await page.getByPlaceholder('Search flights').fill('church')
     await expect(flightRows(page)).toHaveText([/Fiesch/])
 })

@@ -2,8 +2,8 @@ import * as SPECS from '@vario/models/settings'
 import { APP_VERSION } from '@vario/utils/version'
 import IGCParser from 'igc-parser'
 import { PIECE_BYTES } from '@vario/services/local/terrain-tiles'
-import { Phone } from '../support/phone'
 import { VOID } from '@vario/engine/terrain/block'
+import { WholePhone } from '../support/whole-phone'
 import { everySetting } from '@vario/services/local/settings'
 import { flightFile } from '@vario/services/data/logbook/exports'
 import { importFlights } from '@vario/services/data/logbook/import'
@@ -11,6 +11,7 @@ import { importTiles } from '@vario/services/data/terrain/tiles'
 import { listFlights } from '@vario/services/data/logbook/flights'
 import { loadFlight } from '@vario/services/data/logbook/detail'
 import { namedFile } from '../../fixtures/files'
+import { strFromU8 } from 'fflate'
 import { CUP_SAMPLE, OBSTACLE_CSV, OPENAIR_SAMPLE } from '../../fixtures/aero'
 import {
     NOON,
@@ -27,10 +28,8 @@ import {
 } from '@vario/services/data/logbook/marks'
 import { readFileSync, readdirSync, writeFileSync } from 'node:fs'
 import { readKeys, saveKeys } from '@vario/services/local/live-keys'
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate'
 
 const FOLDER = 'fixtures/stores'
-const INDEX = 'flight-index.db'
 const DAY_MS = 86_400_000
 const NOTES = 'Föhn,\n"rough" 🪂'
 const KEYS = { shareCode: 'ABCD2345', writeSecret: 'not-a-secret-not-a-secret' }
@@ -131,41 +130,6 @@ const ALL_SETTINGS = { ...SETTINGS, ...NEWER_SETTINGS }
 /** The app writes these by itself. */
 const LISTS = ['aim', 'importedFiles', 'terrainTiles']
 
-/** A phone whose whole store can be packed and unpacked. */
-class WholePhone extends Phone {
-    pack(): Uint8Array {
-        const index = this.sqlite.databases.get(INDEX)!
-        return zipSync({
-            ...Object.fromEntries(
-                this.files.paths.map(path => [
-                    `files/${path}`,
-                    this.files.peek(path)!,
-                ]),
-            ),
-            [INDEX]: 'export' in index ? index.export() : index,
-            'values.json': strToU8(
-                JSON.stringify([...this.settings.texts, ...this.secrets.texts]),
-            ),
-        })
-    }
-
-    async unpack(store: Uint8Array): Promise<void> {
-        const {
-            [INDEX]: index,
-            'values.json': values,
-            ...files
-        } = unzipSync(store)
-        this.sqlite.databases.set(INDEX, index)
-        for (const [key, text] of JSON.parse(strFromU8(values)))
-            (key.includes('setting/') ? this.settings : this.secrets).texts.set(
-                key,
-                text,
-            )
-        for (const [path, bytes] of Object.entries(files))
-            await this.files.write(path.slice('files/'.length), bytes)
-    }
-}
-
 /** Uses the app as a pilot would, and ends with a kill in the air. */
 const writeStore = async (): Promise<Uint8Array> => {
     const phone = new WholePhone()
@@ -211,8 +175,7 @@ const expectToOpenWhole = async (
     store: Uint8Array,
     settings: object = ALL_SETTINGS,
 ) => {
-    const phone = new WholePhone()
-    await phone.unpack(store)
+    const phone = await WholePhone.from(store)
     const app = await phone.launch()
     expect(
         Object.fromEntries(

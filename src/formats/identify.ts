@@ -1,12 +1,14 @@
 import type { InputFile } from '@vario/types/files'
 import type { JobRunner } from '@vario/engine/job'
+import { MANIFEST_PATH } from './backup'
 import { decodeText } from './text'
 import { sideOfTile } from './hgt/decode'
 import { fileOfBytes, readWhole } from './pieces'
 import { isZip, openZip } from './zip/read'
 
 /** `data` is airspace, waypoints or obstacles, which only reading tells apart; any unknown text is taken for it. */
-export type FileKind = 'data' | 'terrain' | 'flight' | 'tones' | 'sentences'
+export type FileKind =
+    'data' | 'terrain' | 'flight' | 'tones' | 'sentences' | 'backup'
 
 export interface KnownFile {
     kind: FileKind
@@ -123,6 +125,8 @@ const filesInZip = async (
         const stranger = firstMatch(ZIPPED_STRANGERS, path)
         if (stranger) throw new Error(`it is ${stranger}`)
     }
+    if (entries.some(({ name }) => name === MANIFEST_PATH))
+        return [{ kind: 'backup', file: archive }]
     const wrapped =
         entries.find(({ name }) => WRAPPED_NAME.test(name)) ??
         (WRAPPER_NAME.test(archive.name) &&
@@ -170,6 +174,7 @@ const WHAT_IT_IS: Record<FileKind, string> = {
     terrain: 'terrain',
     flight: 'a flight',
     tones: 'a vario sound',
+    backup: 'a backup',
     sentences: "an external vario's output",
 }
 

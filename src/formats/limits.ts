@@ -6,6 +6,7 @@ const LIMIT_MB = {
     'an IGC file': 50,
     'an airspace or waypoint file': 50,
     'a tone file': 1,
+    'a file in a backup': 200,
 } as const
 
 /** Reads a whole file, or refuses it unread when it is past the limit for its kind. */

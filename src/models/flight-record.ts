@@ -57,6 +57,10 @@ const pilotsSchema = z.object({
     trim: z.object({ fromT: z.number(), toT: z.number() }).nullable(),
     /** The `JUDGING` that made entries of its file, so that those the pilot deletes stay deleted. 0 for none yet. */
     judgedBy: z.number(),
+    /** Its IGC file is no longer what was stored. The figures are those from before. */
+    isIgcDamaged: z.boolean(),
+    /** This record was found damaged, with no copy to mend it from. */
+    mayLackMarks: z.boolean(),
 })
 
 const recordSchema = pilotsSchema.extend({
@@ -69,6 +73,8 @@ const recordSchema = pilotsSchema.extend({
     summary: summarySchema,
     score: storedScoreSchema.nullable(),
     hasKml: z.boolean(),
+    /** Length and CRC-32 of the IGC file, from when it is closed. */
+    igcSum: z.object({ bytes: z.number(), crc: z.number() }).nullable(),
 })
 
 const lineSchema = recordSchema
@@ -99,12 +105,15 @@ export const blankRecord = (id: string): FlightRecord => ({
     shiftDays: 0,
     trim: null,
     judgedBy: 0,
+    isIgcDamaged: false,
+    mayLackMarks: false,
     signature: 'none',
     twins: null,
     stage: 'unread',
     summary: blankSummary(startTOf(id)),
     score: null,
     hasKml: false,
+    igcSum: null,
 })
 
 /**
@@ -116,23 +125,27 @@ export const encodeChange = (change: RecordChange): Uint8Array =>
         `\n${JSON.stringify({ version: FORMAT_VERSION, ...change })}`,
     )
 
-const decodeLine = (line: string): RecordChange => {
+const decodeLine = (line: string): RecordChange | null => {
     try {
         const { version, ...change } = lineSchema.parse(JSON.parse(line))
         return change
     } catch {
-        // A torn line is a change that was never saved, and was reported then.
-        return {}
+        return null
     }
 }
+
+const linesOf = (bytes: Uint8Array): string[] =>
+    utf8toStringLoose(bytes).split('\n').filter(Boolean)
+
+/** A torn line before others is a change that was never saved, and was reported then. At the end, more may be gone. */
+export const endsTorn = (bytes: Uint8Array): boolean =>
+    !decodeLine(linesOf(bytes).at(-1) ?? '')
 
 export const decodeRecord = (
     id: string,
     bytes: Uint8Array | null,
 ): FlightRecord =>
-    (bytes ? utf8toStringLoose(bytes).split('\n') : [])
-        .filter(Boolean)
-        .reduce<FlightRecord>(
-            (record, line) => ({ ...record, ...decodeLine(line) }),
-            blankRecord(id),
-        )
+    (bytes ? linesOf(bytes) : []).reduce<FlightRecord>(
+        (record, line) => ({ ...record, ...decodeLine(line) }),
+        blankRecord(id),
+    )

@@ -121,6 +121,13 @@ const RootNavigator: React.FC = () => (
             }
             options={{ title: 'Plan a triangle', gestureEnabled: false }}
         />
+        <Stack.Screen
+            name="PhoneBackup"
+            getComponent={() =>
+                require('@vario/screens/settings/PhoneBackupScreen').default
+            }
+            options={{ title: 'Back up and restore' }}
+        />
     </Stack.Navigator>
 )
 

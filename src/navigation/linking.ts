@@ -54,6 +54,7 @@ export const linking: LinkingOptions<RootRoutes> = {
             },
             DataImport: 'setup/import',
             TerrainData: 'setup/terrain',
+            PhoneBackup: 'setup/backup',
             Planner: 'setup/plan',
         },
     },

@@ -55,6 +55,8 @@ export interface Flight extends FlightSummary {
     /** How far the clocks at the take-off were ahead of UTC. Null without a position. */
     utcOffsetMin: number | null
     notes: string
+    /** Which of its stored files was found damaged. */
+    damage: 'log' | 'marks' | null
     edits: FlightEdits
     /** The pilot's start site at the take-off, if there is one. */
     siteId: string | null
@@ -98,5 +100,11 @@ export interface ImportReport extends ImportTally {
     added: string[]
     /** Names of the files that were in the book already. */
     duplicates: string[]
+    /** Of those that added notes or marks to a flight in the book. */
+    merged: string[]
+    /** Of those that replaced a damaged file. */
+    repaired: string[]
+    /** Of those that were not reached, since the pilot stopped it. */
+    left: string[]
     failed: { name: string; message: string }[]
 }

@@ -1,4 +1,5 @@
 import type { ImportReport } from './book'
+import type { RestoreReport } from './backup'
 import type { DataKind, ImportedFile } from './aero'
 
 export type ImportOutcome =
@@ -6,6 +7,7 @@ export type ImportOutcome =
     | { kind: 'terrain'; tiles: string[] }
     | { kind: 'flights'; report: ImportReport }
     | { kind: 'tones'; name: string; notes: string[] }
+    | { kind: 'backup'; report: RestoreReport }
     | { kind: 'refusal'; message: string }
 
 /** A file has been read, and the pilot decides what becomes of the one that it seems to follow. */

@@ -47,6 +47,7 @@ export type RootRoutes = {
     SiteForm: ({ siteId?: string } & SiteDraft) | undefined
     DataImport: undefined
     TerrainData: undefined
+    PhoneBackup: undefined
     Planner: { routeId?: string } | undefined
 }
 

@@ -88,6 +88,10 @@ export const marksOf = (flight: Flight): FlightMark[] => {
     const marks: (FlightMark | false)[] = [
         state === 'recording' && { label: 'Recording', tone: 'danger' },
         state === 'corrupt' && { label: 'Corrupt', tone: 'danger' },
+        flight.damage !== null && {
+            label: 'Damaged',
+            tone: flight.damage === 'log' ? 'danger' : 'caution',
+        },
         flight.origin === 'replay' && { label: 'Replay', tone: 'caution' },
         !isDated(flight) && { label: 'No date', tone: 'caution' },
         flight.isRide && { label: 'Ride' },

@@ -1,4 +1,5 @@
 import type { ImportOutcome } from '@vario/types/imports'
+import type { ImportReport } from '@vario/types/book'
 import { countText } from './flight-text'
 import { contentsText, recordsText } from './aero-text'
 
@@ -23,6 +24,35 @@ const done = (headline: string, doubts: string[]): OutcomeWords => ({
             : doubts,
 })
 
+const RESTORED = {
+    added: 'Added',
+    merged: 'Notes and marks added to',
+    repaired: 'Mended',
+    skipped: 'Here already',
+    kept: 'Different in the backup, and kept as on this phone',
+    left: 'Left out, since you stopped it',
+}
+
+/** What became of the files that added no flight, and did not fail. */
+export const otherFilesText = ({
+    merged,
+    repaired,
+    duplicates,
+    left,
+}: ImportReport): string[] =>
+    (
+        [
+            ['Notes and marks added from', merged],
+            ['Damaged flights mended from', repaired],
+            ['Already in the book', duplicates],
+            [RESTORED.left, left],
+        ] as const
+    )
+        .filter(([, names]) => names.length > 0)
+        .map(
+            ([words, names]) => `${words}: ${countText(names.length, 'file')}.`,
+        )
+
 export const outcomeWords = (outcome: ImportOutcome): OutcomeWords => {
     switch (outcome.kind) {
         case 'refusal':
@@ -45,18 +75,37 @@ export const outcomeWords = (outcome: ImportOutcome): OutcomeWords => {
         }
         case 'terrain':
             return done(`Imported ${outcome.tiles.join(', ')}`, [])
+        case 'backup': {
+            const { failed, ...lists } = outcome.report
+            const isWhole = failed.length + lists.left.length === 0
+            const { details } = done(
+                '',
+                failed.map(cause => `Not restored: ${cause}`),
+            )
+            return {
+                tone: isWhole ? 'lift' : 'caution',
+                headline: isWhole
+                    ? 'The backup is restored.'
+                    : 'The backup is restored only in part.',
+                details: [
+                    ...(Object.keys(RESTORED) as (keyof typeof lists)[])
+                        .filter(name => lists[name].length > 0)
+                        .map(
+                            name =>
+                                `${RESTORED[name]}: ${lists[name].join(', ')}.`,
+                        ),
+                    ...details,
+                ],
+            }
+        }
         case 'tones':
             return done(`The vario now plays ${outcome.name}.`, outcome.notes)
         case 'flights': {
-            const { added, duplicates, failed } = outcome.report
+            const { added, failed } = outcome.report
             return done(
                 `${countText(added.length, 'flight')} added to the flight book.`,
                 [
-                    ...(duplicates.length > 0
-                        ? [
-                              `Already in the book: ${countText(duplicates.length, 'file')}.`,
-                          ]
-                        : []),
+                    ...otherFilesText(outcome.report),
                     ...failed.map(({ name, message }) => `${name}: ${message}`),
                 ],
             )

@@ -1,6 +1,6 @@
 import type { IgcHeader } from '@vario/formats/igc/header'
 import type { Job } from '@vario/engine/job'
-import { fingerprintOf } from './summary'
+import { fingerprintOf } from './fingerprint'
 import { readIgc } from '@vario/formats/igc/read'
 import { type CleanTrack, cleanTrack } from '@vario/engine/logging/clean-track'
 import {

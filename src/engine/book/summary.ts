@@ -4,7 +4,6 @@ import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { IgcHeader } from '@vario/formats/igc/header'
 import type { Job } from '@vario/engine/job'
 import type { Score } from '@vario/types/score'
-import type { Track } from '@vario/types/flight'
 import { measureFlight } from '@vario/engine/analysis/statistics'
 import { scoredRoute } from '@vario/engine/scoring/score-of'
 import { thumbnailOf } from './thumbnail'
@@ -55,17 +54,6 @@ export const scoreSummary = (
         ...scoredRoute(score),
     }
 }
-
-/** Two instruments on one flight never agree on all of these; two saves of one log always do. */
-export const fingerprintOf = ({ t, lat, lon }: Track): string =>
-    [
-        t.length,
-        ...[0, t.length >> 1, t.length - 1].flatMap(i => [
-            t[i] / 1000,
-            lat[i].toFixed(5),
-            lon[i].toFixed(5),
-        ]),
-    ].join(' ')
 
 /** `flight` must hold a fix. */
 export function* summarise(

@@ -3,7 +3,6 @@ import BookTotals from '@vario/components/organisms/book/BookTotals'
 import FlightList from '@vario/components/organisms/book/FlightList'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import ImportOutcome from '@vario/components/molecules/book/ImportOutcome'
-import type { ImportProgress } from '@vario/types/book'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/common/Placard'
@@ -13,7 +12,6 @@ import TabPages from '@vario/components/molecules/common/TabPages'
 import { messageOf } from '@vario/utils/errors'
 import { space } from '@vario/theme'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
-import { useExportBook } from '@vario/hooks/book-actions/use-export-book'
 import { useExportCsv } from '@vario/hooks/book-actions/use-export-csv'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import { useImportFlights } from '@vario/hooks/book-actions/use-import-flights'
@@ -32,29 +30,17 @@ const styles = StyleSheet.create({
     progress: { flex: 1 },
 })
 
-const progressLine = (
-    verb: string,
-    { done, total }: ImportProgress,
-): React.ReactElement => (
-    <View style={styles.progress}>
-        <ProgressLine
-            fraction={done / Math.max(1, total)}
-            label={`${verb} ${Math.min(done + 1, total)} of ${total}`}
-        />
-    </View>
-)
-
 const FlightBookScreen: React.FC = () => {
     const navigation = useAppNavigation()
     const { flights, error, refetch } = useFlights()
     const importing = useImportFlights()
-    const exporting = useExportBook()
     const [page, setPage] = useState<'flights' | 'totals'>('flights')
     const [isMenuOpen, setMenuOpen] = useState(false)
     const csv = useExportCsv()
     const hasCompany = (flights?.length ?? 0) > 1
     const isFocused = useIsFocused()
-    const isBusy = importing.progress !== null || exporting.progress !== null
+    const { done = 0, total = 0 } = importing.progress ?? {}
+    const isBusy = importing.progress !== null
 
     useLayoutEffect(() => {
         navigation.setOptions({
@@ -133,17 +119,17 @@ const FlightBookScreen: React.FC = () => {
         <Page scroll={false}>
             {importing.progress && (
                 <View style={styles.task}>
-                    {progressLine('Importing', importing.progress)}
+                    <View style={styles.progress}>
+                        <ProgressLine
+                            fraction={done / Math.max(1, total)}
+                            label={`Importing ${Math.min(done + 1, total)} of ${total}`}
+                        />
+                    </View>
                     <ActionButton
                         kind="plain"
                         label="Stop"
                         onPress={importing.stop}
                     />
-                </View>
-            )}
-            {exporting.progress && (
-                <View style={styles.task}>
-                    {progressLine('Packing', exporting.progress)}
                 </View>
             )}
             {renderBook()}
@@ -166,14 +152,6 @@ const FlightBookScreen: React.FC = () => {
                     />
                     {!!flights?.length && (
                         <ListRow
-                            icon="folder-zip-outline"
-                            title="Export the whole book"
-                            detail="One zip file, with your notes"
-                            onPress={exporting.start}
-                        />
-                    )}
-                    {!!flights?.length && (
-                        <ListRow
                             icon="table"
                             title="Export as CSV"
                             detail="A row for each flight, for a spreadsheet"
@@ -187,9 +165,9 @@ const FlightBookScreen: React.FC = () => {
                     )}
                     <ListRow
                         icon="backup-restore"
-                        title="Restore a book"
-                        detail="Adds the flights of an exported zip file"
-                        onPress={importing.start}
+                        title="Back up and restore"
+                        detail="Flights, notes and settings in one zip file"
+                        onPress={() => navigation.navigate('PhoneBackup')}
                     />
                 </View>
             </Popup>

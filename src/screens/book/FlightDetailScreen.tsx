@@ -2,6 +2,7 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import type { BookRoutes } from '@vario/types/navigation'
 import Confirmation from '@vario/components/molecules/common/Confirmation'
 import CorruptNotice from '@vario/components/molecules/book/CorruptNotice'
+import DamageNotice from '@vario/components/molecules/book/DamageNotice'
 import ExportDialog from '@vario/components/organisms/book/ExportDialog'
 import type { Flight } from '@vario/types/book'
 import FlightHeadline from '@vario/components/molecules/review/FlightHeadline'
@@ -146,6 +147,7 @@ const FlightDetailScreen: React.FC = () => {
             {flight.state === 'corrupt' && (
                 <CorruptNotice flightId={flightId} />
             )}
+            <DamageNotice flight={flight} />
             {renderReview()}
             {dialog === 'export' && (
                 <ExportDialog

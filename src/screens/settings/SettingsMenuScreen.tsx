@@ -144,6 +144,12 @@ const SettingsMenuScreen: React.FC = () => {
                         .join(', ')}
                     onPress={() => navigate('Units')}
                 />
+                <ListRow
+                    icon="backup-restore"
+                    title="Back up and restore"
+                    detail="Everything of yours in one file, for a new phone"
+                    onPress={() => navigate('PhoneBackup')}
+                />
                 <FeedbackRow />
                 <ListRow
                     icon="information"

@@ -138,7 +138,7 @@ export class Runtime implements Base {
             (this.readiness = new Readiness(this, this.source, this.battery)),
             (this.life = new SignsOfLife(this, cues)),
         ]
-        this.importer = new Importer(this, this.dataFiles, elevation, this.book)
+        this.importer = new Importer(this)
         this.connect()
     }
 

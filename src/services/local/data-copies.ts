@@ -1,3 +1,4 @@
+import { messageOf } from '@vario/utils/errors'
 import { reportError } from '@vario/services/core/faults'
 import type { AeroData, DataKind, ImportedFile } from '@vario/types/aero'
 import type { FileStore, ParseProblem } from '@vario/types/files'
@@ -7,6 +8,32 @@ const FOLDER = 'imports'
 
 const dataPath = (copy: string): string => `${FOLDER}/${copy}.data`
 const problemsPath = (copy: string): string => `${FOLDER}/${copy}.problems`
+
+const readProblems = async (
+    files: Pick<FileStore, 'read'>,
+    copy: string,
+): Promise<ParseProblem[]> =>
+    (await readLists<{ problems: ParseProblem[] }>(files, problemsPath(copy)))
+        .problems
+
+export const pathsOfCopy = (copy: string): string[] => [
+    dataPath(copy),
+    problemsPath(copy),
+]
+
+/** From the app's files, or a backup's. A list of problems that is damaged costs only itself. */
+export const readCopy = async (
+    files: Pick<FileStore, 'read'>,
+    copy: string,
+): Promise<{ data: AeroData; problems: ParseProblem[] }> => ({
+    data: await readLists<AeroData>(files, dataPath(copy)),
+    problems: await readProblems(files, copy).catch((error: unknown) => [
+        {
+            line: 0,
+            message: `The list of problems is lost: ${messageOf(error)}`,
+        },
+    ]),
+})
 
 /** What was read from each imported airspace, waypoint or obstacle file. A copy is written once, under a new name. */
 export class DataCopies {
@@ -25,13 +52,8 @@ export class DataCopies {
         return readLists<AeroData>(this.files, dataPath(copy))
     }
 
-    async readProblems(copy: string): Promise<ParseProblem[]> {
-        return (
-            await readLists<{ problems: ParseProblem[] }>(
-                this.files,
-                problemsPath(copy),
-            )
-        ).problems
+    readProblems(copy: string): Promise<ParseProblem[]> {
+        return readProblems(this.files, copy)
     }
 
     async keepOnly(listed: readonly ImportedFile[]): Promise<void> {

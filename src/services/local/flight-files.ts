@@ -7,10 +7,16 @@ export const igcPathOf = (id: string): string => `${FOLDER}/${id}.igc`
 export const kmlPathOf = (id: string): string => `${FOLDER}/${id}.kml`
 export const recordPathOf = (id: string): string => `${FOLDER}/${id}.jsonl`
 
-/** Every flight that has an IGC file, with the size of the record beside it. */
+export interface FlightFiles {
+    id: string
+    igcBytes: number
+    recordBytes: number
+}
+
+/** Every flight that has an IGC file. */
 export const listFlightFiles = async (
     store: FileStore,
-): Promise<{ id: string; recordBytes: number }[]> => {
+): Promise<FlightFiles[]> => {
     const sizes = new Map(
         (await store.list(FOLDER)).map(({ name, size }) => [name, size]),
     )
@@ -18,7 +24,11 @@ export const listFlightFiles = async (
         .filter(name => name.endsWith('.igc'))
         .map(name => name.slice(0, -'.igc'.length))
         .filter(isFlightId)
-        .map(id => ({ id, recordBytes: sizes.get(`${id}.jsonl`) ?? 0 }))
+        .map(id => ({
+            id,
+            igcBytes: sizes.get(`${id}.igc`) ?? 0,
+            recordBytes: sizes.get(`${id}.jsonl`) ?? 0,
+        }))
 }
 
 /** The IGC file goes first: without it the flight is gone, whatever else an interruption leaves. */

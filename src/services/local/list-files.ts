@@ -87,7 +87,7 @@ function* parseLists(bytes: Uint8Array): Job<Record<string, unknown[]>> {
 
 /** Rejects for a file that is missing, damaged or incomplete. */
 export const readLists = async <Shape extends Lists<Shape>>(
-    files: FileStore,
+    files: Pick<FileStore, 'read'>,
     path: string,
 ): Promise<Shape> => {
     const bytes = await files.read(path)

@@ -1,11 +1,17 @@
 import type { FileStore } from '@vario/types/files'
 import type { ImportedTile } from '@vario/models/settings'
 import type { Setting } from './settings'
-import type { StoredTile } from '@vario/formats/hgt/bundle'
 import type { TileInfo } from '@vario/types/terrain'
 import crc32 from 'crc-32'
+import { joinPieces } from '@vario/formats/pieces'
 import { observable } from '@vario/services/core/observable'
 import { reportError } from '@vario/services/core/faults'
+import { runJob } from '@vario/services/core/jobs'
+import {
+    type StoredTile,
+    bundleHeader,
+    tileInfoSchema,
+} from '@vario/formats/hgt/bundle'
 import { VOID, blockBytes } from '@vario/engine/terrain/block'
 
 /** A block of 3 arc seconds is one piece, and one of 1 arc second is nine: no read holds the thread for long. */
@@ -16,6 +22,23 @@ const folderOf = ({ name, slot, version }: ImportedTile): string =>
 
 const pieceOf = (tile: ImportedTile, index: number, start: number): string =>
     `${folderOf(tile)}/${index}-${start / PIECE_BYTES}`
+
+export const readWholeBlock = async (
+    tile: StoredTile,
+    index: number,
+): Promise<Uint8Array> => {
+    const bytes = new Uint8Array(blockBytes(tile.cells))
+    for (let start = 0; start < bytes.length; start += PIECE_BYTES)
+        bytes.set(
+            await tile.readBlock(
+                index,
+                start,
+                Math.min(bytes.length, start + PIECE_BYTES),
+            ),
+            start,
+        )
+    return bytes
+}
 
 const SUM_BYTES = 4
 /** The bounds of what an import lets through. */
@@ -75,6 +98,33 @@ export class ImportedTiles {
                 throw new Error(`The terrain of ${tile.name} is damaged`)
             },
         }))
+    }
+
+    /** A tile's sound blocks as a bundle. Damaged ones are left out, and so stay coarse. */
+    async pack(tile: StoredTile): Promise<Uint8Array> {
+        const blocks: number[] = []
+        const pieces: Uint8Array[] = []
+        for (const index of tile.blocks) {
+            const block = await readWholeBlock(tile, index).catch(reportError)
+            if (!block) continue
+            blocks.push(index)
+            pieces.push(block)
+        }
+        return runJob(
+            joinPieces([
+                bundleHeader([tileInfoSchema.parse({ ...tile, blocks })], []),
+                ...pieces,
+            ]),
+        )
+    }
+
+    /** Reads all of it, to find out. */
+    async isSound(name: string): Promise<boolean> {
+        for (const tile of this.open())
+            if (tile.name === name)
+                for (const index of tile.blocks)
+                    await readWholeBlock(tile, index).catch(reportError)
+        return !this.damaged.get().includes(name)
     }
 
     /** `onProgress` gets the share written, from 0 to 1. */

@@ -93,6 +93,9 @@ const DESCRIBERS: Record<FileKind, (file: InputFile) => Promise<Description>> =
             describeIgc(await readWithinLimit(file, 'an IGC file')),
         tones: describeTones,
         sentences: describeSentences,
+        backup: async ({ name }) => {
+            throw new Error(`${name}: it is a backup; restore it in the app`)
+        },
     }
 
 /** A zip of tiles or of data files counts as one file. */

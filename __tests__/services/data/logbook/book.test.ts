@@ -1,11 +1,11 @@
 import { Phone } from '../../../support/phone'
-import type { StreamedFile } from '@vario/types/files'
-import { bookArchive } from '@vario/services/data/logbook/archive'
+import { backupFile } from '@vario/services/data/phone-backup/write'
 import { flightFile } from '@vario/services/data/logbook/exports'
 import { importFlights } from '@vario/services/data/logbook/import'
 import { listFlights } from '@vario/services/data/logbook/flights'
 import { loadFlight } from '@vario/services/data/logbook/detail'
 import { namedFile } from '../../../../fixtures/files'
+import { picked } from '../../../support/whole-phone'
 import {
     NOON,
     SHORT_FLIGHT,
@@ -49,12 +49,6 @@ const filledBook = async () => {
     await makeRideAFlight(app.book, added[2])
     await app.idle()
     return { phone, app, added, flights: await listFlights(app.book) }
-}
-
-const collected = async ({ name, writeTo }: StreamedFile) => {
-    const pieces: Uint8Array[] = []
-    await writeTo(async piece => void pieces.push(piece))
-    return { name, bytes: Buffer.concat(pieces) }
 }
 
 describe('import', () => {
@@ -295,7 +289,9 @@ describe('the flight book', () => {
 describe('the archive', () => {
     it('restores the whole book on another phone, and only once', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await collected(bookArchive(app.book))
+        const { name, bytes } = await picked(
+            backupFile(app, { withImports: false }),
+        )
         expect(
             Buffer.from(unzipSync(bytes)[flights[0].igcPath]).toString(),
         ).toBe(SECOND)
@@ -313,16 +309,19 @@ describe('the archive', () => {
         const { app } = await filledBook()
         let bytes = 0
         const written: number[] = []
-        await bookArchive(app.book, () => written.push(bytes)).writeTo(
-            async piece => void (bytes += piece.length),
-        )
-        expect(written[0]).toBe(0)
+        await backupFile(app, {
+            withImports: false,
+            onProgress: () => written.push(bytes),
+        }).writeTo(async piece => void (bytes += piece.length))
+        expect(written[0]).toBeLessThan(500)
         expect(written[2]).toBeGreaterThan(bytes / 2)
     })
 
     it('mends a flight that a killed restore left cut short', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await collected(bookArchive(app.book))
+        const { name, bytes } = await picked(
+            backupFile(app, { withImports: false }),
+        )
         const phone = new Phone()
         await phone.files.write(
             flights[0].igcPath,
@@ -336,7 +335,9 @@ describe('the archive', () => {
 
     it('brings the notes to a flight that was imported on its own', async () => {
         const { app, flights } = await filledBook()
-        const { name, bytes } = await collected(bookArchive(app.book))
+        const { name, bytes } = await picked(
+            backupFile(app, { withImports: false }),
+        )
         const other = await new Phone().launch()
         await importFlights(other.book, [
             namedFile('a.igc', FIRST),

@@ -5,6 +5,7 @@ import Popup from '@vario/components/atoms/Popup'
 import React from 'react'
 import { View } from 'react-native'
 import { countText } from '@vario/utils/flight-text'
+import { otherFilesText } from '@vario/utils/import-text'
 
 interface ImportOutcomeProps {
     report: ImportReport
@@ -15,8 +16,16 @@ interface ImportOutcomeProps {
 const MAX_LISTED = 50
 
 const ImportOutcome: React.FC<ImportOutcomeProps> = ({ report, onClose }) => {
-    const { added, rides, joined, others, namesSeveral, duplicates, failed } =
-        report
+    const {
+        added,
+        rides,
+        joined,
+        others,
+        namesSeveral,
+        merged,
+        repaired,
+        failed,
+    } = report
     const flights = added.length - rides - joined
     const kinds = [
         flights > 0 && countText(flights, 'flight'),
@@ -26,7 +35,11 @@ const ImportOutcome: React.FC<ImportOutcomeProps> = ({ report, onClose }) => {
     return (
         <Popup
             visible
-            title={`${kinds.join(' and ') || 'Nothing'} imported`}
+            title={
+                kinds.length === 0 && merged.length + repaired.length > 0
+                    ? 'Flights updated'
+                    : `${kinds.join(' and ') || 'Nothing'} imported`
+            }
             onClose={onClose}
             actions={<ActionButton label="Done" onPress={onClose} />}>
             {rides > 0 && (
@@ -48,9 +61,9 @@ const ImportOutcome: React.FC<ImportOutcomeProps> = ({ report, onClose }) => {
                     totals.
                 </Copy>
             )}
-            {duplicates.length > 0 && (
-                <Copy>{`Already in the book: ${countText(duplicates.length, 'file')}.`}</Copy>
-            )}
+            {otherFilesText(report).map(line => (
+                <Copy key={line}>{line}</Copy>
+            ))}
             {failed.length > 0 && (
                 <Copy tone="danger" role="alert">
                     {`${countText(failed.length, 'file')} could not be imported:`}

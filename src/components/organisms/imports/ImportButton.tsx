@@ -6,10 +6,11 @@ import { useImportStep } from '@vario/hooks/reads/imports'
 
 interface ImportButtonProps {
     label: string
+    kind?: 'solid' | 'outline'
 }
 
 /** For a screen's footer. It takes any kind of file, and shows the progress of whichever import is running. */
-const ImportButton: React.FC<ImportButtonProps> = ({ label }) => {
+const ImportButton: React.FC<ImportButtonProps> = ({ label, kind }) => {
     const { mutate: importFiles } = useImportFiles()
     const [step, cancel] = useImportStep()
     return step ? (
@@ -19,6 +20,7 @@ const ImportButton: React.FC<ImportButtonProps> = ({ label }) => {
         </>
     ) : (
         <ActionButton
+            kind={kind}
             icon="file-import-outline"
             label={label}
             onPress={() => importFiles()}

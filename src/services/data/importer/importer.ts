@@ -1,15 +1,13 @@
-import type { Base } from '@vario/services/data/base'
-import type { Book } from '@vario/services/data/logbook/book'
-import type { DataFiles } from '@vario/services/data/imports/data-files'
-import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { ImportedFile } from '@vario/types/aero'
 import type { InputFile } from '@vario/types/files'
+import type { Keepers } from '@vario/services/data/phone-backup/write'
 import { UnknownKind } from '@vario/formats/data-file/lines'
 import { importFlights } from '@vario/services/data/logbook/import'
 import { importTiles } from '@vario/services/data/terrain/tiles'
 import { importToneFile } from '@vario/services/data/sound/tone-files'
 import { messageOf } from '@vario/utils/errors'
 import { observable } from '@vario/services/core/observable'
+import { restoreBackup } from '@vario/services/data/phone-backup/restore'
 import { runJob } from '@vario/services/core/jobs'
 import { takeTurns } from '@vario/services/core/promises'
 import { type FileKind, identify, mainKindOf } from '@vario/formats/identify'
@@ -38,12 +36,7 @@ export class Importer {
     private running = new AbortController()
     private takeAnswer: (answer: ReplaceAnswer) => void = () => {}
 
-    constructor(
-        private readonly base: Base,
-        private readonly dataFiles: DataFiles,
-        private readonly elevation: Elevation,
-        private readonly book: Book,
-    ) {}
+    constructor(private readonly base: Keepers) {}
 
     /** Never rejects: a file that is refused becomes an outcome, and the others go on. */
     take(files: readonly InputFile[], replacing?: ImportedFile): Promise<void> {
@@ -135,7 +128,7 @@ export class Importer {
     ): Promise<void> {
         const { name } = file
         const { signal } = this.running
-        const data = await this.dataFiles.read(file, {
+        const data = await this.base.dataFiles.read(file, {
             signal,
             onProgress: share => this.show(`Reading ${name}`, share),
         })
@@ -159,7 +152,10 @@ export class Importer {
         this.show(`Storing ${name}`, 1)
         this.tell({
             kind: 'data',
-            file: await this.dataFiles.keep(name, data, { replacing, signal }),
+            file: await this.base.dataFiles.keep(name, data, {
+                replacing,
+                signal,
+            }),
             replaced: replacing ?? null,
         })
     }
@@ -182,7 +178,7 @@ export class Importer {
 
     private async takeFlights(files: InputFile[]): Promise<void> {
         const report = await importFlights(
-            this.book,
+            this.base.book,
             files,
             ({ done, total }) => this.show('Importing flights', done / total),
             this.running.signal,
@@ -193,7 +189,7 @@ export class Importer {
     private async takeOther(kind: FileKind, file: InputFile): Promise<void> {
         if (kind === 'terrain') {
             const { imported, refusals } = await importTiles(
-                this.elevation,
+                this.base.elevation,
                 [file],
                 ({ name, number, count, share }) =>
                     this.show(
@@ -205,6 +201,14 @@ export class Importer {
             if (imported.length > 0) this.tell({ kind, tiles: imported })
             for (const message of refusals)
                 this.tell({ kind: 'refusal', message })
+        } else if (kind === 'backup') {
+            const report = await restoreBackup(this.base, file, {
+                onProgress: share => this.show('Restoring the backup', share),
+                signal: this.running.signal,
+            }).catch((error: unknown) => {
+                throw new Error(`${file.name}: ${messageOf(error)}`)
+            })
+            this.tell({ kind, report })
         } else if (kind === 'tones') {
             const { profile, notes } = await importToneFile(
                 this.base.settings,

@@ -20,6 +20,9 @@ import { JobAborted, runJob } from '@vario/services/core/jobs'
 /** In the order that they load at start-up. */
 const KINDS = ['airspace', 'waypoints', 'obstacles'] as const
 
+/** File systems may ignore letter case. */
+const newCopyName = (): string => nanoid().toLowerCase()
+
 export interface ImportOptions {
     replacing?: ImportedFile
     onProgress?: (done: number) => void
@@ -97,8 +100,7 @@ export class DataFiles implements Unit {
 
             const imported: ImportedFile = {
                 id: replacing?.id ?? nanoid(),
-                // File systems may ignore letter case.
-                copy: nanoid().toLowerCase(),
+                copy: newCopyName(),
                 name,
                 kind,
                 importedAt: dayjs().toISOString(),
@@ -114,6 +116,16 @@ export class DataFiles implements Unit {
             await this.store(imported, data, problems, signal)
             return imported
         })
+    }
+
+    /** Takes a file from a backup. It keeps its id, so that a route of it can stay the active one. */
+    restore(
+        file: ImportedFile,
+        { data, problems }: { data: AeroData; problems: ParseProblem[] },
+    ): Promise<void> {
+        return this.inTurn(() =>
+            this.store({ ...file, copy: newCopyName() }, data, problems),
+        )
     }
 
     readonly remove = (file: ImportedFile): Promise<void> =>

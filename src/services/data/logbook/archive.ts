@@ -1,13 +1,11 @@
+import type { AddToZip } from '@vario/formats/zip/write'
 import type { Book } from './book'
-import type { ImportProgress } from '@vario/types/book'
-import dayjs from 'dayjs'
+import type { InputFile } from '@vario/types/files'
 import { igcForExport } from './exports'
 import { isFlightId } from '@vario/models/flight-id'
 import { openZip } from '@vario/formats/zip/read'
 import { readWithinLimit } from '@vario/formats/limits'
 import { runJob } from '@vario/services/core/jobs'
-import { writeZip } from '@vario/formats/zip/write'
-import type { InputFile, StreamedFile } from '@vario/types/files'
 import {
     type RecordChange,
     decodeRecord,
@@ -22,28 +20,19 @@ export interface ArchivedLog {
     saved?: { id: string; readMarks(): Promise<RecordChange> }
 }
 
-/** The whole book as one zip: each flight's IGC file, and its notes and marks. */
-export const bookArchive = (
+/** A flight's IGC file, and its notes and marks. */
+export const archiveFlight = async (
     book: Book,
-    onProgress: (progress: ImportProgress) => void = () => {},
-): StreamedFile => ({
-    name: `flight-book-${dayjs().format('YYYY-MM-DD')}.zip`,
-    mimeType: 'application/zip',
-    writeTo: write =>
-        writeZip(write, runJob, async add => {
-            const entries = await book.all()
-            for (const [done, entry] of entries.entries()) {
-                const { id, record } = entry
-                onProgress({
-                    done,
-                    total: entries.length,
-                    name: record.fileName ?? id,
-                })
-                await add(igcPathOf(id), await igcForExport(book, entry))
-                await add(recordPathOf(id), encodeChange(pilotsPart(record)))
-            }
-        }),
-})
+    id: string,
+    add: AddToZip,
+): Promise<void> => {
+    const entry = await book.find(id)
+    if (!entry) return
+    await add(igcPathOf(id), await igcForExport(book, entry))
+    // Reading the file may have shown that it is damaged.
+    const { record } = (await book.find(id)) ?? entry
+    await add(recordPathOf(id), encodeChange(pilotsPart(record)))
+}
 
 const baseName = (path: string): string => path.replace(/^.*[/\\]/, '')
 

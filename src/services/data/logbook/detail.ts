@@ -54,11 +54,11 @@ export const loadFlight = async (
     id: string,
 ): Promise<LoadedFlight> => {
     const entry = await book.require(id)
-    const [stored, bytes, geoid] = await Promise.all([
-        book.readRecord(id),
+    const [bytes, geoid] = await Promise.all([
         book.readIgc(id),
         book.base.loadGeoid(),
     ])
+    const stored = await book.readScored(id)
     // The figures of a log that may still be growing, or was judged by older rules, are out of date.
     const isClosed =
         stored.state !== 'recording' &&
@@ -81,7 +81,7 @@ export const loadFlight = async (
         flight: flightOf(book, { ...entry, record }),
         track,
         profile: await runJob(buildProfile(track, geoid)),
-        score: record.score,
+        score: record.isIgcDamaged ? null : record.score,
         faults: whole.faults
             .filter(fault => fault.toT >= fromT && fault.fromT <= toT)
             .map(fault => ({

@@ -76,12 +76,15 @@ export const flightFile = async (
     const baseName =
         entry.record.fileName?.replace(/\.\w+$/, '') ??
         igcBaseName(startTOf(id), flightOfDay(id, ids))
+    const bytes =
+        format === 'igc'
+            ? await igcForExport(book, entry)
+            : await runJob(encodeTextInSteps(await flightKml(book, id)))
+    // What is left of a damaged file must not pass for the flight.
+    const mark = (await book.require(id)).record.isIgcDamaged ? '-damaged' : ''
     return {
-        name: `${baseName}.${format}`,
+        name: `${baseName}${mark}.${format}`,
         mimeType: MIME_TYPES[format],
-        bytes:
-            format === 'igc'
-                ? await igcForExport(book, entry)
-                : await runJob(encodeTextInSteps(await flightKml(book, id))),
+        bytes,
     }
 }

@@ -37,6 +37,11 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
             state !== 'recording',
         isOthers: isOthers ?? namesConflict(summary.pilot, ownName),
         notes: record.notes,
+        damage: record.isIgcDamaged
+            ? 'log'
+            : record.mayLackMarks
+              ? 'marks'
+              : null,
         siteId: site?.id ?? null,
         siteName: record.site ?? site?.name ?? (summary.headerSite || null),
         glider: record.glider ?? summary.glider,

@@ -3,9 +3,11 @@ import { DAY_MS } from '@vario/engine/logging/track'
 import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { InputFile } from '@vario/types/files'
+import { bearsFingerprint } from '@vario/engine/book/fingerprint'
 import { findTwins } from './twins'
-import { igcPathOf } from '@vario/services/local/flight-files'
 import { listFlights } from './flights'
+import { loadOnce } from '@vario/services/core/promises'
+import { marksToAdd } from '@vario/models/restored-marks'
 import { messageOf } from '@vario/utils/errors'
 import { nullIfNoFlight } from '@vario/formats/igc/read'
 import { readWithinLimit } from '@vario/formats/limits'
@@ -29,6 +31,12 @@ interface NewEntry {
     figures: RecordChange
 }
 
+interface Outcome {
+    added: string[]
+    isRepaired?: boolean
+    isMerged?: boolean
+}
+
 /** All of a file's entries, or none. */
 const store = async (
     book: Book,
@@ -37,10 +45,8 @@ const store = async (
     marks: RecordChange,
 ): Promise<string[]> => {
     try {
-        for (const { id, figures } of entries) {
-            await book.base.stores.files.write(igcPathOf(id), bytes)
-            await book.put(id, { ...figures, ...marks })
-        }
+        for (const { id, figures } of entries)
+            await book.putWithIgc(id, bytes, { ...figures, ...marks })
     } catch (error) {
         for (const { id } of entries) await book.remove(id).catch(reportError)
         throw error
@@ -56,8 +62,10 @@ const copyOf = async (
     isReplay: boolean,
 ): Promise<IndexEntry | undefined> =>
     (await book.all()).find(
-        ({ id, record: { summary, shiftDays } }) =>
-            summary.fingerprint === log.fingerprint &&
+        ({ id, record: { summary, shiftDays, isIgcDamaged } }) =>
+            (summary.fingerprint === log.fingerprint ||
+                (isIgcDamaged &&
+                    bearsFingerprint(log.track, summary.fingerprint))) &&
             (originOf(id) === 'replay') === isReplay &&
             Date.parse(summary.startedAt) <=
                 t[t.length - 1] + shiftDays * DAY_MS &&
@@ -65,23 +73,41 @@ const copyOf = async (
                 t[0] + shiftDays * DAY_MS,
     )
 
-const importLog = async (book: Book, file: InputFile): Promise<string[]> => {
+/** Puts a good copy in the place of an entry's file, if that is damaged. */
+const repair = async (
+    book: Book,
+    id: string,
+    read: () => Promise<Uint8Array>,
+): Promise<boolean> => {
+    await book.readIgc(id)
+    if (!(await book.require(id)).record.isIgcDamaged) return false
+    await book.putWithIgc(id, await read(), { stage: 'unread' })
+    return true
+}
+
+const importLog = async (book: Book, file: InputFile): Promise<Outcome> => {
     const bytes = await readWithinLimit(file, 'an IGC file')
     const log = await runJob(readLog(bytes))
     const { isReplay } = log.header
     const entries: NewEntry[] = []
     const origin = isReplay ? 'replay' : 'imported'
-    for (const flight of partsOf(origin, log))
-        if (!(await copyOf(book, log, flight, isReplay)))
+    let isRepaired = false
+    for (const flight of partsOf(origin, log)) {
+        const copy = await copyOf(book, log, flight, isReplay)
+        if (!copy)
             entries.push({
                 id: newFlightId(origin, flight.track.t[0]),
                 figures: await studyPart(book, log, flight),
             })
-    return store(book, bytes, entries, {
+        else if (await repair(book, copy.id, async () => bytes))
+            isRepaired = true
+    }
+    const marks = {
         state: 'finished',
         fileName: file.name,
         judgedBy: JUDGING,
-    })
+    } as const
+    return { added: await store(book, bytes, entries, marks), isRepaired }
 }
 
 /** Only the pilot's own marks are taken from the archive; the figures are worked out anew. */
@@ -90,13 +116,11 @@ const restoreLog = async (
     file: InputFile,
     id: string,
     marks: RecordChange,
-): Promise<string[]> => {
-    // A restore that was killed may have left the file cut short.
+): Promise<Outcome> => {
+    const read = loadOnce(() => readWithinLimit(file, 'an IGC file'))
     let copy = await book.find(id)
-    if (copy && (await book.readIgc(id)).length < file.size) copy = undefined
     if (!copy) {
-        const bytes = await readWithinLimit(file, 'an IGC file')
-        const log = await runJob(readLog(bytes)).catch(nullIfNoFlight)
+        const log = await runJob(readLog(await read())).catch(nullIfNoFlight)
         const flight = log && partFor(id, log)
         // The same flight may have come in under another id, as a plain IGC file.
         if (flight && originOf(id) !== 'replay')
@@ -105,12 +129,44 @@ const restoreLog = async (
             const figures = log
                 ? await studyPart(book, log, flightFor(id, log, marks))
                 : {}
-            return store(book, bytes, [{ id, figures }], marks)
+            return {
+                added: await store(
+                    book,
+                    await read(),
+                    [{ id, figures }],
+                    marks,
+                ),
+            }
         }
     }
-    if (marks.notes && !copy.record.notes)
-        await book.change(copy.id, { notes: marks.notes })
-    return []
+    // A backup that was made in flight leaves a log that is only the start of this one.
+    const isStart =
+        copy.id === id &&
+        !marks.isIgcDamaged &&
+        (await book.readIgc(id)).length < file.size
+    if (isStart)
+        await book.putWithIgc(id, await read(), {
+            state:
+                copy.record.state === 'recording'
+                    ? marks.state
+                    : copy.record.state,
+            stage: 'unread',
+        })
+    const isRepaired =
+        isStart || (!marks.isIgcDamaged && (await repair(book, copy.id, read)))
+    const added = marksToAdd(
+        copy.id,
+        copy.record,
+        copy.id === id ? marks : { ...marks, fileName: null },
+    )
+    const isMerged = Object.keys(added).length > 0
+    if (isMerged || copy.record.mayLackMarks)
+        await book.change(copy.id, {
+            ...added,
+            mayLackMarks: false,
+            stage: 'unread',
+        })
+    return { added: [], isRepaired, isMerged }
 }
 
 /**
@@ -126,6 +182,9 @@ export const importFlights = async (
     const report: Omit<ImportReport, keyof ImportTally> = {
         added: [],
         duplicates: [],
+        merged: [],
+        repaired: [],
+        left: [],
         failed: [],
     }
     const fail = ({ name }: InputFile, error: unknown): void => {
@@ -141,10 +200,13 @@ export const importFlights = async (
         }
     }
     for (const [done, { file, saved }] of logs.entries()) {
-        if (signal?.aborted) break
+        if (signal?.aborted) {
+            report.left.push(file.name)
+            continue
+        }
         onProgress({ done, total: logs.length, name: file.name })
         try {
-            const added = saved
+            const { added, isRepaired, isMerged } = saved
                 ? await restoreLog(
                       book,
                       file,
@@ -153,7 +215,10 @@ export const importFlights = async (
                   )
                 : await importLog(book, file)
             report.added.push(...added)
-            if (added.length === 0) report.duplicates.push(file.name)
+            if (isRepaired) report.repaired.push(file.name)
+            if (isMerged) report.merged.push(file.name)
+            if (added.length === 0 && !isRepaired && !isMerged)
+                report.duplicates.push(file.name)
         } catch (error) {
             fail(file, error)
         }

@@ -2,7 +2,6 @@ import type { Book } from './book'
 import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { LogContents } from '@vario/engine/book/log-contents'
-import { igcPathOf } from '@vario/services/local/flight-files'
 import { JUDGING, type RecordChange } from '@vario/models/flight-record'
 import { flightFor, partFor, partsOf, readLogOf, studyPart } from './study'
 import { newFlightId, originOf } from '@vario/models/flight-id'
@@ -89,10 +88,12 @@ const addEntry = async (
     const figures = await studyPart(book, log, flightFor(newId, log, marks))
     const bytes = await book.readIgc(id)
     if (!(await book.find(id))) return
-    // The record goes first: a log without one would pass for a flight that a crash cut short.
-    await book.put(newId, { ...figures, ...marks, judgedBy: JUDGING })
     try {
-        await book.base.stores.files.write(igcPathOf(newId), bytes)
+        await book.putWithIgc(newId, bytes, {
+            ...figures,
+            ...marks,
+            judgedBy: JUDGING,
+        })
     } catch (error) {
         await book.remove(newId)
         throw error

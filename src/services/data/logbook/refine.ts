@@ -22,7 +22,8 @@ const refine = async (
         await book.change(id, await studyFlight(book, id))
     const { summary: before } = (await book.require(id)).record
     const loaded = await loadFlight(book, id)
-    if (loaded.track.t.length === 0) return book.change(id, { stage: 'exact' })
+    if (loaded.track.t.length === 0 || loaded.flight.damage === 'log')
+        return book.change(id, { stage: 'exact' })
 
     const score = await runJob(scoreFlight(validFixes(loaded.track)))
     const { summary } = (await book.require(id)).record

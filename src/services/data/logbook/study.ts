@@ -65,12 +65,15 @@ export const studyPart = async (
     return { stage: 'provisional', summary, score }
 }
 
-/** Null for a file with no fix. */
+/** Null for a file with no fix, and for a damaged one, whose figures would be wrong. */
 export const readLogOf = async (
     book: Book,
     id: string,
-): Promise<LogContents | null> =>
-    runJob(readLog(await book.readIgc(id))).catch(nullIfNoFlight)
+): Promise<LogContents | null> => {
+    const bytes = await book.readIgc(id)
+    if ((await book.find(id))?.record.isIgcDamaged) return null
+    return runJob(readLog(bytes)).catch(nullIfNoFlight)
+}
 
 /** The same, from an entry's IGC file as it is now, and with `change` made to its record. */
 export const studyFlight = async (

@@ -15,7 +15,10 @@ import {
 } from '@vario/engine/terrain/lattice'
 import type { Bounds, Ground, LatLon } from '@vario/types/geo'
 import type { HeightGrid, TileInfo } from '@vario/types/terrain'
-import { ImportedTiles, PIECE_BYTES } from '@vario/services/local/terrain-tiles'
+import {
+    ImportedTiles,
+    readWholeBlock,
+} from '@vario/services/local/terrain-tiles'
 import { type StoredTile, openBundle } from '@vario/formats/hgt/bundle'
 import { blockBytes, prepareBlock } from '@vario/engine/terrain/block'
 import { boundsAround, distanceM } from '@vario/engine/geo/sphere'
@@ -193,16 +196,7 @@ export class Elevation {
 
     private async readBlock(shelved: Shelved): Promise<void> {
         const { key, tile, index } = shelved
-        const bytes = new Uint8Array(blockBytes(tile.cells))
-        for (let start = 0; start < bytes.length; start += PIECE_BYTES)
-            bytes.set(
-                await tile.readBlock(
-                    index,
-                    start,
-                    Math.min(bytes.length, start + PIECE_BYTES),
-                ),
-                start,
-            )
+        const bytes = await readWholeBlock(tile, index)
         const block = await runJob(
             prepareBlock(
                 new Int16Array(bytes.buffer),

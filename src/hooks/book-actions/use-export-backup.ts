@@ -1,19 +1,22 @@
 import type { ImportProgress } from '@vario/types/book'
-import { bookArchive } from '@vario/services/data/logbook/archive'
+import { backupFile } from '@vario/services/data/phone-backup/write'
 import { runtime } from '@vario/services/data/instance'
 import { shareFile } from '@vario/services/device/file-share'
 import { useFileProgress } from './use-file-progress'
 import { useMutation } from '@tanstack/react-query'
 
-export const useExportBook = (): {
-    start: () => void
+export const useExportBackup = (): {
+    start: (withImports: boolean) => void
     progress: ImportProgress | null
 } => {
     const [progress, setProgress] = useFileProgress()
     const { mutate } = useMutation({
         onMutate: () => setProgress({ done: 0, total: 1, name: '' }),
-        mutationFn: () => shareFile(bookArchive(runtime.book, setProgress)),
+        mutationFn: (withImports: boolean) =>
+            shareFile(
+                backupFile(runtime, { withImports, onProgress: setProgress }),
+            ),
         onSettled: () => setProgress(null),
     })
-    return { start: () => mutate(), progress }
+    return { start: mutate, progress }
 }
