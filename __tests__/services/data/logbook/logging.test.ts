@@ -135,7 +135,7 @@ describe('logging in the app', () => {
         await expect(app.logging.stopLog()).rejects.toThrow('No space')
         expect([app.notices.banners.get(), app.heard()]).toMatchObject([
             [{ level: 'danger' }],
-            ['logFailed'],
+            ['ready', 'loggingStarted', 'logFailed'],
         ])
 
         phone.files.fault = () => null
