@@ -15,7 +15,7 @@ export const DAY_LAND: LandColors = {
     water: [104, 168, 218],
     haze: [196, 216, 234],
     shadow: [30, 48, 72],
-    above: [150, 116, 84],
+    above: [158, 108, 62],
     near: [244, 212, 96],
 }
 
@@ -34,8 +34,8 @@ export const DUSK_LAND: LandColors = {
     water: [38, 84, 130],
     haze: [66, 88, 120],
     shadow: [4, 8, 18],
-    above: [74, 48, 26],
-    near: [168, 140, 36],
+    above: [122, 70, 26],
+    near: [184, 156, 40],
 }
 
 export const cssColor = (color: Rgb): string =>

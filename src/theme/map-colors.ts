@@ -11,6 +11,8 @@ export interface MapColors {
     site: string
     target: string
     route: string
+    /** Brighter than the palette's text colours, which small marks do not tell apart. */
+    verdicts: Record<'lift' | 'caution' | 'danger', string>
 }
 
 const LIGHT: MapColors = {
@@ -23,6 +25,7 @@ const LIGHT: MapColors = {
     site: '#1d6b34',
     target: '#a3008f',
     route: '#14181c',
+    verdicts: { lift: '#008a22', caution: '#f08c00', danger: '#d0101c' },
 }
 
 const DARK: MapColors = {
@@ -35,6 +38,7 @@ const DARK: MapColors = {
     site: '#6fdc8c',
     target: '#ff8ae6',
     route: '#ffffff',
+    verdicts: { lift: '#5fe56c', caution: '#ffb333', danger: '#ff5f57' },
 }
 
 export const useMapColors = (): MapColors => (useTheme().dark ? DARK : LIGHT)

@@ -23,6 +23,8 @@ export interface Block {
     patches: number
     /** The highest sample of each patch, marked as an estimate if any is: a glide above it skips the patch. */
     peaks: Int16Array
+    /** The lowest sample of each patch: a glide below it never enters the patch. */
+    floors: Int16Array
     /** How far each estimate may be off, in steps of `SPREAD_STEP_M`. Null for a block with no voids. */
     spreads: Uint8Array | null
     /** The sample at the level of a lake or the sea, if the block holds one. */
@@ -161,13 +163,14 @@ function* fillVoids(
     return spreads
 }
 
-/** The highest sample of a square, marked as an estimate if any of them is. */
-const peakOf = (
+/** The lowest sample of a square, and the highest, marked as an estimate if any of them is. */
+const extremesOf = (
     samples: Int16Array,
     side: number,
     start: number,
     cells: number,
-): number => {
+): { floor: number; peak: number } => {
+    let floor = -UNKNOWN
     let peak = UNKNOWN
     let marks = 0
     for (let row = 0; row <= cells; row++) {
@@ -175,10 +178,11 @@ const peakOf = (
         for (let at = end - cells; at <= end; at++) {
             const sample = samples[at]
             if (sample > peak) peak = sample
+            if (sample < floor) floor = sample
             marks |= sample
         }
     }
-    return peak | (marks & 1)
+    return { floor, peak: peak | (marks & 1) }
 }
 
 /** Tiles mark no water, but they level it exactly. This many level patches, about a square kilometre, are water. */
@@ -239,10 +243,13 @@ export function* prepareBlock(
 
     const span = cells / PATCHES
     const peaks = new Int16Array(PATCHES * PATCHES)
+    const floors = new Int16Array(PATCHES * PATCHES)
     for (let row = 0; row < PATCHES; row++) {
         for (let column = 0; column < PATCHES; column++) {
             const start = (row * side + column) * span
-            peaks[row * PATCHES + column] = peakOf(samples, side, start, span)
+            const { floor, peak } = extremesOf(samples, side, start, span)
+            floors[row * PATCHES + column] = floor
+            peaks[row * PATCHES + column] = peak
         }
         yield
     }
@@ -251,6 +258,7 @@ export function* prepareBlock(
         samples,
         patches: PATCHES,
         peaks,
+        floors,
         spreads,
         waterLevel: findWater(samples, cells, peaks),
     }
@@ -270,12 +278,13 @@ export const coarseBlock = (fallback: Fallback): Block => {
             ),
         ),
     )
-    const peaks = Int16Array.of(peakOf(samples, side, 0, COARSE_CELLS))
+    const { floor, peak } = extremesOf(samples, side, 0, COARSE_CELLS)
     return {
         cells: COARSE_CELLS,
         samples,
         patches: 1,
-        peaks,
+        peaks: Int16Array.of(peak),
+        floors: Int16Array.of(floor),
         spreads: null,
         waterLevel: null,
     }

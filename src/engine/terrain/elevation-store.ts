@@ -37,7 +37,7 @@ export interface Surface extends Omit<Ground, keyof HeightRange> {
 
 const bytesOf = (block: Block): number =>
     block.samples.byteLength +
-    block.peaks.byteLength +
+    2 * block.peaks.byteLength +
     (block.spreads?.byteLength ?? 0)
 
 /** The terrain in memory: surveyed blocks, within a budget, over the coarse layer. */

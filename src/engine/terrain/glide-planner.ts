@@ -24,8 +24,6 @@ export interface GlidePlan extends Glide {
 /** A reach only suggests the ways around, and each is checked from where the pilot is. So it serves for this long. */
 const REACH_MOVE_M = 300
 const REACH_CLIMB_M = 40
-/** About the spacing of surveyed terrain. */
-const REACH_CELL_M = 60
 /** A field at the foot of a slope shares its cell with higher ground, and is tried from the cells beside it. */
 const RIM_CELLS = 2
 
@@ -82,9 +80,7 @@ export class GlidePlanner {
             distanceM(known.from, pilot) > REACH_MOVE_M ||
             Math.abs(known.from.altitudeM - pilot.altitudeM) > REACH_CLIMB_M
         ) {
-            reach = yield* findReach(store, pilot, wing, wind, {
-                finestM: REACH_CELL_M,
-            })
+            reach = yield* findReach(store, pilot, wing, wind)
             this.known = { from: pilot, reach }
         }
         const way = reach.wayTo(place, RIM_CELLS)

@@ -7,7 +7,6 @@ import { useAeroLibrary } from '@vario/hooks/reads/aero'
 import { useCallback } from 'react'
 import { useLiveJob } from '@vario/hooks/terrain-view/use-live-job'
 import { useMapColors } from '@vario/theme/map-colors'
-import { usePalette } from '@vario/theme'
 import { useSites } from '@vario/hooks/reads/altimeter'
 import { useTarget } from '@vario/hooks/reads/waypoints'
 import { useUnits } from '@vario/hooks/reads/preferences'
@@ -25,8 +24,8 @@ export const useFieldLayer = (
     const sites = useSites()
     const { waypoints } = useAeroLibrary()
     const target = useTarget()
-    const plain = useMapColors().ink
-    const palette = usePalette()
+    const { ink: plain, verdicts } = useMapColors()
+
     const units = useUnits()
     const chart = useCallback(
         function* (): Job<MapShape[]> {
@@ -49,14 +48,14 @@ export const useFieldLayer = (
                 kind: 'marker',
                 at,
                 symbol: kind,
-                color: plan ? palette[verdictWords(plan, units).tone] : plain,
+                color: plan ? verdicts[verdictWords(plan, units).tone] : plain,
                 label:
                     [!isTarget(at) && at.name, plan && arrivalText(plan, units)]
                         .filter(Boolean)
                         .join(' ') || undefined,
             }))
         },
-        [window, target, plain, palette, units],
+        [window, target, plain, verdicts, units],
     )
     const hasPlaces = sites.length + waypoints.length > 0
     return useLiveJob(hasPlaces ? chart : null, LANDINGS_MS, true) ?? NONE

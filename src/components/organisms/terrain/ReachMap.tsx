@@ -40,7 +40,7 @@ const ReachMap: React.FC = () => {
         ['Above you', { backgroundColor: cssColor(land.above) }],
         ['In your margin', { backgroundColor: cssColor(land.near) }],
         ['Reach', styles.reach],
-        ['Unchecked', styles.unchecked],
+        ['Unsure reach', styles.unchecked],
     ] as const
 
     return (

@@ -16,8 +16,8 @@ export interface ReachChart {
     estimated: LatLon[][]
 }
 
-/** Cells of this many points are about as fine as the outline is wide. */
-const CELL_POINTS = 2.5
+/** Cells are this many points at least. Finer ones would not show beside the outline's width. */
+const CELL_POINTS = 4
 /** A way into the window may bend outside it. */
 const RANGE_SLACK = 1.2
 /** In its cells: an estimate that runs this near the checked reach adds nothing. */

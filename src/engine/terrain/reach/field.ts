@@ -3,12 +3,12 @@ import type { ReachGrid } from './grid'
 import type { Sink } from '@vario/engine/terrain/wing'
 import { type Margin, type Pilot, marginAt } from '@vario/engine/terrain/glide'
 
-/** From cell to cell. With a knight's moves, a way is at most 3 % longer than the straight line. */
-export const MOVES = [-2, -1, 0, 1, 2]
-    .flatMap(dx => [-2, -1, 0, 1, 2].map(dy => [dx, dy]))
-    .filter(([dx, dy]) => [1, 2, 5].includes(dx * dx + dy * dy))
+/** From cell to cell, in 24 directions: a way is at most 2.5 % longer than the straight line. */
+export const MOVES = [-3, -2, -1, 0, 1, 2, 3]
+    .flatMap(dx => [-3, -2, -1, 0, 1, 2, 3].map(dy => [dx, dy]))
+    .filter(([dx, dy]) => [1, 2, 5, 10].includes(dx * dx + dy * dy))
 /** No cell this near the grid's border is reached, so no move leaves the grid. */
-export const BORDER = 2
+export const BORDER = 3
 
 /** How a cell was reached: by a straight glide, or by move number `way - BY_MOVE`. */
 export const STRAIGHT = 1
@@ -22,13 +22,13 @@ export class ReachField {
     readonly lossesM: Float32Array
     /** The cells in sight of the pilot that border on a shadow. */
     readonly edges: number[] = []
+    /** For a cell that is reached over a col, the cell before it. */
+    readonly beforeCols = new Map<number, number>()
     /** The pilot's place, in cells. */
     readonly x: number
     readonly y: number
     /** The most that is lost from the middle of a cell to a corner. */
     readonly cornerM: number
-    /** What filling it took, in cells swept. */
-    work = 1
 
     constructor(
         readonly grid: ReachGrid,
@@ -81,7 +81,9 @@ export class ReachField {
             way.unshift(grid.pointAt(x + 0.5, (cell - x) / grid.columns + 0.5))
             if (ways[cell] === STRAIGHT) return way
             const move: number[] = MOVES[ways[cell] - BY_MOVE]
-            cell -= move[1] * grid.columns + move[0]
+            cell =
+                this.beforeCols.get(cell) ??
+                cell - move[1] * grid.columns - move[0]
         }
     }
 

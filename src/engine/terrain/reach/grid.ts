@@ -1,16 +1,20 @@
 import type { ElevationStore } from '@vario/engine/terrain/elevation-store'
+import type { Extent } from './extent'
+import type { LatLon } from '@vario/types/geo'
 import { PATCHES } from '@vario/engine/terrain/block'
+import { blockY } from '@vario/engine/terrain/lattice'
 import {
-    BLOCKS_PER_DEGREE,
-    blockKey,
-    blockX,
-    blockY,
-} from '@vario/engine/terrain/lattice'
-import type { Bounds, LatLon } from '@vario/types/geo'
-import { METRES_PER_DEGREE, RAD, wrap180 } from '@vario/engine/geo/sphere'
-import { type Reading, WALL, patchOf, poolPatch, surePeakOf } from './patch'
+    PATCHES_PER_DEGREE,
+    PATCH_HEIGHT_M,
+    type Reading,
+    WALL,
+    blockOfPatch,
+    patchOf,
+    poolPatch,
+    surePeakOf,
+} from './patch'
+import { RAD, wrap180 } from '@vario/engine/geo/sphere'
 
-const PATCHES_PER_DEGREE = BLOCKS_PER_DEGREE * PATCHES
 /** Cells of about 12 m, a fraction of the finest survey's. */
 const MOST_CELLS_PER_PATCH = 64
 /**
@@ -36,36 +40,38 @@ export class ReachGrid {
     /** Whether each patch's cells have their own tops. */
     private readonly isRead: Uint8Array
 
-    /** As fine as `mostCells` within `bounds` allow, down to `finestM`. */
+    /** With at most `mostPerPatch` cells to a patch, and none much finer than `finestM`. */
     constructor(
         private readonly store: ElevationStore,
         readonly reading: Reading,
-        bounds: Bounds,
-        mostCells: number,
+        { west, north, wide, high }: Extent,
+        mostPerPatch: number,
         finestM: number,
     ) {
-        this.west = Math.floor(blockX(bounds.west) * PATCHES)
-        this.north = Math.floor(blockY(bounds.north) * PATCHES)
-        const wide = Math.floor(blockX(bounds.east) * PATCHES) + 1 - this.west
-        const high = Math.floor(blockY(bounds.south) * PATCHES) + 1 - this.north
-        const patchHeightM = METRES_PER_DEGREE / PATCHES_PER_DEGREE
+        this.west = west
+        this.north = north
+        const northLat = 90 - north / PATCHES_PER_DEGREE
         // Taken where cells are widest, so that no way is measured too short.
-        const widestLat = Math.max(0, bounds.south, -bounds.north)
-        const patchWidthM = patchHeightM * Math.cos(widestLat * RAD)
+        const widestLat = Math.max(
+            0,
+            northLat - high / PATCHES_PER_DEGREE,
+            -northLat,
+        )
+        const patchWidthM = PATCH_HEIGHT_M * Math.cos(widestLat * RAD)
         while (
-            2 * wide * this.across * high * this.down <= mostCells &&
+            2 * this.across * this.down <= mostPerPatch &&
             this.down < MOST_CELLS_PER_PATCH &&
-            Math.max(patchWidthM / this.across, patchHeightM / this.down) >
+            Math.max(patchWidthM / this.across, PATCH_HEIGHT_M / this.down) >
                 2 * finestM
         ) {
-            if (patchWidthM / this.across > patchHeightM / this.down)
+            if (patchWidthM / this.across > PATCH_HEIGHT_M / this.down)
                 this.across *= 2
             else this.down *= 2
         }
         this.columns = wide * this.across
         this.rows = high * this.down
         this.cellWidthM = patchWidthM / this.across
-        this.cellHeightM = patchHeightM / this.down
+        this.cellHeightM = PATCH_HEIGHT_M / this.down
         this.tops = new Int16Array(this.columns * this.rows).fill(WALL)
         this.isRead = new Uint8Array(wide * high)
     }
@@ -98,9 +104,7 @@ export class ReachGrid {
 
         const x = this.west + i
         const y = this.north + j
-        const block = this.store.blockAt(
-            blockKey((x / PATCHES) | 0, (y / PATCHES) | 0),
-        )
+        const block = blockOfPatch(this.store, x, y)
         const first = j * down * columns + i * across
         const peakM = surePeakOf(block, x % PATCHES, y % PATCHES)
         if (peakM <= enoughM) {

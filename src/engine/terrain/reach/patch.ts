@@ -1,3 +1,6 @@
+import type { ElevationStore } from '@vario/engine/terrain/elevation-store'
+import { METRES_PER_DEGREE } from '@vario/engine/geo/sphere'
+import { BLOCKS_PER_DEGREE, blockKey } from '@vario/engine/terrain/lattice'
 import {
     type Block,
     PATCHES,
@@ -5,6 +8,15 @@ import {
     UNKNOWN,
     WIDEST_SPREAD,
 } from '@vario/engine/terrain/block'
+
+export const PATCHES_PER_DEGREE = BLOCKS_PER_DEGREE * PATCHES
+export const PATCH_HEIGHT_M = METRES_PER_DEGREE / PATCHES_PER_DEGREE
+
+export const blockOfPatch = (
+    store: ElevationStore,
+    x: number,
+    y: number,
+): Block => store.blockAt(blockKey((x / PATCHES) | 0, (y / PATCHES) | 0))
 
 /** Ground that no glide clears, in metres or as a sample. */
 export const WALL = 32767

@@ -1,28 +1,42 @@
+import type { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import type { Job } from '@vario/engine/job'
+import { getsThrough } from './exact'
 import { BORDER, BY_MOVE, MOVES, type ReachField } from './field'
 
 /** The moves that may follow each way of arriving. A sharper turn is made over several cells. */
 const NEXT_MOVES = [[0, 0], [0, 0], ...MOVES].map(([x, y]) =>
     [...MOVES.keys()].filter(move => {
         const [dx, dy] = MOVES[move]
-        return x * dx + y * dy >= 0.69 * Math.hypot(x, y) * Math.hypot(dx, dy)
+        return x * dx + y * dy >= 0.8 * Math.hypot(x, y) * Math.hypot(dx, dy)
     }),
 )
 /** The same moves in another order lose the same height, and are not worth a second look. */
 const LEAST_GAIN_M = 0.01
 /** Bounds the queue's length for a very flat glide. */
 const MOST_BUCKETS = 2000
-const CELLS_PER_STEP = 300
-/** A cell in a shadow takes as long as this many in sight. */
-const CELL_WORK = 4
+const CELLS_PER_STEP = 200
+const MISSES_PER_STEP = 20
+
+/** Over a col, a cell's top can be this much higher than the way through it. */
+const COL_M = 15
+/** A col is tried with a move made up to this many times over. */
+const COL_MOVES = 6
+
+/** A move that only just failed. */
+interface NearMiss {
+    from: number
+    fromM: number
+    move: number
+}
 
 /** Dijkstra's search, with its queue in buckets of height lost. */
 class Spread {
     readonly buckets: number[][] = []
+    readonly misses: NearMiss[] = []
     private readonly bucketM: number
     private readonly offsets: Int32Array
     private readonly movesM: Float64Array
-    /** A knight's move crosses two cells on its way: this one, and the one as far from its end. */
+    /** A long move crosses two cells on its way: this one, and the one as far from its end. */
     private readonly crossed: Int32Array
 
     constructor(private readonly field: ReachField) {
@@ -43,7 +57,7 @@ class Spread {
 
     /** Queues cells that a straight glide reaches. */
     enter(cells: readonly number[]): void {
-        const { field, buckets, bucketM } = this
+        const { field } = this
         const { columns } = field.grid
         for (let index = 0; index < cells.length; index++) {
             const cell = cells[index]
@@ -53,14 +67,54 @@ class Spread {
                 x + 0.5 - field.x,
                 (cell - x) / columns + 0.5 - field.y,
             )
-            field.lossesM[cell] = lossM
-            ;(buckets[(lossM / bucketM) | 0] ??= []).push(cell)
+            this.queue(cell, lossM)
         }
+    }
+
+    /** Tries a near miss on the true ground, if a cell that is not yet reached lies clear beyond it. */
+    *tryCol(store: ElevationStore, { from, fromM, move }: NearMiss): Job<void> {
+        const { field } = this
+        const { grid, ways, pilot } = field
+        const [dx, dy] = MOVES[move]
+        const x = from % grid.columns
+        const y = (from - x) / grid.columns
+        for (let times = 2; times <= COL_MOVES; times++) {
+            const to = from + times * this.offsets[move]
+            const toX = x + times * dx
+            if (toX < 0 || toX >= grid.columns || ways[to] !== 0) return
+            const lossM = fromM + times * this.movesM[move]
+            if (!field.clears(to, lossM + field.cornerM)) {
+                if (field.clears(to, lossM - COL_M)) continue
+                return
+            }
+            const start = {
+                ...grid.pointAt(x + 0.5, y + 0.5),
+                altitudeM: pilot.altitudeM - fromM,
+            }
+            if (
+                !(yield* getsThrough(
+                    store,
+                    field,
+                    start,
+                    times * dx * grid.cellWidthM,
+                    -times * dy * grid.cellHeightM,
+                ))
+            )
+                return
+            ways[to] = BY_MOVE + move
+            field.beforeCols.set(to, from)
+            return this.queue(to, lossM)
+        }
+    }
+
+    private queue(cell: number, lossM: number): void {
+        this.field.lossesM[cell] = lossM
+        ;(this.buckets[(lossM / this.bucketM) | 0] ??= []).push(cell)
     }
 
     /** Makes the moves from queued cells. */
     leave(cells: readonly number[]): void {
-        const { field, buckets, bucketM, offsets, movesM, crossed } = this
+        const { field, offsets, movesM, crossed } = this
         const { grid, ways, lossesM, cornerM } = field
         const { columns, tops } = grid
         const floorM = field.pilot.altitudeM - field.margin.fullM
@@ -79,7 +133,7 @@ class Spread {
                 ways[from] = 0
                 continue
             }
-            field.work += CELL_WORK
+
             const moves = NEXT_MOVES[ways[from]]
             for (let next = 0, count = moves.length; next < count; next++) {
                 const move = moves[next]
@@ -92,6 +146,8 @@ class Spread {
                     !field.clears(to, lossM + cornerM)
                 ) {
                     lossesM[to] = lossM
+                    if (lowM + COL_M > tops[to])
+                        this.misses.push({ from, fromM, move })
                     continue
                 }
                 const side = crossed[move]
@@ -104,8 +160,7 @@ class Spread {
                 )
                     continue
                 ways[to] = BY_MOVE + move
-                lossesM[to] = lossM
-                ;(buckets[(lossM / bucketM) | 0] ??= []).push(to)
+                this.queue(to, lossM)
             }
         }
     }
@@ -124,12 +179,22 @@ function* inSteps(
     }
 }
 
-/** Marks what is reached by turning: the shadows are entered from their edges, the highest arrival first. */
-export function* spread(field: ReachField): Job<void> {
+/**
+ * Marks what is reached by turning: the shadows are entered from their edges, the highest arrival first. A whole
+ * valley may lie behind a col that is only just cleared, so the search then goes on beyond those.
+ */
+export function* spread(store: ElevationStore, field: ReachField): Job<void> {
     const search = new Spread(field)
+    const { buckets, misses } = search
     yield* inSteps(field.edges, cells => search.enter(cells))
-    for (let level = 0; level < search.buckets.length; level++)
-        yield* inSteps(search.buckets[level] ?? [], cells =>
-            search.leave(cells),
-        )
+    while (buckets.length > 0) {
+        for (let level = 0; level < buckets.length; level++)
+            if (buckets[level])
+                yield* inSteps(buckets[level], cells => search.leave(cells))
+        buckets.length = 0
+        for (const [index, miss] of misses.splice(0).entries()) {
+            yield* search.tryCol(store, miss)
+            if (index % MISSES_PER_STEP === 0) yield
+        }
+    }
 }

@@ -1,16 +1,11 @@
 import type { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import type { Job } from '@vario/engine/job'
-import { groundRange } from '@vario/engine/terrain/ground'
+import { getsThrough } from './exact'
 import { BORDER, type ReachField, STRAIGHT } from './field'
-import { RAD, travel } from '@vario/engine/geo/sphere'
-import { marginAt, traceGlide } from '@vario/engine/terrain/glide'
 
 /** A pilot on a slope is lower than the top of the cells around. This many are crossed on the true ground instead. */
 const NEAR_CELLS = 2
 const NEAR_RAYS = 16
-const VOID_STEP_M = 50
-/** Taking a beam across a line costs as much as this many cells. */
-const BEAM_WORK = 8
 
 /** Part of a quarter of the compass, as slopes against its axis. */
 interface Beam {
@@ -32,33 +27,6 @@ const clearsAround = (field: ReachField): boolean => {
                 )
             )
                 return false
-    return true
-}
-
-function* getsTo(
-    store: ElevationStore,
-    { pilot, margin, sink, grid }: ReachField,
-    eastM: number,
-    northM: number,
-): Job<boolean> {
-    const lengthM = Math.hypot(eastM, northM)
-    const ratio = lengthM / sink(eastM, northM)
-    const bearing = Math.atan2(eastM, northM) / RAD
-    const { hitM, doubtM } = yield* traceGlide(
-        store,
-        pilot,
-        bearing,
-        ratio,
-        lengthM,
-        margin,
-    )
-    if (hitM !== null) return false
-    if (doubtM === null || grid.reading === 'estimate') return true
-    for (let atM = lengthM; atM > doubtM; atM -= VOID_STEP_M) {
-        const { lat, lon } = travel(pilot, bearing, atM)
-        const floorM = pilot.altitudeM - atM / ratio - marginAt(margin, atM)
-        if (floorM < groundRange(store.groundAt(lat, lon)).highM) return false
-    }
     return true
 }
 
@@ -92,7 +60,8 @@ class Quarter {
             const slope = (2 * ray) / NEAR_RAYS - 1
             const eastM = (dx || slope) * depth * field.grid.cellWidthM
             const northM = -(dy || slope) * depth * field.grid.cellHeightM
-            if (!(yield* getsTo(store, field, eastM, northM))) beam = null
+            if (!(yield* getsThrough(store, field, field.pilot, eastM, northM)))
+                beam = null
             else if (beam) beam.to = slope
             else beams.push((beam = { from: slope, to: slope }))
             yield
@@ -138,7 +107,6 @@ class Quarter {
         const last = Math.floor(across + to * (to > 0 ? far : near))
         const firstSeen = across + from * depth - 0.5
         const lastSeen = across + to * depth - 0.5
-        field.work += last - first + BEAM_WORK
 
         let open = from
         let lowM = -Infinity
