@@ -60,6 +60,13 @@ it('warns two hours ahead, also at a level that looks ample, and follows a fall 
     expect(outlooks[110].minutesLeft).toBeCloseTo(52, -1)
 })
 
+it('only warns of a cold battery that sags and then holds, and sheds nothing', () => {
+    const outlooks = drain(70, minute => 0.85 - Math.min(minute, 7) / 28)
+    expect(outlooks[7].minutesLeft).toBeLessThan(30)
+    expect(outlooks[70].stage).toBe(1)
+    expect(outlooks[70].minutesLeft).toBeNull()
+})
+
 it('passes each stage once on the way down', () => {
     const stages = drain(175, minute => 0.6 - minute / 300).map(
         each => each.stage,

@@ -204,8 +204,9 @@ it.each([
         // A landing with no coverage, and Switch off.
         await flight.flyUntil(LANDING_S - 120)
         pocket.setOnline(false)
-        await flight.flyUntil(OFF_S)
+        await flight.flyUntil(OFF_S - 5)
         await settle()
+        await flight.flyUntil(OFF_S)
         expect(pocket.cues.splice(0)).toEqual([
             'ready',
             'loggingStarted',

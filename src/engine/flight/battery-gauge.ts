@@ -9,13 +9,16 @@ export interface BatteryOutlook {
     stage: number
 }
 
-/** Each is reached by the level or by the time left, whichever comes first. At 20 % an hour, the two agree. */
+/**
+ * Each is reached by the level or by the time left, whichever comes first. At 20 % an hour, the two agree. The time
+ * counts only from `timedBelow` down, since a cold battery sags for some minutes and then holds.
+ */
 const BATTERY_STAGES = [
     // Early enough to plug a power bank in on a glide, or to choose a nearer landing.
-    { level: 0, minutes: 120 },
-    { level: 0.2, minutes: 60 },
-    { level: 0.1, minutes: 30 },
-    { level: 0.05, minutes: 10 },
+    { level: 0, minutes: 120, timedBelow: 1 },
+    { level: 0.2, minutes: 60, timedBelow: 0.5 },
+    { level: 0.1, minutes: 30, timedBelow: 0.25 },
+    { level: 0.05, minutes: 10, timedBelow: 0.15 },
 ] as const
 
 export const isLow = ({ stage, isCharging }: BatteryOutlook): boolean =>
@@ -64,7 +67,8 @@ export class BatteryGauge {
             BATTERY_STAGES.map(
                 stage =>
                     level <= stage.level ||
-                    (minutesLeft ?? Infinity) <= stage.minutes,
+                    (level <= stage.timedBelow &&
+                        (minutesLeft ?? Infinity) <= stage.minutes),
             ).lastIndexOf(true)
         // An estimate wavers, and a weak power bank charges on and off, so only a charged level takes a stage back.
         if (hasRisen && isPlugged) this.stage = Math.min(this.stage, due)
