@@ -28,8 +28,8 @@ it('starts as the phone app, flies, and opens every tab', async () => {
     const App = require('../App').default
     render(<App />)
     await settle()
-    await layOut()
-    await layOut()
+    // The screen's place, the cockpit in it, and the instruments in that.
+    for (let depth = 0; depth < 3; depth++) await layOut()
 
     await act(() =>
         new PhoneFlight(
