@@ -27,7 +27,9 @@ test('the landing card sends the position, saves a site and opens the flight, an
     await startReplay(page, 100, igc(...SHORT_FLIGHT, stand(200)))
     await replayEnds(page)
     const card = page.getByTestId('landing-card')
-    await expect(card).toContainText(/Landed · \d+ min.* km · [\d.]+ XC points/)
+    await expect(card).toContainText(
+        /Landed · \d+ min.* km · [\d.]+ pts XContest/,
+    )
     await expect(page.getByTestId('vario-value')).toBeInViewport()
 
     const [, lat, lon] = /([\d.]+)° N, ([\d.]+)° E/.exec(

@@ -1,4 +1,5 @@
 import type { FlightSummary } from '@vario/types/book'
+import { RULE_SET_IDS } from '@vario/engine/scoring/rules'
 import { blankSummary } from '@vario/engine/book/summary'
 import { storedScoreSchema } from './stored-score'
 import { z } from 'zod'
@@ -11,6 +12,7 @@ const FORMAT_VERSION = 1
 export const JUDGING = 1
 
 const figure = z.number().nullable()
+const scoredAs = z.enum(['threeTp', 'flat', 'fai'])
 
 const summarySchema: z.ZodType<FlightSummary> = z.object({
     startedAt: z.iso.datetime(),
@@ -24,8 +26,16 @@ const summarySchema: z.ZodType<FlightSummary> = z.object({
     triangleKm: z.number(),
     triangleType: z.enum(['none', 'flat', 'fai']),
     scoredKm: z.number(),
-    scoredAs: z.enum(['threeTp', 'flat', 'fai']),
+    scoredAs,
     xcontestPoints: z.number(),
+    league: z
+        .object({
+            rules: z.enum(RULE_SET_IDS),
+            points: z.number(),
+            scoredAs,
+            scoredKm: z.number(),
+        })
+        .optional(),
     takeoff: z.object({ lat: z.number(), lon: z.number() }).nullable(),
     thumbnail: z.string(),
     pilot: z.string(),

@@ -1,4 +1,5 @@
 import type { LatLon } from './geo'
+import type { LeagueResult } from './score'
 
 /** `recording` is also the state of a log that a crash cut short, until the pilot decides. */
 export type RecordState = 'recording' | 'finished' | 'corrupt'
@@ -20,10 +21,12 @@ export interface FlightSummary {
     threeTpKm: number
     triangleKm: number
     triangleType: 'none' | 'flat' | 'fai'
-    /** The distance that is worth the most points, which the list shows. */
+    /** The distance that is worth the most XContest points. */
     scoredKm: number
     scoredAs: 'threeTp' | 'flat' | 'fai'
     xcontestPoints: number
+    /** Under the other rules that the pilot last chose, once that has been worked out. */
+    league?: LeagueResult
     takeoff: LatLon | null
     /** The track as an SVG path, centred in a 100 by 100 box with north up. Empty without a track. */
     thumbnail: string
@@ -43,8 +46,8 @@ export interface FlightEdits {
     isOthers: boolean | null
 }
 
-/** An entry of the flight book: one log, or the one that counts among several of a flight. */
-export interface Flight extends FlightSummary {
+/** An entry of the flight book: one log, or the one that counts among several of a flight. Its result is by XContest's rules until it has one by the chosen rules. */
+export interface Flight extends FlightSummary, LeagueResult {
     id: string
     state: RecordState
     origin: FlightOrigin

@@ -85,6 +85,15 @@ export interface Score extends ScoreFigures {
     exact: boolean
 }
 
+/** What a flight earns under one rule set. */
+export interface LeagueResult {
+    rules: RuleSetId
+    points: number
+    /** The route that earns them. */
+    scoredAs: 'threeTp' | 'flat' | 'fai'
+    scoredKm: number
+}
+
 /** The fixes to score, in flight order, as columns of one length. */
 export interface FixColumns {
     t: ArrayLike<number>

@@ -1,11 +1,12 @@
 import { DASH } from './units'
-import { FAI_LEG_SHARE } from '@vario/engine/scoring/rules'
 import type {
     ClosingCircle,
+    LeagueResult,
     RouteKind,
     RuleSet,
     ScoredRoute,
 } from '@vario/types/score'
+import { FAI_LEG_SHARE, RULE_SETS } from '@vario/engine/scoring/rules'
 
 /** A triangle is one or the other, under the same name in flight, in a plan and in the book. */
 export const shapeName = (isFai: boolean): string => (isFai ? 'FAI' : 'Flat')
@@ -42,6 +43,9 @@ export const pointsText = (
 
 export const shareText = (share: number): string =>
     `${(100 * share).toFixed(1)} %`
+
+export const leaguePointsText = ({ points, rules }: LeagueResult): string =>
+    `${pointsText(points)} ${RULE_SETS[rules].name}`
 
 /** For a cell of the flight screen. */
 export const shortPointsText = (points: number): string =>

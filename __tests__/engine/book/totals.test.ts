@@ -86,12 +86,12 @@ describe('the flight book’s sums', () => {
     it('sums the best six of each season, from October on', () =>
         expect(
             bestOfSeasons([
-                ...[1, 7, 2, 6, 3, 5, 4].map(xcontestPoints =>
-                    flights.build({ xcontestPoints }),
+                ...[1, 7, 2, 6, 3, 5, 4].map(points =>
+                    flights.build({ points }),
                 ),
-                flights.build({ xcontestPoints: 50, isOthers: true }),
+                flights.build({ points: 50, isOthers: true }),
                 flights.build({
-                    xcontestPoints: 9,
+                    points: 9,
                     startedAt: '2026-09-30T23:00:00.000Z',
                 }),
             ]).map(({ year, best, points }) => [year, best.length, points]),

@@ -46,7 +46,7 @@ const flight = () =>
 const FIXES = everySecond(flight())
 
 const pointsOf = (fixes: Parameters<typeof scoreFlight>[0]) =>
-    finishJob(scoreFlight(fixes)).xcontestPoints
+    finishJob(scoreFlight(fixes)).points
 
 /** The flights that the book makes of a log. */
 const booked = (fixes: readonly IgcFix[]) =>

@@ -5,7 +5,7 @@ import type { IgcHeader } from '@vario/formats/igc/header'
 import type { Job } from '@vario/engine/job'
 import type { Score } from '@vario/types/score'
 import { measureFlight } from '@vario/engine/analysis/statistics'
-import { scoredRoute } from '@vario/engine/scoring/score-of'
+import { resultOf } from '@vario/engine/scoring/score-of'
 import { thumbnailOf } from './thumbnail'
 
 /** For a log that has not been read yet, or holds no fix. */
@@ -45,13 +45,15 @@ export const scoreSummary = (
     | 'xcontestPoints'
 > => {
     const { openKm, threeTpKm, triangleKm, triangleType } = score
+    const { scoredAs, scoredKm } = resultOf(score)
     return {
         openKm,
         threeTpKm,
         triangleKm,
         triangleType,
         xcontestPoints: score.points,
-        ...scoredRoute(score),
+        scoredAs,
+        scoredKm,
     }
 }
 

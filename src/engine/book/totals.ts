@@ -1,4 +1,5 @@
 import type { Flight } from '@vario/types/book'
+import type { RuleSetId } from '@vario/types/score'
 import { fold } from './text'
 import { phoneOffsetMin } from '@vario/utils/time-text'
 
@@ -95,16 +96,20 @@ export interface Season {
 }
 
 /** Newest first. */
-export const bestOfSeasons = (flights: readonly Flight[]): Season[] => {
+export const bestOfSeasons = (
+    flights: readonly Flight[],
+    rules: RuleSetId = 'xcontest',
+): Season[] => {
     const seasons = new Map<number, Season>()
     const ranked = flights
         .filter(
             flight =>
                 countsAsFlown(flight) &&
                 isDated(flight) &&
-                flight.xcontestPoints > 0,
+                flight.rules === rules &&
+                flight.points > 0,
         )
-        .sort((a, b) => b.xcontestPoints - a.xcontestPoints)
+        .sort((a, b) => b.points - a.points)
     for (const flight of ranked) {
         const year = Math.floor((monthOf(flight) + MONTHS_AHEAD) / 12)
         const season = seasons.get(year) ?? { year, best: [], points: 0 }
@@ -112,12 +117,15 @@ export const bestOfSeasons = (flights: readonly Flight[]): Season[] => {
         if (season.best.length === FLIGHTS_RANKED) continue
         season.best.push(flight)
         // As each is shown, so that the sum can be checked.
-        season.points += Number(flight.xcontestPoints.toFixed(2))
+        season.points += Number(flight.points.toFixed(2))
     }
     return [...seasons.values()].sort((a, b) => b.year - a.year)
 }
 
-export const personalBests = (flights: readonly Flight[]): PersonalBests => {
+export const personalBests = (
+    flights: readonly Flight[],
+    rules: RuleSetId = 'xcontest',
+): PersonalBests => {
     const flown = flights.filter(countsAsFlown)
     const best = (figure: (flight: Flight) => number | null): Flight | null =>
         flown.reduce<Flight | null>(
@@ -133,6 +141,6 @@ export const personalBests = (flights: readonly Flight[]): PersonalBests => {
         maxClimb: best(flight => flight.maxClimbMs),
         open: best(flight => flight.openKm),
         triangle: best(flight => flight.triangleKm),
-        points: best(flight => flight.xcontestPoints),
+        points: best(flight => (flight.rules === rules ? flight.points : null)),
     }
 }

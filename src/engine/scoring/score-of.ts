@@ -4,6 +4,7 @@ import type { Triangle } from './triangle-search'
 import type { Triangles } from './triangle-optimiser'
 import { triangleMultiplier } from './rules'
 import type {
+    LeagueResult,
     PathKind,
     RouteKind,
     RuleSet,
@@ -117,14 +118,17 @@ export const scoreOf = (
     }
 }
 
-/** The kind and the distance of the route that earns a flight's points. */
-export const scoredRoute = ({
+export const resultOf = ({
+    rules,
+    points,
     best,
     routes,
-}: Score): { scoredAs: 'threeTp' | 'flat' | 'fai'; scoredKm: number } => {
+}: Score): LeagueResult => {
     const route = best && routes[best]
     const shape = route?.isFai ? 'fai' : 'flat'
     return {
+        rules,
+        points,
         scoredAs: route?.closing ? shape : 'threeTp',
         scoredKm: route?.distanceKm ?? 0,
     }

@@ -6,11 +6,16 @@ import type {
     ClosingAdvice,
     Prospect,
     RuleSet,
+    RuleSetId,
     Score,
 } from '@vario/types/score'
+import { type Preference, usePreference } from './preferences'
 
 export const useRules = (): RuleSet =>
     RULE_SETS[useWatched(runtime.settings.scoringRules)]
+
+export const useRulesChoice = (): Preference<RuleSetId> =>
+    usePreference(runtime.settings.scoringRules)
 
 export const useLiveScore = (): Score | null =>
     useReading(({ scoring }) => scoring.score)

@@ -4,9 +4,11 @@ import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import QuietToggles from '@vario/components/organisms/sound/QuietToggles'
 import React from 'react'
+import RulesChoice from '@vario/components/molecules/scoring/RulesChoice'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import ToggleRow from '@vario/components/atoms/ToggleRow'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useRulesChoice } from '@vario/hooks/reads/scoring'
 import {
     useAutoStart,
     usePilot,
@@ -24,6 +26,7 @@ const SettingsMenuScreen: React.FC = () => {
     const { navigate } = useAppNavigation()
     const [theme, setTheme] = useThemeChoice()
     const [autoStart, setAutoStart] = useAutoStart()
+    const [rules, setRules] = useRulesChoice()
     const [pilot] = usePilot()
     const units = useUnits()
 
@@ -123,6 +126,11 @@ const SettingsMenuScreen: React.FC = () => {
                     detail="Elevation tiles"
                     onPress={() => navigate('TerrainData')}
                 />
+            </TitledCard>
+            <TitledCard
+                title="Scoring rules"
+                hint="For points in flight, in plans and in the flight book.">
+                <RulesChoice value={rules} onChange={setRules} />
             </TitledCard>
             <TitledCard title="Theme">
                 <Choice

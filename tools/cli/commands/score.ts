@@ -4,8 +4,8 @@ import { messageOf } from '@vario/utils/errors'
 import { openInputFile } from '../input-file'
 import { readIgc } from '@vario/formats/igc/read'
 import { readWithinLimit } from '@vario/formats/limits'
+import { resultOf } from '@vario/engine/scoring/score-of'
 import { scoreFlight } from '@vario/engine/scoring/solve'
-import { scoredRoute } from '@vario/engine/scoring/score-of'
 import { validFixes } from '@vario/engine/scoring/valid-fixes'
 import type { FixColumns, RuleSet, RuleSetId, Score } from '@vario/types/score'
 import { RULE_SETS, XCONTEST } from '@vario/engine/scoring/rules'
@@ -38,7 +38,7 @@ const scoreLog = (bytes: Uint8Array, whole: boolean, rules: RuleSet) => {
     const flights = found.length > 0 ? found : [NO_FIXES]
     const { flight, score } = bestOf(flights, XCONTEST)
     const chosen = rules === XCONTEST ? score : bestOf(flights, rules).score
-    const { scoredAs, scoredKm } = scoredRoute(chosen)
+    const { scoredAs, scoredKm } = resultOf(chosen)
     const solveMs = rounded(performance.now() - startMs)
     return {
         fixes: flight.t.length,

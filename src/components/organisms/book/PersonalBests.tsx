@@ -3,7 +3,9 @@ import type { Flight } from '@vario/types/book'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import type { Units } from '@vario/utils/units'
 import { durationText } from '@vario/utils/time-text'
+import { leaguePointsText } from '@vario/utils/route-names'
 import { personalBests } from '@vario/engine/book/totals'
+import { useRules } from '@vario/hooks/reads/scoring'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import React, { useMemo } from 'react'
 
@@ -31,9 +33,9 @@ const BESTS: readonly {
     },
     {
         key: 'points',
-        title: 'XContest points',
+        title: 'Points',
         icon: 'trophy-outline',
-        value: flight => flight.xcontestPoints.toFixed(2),
+        value: leaguePointsText,
     },
     {
         key: 'duration',
@@ -57,7 +59,8 @@ const BESTS: readonly {
 
 const PersonalBests: React.FC<PersonalBestsProps> = ({ flights }) => {
     const units = useUnits()
-    const bests = useMemo(() => personalBests(flights), [flights])
+    const rules = useRules().id
+    const bests = useMemo(() => personalBests(flights, rules), [flights, rules])
     return (
         <TitledCard title="Personal bests" flush>
             {BESTS.map(({ key, title, icon, value }) => {

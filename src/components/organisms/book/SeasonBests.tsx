@@ -5,6 +5,7 @@ import { SCORED_AS_NAMES } from '@vario/utils/flight-text'
 import Stepper from '@vario/components/molecules/book/Stepper'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { bestOfSeasons } from '@vario/engine/book/totals'
+import { useRules } from '@vario/hooks/reads/scoring'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import React, { useMemo, useState } from 'react'
 
@@ -14,7 +15,11 @@ interface SeasonBestsProps {
 
 const SeasonBests: React.FC<SeasonBestsProps> = ({ flights }) => {
     const { distance } = useUnits()
-    const seasons = useMemo(() => bestOfSeasons(flights), [flights])
+    const rules = useRules()
+    const seasons = useMemo(
+        () => bestOfSeasons(flights, rules.id),
+        [flights, rules],
+    )
     const [chosen, setBack] = useState(0)
     if (seasons.length === 0) return null
     const back = Math.min(chosen, seasons.length - 1)
@@ -26,7 +31,7 @@ const SeasonBests: React.FC<SeasonBestsProps> = ({ flights }) => {
                 back={back}
                 count={seasons.length}
                 onChange={setBack}>
-                <Copy variant="strong">{`${points.toFixed(2)} points`}</Copy>
+                <Copy variant="strong">{`${points.toFixed(2)} ${rules.name} points`}</Copy>
                 <Copy variant="caption">{`October ${year - 1} to September ${year}`}</Copy>
             </Stepper>
             {best.map((flight, i) => (
@@ -35,7 +40,7 @@ const SeasonBests: React.FC<SeasonBestsProps> = ({ flights }) => {
                     flight={flight}
                     icon={`numeric-${i + 1}-circle-outline`}
                     title={`${SCORED_AS_NAMES[flight.scoredAs]} ${distance.text(flight.scoredKm)}`}
-                    value={flight.xcontestPoints.toFixed(2)}
+                    value={flight.points.toFixed(2)}
                 />
             ))}
         </TitledCard>

@@ -10,6 +10,8 @@ import TabPages from '@vario/components/molecules/common/TabPages'
 import TrackPage from './TrackPage'
 import WindPage from './WindPage'
 import { useAirspaceCheck } from '@vario/hooks/book-queries/use-airspace-check'
+import { useRules } from '@vario/hooks/reads/scoring'
+import { useScoreUnder } from '@vario/hooks/scoring/use-score-under'
 import React, { useState } from 'react'
 
 interface FlightPagesProps {
@@ -23,12 +25,15 @@ const NO_ENCOUNTERS = [] as const
 
 const FlightPages: React.FC<FlightPagesProps> = props => {
     const { flight, review } = props
-    const { profile, score } = review
+    const { profile } = review
+    const [rules, setRules] = useState(useRules().id)
+    const score = useScoreUnder(rules, profile, review.score)
     const [page, setPage] = useState('map')
     const [focus, setFocus] = useState<Focus | null>(null)
     const check = useAirspaceCheck(review)
     const [chosen, setChosen] = useState<RouteKind | null>(null)
-    const selected = chosen ?? score?.best ?? null
+    const selected =
+        (chosen && score?.routes[chosen] ? chosen : score?.best) ?? null
     // A log that is read anew may have become shorter.
     const shown = focus && focus.to < profile.t.length ? focus : null
     const show = (stretch: Focus): void => {
@@ -57,7 +62,8 @@ const FlightPages: React.FC<FlightPagesProps> = props => {
                     title: 'Score',
                     content: (
                         <ScorePage
-                            {...{ profile, score, selected }}
+                            {...{ profile, rules, score, selected }}
+                            onRules={setRules}
                             onSelect={setChosen}
                         />
                     ),

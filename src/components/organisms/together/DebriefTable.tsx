@@ -42,7 +42,7 @@ const rowsOf = ({ altitude, climb, distance, speed }: Units): Row[] => {
     return [
         {
             title: 'Points',
-            figure: (_, flight) => flight.xcontestPoints,
+            figure: (_, flight) => flight.points,
             text: value => value.toFixed(1),
         },
         measured('Distance', distance, (_, flight) => flight.scoredKm),

@@ -11,6 +11,7 @@ import Tappable from '@vario/components/atoms/Tappable'
 import type { Units } from '@vario/utils/units'
 import { View } from 'react-native'
 import { durationText } from '@vario/utils/time-text'
+import { leaguePointsText } from '@vario/utils/route-names'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import { useKnownPosition } from '@vario/hooks/reads/whereabouts'
@@ -51,7 +52,7 @@ const linesOf = (
     return [
         `Landed · ${time}`,
         hasDistance(flight)
-            ? `${SCORED_AS_NAMES[flight.scoredAs]} ${distance.text(flight.scoredKm)} · ${flight.xcontestPoints.toFixed(2)} XC points`
+            ? `${SCORED_AS_NAMES[flight.scoredAs]} ${distance.text(flight.scoredKm)} · ${leaguePointsText(flight)}`
             : 'Saved in the flight book',
     ]
 }

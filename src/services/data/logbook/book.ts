@@ -1,5 +1,6 @@
 import type { Base } from '@vario/services/data/base'
 import type { Flight } from '@vario/types/book'
+import type { RuleSetId } from '@vario/types/score'
 import type { Site } from '@vario/types/geo'
 import { observable } from '@vario/services/core/observable'
 import { reportError } from '@vario/services/core/faults'
@@ -83,7 +84,7 @@ export class Book {
     /** An unchanged flight stays the same object, so that its row is not drawn again. */
     readonly listed = new WeakMap<
         IndexEntry,
-        { sites: Site[]; ownName: string; flight: Flight }
+        { sites: Site[]; ownName: string; rules: RuleSetId; flight: Flight }
     >()
     /** For scoring in the background, one flight at a time. */
     readonly refineInTurn = takeTurns()
@@ -95,6 +96,7 @@ export class Book {
     constructor(readonly base: Base) {
         base.settings.sites.watch(this.noteChange)
         base.settings.pilot.watch(this.noteChange)
+        base.settings.scoringRules.watch(this.noteChange)
     }
 
     async all(): Promise<IndexEntry[]> {

@@ -14,8 +14,14 @@ const NONE = [] as const
 export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     const sites = book.base.settings.sites.get()
     const ownName = book.base.settings.pilot.get().name
+    const rules = book.base.settings.scoringRules.get()
     const known = book.listed.get(entry)
-    if (known?.sites === sites && known.ownName === ownName) return known.flight
+    if (
+        known?.sites === sites &&
+        known.ownName === ownName &&
+        known.rules === rules
+    )
+        return known.flight
 
     const { id, record, utcOffsetMin } = entry
     const { summary, state } = record
@@ -25,6 +31,9 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     const isOthers = record.isOthers ?? (origin === 'imported' ? null : false)
     const flight: Flight = {
         ...summary,
+        rules: 'xcontest',
+        points: summary.xcontestPoints,
+        ...(summary.league?.rules === rules && summary.league),
         id,
         state,
         origin,
@@ -55,7 +64,7 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
         igcPath: igcPathOf(id),
         kmlPath: record.hasKml ? kmlPathOf(id) : null,
     }
-    book.listed.set(entry, { sites, ownName, flight })
+    book.listed.set(entry, { sites, ownName, rules, flight })
     return flight
 }
 

@@ -10,6 +10,7 @@ import { igcHeading } from '@vario/formats/igc/write'
 import { listFlightFiles } from '@vario/services/local/flight-files'
 import { messageOf } from '@vario/utils/errors'
 import { observable } from '@vario/services/core/observable'
+import { refineFlights } from './refine'
 import { reportError } from '@vario/services/core/faults'
 import { Recorder, type RecorderHost } from './recorder'
 import { type Signing, keyFor, settleSignature, signingOf } from './signing'
@@ -75,6 +76,9 @@ export class Logging implements Unit {
         this.waiting = null
         states?.forEach(state => this.update(state))
         studyUnfinished(this.book).catch(reportError)
+        this.base.settings.scoringRules.watch(
+            () => void refineFlights(this.book),
+        )
     }
 
     update(state: FlightState): void {
