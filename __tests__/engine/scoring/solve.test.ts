@@ -4,6 +4,7 @@ import { describeWithData } from '../../support/shared-data'
 import { distanceM } from '@vario/engine/geo/sphere'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
+import { peerFfvlPoints } from '../../../fixtures/scoring/peer'
 import { wanderings } from './wanderings'
 import {
     FIGURES,
@@ -203,6 +204,18 @@ describeWithData('scoring real flights', () => {
             expect(estimate[figure]).toBeLessThan(score[figure] + 1e-4)
         }
         expect(estimate.threeTpKm).toBeGreaterThan(0.95 * score.threeTpKm)
+    })
+
+    it.each([
+        'unknown_2003_20s.igc',
+        'syride_navxl_sled.igc',
+        'flytec_element.igc',
+    ])("agrees with igc-xc-score under FFVL's rules on %s", file => {
+        const { points } = scored(fixesOf(file), FFVL)
+        expect(peerFfvlPoints(fixesOf(file), Infinity)).toEqual({
+            least: expect.closeTo(points, 2),
+            most: expect.closeTo(points, 2),
+        })
     })
 
     it("matches XContest's own points on ten flights", () => {
