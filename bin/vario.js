@@ -7,7 +7,7 @@ const BUNDLES = join(__dirname, '../dist/cli')
 
 // A checkout builds what the command needs; an installed package ships it built.
 if (existsSync(join(__dirname, '../tools/build'))) {
-    require('../tools/build/cli').buildCli()
+    require('../tools/build/cli').buildCli(process.argv[2])
     if (process.argv[2] === 'server')
         require('../tools/build/install').install()
     if (process.argv[2] === 'serve') require('../tools/build/web').buildWeb()

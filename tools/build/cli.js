@@ -1,8 +1,11 @@
 const fs = require('node:fs')
+const { basename } = require('node:path')
 const { isStale } = require('./stale')
 const { install, root } = require('./install')
 
 const OUT = `${root}/dist/cli`
+/** Each bundle's own source files. It is written last, so it also tells when a build was finished. */
+const SOURCES = 'dist/cli/sources.json'
 /** These are over in a blink, much of which would go on compiling them. */
 const PRECOMPILED = ['index', 'score']
 
@@ -17,17 +20,28 @@ const precompile = name => {
     fs.writeFileSync(`${OUT}/${name}.cache`, script.createCachedData())
 }
 
+/** Looking at every file of the project would take longer than some commands do. */
+const sourcesOf = command => {
+    const known = fs.existsSync(`${root}/${SOURCES}`)
+        ? JSON.parse(fs.readFileSync(`${root}/${SOURCES}`, 'utf8'))
+        : {}
+    return Object.hasOwn(known, command)
+        ? ['tools/build', ...known.index, ...known[command]]
+        : ['src', 'server', 'tools']
+}
+
 /** Bundles the command line and the server into dist/cli, a script a command, for bin/vario.js to load. */
-const buildCli = () => {
-    if (!isStale('dist/cli/index.js', ['src', 'server', 'tools'])) return
+const buildCli = command => {
+    if (!isStale(SOURCES, sourcesOf(command))) return
     install()
     fs.rmSync(OUT, { recursive: true, force: true })
-    require('esbuild').buildSync({
+    const { metafile } = require('esbuild').buildSync({
         absWorkingDir: root,
         entryPoints: ['tools/cli/index.ts', 'tools/cli/commands/*.ts'],
         entryNames: '[name]',
         outdir: OUT,
         bundle: true,
+        metafile: true,
         format: 'cjs',
         platform: 'node',
         mainFields: ['module', 'main'],
@@ -46,6 +60,18 @@ const buildCli = () => {
         logLevel: 'error',
     })
     PRECOMPILED.forEach(precompile)
+    const sources = Object.entries(metafile.outputs).map(
+        ([file, { inputs }]) => [
+            basename(file, '.js'),
+            Object.keys(inputs).filter(
+                input => !input.includes('node_modules/'),
+            ),
+        ],
+    )
+    fs.writeFileSync(
+        `${root}/${SOURCES}`,
+        JSON.stringify(Object.fromEntries(sources)),
+    )
 }
 
 if (require.main === module) buildCli()
