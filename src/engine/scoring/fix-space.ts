@@ -46,13 +46,15 @@ export class FixSpace {
     x = new Float64Array(0)
     y = new Float64Array(0)
     z = new Float64Array(0)
+    /** Each fix's chord from the first, and the longest of those up to it. */
+    outM = new Float64Array(0)
+    reachM = new Float64Array(0)
     count = 0
     /** The fix that is farthest from the first. */
     farthest = 0
     /** The most that a distance on this track grows for each metre of its chord. */
     arcGrowth = NaN
 
-    private farthestSquare = -Infinity
     /** The row of `columns` that each fix came from. */
     private rows = new Int32Array(0)
     private rowsRead = 0
@@ -77,8 +79,8 @@ export class FixSpace {
 
     /** Returns a way to forget the fixes that are taken in from now on. The columns must lose their rows too. */
     mark(): () => void {
-        const { count, farthest, farthestSquare, arcGrowth, rowsRead } = this
-        const kept = { count, farthest, farthestSquare, arcGrowth, rowsRead }
+        const { count, farthest, arcGrowth, rowsRead } = this
+        const kept = { count, farthest, arcGrowth, rowsRead }
         return () => void Object.assign(this, kept)
     }
 
@@ -108,7 +110,7 @@ export class FixSpace {
     }
 
     private read(end: number): void {
-        const { x, y, z, rows } = this
+        const { x, y, z, outM, reachM, rows } = this
         const { lat, lon } = this.columns
         const spacingSquare = this.spacingM * this.spacingM
         let count = this.count
@@ -129,25 +131,23 @@ export class FixSpace {
                 dy = py - y[0]
                 dz = pz - z[0]
                 const square = dx * dx + dy * dy + dz * dz
-                if (square > this.farthestSquare) {
-                    this.farthestSquare = square
-                    this.farthest = count
-                }
+                const chordM = (outM[count] = sqrt(square))
+                if (chordM > reachM[count - 1]) this.farthest = count
+                reachM[count] = outM[this.farthest]
             }
             rows[count++] = row
         }
         this.count = count
         this.rowsRead = end
         // Capped just short of the antipodes, where it would be infinite.
-        const sineSquare =
-            Math.max(0, this.farthestSquare) / EARTH_RADIUS_M ** 2
+        const sineSquare = ((outM[this.farthest] ?? 0) / EARTH_RADIUS_M) ** 2
         this.arcGrowth = 1 / sqrt(Math.max(1e-4, 1 - sineSquare))
     }
 
     private reserve(needed: number): void {
         if (needed <= this.rows.length) return
         const capacity = Math.max(needed, 2 * this.rows.length)
-        for (const axis of ['x', 'y', 'z'] as const) {
+        for (const axis of ['x', 'y', 'z', 'outM', 'reachM'] as const) {
             const grown = new Float64Array(capacity)
             grown.set(this[axis])
             this[axis] = grown

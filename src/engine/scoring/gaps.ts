@@ -55,6 +55,8 @@ export class GapFinder {
     /** Where a flight comes back to where it soared, the same gap answers many questions, and is dear to prove. */
     private readonly dear: Finding[] = []
     private pairs = 0
+    /** For each new fix, the shortest chord from take-off to it or a later one. */
+    private readonly nearM: Float64Array
     /** The pairs still to look at, with the least chord between them. */
     private readonly starts: Cluster[]
     private readonly finishes: Cluster[]
@@ -74,9 +76,23 @@ export class GapFinder {
     constructor(
         private readonly space: FixSpace,
         private readonly root: Cluster,
+        private readonly firstNew: number,
     ) {
+        const { outM, count } = space
+        const nearM = (this.nearM = outM.slice(firstNew, count))
+        for (let at = nearM.length - 2; at >= 0; at--)
+            if (nearM[at + 1] < nearM[at]) nearM[at] = nearM[at + 1]
         this.starts = [root]
         this.finishes = [root]
+    }
+
+    /** No gap is shorter than the way made good from take-off between its ends. On a one-way flight that is nearly all of it. `since` is a new fix. */
+    atLeast(until: number, since: number): number {
+        return (
+            this.nearM[since - this.firstNew] -
+            this.space.reachM[until] -
+            ROUNDING_M
+        )
     }
 
     *find(until: number, since: number): Job<Gap> {
@@ -94,7 +110,7 @@ export class GapFinder {
             return
         }
         let best = this.answers.get(until * KEY_BASE + since)
-        let knownM = best && best.leastM > leastM ? best.leastM : leastM
+        let knownM = Math.max(leastM, best?.leastM ?? 0)
         for (let at = dear.length - 1; at >= 0; at--) {
             const { until: last, since: first, gap } = dear[at]
             if (last >= until && first <= since && gap.leastM > knownM)

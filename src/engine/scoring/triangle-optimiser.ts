@@ -101,7 +101,7 @@ export class TriangleOptimiser {
             yield* Cluster.of(space, searched, space.count - 1),
         )
         const trial = new TriangleOptimiser(space, this.rules, tolerance)
-        trial.index = { root, gaps: new GapFinder(space, root) }
+        trial.index = { root, gaps: new GapFinder(space, root, searched) }
         trial.firstNew = searched
         trial.memories = this.memories
         let richest: Triangle | null = null
@@ -142,7 +142,7 @@ export class TriangleOptimiser {
         }
         if (first < searched) yield* this.addPart(first, searched - 1)
         const root = yield* this.addPart(searched, space.count - 1)
-        this.index = { root, gaps: new GapFinder(space, root) }
+        this.index = { root, gaps: new GapFinder(space, root, searched) }
         this.firstNew = searched
         this.searched = space.count
     }

@@ -190,6 +190,16 @@ class TriangleSearch {
         if (closingShare === null && max(a.last, b.last, c.last) < firstNew)
             return
         const gap = parent ? parent.gap : Gap.NONE
+        const gapM =
+            closingShare === null
+                ? 0
+                : max(
+                      gap.leastM,
+                      this.gaps.atLeast(
+                          min(a.last, b.last, c.last),
+                          max(a.first, b.first, c.first, firstNew),
+                      ),
+                  )
         let perimeterM = memory ? memory.recall(a, b, c) : Infinity
         if (perimeterM === Infinity)
             perimeterM = greatestPerimeter(
@@ -197,9 +207,9 @@ class TriangleSearch {
                 b,
                 c,
                 isFai,
-                this.floorM + (gap.leastM <= freeGapM ? 0 : gap.leastM),
+                this.floorM + (gapM <= freeGapM ? 0 : gapM),
             )
-        const boundM = this.closedLength(perimeterM, gap.leastM)
+        const boundM = this.closedLength(perimeterM, gapM)
         if (boundM > this.floorM) {
             const branch = {
                 a,
