@@ -1,43 +1,29 @@
-import type { ClosingAdvice } from '@vario/types/score'
-import { findOutlook } from '@vario/engine/terrain/outlook'
 import { runJob } from '@vario/services/core/jobs'
 import { runtime } from '@vario/services/data/instance'
-import { travel } from '@vario/engine/geo/sphere'
 import { useLiveResult } from '@vario/hooks/terrain-view/use-live-result'
-import { useSituation } from '@vario/hooks/terrain-view/use-situation'
-
-export type ClosingGlide = 'in glide' | 'out of glide' | 'glide unsure'
+import { useReading } from '@vario/hooks/use-reading'
+import {
+    type ClosingGlide,
+    judgeClosing,
+} from '@vario/engine/scoring/closing-glide'
 
 const REFRESH_MS = 5000
 
-/** Whether the wing makes the nearest point of the next closing circle, judged like a target there. Null with no circle to reach. */
-export const useClosingGlide = (
-    advice: ClosingAdvice | null,
-): ClosingGlide | null => {
-    const situation = useSituation()
-    const next = advice?.next
-    const judge = async (signal: AbortSignal): Promise<ClosingGlide> => {
-        if (!situation || !next) return 'glide unsure'
-        const edge = travel(
-            situation.pilot,
-            advice.bearingDeg,
-            1000 * next.toGoKm,
-        )
-        const { glide } = await runJob(
-            findOutlook(runtime.elevation.store, {
-                ...situation,
-                flownRatio: null,
-                target: { ...edge, name: '', elevM: null, kind: 'point' },
-            }),
-            signal,
-        )
-        if (glide?.verdict === 'clear') return 'in glide'
-        return glide?.verdict === 'short' || glide?.verdict === 'ridge'
-            ? 'out of glide'
-            : 'glide unsure'
-    }
-    return useLiveResult(next ? judge : null, {
-        subject: next?.share,
+const judge = (signal: AbortSignal): Promise<ClosingGlide> =>
+    runJob(
+        judgeClosing(
+            runtime.elevation.store,
+            runtime.glides.conditions(),
+            runtime.scoring.readings.advice.get(),
+        ),
+        signal,
+    )
+
+/** Null with no closing circle to reach. */
+export const useClosingGlide = (): ClosingGlide | null => {
+    const circle = useReading(({ scoring }) => scoring.advice?.next?.share)
+    return useLiveResult(circle === undefined ? null : judge, {
+        subject: circle,
         everyMs: REFRESH_MS,
     })
 }

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({ group: { gap: space.xs } })
 const ProspectLines: React.FC = () => {
     const { distance } = useUnits()
     const advice = useClosingAdvice()
-    const glide = useClosingGlide(advice)
+    const glide = useClosingGlide()
     if (!advice) return null
     const { perimeterKm, gapKm, toFai } = advice
     return (

@@ -1,57 +1,60 @@
-import { DASH } from '@vario/utils/units'
+import type { ClosingAdvice } from '@vario/types/score'
 import type { Readout } from '@vario/components/atoms/Instrument'
+import { shallowEqual } from 'react-redux'
 import { shortPointsText } from '@vario/utils/route-names'
-import { useClosingAdvice } from '@vario/hooks/reads/scoring'
 import { useClosingGlide } from '@vario/hooks/scoring/use-closing-glide'
+import { useReading } from '@vario/hooks/use-reading'
 import { useTurn } from '@vario/hooks/map-view/use-turn'
 import { useUnits } from '@vario/hooks/reads/preferences'
 
-/** How far it is to the next closing circle, which way to turn, the triangle's points there, and whether it is in glide. */
-export const useClosingReadout = (): Readout => {
+/** A way to more points; without `toGoKm`, one that has been flown. */
+type Way = { points: number; toGoKm?: number; bearingDeg?: number } | null
+
+/** The advice is new with each fix, so only what is shown of it is selected. */
+const useWay = (
+    wayOf: (advice: ClosingAdvice) => Way,
+): Omit<Readout, 'label'> => {
     const { distance } = useUnits()
-    const advice = useClosingAdvice()
-    const turnDeg = useTurn(advice?.bearingDeg)
-    const isInGlide = useClosingGlide(advice) === 'in glide'
-    const cell = { testID: 'to-close', label: 'To close', unit: distance.unit }
-    if (!advice) return { ...cell, value: DASH }
-    if (!advice.next)
-        return {
-            ...cell,
-            unit: undefined,
-            value: 'Done',
-            tone: 'lift',
-            note: shortPointsText(advice.points),
-        }
-    return {
-        ...cell,
-        label: isInGlide ? 'In glide' : cell.label,
-        tone: isInGlide ? 'lift' : 'ink',
-        value: distance.number(advice.next.toGoKm),
-        turnDeg,
-        arrowTone: 'caution',
-        note: shortPointsText(advice.next.points),
-    }
+    const { value, note, bearingDeg } = useReading(
+        ({ scoring: { advice } }) => {
+            const way = advice && wayOf(advice)
+            return {
+                value:
+                    way && way.toGoKm === undefined
+                        ? null
+                        : distance.number(way?.toGoKm),
+                note: way ? shortPointsText(way.points) : undefined,
+                bearingDeg: way?.bearingDeg && Math.round(way.bearingDeg),
+            }
+        },
+        shallowEqual,
+    )
+    const turnDeg = useTurn(bearingDeg)
+    return value === null
+        ? { value: 'Done', tone: 'lift', note }
+        : { value, unit: distance.unit, note, turnDeg }
 }
 
+/** How far it is to the next closing circle, which way to turn, the triangle's points there, and whether it is in glide. */
+export const useClosingReadout = (): Readout => ({
+    testID: 'to-close',
+    label: 'To close',
+    arrowTone: 'caution',
+    ...useWay(({ next, bearingDeg, points }) =>
+        next ? { ...next, bearingDeg } : { points },
+    ),
+    ...(useClosingGlide() === 'in glide' && {
+        label: 'In glide',
+        tone: 'lift',
+    }),
+})
+
 /** How far it is to the nearest turn that makes the triangle FAI, which way, and the points after closing it. */
-export const useFaiReadout = (): Readout => {
-    const { distance } = useUnits()
-    const advice = useClosingAdvice()
-    const turnDeg = useTurn(advice?.toFai?.bearingDeg)
-    const cell = { testID: 'to-fai', label: 'To FAI' }
-    if (advice?.isFai)
-        return {
-            ...cell,
-            value: 'Done',
-            tone: 'lift',
-            note: shortPointsText(advice.fullPoints),
-        }
-    return {
-        ...cell,
-        unit: distance.unit,
-        value: distance.number(advice?.toFai?.toGoKm),
-        turnDeg,
-        arrowTone: 'lift',
-        note: advice?.toFai ? shortPointsText(advice.toFai.points) : undefined,
-    }
-}
+export const useFaiReadout = (): Readout => ({
+    testID: 'to-fai',
+    label: 'To FAI',
+    arrowTone: 'lift',
+    ...useWay(({ isFai, fullPoints, toFai }) =>
+        isFai ? { points: fullPoints } : toFai,
+    ),
+})
