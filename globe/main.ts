@@ -7,10 +7,9 @@ import { startViewer } from './viewer'
 import worldUri from '../assets/globe/world.jpg'
 import type {
     GlobeFault,
-    GlobeFlights,
     GlobeView,
     SheetAddress,
-    Survey,
+    ToGlobe,
 } from '@vario/formats/globe/messages'
 import { createScene, hasWebGl } from './view/scene'
 import { listenToApp, tellApp } from './bridge'
@@ -42,10 +41,11 @@ const loadWorld = async (): Promise<ImageBitmap> => {
     return createImageBitmap(image)
 }
 
-const open = async (
-    format: GlobeFlights['format'],
-    surveys: Survey[],
-): Promise<void> => {
+const open = async ({
+    format,
+    surveys,
+    places,
+}: Extract<ToGlobe, { type: 'open' }>): Promise<void> => {
     const world = loadWorld()
     const text = pieces.splice(0).join('')
     const flights = format === 'kml' ? [readKml(text)] : readParty(text)
@@ -59,7 +59,13 @@ const open = async (
         for (const place of [...fixes, ...route, ...marks])
             place.altM = (await relief.heightAt(place)) + DRAPE_M
     }
-    applyView = startViewer(createScene(canvas), flights, relief, await world)
+    applyView = startViewer(
+        createScene(canvas),
+        flights,
+        places,
+        relief,
+        await world,
+    )
     applyView(view)
 }
 
@@ -80,7 +86,7 @@ listenToApp(message => {
         case 'piece':
             return pieces.push(message.text)
         case 'open':
-            return open(message.format, message.surveys)
+            return open(message)
         case 'heights':
             awaited.get(message.id)?.(decodeSheet(message.samples))
             return awaited.delete(message.id)

@@ -51,6 +51,20 @@
                 height: max(var(--stem), -1 * var(--stem));
                 background: inherit;
             }
+            #labels .background {
+                font-weight: 600;
+                background: none;
+                box-shadow: none;
+                text-shadow:
+                    0 0 2px var(--ground),
+                    0 0 2px var(--ground),
+                    0 0 3px var(--ground),
+                    0 0 4px var(--ground);
+            }
+            #labels .background::after {
+                width: 1px;
+                background: var(--ink);
+            }
             #labels .coloured {
                 color: #141414;
             }

@@ -1,11 +1,13 @@
 import type { GlobeFlight } from './flight/read-kml'
 import type { GlobeView } from '@vario/formats/globe/messages'
+import type { GroundedPlace } from '@vario/types/places'
 import { OrbitCamera } from './view/camera'
 import type { Relief } from './land/relief'
 import { addAir } from './view/air'
 import { addGestures } from './view/gestures'
 import { addLabels } from './flight/labels'
 import { drawFlight } from './flight/drawing'
+import { isInSight } from '@vario/engine/places/sight'
 import { tellApp } from './bridge'
 import { FlightPath, thinFixes } from './flight/path'
 import { ImageryLayer, type Scene } from 'cesium'
@@ -23,6 +25,7 @@ const SETTLING_FRAMES = 2
 export const startViewer = (
     scene: Scene,
     flights: readonly GlobeFlight[],
+    places: readonly GroundedPlace[],
     relief: Relief,
     world: ImageBitmap,
 ): ((view: GlobeView) => void) => {
@@ -37,7 +40,15 @@ export const startViewer = (
     const placeLabels = addLabels(
         scene,
         document.getElementById('labels')!,
-        flights.flatMap(({ pilot, marks }) => pilot ?? marks),
+        [
+            ...flights.flatMap(({ pilot, marks }) => pilot ?? marks),
+            ...places.map(place => ({
+                ...place,
+                isOptional: true,
+                isBackground: true,
+            })),
+        ],
+        (eye, mark) => isInSight(eye, mark, at => relief.roughHeightAt(at)),
     )
     const camera = new OrbitCamera(scene, tracks, relief)
 

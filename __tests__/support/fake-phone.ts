@@ -132,6 +132,9 @@ export const installFakePhone = () => {
                 `${__dirname}/../../assets/geoid/egm96.bin`,
             ),
     }))
+    jest.doMock('@vario/services/device/bundled-towns', () => ({
+        openBundledTowns: async () => null,
+    }))
     jest.doMock('expo-location', () => ({
         hasServicesEnabledAsync: async () => true,
     }))

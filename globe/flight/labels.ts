@@ -1,4 +1,4 @@
-import type { Mark } from './read-kml'
+import { RAD } from '@vario/engine/geo/sphere'
 import { pointOf } from '../cesium/mesh'
 import {
     BoundingSphere,
@@ -7,6 +7,7 @@ import {
     type Scene,
     SceneTransforms,
 } from 'cesium'
+import type { Mark, Place } from './read-kml'
 
 const HEIGHT_PX = 20
 const STEM_PX = 14
@@ -31,12 +32,14 @@ export const addLabels = (
     scene: Scene,
     layer: HTMLElement,
     marks: readonly Mark[],
+    isInSight: (eye: Place, mark: Mark) => boolean,
 ): (() => void) => {
     const labels = marks.map((mark, i) => {
         const element = layer.appendChild(document.createElement('div'))
         element.textContent = mark.name
         // A long stem passes behind the labels under it.
         element.style.zIndex = String(marks.length - i)
+        if (mark.isBackground) element.classList.add('background')
         if (mark.color) {
             element.classList.add('coloured')
             element.style.background = mark.color
@@ -46,6 +49,9 @@ export const addLabels = (
     return () => {
         const horizon = new Occluder(EARTH, scene.camera.positionWC)
         const viewWidth = scene.canvas.clientWidth
+        const { latitude, longitude, height } =
+            scene.camera.positionCartographic
+        const eye = { lat: latitude / RAD, lon: longitude / RAD, altM: height }
         const placed: Box[] = []
         for (const { element, mark, width } of labels) {
             const point = pointOf(mark)
@@ -59,6 +65,11 @@ export const addLabels = (
             const blocker = (): Box | undefined =>
                 placed.find(other => collide(box, other))
             if (mark.isOptional && blocker()) continue
+            if (
+                mark.isBackground &&
+                (box.y < HEIGHT_PX || !isInSight(eye, mark))
+            )
+                continue
             for (let other; (other = blocker());)
                 box.y = other.y - HEIGHT_PX - 1
             if (box.y < HEIGHT_PX) {

@@ -18,6 +18,8 @@ export interface Mark extends Place {
     color?: string
     /** Its label gives way to any other. */
     isOptional?: boolean
+    /** A town or a peak: its name is plain, and hides behind a ridge. */
+    isBackground?: boolean
 }
 
 export interface GlobeFlight {

@@ -1,16 +1,16 @@
 import type { Job } from '@vario/engine/job'
 import { reportError } from '@vario/services/core/faults'
 import { JobAborted, runJob } from '@vario/services/core/jobs'
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 
-/** Runs a job whenever `start` changes, so memoise it. The last result stays until the next is ready. */
-export const useJobResult = <Result>(
-    start: () => Job<Result>,
+/** Runs `start` whenever it changes, so memoise it. The last result stays until the next is ready. */
+export const useAsyncResult = <Result>(
+    start: (signal: AbortSignal) => Promise<Result>,
 ): Result | undefined => {
     const [result, setResult] = useState<Result>()
     useEffect(() => {
         const running = new AbortController()
-        runJob(start(), running.signal).then(
+        start(running.signal).then(
             value => setResult(() => value),
             (error: unknown) => {
                 if (!(error instanceof JobAborted)) reportError(error)
@@ -20,3 +20,9 @@ export const useJobResult = <Result>(
     }, [start])
     return result
 }
+
+/** The same for a job. */
+export const useJobResult = <Result>(
+    start: () => Job<Result>,
+): Result | undefined =>
+    useAsyncResult(useCallback(signal => runJob(start(), signal), [start]))

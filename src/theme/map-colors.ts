@@ -9,6 +9,8 @@ export interface MapColors {
     pilot: string
     track: string
     site: string
+    /** Towns, peaks and waypoints, with their names. */
+    place: string
     target: string
     route: string
     /** Brighter than the palette's text colours, which small marks do not tell apart. */
@@ -23,6 +25,7 @@ const LIGHT: MapColors = {
     pilot: '#00466d',
     track: '#005d8f',
     site: '#1d6b34',
+    place: '#3f4850',
     target: '#a3008f',
     route: '#14181c',
     verdicts: { lift: '#008a22', caution: '#f08c00', danger: '#d0101c' },
@@ -36,6 +39,7 @@ const DARK: MapColors = {
     pilot: '#ffd600',
     track: '#7ac6ff',
     site: '#6fdc8c',
+    place: '#cec9bd',
     target: '#ff8ae6',
     route: '#ffffff',
     verdicts: { lift: '#5fe56c', caution: '#ffb333', danger: '#ff5f57' },

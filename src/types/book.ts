@@ -65,6 +65,8 @@ export interface Flight extends FlightSummary, LeagueResult {
     siteId: string | null
     /** As edited, or that site's name, or else the one in the IGC header. */
     siteName: string | null
+    /** The town nearest to the take-off. */
+    nearTown: string | null
     /** Of an imported file. */
     fileName: string | null
     /** Of the app's own log. It is `due` while one that will be signed is unfinished. */

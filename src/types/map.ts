@@ -17,6 +17,9 @@ export type MapSymbol =
     | 'core'
     | 'obstacle'
     | 'danger'
+    | 'town'
+    | 'peak'
+    | 'waypoint'
     | 'none'
 
 /** One thing on a map. A renderer redraws a shape only when the object is a new one. */
@@ -42,6 +45,8 @@ export type MapShape = { id: string } & (
           color: string
           label?: string
           headingDeg?: number
+          /** It only helps to find the way: its label is as faint as it is. */
+          isBackground?: boolean
           /** A finger moves it, on a map with `onDrag`. */
           draggable?: boolean
       }

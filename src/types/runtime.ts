@@ -62,6 +62,8 @@ export interface Stores {
     ground: ElevationStore
     openFlightIndex(): Promise<FlightIndex>
     loadGeoid(): Promise<Geoid>
+    /** Null where there are no town names. */
+    openTowns(): Promise<InputFile | null>
     /** The terrain inside the app. The last file holds the coarse layer. With none, `ground` is all there is. */
     openBundledTerrain(): Promise<InputFile[]>
 }

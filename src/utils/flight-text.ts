@@ -19,9 +19,16 @@ export const ratioText = (ratio: number | null): string =>
 const degreesText = (deg: number, plus: string, minus: string): string =>
     `${Math.abs(deg).toFixed(2)}°${deg < 0 ? minus : plus}`
 
-/** The site, or else the take-off's position. */
-export const placeText = ({ siteName, takeoff, state }: Flight): string =>
-    siteName ||
+/** The site, or else the nearest town. */
+export const placeName = ({
+    siteName,
+    nearTown,
+}: Pick<Flight, 'siteName' | 'nearTown'>): string | null =>
+    siteName || (nearTown && `near ${nearTown}`)
+
+/** Its name, or else the take-off's position. */
+export const placeText = ({ takeoff, state, ...flight }: Flight): string =>
+    placeName(flight) ||
     (takeoff
         ? `${degreesText(takeoff.lat, 'N', 'S')} ${degreesText(takeoff.lon, 'E', 'W')}`
         : state === 'recording'

@@ -74,6 +74,7 @@ const deskStores = (): Stores => ({
         remove: nothing,
     }),
     loadGeoid,
+    openTowns: async () => null,
     openBundledTerrain: async () => [],
 })
 

@@ -1,4 +1,5 @@
 import type { Bounds } from '@vario/types/geo'
+import type { GroundedPlace } from '@vario/types/places'
 
 /** An area that an elevation tile covers. */
 export interface Survey {
@@ -50,7 +51,12 @@ export interface GlobeFlights {
 export type ToGlobe =
     | { type: 'view'; view: GlobeView }
     | { type: 'piece'; text: string }
-    | { type: 'open'; format: GlobeFlights['format']; surveys: Survey[] }
+    | {
+          type: 'open'
+          format: GlobeFlights['format']
+          surveys: Survey[]
+          places: GroundedPlace[]
+      }
     | { type: 'heights'; id: number; samples: string }
 
 export type GlobeFault = 'no-webgl' | 'lost' | 'error'

@@ -24,13 +24,7 @@ const useContent = (
     useQuery({
         queryKey: ['globe', key, useWatched(runtime.elevation.revision)],
         queryFn: ({ signal }) =>
-            loadGlobeContent(
-                runtime.elevation,
-                format,
-                write(),
-                profiles,
-                signal,
-            ),
+            loadGlobeContent(runtime, format, write(), profiles, signal),
         structuralSharing: false,
         staleTime: Infinity,
         gcTime: 0,

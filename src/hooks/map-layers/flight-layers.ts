@@ -7,6 +7,7 @@ import { useFieldLayer } from './use-field-layer'
 import { useObstacleLayer } from './use-obstacle-layer'
 import { usePilotLayer } from './use-pilot-layer'
 import { useReachLayer } from './use-reach-layer'
+import { usePlaceLayer } from './use-place-layer'
 import { useRouteLayer } from './use-route-layer'
 import { useScoringLayer } from './use-scoring-layer'
 import { useTerrainLayer } from './use-terrain-layer'
@@ -25,6 +26,7 @@ export interface FlightLayer {
 export const FLIGHT_LAYERS: readonly FlightLayer[] = [
     { id: 'terrain', useShapes: useTerrainLayer },
     { id: 'reach', useShapes: useReachLayer, cruiseOnly: true },
+    { id: 'places', useShapes: usePlaceLayer, cruiseOnly: true },
     { id: 'airspace', useShapes: useAirspaceLayer },
     { id: 'obstacles', useShapes: useObstacleLayer },
     { id: 'scoring', useShapes: useScoringLayer, cruiseOnly: true },

@@ -5,20 +5,20 @@ import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/common/Placard'
 import type { RootRoutes } from '@vario/types/navigation'
 import { ShownFlightContext } from '@vario/context/shown-flight-context'
-import { dayText } from '@vario/utils/flight-text'
 import { messageOf } from '@vario/utils/errors'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFlightReview } from '@vario/hooks/book-queries/use-flight-review'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import React, { useLayoutEffect } from 'react'
 import { type RouteProp, useRoute } from '@react-navigation/native'
+import { dayText, placeName } from '@vario/utils/flight-text'
 
 const GlobeScreen: React.FC = () => {
     const { flightId } = useRoute<RouteProp<RootRoutes, 'Globe'>>().params
     const navigation = useAppNavigation()
     const flight = useFlights().flights?.find(each => each.id === flightId)
     const { data: review, error, refetch } = useFlightReview(flightId)
-    const title = flight && (flight.siteName || dayText(flight))
+    const title = flight && (placeName(flight) || dayText(flight))
 
     useLayoutEffect(() => {
         if (!title) return

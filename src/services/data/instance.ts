@@ -5,6 +5,7 @@ import { Runtime } from './runtime'
 import { files } from '@vario/services/device/files'
 import { geoidOfGrid } from '@vario/engine/geo/geoid-grid'
 import { openBundledTerrain } from '@vario/services/device/bundled-terrain'
+import { openBundledTowns } from '@vario/services/device/bundled-towns'
 import { openCrashReports } from '@vario/services/device/crashlytics'
 import { openFlightIndex } from '@vario/services/local/flight-index'
 import { openToneEngine } from '@vario/services/device/tone-engine'
@@ -54,5 +55,6 @@ export const runtime = new Runtime(
         openFlightIndex,
         loadGeoid: async () => geoidOfGrid(await readGeoidGrid()),
         openBundledTerrain,
+        openTowns: openBundledTowns,
     },
 )

@@ -30,6 +30,7 @@ import { SignsOfLife } from './cockpit/signs-of-life'
 import { Source } from './cockpit/source'
 import { Speaker } from './sound/speaker'
 import { Thermals } from './vario/thermals'
+import { Towns } from './places/towns'
 import { Trail } from './map/trail'
 import { VarioTone } from './sound/vario-tone'
 import { Whereabouts } from './cockpit/whereabouts'
@@ -51,6 +52,7 @@ export class Runtime implements Base {
     )
     readonly settings
     readonly faultLog
+    readonly towns
     readonly source
     readonly cues
     readonly tone
@@ -84,6 +86,7 @@ export class Runtime implements Base {
     ) {
         this.settings = openSettings(stores.settings)
         this.faultLog = new FaultLog(stores.files)
+        this.towns = new Towns(stores)
         this.source = new Source(this)
         const speaker = new Speaker(this)
         const cues = (this.cues = new Cues(this, speaker))

@@ -6,6 +6,7 @@ import { openAsset } from './asset-file'
 const FILES = {
     geoid: () => require('../../../assets/geoid/LICENSE.md'),
     terrain: () => require('../../../assets/terrain/LICENSE.md'),
+    towns: () => require('../../../assets/towns/LICENSE.md'),
     imagery: () => require('../../../assets/globe/LICENSE.md'),
     globe: () => require('../../../node_modules/cesium/LICENSE.md'),
 }

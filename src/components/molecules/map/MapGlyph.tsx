@@ -36,6 +36,9 @@ const OUTLINES: Record<MapSymbol, string> = {
     core: disc(15) + disc(11) + disc(3.5),
     obstacle: 'M0 -13L7 3H4L0 -5L-4 3H-7Z' + disc(1.5),
     danger: 'M0 -13L13 10H-13ZM-1.5 -5H1.5V3H-1.5ZM-1.5 5H1.5V8H-1.5Z',
+    town: disc(3),
+    peak: 'M0 -5L5 3H-5Z',
+    waypoint: 'M0 -4L4 0L0 4L-4 0Z',
     none: '',
 }
 
@@ -81,7 +84,7 @@ const MapGlyph: React.FC<MapGlyphProps> = ({
                     y={labelOffset(label, side)[1] + LABEL_SIZE / 3}
                     text={shortLabel(label)}
                     size={LABEL_SIZE}
-                    color={colors.ink}
+                    color={shape.isBackground ? shape.color : colors.ink}
                     halo={colors.ground}
                 />
             ) : null}

@@ -4,10 +4,19 @@ import { StyleSheet } from 'react-native'
 import { isInFrame } from '@vario/engine/map/paths'
 import { useMapColors } from '@vario/theme/map-colors'
 import BaseMap, { type Region } from 'react-native-maps'
-import type { MapRendererProps, MapView, Size } from '@vario/types/scene'
+import type {
+    MapRendererProps,
+    MapView,
+    MarkerShape,
+    Size,
+} from '@vario/types/scene'
 import React, { useEffect, useMemo, useRef, useState } from 'react'
 import { markersInView, splitScene } from '@vario/engine/map/scene'
 import { offsetOf, pointsPerDegree } from '@vario/engine/map/projection'
+
+/** The base map names its own towns. */
+const isLackedByBaseMap = ({ symbol }: MarkerShape): boolean =>
+    symbol !== 'town'
 
 const regionOf = (view: MapView, size: Size): Region => {
     const [east, north] = pointsPerDegree(view)
@@ -94,9 +103,15 @@ const NativeMap: React.FC<MapRendererProps> = props => {
                     />
                 ) : null,
             )}
-            {markersInView(markers, view, size).map((marker, i) => (
-                <NativeMarker key={marker.shape.id} {...marker} zIndex={i} />
-            ))}
+            {markersInView(markers.filter(isLackedByBaseMap), view, size).map(
+                (marker, i) => (
+                    <NativeMarker
+                        key={marker.shape.id}
+                        {...marker}
+                        zIndex={i}
+                    />
+                ),
+            )}
         </BaseMap>
     )
 }

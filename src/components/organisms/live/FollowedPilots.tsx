@@ -6,6 +6,7 @@ import SceneMap from '@vario/components/organisms/map/SceneMap'
 import { ageText } from '@vario/utils/age'
 import { useCurrentPosition } from '@vario/hooks/reads/whereabouts'
 import { usePalette } from '@vario/theme'
+import { usePlaceLayer } from '@vario/hooks/map-layers/use-place-layer'
 import { useReliefLayer } from '@vario/hooks/map-layers/use-relief-layer'
 import { useServerUrl } from '@vario/hooks/reads/live'
 import { useUnits } from '@vario/hooks/reads/preferences'
@@ -73,6 +74,7 @@ const FollowedPilots: React.FC<FollowedPilotsProps> = ({
 
     const [window, setWindow] = useState<MapWindow | null>(null)
     const relief = useReliefLayer(window)
+    const places = usePlaceLayer(window)
 
     const seen = pilots.flatMap(({ fix, ...pilot }) =>
         fix ? { ...pilot, fix } : [],
@@ -109,7 +111,7 @@ const FollowedPilots: React.FC<FollowedPilotsProps> = ({
         <SceneMap
             key={chosen}
             interactive
-            shapes={[...relief, ...markers]}
+            shapes={[...relief, ...places, ...markers]}
             onWindowChange={setWindow}
             camera={centre ? { centre, spanM: CLOSE_UP_SPAN_M } : overview}
         />

@@ -12,6 +12,7 @@ import { endName } from '@vario/utils/flight-text'
 import { motionAt } from '@vario/engine/analysis/moment'
 import { routeShapes } from '@vario/utils/route-shapes'
 import { useMapColors } from '@vario/theme/map-colors'
+import { usePlaceLayer } from '@vario/hooks/map-layers/use-place-layer'
 import { useReliefLayer } from '@vario/hooks/map-layers/use-relief-layer'
 import React, { useContext, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -40,6 +41,7 @@ const ReviewMap: React.FC<ReviewMapProps> = props => {
     const colors = useMapColors()
     const [window, setWindow] = useState<MapWindow | null>(null)
     const relief = useReliefLayer(window)
+    const places = usePlaceLayer(window)
 
     const { ribbon, bounds } = useMemo(() => {
         const [from, to] = range
@@ -77,7 +79,7 @@ const ReviewMap: React.FC<ReviewMapProps> = props => {
         ]
     }, [profile, route, colors, end])
 
-    const shapes = [...relief, ...beneath, ...overlays, ribbon]
+    const shapes = [...relief, ...places, ...beneath, ...overlays, ribbon]
     if (cursor !== undefined)
         shapes.push({
             id: 'cursor',

@@ -1,6 +1,7 @@
 import AheadCompass from '@vario/components/molecules/terrain/AheadCompass'
 import AheadLand from '@vario/components/molecules/terrain/AheadLand'
 import AheadMarks from '@vario/components/molecules/terrain/AheadMarks'
+import AheadPlaces from '@vario/components/molecules/terrain/AheadPlaces'
 import AheadRanges from '@vario/components/molecules/terrain/AheadRanges'
 import type { Motion } from '@vario/hooks/terrain-view/use-situation'
 import React from 'react'
@@ -39,6 +40,7 @@ const AheadView: React.FC<AheadViewProps> = ({ situation }) => {
                     style={styles.drawing}>
                     <AheadLand frame={frame} />
                     <AheadRanges frame={frame} />
+                    <AheadPlaces frame={frame} />
                     <AheadCompass frame={frame} />
                     <AheadMarks frame={frame} />
                 </Svg>

@@ -5,6 +5,7 @@ import SceneMap from '@vario/components/organisms/map/SceneMap'
 import type { SceneShape } from '@vario/types/scene'
 import { boundsOf } from '@vario/engine/geo/bounds'
 import { motionAt } from '@vario/engine/analysis/moment'
+import { usePlaceLayer } from '@vario/hooks/map-layers/use-place-layer'
 import { useReliefLayer } from '@vario/hooks/map-layers/use-relief-layer'
 import { whereaboutsAt } from '@vario/engine/book/together'
 import React, { useMemo, useState } from 'react'
@@ -36,6 +37,7 @@ const PartyMap: React.FC<PartyMapProps> = ({
 }) => {
     const [window, setWindow] = useState<MapWindow | null>(null)
     const relief = useReliefLayer(window)
+    const places = usePlaceLayer(window)
     const { tracks, bounds } = useMemo(() => {
         const lines = party.map(({ profile, color }, i) => ({
             id: `track-${i}`,
@@ -92,7 +94,7 @@ const PartyMap: React.FC<PartyMapProps> = ({
             <SceneMap
                 key={isFollowing ? leader : 'all'}
                 interactive
-                shapes={[...relief, ...tracks, ...pilots]}
+                shapes={[...relief, ...places, ...tracks, ...pilots]}
                 camera={
                     isFollowing
                         ? {

@@ -1,7 +1,10 @@
 import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { FlightProfile } from '@vario/types/analysis'
+import type { GroundedPlace } from '@vario/types/places'
 import type { Job } from '@vario/engine/job'
+import type { PlaceSources } from '@vario/services/data/places/labels'
 import { locateGlobePage } from '@vario/services/device/globe-page'
+import { placesAround } from './places'
 import { runJob } from '@vario/services/core/jobs'
 import type {
     GlobeFlights,
@@ -23,25 +26,27 @@ export interface GlobeContent {
     pageUri: string
     flights: GlobeFlights
     surveys: Survey[]
+    places: GroundedPlace[]
     /** The tiles under the flight for which there is only coarse terrain. */
     missingTiles: string[]
 }
 
 /** `writing` gives the text of `profiles` in `format`. */
 export const loadGlobeContent = async (
-    elevation: Elevation,
+    sources: PlaceSources & { elevation: Elevation },
     format: GlobeFlights['format'],
     writing: Job<string>,
     profiles: readonly FlightProfile[],
     signal: AbortSignal,
 ): Promise<GlobeContent> => {
+    const { elevation } = sources
     const [pageUri, text, bundled] = await Promise.all([
         locateGlobePage(),
         runJob(writing, signal),
         elevation.bundledTiles(),
     ])
     const surveys = surveysOf([...elevation.imported.list.get(), ...bundled])
-    const places = profiles.flatMap(profile =>
+    const track = profiles.flatMap(profile =>
         spreadIndices(profile.t.length, PLACES_CHECKED).map(fix =>
             positionOf(profile, fix),
         ),
@@ -50,7 +55,8 @@ export const loadGlobeContent = async (
         pageUri,
         flights: { format, text },
         surveys,
-        missingTiles: unsurveyedTiles(surveys, places),
+        places: await placesAround(sources, track, signal),
+        missingTiles: unsurveyedTiles(surveys, track),
     }
 }
 

@@ -68,9 +68,14 @@ export class GlobeSession {
     }
 
     private *open(): Job<void> {
-        const { flights, surveys } = this.content
+        const { flights, surveys, places } = this.content
         this.isReady = true
-        for (const message of openingMessages(this.view, flights, surveys)) {
+        for (const message of openingMessages(
+            this.view,
+            flights,
+            surveys,
+            places,
+        )) {
             this.send(message)
             yield
         }

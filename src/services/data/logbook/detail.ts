@@ -4,7 +4,7 @@ import type { FlightProfile } from '@vario/types/analysis'
 import { JUDGING } from '@vario/models/flight-record'
 import type { Score } from '@vario/types/score'
 import { buildProfile } from '@vario/engine/analysis/profile'
-import { flightOf } from './flights'
+import { flightOf, learnTowns } from './flights'
 import { runJob } from '@vario/services/core/jobs'
 import { studyFlight } from './study'
 import { type CleanTrack, cleanTrack } from '@vario/engine/logging/clean-track'
@@ -77,6 +77,7 @@ export const loadFlight = async (
         endedAt ? trackBetween(whole, fromT, toT) : blankTrack(0, 'unknown'),
         record.shiftDays,
     )
+    await learnTowns(book, [{ ...entry, record }])
     return {
         flight: flightOf(book, { ...entry, record }),
         track,

@@ -3,7 +3,7 @@ import type { Flight } from '@vario/types/book'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { OutputFile } from '@vario/types/files'
 import { encodeTextInSteps } from '@vario/formats/text'
-import { endName } from '@vario/utils/flight-text'
+import { endName, placeName } from '@vario/utils/flight-text'
 import { isDated } from '@vario/engine/book/totals'
 import { localTime } from '@vario/utils/time-text'
 import { runJob } from '@vario/services/core/jobs'
@@ -20,14 +20,14 @@ const MIME_TYPES = {
 const titleOf = ({
     startedAt,
     utcOffsetMin,
-    siteName,
     origin,
+    ...flight
 }: Flight): string =>
     [
         localTime(startedAt, utcOffsetMin).format(
             isDated({ startedAt }) ? 'YYYY-MM-DD HH:mm' : 'HH:mm',
         ),
-        siteName,
+        placeName(flight),
         origin === 'replay' && '(replay)',
     ]
         .filter(Boolean)

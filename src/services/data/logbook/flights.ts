@@ -15,11 +15,14 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     const sites = book.base.settings.sites.get()
     const ownName = book.base.settings.pilot.get().name
     const rules = book.base.settings.scoringRules.get()
+    const { takeoff } = entry.record.summary
+    const nearTown = takeoff && book.base.towns.nameNear(takeoff)
     const known = book.listed.get(entry)
     if (
         known?.sites === sites &&
         known.ownName === ownName &&
-        known.rules === rules
+        known.rules === rules &&
+        known.flight.nearTown === nearTown
     )
         return known.flight
 
@@ -53,6 +56,7 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
               : null,
         siteId: site?.id ?? null,
         siteName: record.site ?? site?.name ?? (summary.headerSite || null),
+        nearTown,
         glider: record.glider ?? summary.glider,
         edits: { site: record.site, glider: record.glider, isOthers },
         fileName: record.fileName,
@@ -68,8 +72,20 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     return flight
 }
 
+/** Before `flightOf`, which names a flight only after a town that has been looked up. */
+export const learnTowns = (
+    book: Book,
+    entries: readonly IndexEntry[],
+): Promise<void> =>
+    book.base.towns.learn(
+        entries.flatMap(({ record }) => record.summary.takeoff ?? []),
+    )
+
 /** Each flight once and the newest first, with replays, rides and unfinished logs. */
-export const listFlights = async (book: Book): Promise<Flight[]> =>
-    mergeTwins((await book.all()).map(entry => flightOf(book, entry))).sort(
+export const listFlights = async (book: Book): Promise<Flight[]> => {
+    const entries = await book.all()
+    await learnTowns(book, entries)
+    return mergeTwins(entries.map(entry => flightOf(book, entry))).sort(
         (a, b) => compareText(b.startedAt, a.startedAt),
     )
+}
