@@ -10,6 +10,7 @@ const SCREENS = [
     'tracking',
     'settings',
     ...[
+        'checklist',
         'sound',
         'sensor-source',
         'wing',

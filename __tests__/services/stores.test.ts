@@ -55,6 +55,7 @@ const SETTINGS = {
         lastSeenAt: null,
     },
     followedPilots: [{ shareCode: 'WXYZ6789', fix: { ...FIX, localT: NOON } }],
+    firstStart: { isClosed: true, hasHeardSound: true },
     hiddenAirspaceClasses: ['E'],
     liveQueue: { shareCode: KEYS.shareCode, pending: [FIX], lastSentAt: null },
     liveSwitch: true,

@@ -16,6 +16,13 @@ const SettingsNavigator: React.FC = () => (
             options={{ title: 'Settings' }}
         />
         <Stack.Screen
+            name="Checklist"
+            getComponent={() =>
+                require('@vario/screens/settings/ChecklistScreen').default
+            }
+            options={{ title: 'Get ready to fly' }}
+        />
+        <Stack.Screen
             name="Sound"
             getComponent={() =>
                 require('@vario/screens/settings/SoundScreen').default

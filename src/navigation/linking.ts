@@ -24,6 +24,7 @@ export const linking: LinkingOptions<RootRoutes> = {
                         initialRouteName: 'Settings',
                         screens: {
                             Settings: 'settings',
+                            Checklist: 'settings/checklist',
                             Sound: 'settings/sound',
                             SensorSource: 'settings/sensor-source',
                             Wing: 'settings/wing',

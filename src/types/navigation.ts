@@ -10,6 +10,7 @@ export type BookRoutes = {
 
 export type SettingsRoutes = {
     Settings: undefined
+    Checklist: undefined
     Sound: undefined
     SensorSource: undefined
     Wing: undefined

@@ -42,3 +42,11 @@ export const permissionsAsked = setting({
     schema: z.boolean(),
     initial: false,
 })
+
+/** How far the pilot is with the checklist, where no other setting tells. */
+export const firstStart = setting({
+    title: 'checklist',
+    owner: 'phone',
+    schema: z.object({ isClosed: z.boolean(), hasHeardSound: z.boolean() }),
+    initial: { isClosed: false, hasHeardSound: false },
+})

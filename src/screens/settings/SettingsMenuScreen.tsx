@@ -60,6 +60,12 @@ const SettingsMenuScreen: React.FC = () => {
                 <QuietToggles />
             </TitledCard>
             <TitledCard title="Flying" flush>
+                <ListRow
+                    icon="format-list-checks"
+                    title="Get ready to fly"
+                    detail="What is still missing, here and now"
+                    onPress={() => navigate('Checklist')}
+                />
                 <ToggleRow
                     icon="record-circle"
                     title="Auto-start"

@@ -1,3 +1,4 @@
+import ChecklistInvitation from '@vario/components/organisms/checklist/ChecklistInvitation'
 import Copy from '@vario/components/atoms/Copy'
 import FlightMenu from './FlightMenu'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
@@ -64,6 +65,7 @@ const StatusRow: React.FC = () => {
                 </Tappable>
             ) : null}
             <PreflightLine compact={status !== null} />
+            {status ? null : <ChecklistInvitation />}
             {status ? (
                 <GlyphButton
                     icon="close"

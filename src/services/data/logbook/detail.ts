@@ -4,7 +4,6 @@ import type { FlightProfile } from '@vario/types/analysis'
 import { JUDGING } from '@vario/models/flight-record'
 import type { Score } from '@vario/types/score'
 import { buildProfile } from '@vario/engine/analysis/profile'
-import { flightOf, learnTowns } from './flights'
 import { runJob } from '@vario/services/core/jobs'
 import { studyFlight } from './study'
 import { type CleanTrack, cleanTrack } from '@vario/engine/logging/clean-track'
@@ -15,6 +14,7 @@ import {
     trackBetween,
 } from '@vario/engine/logging/track'
 import type { Fault, Track } from '@vario/types/flight'
+import { flightOf, learnTowns } from './flights'
 import { nullIfNoFlight, readIgc } from '@vario/formats/igc/read'
 
 export interface LoadedFlight {
