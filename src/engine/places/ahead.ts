@@ -15,6 +15,8 @@ export interface PlaceAhead {
 const MAX_LABELS = 7
 /** A label with its stem. */
 const LABEL_HEIGHT = 24
+/** The pilot's altitude stands at the left end of the horizon. */
+const ALTITUDE_WIDTH = 70
 /** The compass runs along the top. */
 const TOP_MARGIN = 70
 
@@ -37,6 +39,8 @@ export function* placesAhead(
             x <= lens.width - half &&
             y >= TOP_MARGIN &&
             y <= lens.height &&
+            (x - half > ALTITUDE_WIDTH ||
+                Math.abs(y - lens.horizonY - 5) > LABEL_HEIGHT) &&
             shown.every(
                 other =>
                     Math.abs(other.y - y) > LABEL_HEIGHT ||
