@@ -55,7 +55,6 @@ const SETTINGS = {
         lastSeenAt: null,
     },
     followedPilots: [{ shareCode: 'WXYZ6789', fix: { ...FIX, localT: NOON } }],
-    firstStart: { isClosed: true, hasHeardSound: true },
     hiddenAirspaceClasses: ['E'],
     liveQueue: { shareCode: KEYS.shareCode, pending: [FIX], lastSentAt: null },
     liveSwitch: true,
@@ -126,6 +125,7 @@ const NEWER_SETTINGS = {
     ],
     scoringRules: 'ffvl',
     alertsOnly: true,
+    firstStart: { isClosed: true, hasHeardSound: true },
 }
 const ALL_SETTINGS = { ...SETTINGS, ...NEWER_SETTINGS }
 /** The app writes these by itself. */
