@@ -51,7 +51,7 @@ const placeOf = (tuple: string): Place => {
     return { lat, lon, altM }
 }
 
-/** Reads the KML that the app writes; docs/flight-book.md gives its layout. */
+/** Reads the KML that the app writes; docs/methods/flight-book.md gives its layout. */
 export const readKml = (text: string): GlobeFlight => {
     const kml = new DOMParser().parseFromString(text, 'application/xml')
     if (all(kml, 'parsererror').length > 0)

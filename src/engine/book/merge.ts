@@ -6,6 +6,9 @@ import { namesConflict } from './pilot-names'
 const mayJoin = (a: Flight, b: Flight): boolean =>
     !a.isApart &&
     !b.isApart &&
+    // The pilot may have changed a date since they were matched.
+    a.startedAt < (b.endedAt ?? '') &&
+    b.startedAt < (a.endedAt ?? '') &&
     (!namesConflict(a.pilot, b.pilot) ||
         (!a.isOthers &&
             !b.isOthers &&

@@ -136,7 +136,7 @@ const routeFolder = (
     }
 }
 
-/** A flight for Google Earth and the globe, at heights above sea level. docs/flight-book.md gives its layout. */
+/** A flight for Google Earth and the globe, at heights above sea level. docs/methods/flight-book.md gives its layout. */
 export function* writeKml(flight: KmlFlight): Job<string> {
     const { profile, route } = flight
     const { lat, lon, altM } = profile

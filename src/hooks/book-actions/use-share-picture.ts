@@ -1,6 +1,7 @@
 import type { Flight } from '@vario/types/book'
 import { PICTURE } from '@vario/utils/picture-layout'
 import type Svg from 'react-native-svg'
+import { isDated } from '@vario/engine/book/totals'
 import { localTime } from '@vario/utils/time-text'
 import { shareFile } from '@vario/services/device/file-share'
 import { toByteArray } from 'base64-js'
@@ -37,7 +38,7 @@ export const useSharePicture = ({
     useMutation({
         mutationFn: async (drawing: Svg) =>
             shareFile({
-                name: `flight-${localTime(startedAt, utcOffsetMin).format('YYYY-MM-DD-HHmm')}.png`,
+                name: `flight-${localTime(startedAt, utcOffsetMin).format(isDated({ startedAt }) ? 'YYYY-MM-DD-HHmm' : 'HHmm')}.png`,
                 mimeType: 'image/png',
                 bytes: toByteArray(await pngOf(drawing)),
             }),

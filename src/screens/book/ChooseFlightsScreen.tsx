@@ -10,6 +10,7 @@ import { companyFor } from '@vario/engine/book/together'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFlightSearch } from '@vario/hooks/book-queries/use-flight-search'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
+import { useParty } from '@vario/hooks/together/use-party'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { READABLE_WIDTH, space } from '@vario/theme'
 import React, { useMemo, useState } from 'react'
@@ -41,6 +42,8 @@ const ChooseFlightsScreen: React.FC = () => {
         [flights, firstId],
     )
     const { typed, setTyped, found } = useFlightSearch(offered)
+    // Each track is read as it is chosen, so that five open about as fast as one.
+    useParty(chosen)
     const isFull = chosen.length === MOST_TOGETHER
     const toggle = (id: string): void =>
         setChosen(

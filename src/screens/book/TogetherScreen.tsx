@@ -13,11 +13,9 @@ import { type RouteProp, useRoute } from '@react-navigation/native'
 
 const TogetherScreen: React.FC = () => {
     const { flightIds } = useRoute<RouteProp<RootRoutes, 'Together'>>().params
-    const {
-        data: party,
-        error,
-        refetch,
-    } = useParty(flightIds.split(',', MOST_TOGETHER))
+    const { party, error, retry } = useParty(
+        flightIds.split(',', MOST_TOGETHER),
+    )
     const navigation = useAppNavigation()
     // The clock is that of the first flight's take-off.
     const title = party && whenText(party[0].flight, 'D MMM YYYY')
@@ -30,7 +28,7 @@ const TogetherScreen: React.FC = () => {
             <Placard
                 state="error"
                 message={`The flights could not be opened. ${messageOf(error)}`}>
-                <ActionButton label="Try again" onPress={refetch} />
+                <ActionButton label="Try again" onPress={retry} />
             </Placard>
         )
     return party ? (
