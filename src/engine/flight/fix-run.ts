@@ -1,5 +1,5 @@
 import type { LatLon } from '@vario/types/geo'
-import { metresBetween } from '@vario/engine/geo/sphere'
+import { METRES_PER_DEGREE, RAD, wrap180 } from '@vario/engine/geo/sphere'
 
 /** Speed and progress are measured over this long, which sheds the noise of single fixes. */
 const BLOCK_MS = 10_000
@@ -26,6 +26,7 @@ export class FixRun {
     next: FixRun | null = null
 
     private block: LatLon & { t: number }
+    private shrink: number
     private movingS = 0
     private lowM = Infinity
     private highM = -Infinity
@@ -46,6 +47,7 @@ export class FixRun {
         this.last = { lat, lon }
         this.block = { lat, lon, t: fromT }
         this.toT = fromT
+        this.shrink = Math.cos(lat * RAD)
     }
 
     get durationS(): number {
@@ -75,6 +77,13 @@ export class FixRun {
         return flownS + Math.min(MOST_UNPROVEN, otherS * UNPROVEN_SHARE)
     }
 
+    /** From its last fix, on a flat earth: exact enough for a step, and much quicker. */
+    metresTo(lat: number, lon: number): number {
+        const north = lat - this.last.lat
+        const east = wrap180(lon - this.last.lon) * this.shrink
+        return METRES_PER_DEGREE * Math.sqrt(north * north + east * east)
+    }
+
     /** An absent height is NaN. */
     add(
         t: number,
@@ -91,10 +100,11 @@ export class FixRun {
         const { block } = this
         if (t - block.t < BLOCK_MS) return
         const blockS = (t - block.t) / 1000
-        const speedMs = metresBetween(block.lat, block.lon, lat, lon) / blockS
+        const speedMs = this.metresTo(block.lat, block.lon) / blockS
         if (speedMs > WALKING_MS) this.movingS += blockS
         if (speedMs > this.topMs) this.topMs = speedMs
         this.block = { lat, lon, t }
+        this.shrink = Math.cos(lat * RAD)
         if (!Number.isNaN(gnssM - baroM)) this.compareHeights(gnssM, baroM)
     }
 

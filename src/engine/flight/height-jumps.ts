@@ -1,4 +1,4 @@
-const NOISE_M = 20
+export const HEIGHT_NOISE_M = 20
 /** A spiral dive reaches 20 m/s, but takes seconds to build up. */
 const SURGE_MS = 10
 /** Multipath spikes last a few seconds. What stays longer is the truth, and the older value was wrong. */
@@ -13,7 +13,7 @@ export const heightJumpM = (
     changeM: number,
     stepS: number,
     rateMs: number,
-): number => Math.abs(changeM) - NOISE_M - (rateMs + SURGE_MS) * stepS
+): number => Math.abs(changeM) - HEIGHT_NOISE_M - (rateMs + SURGE_MS) * stepS
 
 /** Tells a spike in a height from movement, as the heights come in. */
 export class HeightFilter {

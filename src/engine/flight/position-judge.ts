@@ -1,7 +1,7 @@
 import { FixRun } from './fix-run'
 import type { Period } from '@vario/types/flight'
+import { distanceM } from '@vario/engine/geo/sphere'
 import { BestChain, type Link, partsOf } from './best-chain'
-import { distanceM, metresBetween } from '@vario/engine/geo/sphere'
 import { eastOf, northOf } from '@vario/engine/geo/local-plane'
 
 /** 400 km/h: a sailplane with a tail wind. */
@@ -117,9 +117,7 @@ export class PositionJudge {
             if (!this.isFrozen && this.hasFrozen(t, baroM, reportedMs))
                 this.freeze(run)
         } else {
-            const speedMs = run
-                ? metresBetween(run.last.lat, run.last.lon, lat, lon) / stepS
-                : NaN
+            const speedMs = run ? run.metresTo(lat, lon) / stepS : NaN
             const jumps =
                 speedMs - NOISE_M / stepS >
                 Math.min(FASTEST_MS, this.speedMs + SURGE_MS)

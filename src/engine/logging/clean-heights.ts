@@ -1,7 +1,8 @@
+import type { Fault } from '@vario/types/flight'
 import type { Job } from '@vario/engine/job'
-import { ROWS_PER_STEP } from './track'
-import { heightJumpM } from '@vario/engine/flight/height-jumps'
+import { ROWS_PER_GLANCE } from './track'
 import { BestChain, partsOf } from '@vario/engine/flight/best-chain'
+import { HEIGHT_NOISE_M, heightJumpM } from '@vario/engine/flight/height-jumps'
 
 /** Receivers correct their height, and pilots their altimeter, by up to this much. */
 const CORRECTION_M = 300
@@ -24,11 +25,28 @@ interface HeightRun {
     stuckS: number
 }
 
-/** Blanks the heights that do not fit the rest, however long they last. Returns whether those left ever change. */
+/** The last of the heights from `row` on that each follow gently on the one before. It gives up after a step's worth of work. */
+const gentleUntil = (heights: Float64Array, row: number): number => {
+    const end = Math.min(heights.length - 1, row + ROWS_PER_GLANCE)
+    while (
+        row < end &&
+        Math.abs(heights[row + 1] - heights[row]) <= HEIGHT_NOISE_M
+    )
+        row++
+    return row
+}
+
+const knownFrom = (heights: Float64Array, row: number): number => {
+    while (Number.isNaN(heights[row])) row++
+    return row
+}
+
+/** Blanks the heights that do not fit the rest, however long they last, and notes them. */
 export function* cleanHeights(
     t: Float64Array,
     heights: Float64Array,
-): Job<boolean> {
+    faults: Fault[],
+): Job<void> {
     const chain = new BestChain<HeightRun>((from, to, bridge) => {
         const gapS = (t[to.from] - t[from.to]) / 1000
         const changeM = heights[to.from] - heights[from.to]
@@ -39,42 +57,36 @@ export function* cleanHeights(
         const comesBack = leapM > CORRECTION_M && from.outM * to.inM < 0
         return comesBack && from.weight > 1 && to.weight > 1 ? bridge : 0
     })
-    let run: HeightRun | null = null
-    let rateMs = UNKNOWN_RATE_MS
-    let changes = false
-    for (let row = 0; row < t.length; row++) {
-        if (row % (2 * ROWS_PER_STEP) === 0) yield
-        if (Number.isNaN(heights[row])) continue
-        const changeM: number = run ? heights[row] - heights[run.to] : 0
-        const stepS = run ? (t[row] - t[run.to]) / 1000 : 0
-        if (run && heightJumpM(changeM, stepS, rateMs) <= 0) {
-            if (changeM !== 0) changes = true
-            run.stuckS = changeM === 0 ? run.stuckS + stepS : 0
-            rateMs = Math.abs(changeM) / stepS
-            run.weight += Math.min(stepS, 10)
-            run.to = row
-            continue
-        }
-        if (run) {
-            run.outM = changeM
-            chain.add(run)
+    const rateInto = (from: number, to: number): number =>
+        (Math.abs(heights[to] - heights[from]) * 1000) / (t[to] - t[from])
+    for (let from = knownFrom(heights, 0), inM = 0; from < t.length;) {
+        const run = { from, to: from, weight: 1, inM, outM: 0, stuckS: 0 }
+        for (let rateMs = UNKNOWN_RATE_MS; ; run.to = from) {
+            const to = gentleUntil(heights, run.to)
+            if (to > run.to) rateMs = rateInto(to - 1, to)
+            run.weight += (t[to] - t[run.to]) / 1000
+            run.to = to
+            from = knownFrom(heights, to + 1)
+            inM = heights[from] - heights[to]
             yield
+            if (!(heightJumpM(inM, (t[from] - t[to]) / 1000, rateMs) <= 0))
+                break
+            rateMs = rateInto(to, from)
+            run.weight++
         }
-        run = {
-            from: row,
-            to: row,
-            weight: 1,
-            inM: changeM,
-            outM: 0,
-            stuckS: 0,
-        }
-        rateMs = UNKNOWN_RATE_MS
+        let stuck = run.to
+        while (stuck > run.from && heights[stuck - 1] === heights[run.to])
+            stuck--
+        chain.add({ ...run, outM: inM, stuckS: (t[run.to] - t[stuck]) / 1000 })
     }
-    let next = 0
-    for (const { from, to } of partsOf(run && chain.bestWith(run))) {
+    let next = knownFrom(heights, 0)
+    for (const { from, to } of [
+        ...partsOf(chain.best),
+        { from: t.length, to: t.length },
+    ]) {
+        if (next < from)
+            faults.push({ kind: 'height', fromT: t[next], toT: t[from - 1] })
         heights.fill(NaN, next, from)
-        next = to + 1
+        next = knownFrom(heights, to + 1)
     }
-    heights.fill(NaN, next)
-    return changes
 }

@@ -1,15 +1,16 @@
 import type { Job } from '@vario/engine/job'
 import { PositionJudge } from '@vario/engine/flight/position-judge'
 import { cleanHeights } from './clean-heights'
-import { heightJumpM } from '@vario/engine/flight/height-jumps'
+import { eachIndex } from '@vario/engine/analysis/series'
 import { mendClock } from './mend-clock'
 import { wrap180 } from '@vario/engine/geo/sphere'
 import type { Fault, Track } from '@vario/types/flight'
 import {
     LONGEST_STEP_S,
+    ROWS_PER_GLANCE,
     ROWS_PER_STEP,
-    blankTrack,
     indexFrom,
+    nextOddRow,
     sliceTrack,
 } from './track'
 
@@ -30,70 +31,60 @@ const note = (
     else faults.push({ kind, fromT: t, toT: t })
 }
 
-/** Copies the records that `keeps`, which may be into the same track, and gives those. */
-function* copyRows(
-    from: Track,
-    to: Track,
-    keeps: (row: number) => boolean,
-): Job<Track> {
-    const { length } = from.t
-    const columns = [
-        't',
-        'lat',
-        'lon',
-        'baroAltM',
-        'gnssAltM',
-        'valid',
-    ] as const
+const COLUMNS = ['t', 'lat', 'lon', 'baroAltM', 'gnssAltM', 'valid'] as const
+
+/** Takes the records whose time is NaN out of a track. */
+function* closeUp(track: Track): Job<Track> {
+    const { t } = track
+    if (!t.includes(NaN)) return track
     let count = 0
-    for (let row = 0, start = 0; row <= length; row++) {
-        if (row % (2 * ROWS_PER_STEP) === 0) yield
-        if (row < length && keeps(row)) continue
-        if (row > start)
-            for (const column of columns)
-                to[column].set(from[column].subarray(start, row), count)
-        count += row - start
-        start = row + 1
+    for (let start = 0; start < t.length;) {
+        let end = start
+        const limit = Math.min(t.length, start + ROWS_PER_GLANCE)
+        while (end < limit && !Number.isNaN(t[end])) end++
+        for (const column of COLUMNS)
+            track[column].copyWithin(count, start, end)
+        count += end - start
+        for (start = end; start < limit && Number.isNaN(t[start]);) start++
+        yield
     }
-    return sliceTrack(to, 0, count)
+    return sliceTrack(track, 0, count)
 }
 
-/** Heights that jump are blanked and noted. Returns whether the rest ever change. */
-function* believeHeights(
-    t: Float64Array,
-    heights: Float64Array,
-    faults: Fault[],
-): Job<boolean> {
-    const logged = heights.slice()
-    const changes = yield* cleanHeights(t, heights)
-    for (let row = 0; row < t.length; row++) {
-        if (row % (10 * ROWS_PER_STEP) === 0) yield
-        if (heights[row] !== logged[row] && !Number.isNaN(logged[row]))
-            note(faults, 'height', t[row - 1], t[row])
+/** Some loggers write one constant value for a height that they cannot measure. */
+function* changes(heights: Float64Array): Job<boolean> {
+    let firstM = NaN
+    for (let row = 0; row < heights.length; row++) {
+        if (Math.abs(heights[row] - firstM) > 0) return true
+        if (Number.isNaN(firstM)) firstM = heights[row]
+        if (row % ROWS_PER_GLANCE === 0) yield
     }
-    return changes
+    return false
 }
 
 /** A log with its true times, which only rise, and its true pressure heights. Its positions are still the receiver's. */
 export function* timedTrack(raw: Track): Job<CleanTrack> {
     const faults: Fault[] = []
-    const times = yield* mendClock(raw)
+    const { t, hasJumped } = yield* mendClock(raw)
     let lastT = -Infinity
-    const track = yield* copyRows(
-        { ...raw, t: times },
-        blankTrack(times.length, raw.gnssDatum),
-        row => {
-            const t = times[row]
-            if (!(t > lastT)) return false
-            if (t !== raw.t[row]) note(faults, 'clock', lastT, t)
-            lastT = t
-            return true
-        },
-    )
-    const baroChanges = yield* believeHeights(track.t, track.baroAltM, faults)
-    // Some loggers write one constant value for a height that they cannot measure.
-    const firstM = track.gnssAltM.find(Number.isFinite) ?? NaN
-    if (baroChanges !== track.gnssAltM.some(m => Math.abs(m - firstM) > 0))
+    if (hasJumped)
+        yield* eachIndex(t.length, row => {
+            if (!(t[row] > lastT)) return void (t[row] = NaN)
+            if (t[row] !== raw.t[row]) note(faults, 'clock', lastT, t[row])
+            lastT = t[row]
+        })
+    const track = yield* closeUp({
+        t,
+        lat: raw.lat.slice(),
+        lon: raw.lon.slice(),
+        baroAltM: raw.baroAltM.slice(),
+        gnssAltM: raw.gnssAltM.slice(),
+        valid: raw.valid.slice(),
+        gnssDatum: raw.gnssDatum,
+    })
+    yield* cleanHeights(track.t, track.baroAltM, faults)
+    const baroChanges = yield* changes(track.baroAltM)
+    if (baroChanges !== (yield* changes(track.gnssAltM)))
         (baroChanges ? track.gnssAltM : track.baroAltM).fill(NaN)
     return { ...track, faults }
 }
@@ -102,11 +93,10 @@ export function* timedTrack(raw: Track): Job<CleanTrack> {
 export function* believePositions(track: Track, faults: Fault[]): Job<void> {
     const { t, lat, lon, gnssAltM, baroAltM, valid } = track
     const judge = new PositionJudge()
-    for (let row = 0; row < t.length; row++) {
-        if (row % (ROWS_PER_STEP / 2) === 0) yield
-        if (valid[row])
-            judge.push(t[row], lat[row], lon[row], gnssAltM[row], baroAltM[row])
-    }
+    yield* eachIndex(t.length, at => {
+        if (valid[at])
+            judge.push(t[at], lat[at], lon[at], gnssAltM[at], baroAltM[at])
+    })
     let row = 0
     const end = { fromT: Infinity, toT: Infinity }
     for (const { fromT, toT } of [...judge.believed, end]) {
@@ -125,9 +115,8 @@ export function* believePositions(track: Track, faults: Fault[]): Job<void> {
             note(faults, isFrozen ? 'frozen' : 'position', t[row - 1], t[row])
             valid[row] = 0
         }
-        // A barometer that stood still with the receiver, and then leaps, was frozen too.
-        const stepS = (t[frozenTo] - t[frozenTo - 1]) / 1000
-        if (heightJumpM(baroAltM[frozenTo] - baroAltM[last], stepS, 0) > 0)
+        // A barometer that stood dead still for as long as the receiver was frozen too.
+        if (frozenTo === row && row < t.length)
             baroAltM.fill(NaN, last + 1, frozenTo)
         row = indexFrom(t, toT + 1)
     }
@@ -152,17 +141,19 @@ function* estimatePositions(track: Track): Job<void> {
 }
 
 /** Notes each time in which the receiver gave no fix, unless the log is that sparse anyway. */
-function* noteOutages({ t, valid }: Track, faults: Fault[]): Job<void> {
-    let lastT = t[0]
+function* noteOutages(track: Track, faults: Fault[]): Job<void> {
+    const { t, valid } = track
     let lastStepMs = 0
-    for (let row = 1; row < t.length; row++) {
-        if (row % (10 * ROWS_PER_STEP) === 0) yield
-        if (!valid[row] && row < t.length - 1) continue
-        const stepMs = t[row] - lastT
+    for (let last = 0; last < t.length - 1;) {
+        const odd = valid[last] ? nextOddRow(track, last + 1) : last + 1
+        if (odd > last + 1) lastStepMs = t[odd - 1] - t[odd - 2]
+        const next = valid.indexOf(1, odd)
+        last = next < 0 ? t.length - 1 : next
+        const stepMs = t[last] - t[odd - 1]
         if (stepMs > LONGEST_STEP_S * 1000 && stepMs > 3 * lastStepMs)
-            faults.push({ kind: 'outage', fromT: lastT, toT: t[row] })
-        lastT = t[row]
+            faults.push({ kind: 'outage', fromT: t[odd - 1], toT: t[last] })
         lastStepMs = stepMs
+        yield
     }
 }
 
@@ -174,15 +165,17 @@ export function* cleanTrack(raw: Track): Job<CleanTrack> {
     const { faults, ...timed } = yield* timedTrack(raw)
     yield* noteOutages(timed, faults)
     yield* believePositions(timed, faults)
-    const { valid, baroAltM } = timed
-    const track = valid.includes(0)
-        ? yield* copyRows(
-              timed,
-              timed,
-              row => valid[row] === 1 || !Number.isNaN(baroAltM[row]),
-          )
-        : timed
+    const { t, valid, baroAltM } = timed
+    if (valid.includes(0))
+        yield* eachIndex(
+            t.length,
+            row => {
+                if (!valid[row] && Number.isNaN(baroAltM[row])) t[row] = NaN
+            },
+            ROWS_PER_GLANCE,
+        )
+    const track = yield* closeUp(timed)
     yield* estimatePositions(track)
-    yield* believeHeights(track.t, track.gnssAltM, faults)
+    yield* cleanHeights(track.t, track.gnssAltM, faults)
     return { ...track, faults }
 }

@@ -1,11 +1,17 @@
 import { FlightDetector } from './flight-detector'
 import type { Job } from '@vario/engine/job'
+import { LIMITS } from './limits'
 import type { Motion } from './motion'
 import type { Track } from '@vario/types/flight'
 import { cleanTrack } from './clean-track'
-import { metresBetween } from '@vario/engine/geo/sphere'
 import { orNull } from './heights'
-import { LONGEST_STEP_S, trackBetween } from './track'
+import { LONGEST_STEP_S, ROWS_PER_GLANCE, trackBetween } from './track'
+import {
+    METRES_PER_DEGREE,
+    RAD,
+    metresBetween,
+    wrap180,
+} from '@vario/engine/geo/sphere'
 
 const FIXES_PER_STEP = 40
 
@@ -46,10 +52,62 @@ const motionAt = (track: Track, index: number): Motion => {
     }
 }
 
+/** Far enough back for all that the detector remembers of the air. */
+const LEAD_IN_ROWS = LIMITS.soaringS
+
+/** From `row` on, the first record at which the pilot may be as slow as on foot. It gives up after a step's worth of work. */
+const nextSlowRow = ({ t, lat, lon, valid }: Track, row: number): number => {
+    const limit = Math.min(t.length - 1, row + ROWS_PER_GLANCE)
+    const shrink = Math.cos(lat[row] * RAD)
+    for (let to = row + 1; to <= limit && valid[row] && valid[to]; to++) {
+        const spanMs = t[to] - t[row]
+        if (spanMs < LIMITS.burstS * 1000) continue
+        const north = lat[to] - lat[row]
+        const east = wrap180(lon[to] - lon[row]) * shrink
+        const metres =
+            METRES_PER_DEGREE * Math.sqrt(north * north + east * east)
+        if ((metres / spanMs) * 3600 <= LIMITS.briskKmh) break
+        row = to
+    }
+    return row
+}
+
+/** Where the height is least and greatest. */
+const extremesOf = (
+    heights: Float64Array,
+    from: number,
+    to: number,
+): number[] => {
+    let [low, high] = [from, from]
+    for (let row = from; row < to; row++) {
+        if (heights[row] < heights[low]) low = row
+        if (heights[row] > heights[high]) high = row
+    }
+    return [low, high]
+}
+
+/** Most of a long flight is far from any slow moment, and can change no verdict, so the detector is spared it. */
 export function* detectOver(track: Track, detector: FlightDetector): Job<void> {
-    for (let index = 0; index < track.t.length; index++) {
-        detector.push(motionAt(track, index))
-        if (index % FIXES_PER_STEP === 0) yield
+    for (let row = 0, slow = 0; row < track.t.length; row++) {
+        if (row >= slow && detector.isSurelyFlying) {
+            let reached = (slow = row)
+            while ((slow = nextSlowRow(track, reached)) > reached) {
+                reached = slow
+                yield
+            }
+            const heights = Number.isNaN(track.baroAltM[row])
+                ? track.gnssAltM
+                : track.baroAltM
+            for (const end = slow - LEAD_IN_ROWS; row < end;) {
+                const from = row
+                row = Math.min(end, row + ROWS_PER_GLANCE)
+                for (const at of extremesOf(heights, from, row))
+                    detector.passOver(motionAt(track, at))
+                yield
+            }
+        }
+        detector.push(motionAt(track, row))
+        if (row % FIXES_PER_STEP === 0) yield
     }
 }
 

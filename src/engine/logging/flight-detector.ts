@@ -120,6 +120,18 @@ export class FlightDetector {
         return previous?.fromT ?? state.outing.first.t
     }
 
+    /** In the air and known for a glider, so that only slowing down can change anything. */
+    get isSurelyFlying(): boolean {
+        const { state } = this
+        return state.name === 'airborne' && state.outing.judge.circled
+    }
+
+    /** Takes the lowest or highest moment of a fast part of the flight, in place of all of it. */
+    passOver(motion: Motion): void {
+        if (this.state.name === 'airborne')
+            this.follow(this.state.outing, motion)
+    }
+
     /** Times must rise, by a second or more. */
     push(motion: Motion): DetectorEvent | null {
         const { state, recent } = this
@@ -241,7 +253,9 @@ export class FlightDetector {
             if (proof !== 'none') state.proof = proof
             if (
                 proof !== 'none' ||
-                (calm.cameDown && calm.flatS >= LIMITS.steepS)
+                (calm.cameDown &&
+                    (calm.flatS >= LIMITS.steepS ||
+                        (!motion.position && calm.inBandS >= LIMITS.stopS)))
             )
                 state.touchdown ??= calm
             if (proof === 'down')

@@ -2,13 +2,14 @@ import type { Job } from '@vario/engine/job'
 import type { Track } from '@vario/types/flight'
 import { metresBetween } from '@vario/engine/geo/sphere'
 import { BestChain, partsOf } from '@vario/engine/flight/best-chain'
-import { LONGEST_STEP_S, ROWS_PER_STEP, indexFrom } from './track'
+import { LONGEST_STEP_S, ROWS_PER_STEP, indexFrom, nextOddRow } from './track'
 
 const LONGEST_STEP_MS = LONGEST_STEP_S * 1000
 /** A smaller step back is a fix that was written late or twice. */
 const SLACK_MS = 3000
 /** Faster than a walk, so that standing through a gap is not taken for a clock jump. */
 const MOVING_MS = 4
+const USUAL_NOISE_M = 10
 /** A receiver that is jammed before its clock is led astray is silent for no longer than this. */
 const LONGEST_JAM_MS = 600_000
 /** Without fixes, a flight shows in a barometer that changes by this much over this many records. */
@@ -60,11 +61,14 @@ const stepInto = (
     const usualM =
         isUsual && valid[last - 1] ? metresAt(track, last - 1, last) : 0
     const wayMs = (movedM / usualM) * usualMs
+    const leaps = (heights: Float64Array): boolean =>
+        Math.abs(heights[row] - heights[last]) >
+        2 * Math.abs(heights[last] - heights[last - 1]) + USUAL_NOISE_M
     // In a true gap a glider gets somewhere; here it has only made its usual step.
     const isSeamless =
         usualM > (MOVING_MS * usualMs) / 1000 &&
         movedM < 2 * usualM &&
-        !(Math.abs(gnssAltM[row] - gnssAltM[last]) > usualM)
+        !leaps(Number.isNaN(baroAltM[last]) ? gnssAltM : baroAltM)
     const isGap = !isSeamless && wayMs > usualMs && wayMs < LONGEST_JAM_MS
     const likelyMs = isGap ? Math.round(wayMs / 1000) * 1000 : usualMs
     return { isSeamless, usualMs, movedM, likelyMs }
@@ -76,8 +80,15 @@ function* findJumps(track: Track, times: Float64Array): Job<number> {
     let lastFix = valid[0] ? 0 : -1
     let smallestMs = Infinity
     let runFrom = 0
-    for (let row = 1, last = 0; row < t.length; row++) {
-        if (row % (10 * ROWS_PER_STEP) === 0) yield
+    for (let row = 1, last = 0, pauseAt = 0; row < t.length; row++) {
+        if (last === row - 1 && valid[last]) {
+            row = nextOddRow(track, row)
+            lastFix = last = row - 1
+        }
+        if (row >= pauseAt) {
+            pauseAt = row + ROWS_PER_STEP
+            yield
+        }
         // Records without a fix give way to a fix that comes late.
         if (valid[row] && t[row] > t[lastFix])
             for (; !valid[last] && !(times[last] < t[row]); last--)
@@ -198,10 +209,12 @@ const shiftsOf = (t: Float64Array, runs: readonly ClockRun[]): number[] => {
 }
 
 /** The true time of each record, or NaN for one that has none. Where the clock was right, it is kept. */
-export function* mendClock(track: Track): Job<Float64Array> {
+export function* mendClock(
+    track: Track,
+): Job<{ t: Float64Array; hasJumped: boolean }> {
     const times = track.t.slice()
     const smallestMs = yield* findJumps(track, times)
-    if (smallestMs === Infinity) return times
+    if (smallestMs === Infinity) return { t: times, hasJumped: false }
     const runs = yield* cutIntoRuns(track, times, smallestMs)
     const shifts = shiftsOf(track.t, runs)
     for (const [at, { from, to }] of runs.entries()) {
@@ -211,5 +224,5 @@ export function* mendClock(track: Track): Job<Float64Array> {
             times[row] += shifts[at]
         }
     }
-    return times
+    return { t: times, hasJumped: true }
 }

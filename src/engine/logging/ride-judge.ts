@@ -38,6 +38,9 @@ const BEATS_SHARE = 1 / 3
 
 /** Tells a car, train or cable car from a glider. In doubt it is a glider. */
 export class RideJudge {
+    /** Once it has, it is a glider for good. */
+    circled = false
+
     private first: Motion | null = null
     private last: Motion | null = null
     private start: LatLon | null = null
@@ -45,7 +48,6 @@ export class RideJudge {
     private level: Motion | null = null
     private trackDeg: number | null = null
     private turnedDeg = 0
-    private circled = false
     private pathM = 0
     private fastM = 0
     private upM = 0

@@ -5,6 +5,9 @@ export const LONGEST_STEP_S = 30
 /** About a millisecond of cleaning on the phone's engine. */
 export const ROWS_PER_STEP = 200
 
+/** The same for a pass that only looks whether all is ordinary. */
+export const ROWS_PER_GLANCE = 2000
+
 export const blankTrack = (
     length: number,
     gnssDatum: Track['gnssDatum'],
@@ -49,6 +52,17 @@ export const DAY_MS = 86_400_000
 /** The same track, on another day. */
 export const daysLater = (track: Track, days: number): Track =>
     days === 0 ? track : { ...track, t: track.t.map(t => t + days * DAY_MS) }
+
+/** The next record from `row` on that is no fix, or that no ordinary step leads to. It gives up after a step's worth of work. */
+export const nextOddRow = ({ t, valid }: Track, row: number): number => {
+    const end = Math.min(t.length - 1, row + ROWS_PER_GLANCE)
+    for (; row < end; row++) {
+        const stepMs = t[row] - t[row - 1]
+        if (!(stepMs > 0 && stepMs <= LONGEST_STEP_S * 1000 && valid[row]))
+            break
+    }
+    return row
+}
 
 /** The fixes of a clean track from one time to another, both included. */
 export const trackBetween = (track: Track, fromT: number, toT: number): Track =>
