@@ -227,6 +227,27 @@ describe('starting and ending by itself', () => {
         expect(seen.landings).toEqual([expect.closeTo(300, -1.3)])
     })
 
+    it.each([70, 300])(
+        'gives the flight’s points back after a drive that began %d s after the landing',
+        pauseS => {
+            const desk = watched()
+            let last: readonly { t: number }[] = []
+            desk.logger.on('flightRevised', points => (last = points))
+            desk.fly(
+                simulate([
+                    ...SHORT_FLIGHT,
+                    stand(pauseS),
+                    overGround(300, 20),
+                    stand(120),
+                ]),
+            )
+            expect([last[0].t, last.at(-1)!.t].map(secondsOf)).toEqual([
+                expect.closeTo(0, -1.3),
+                expect.closeTo(300, -1.3),
+            ])
+        },
+    )
+
     it('gives a ride and each flight a log of its own', () => {
         const { logs } = flown(
             simulate([

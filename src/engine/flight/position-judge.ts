@@ -1,7 +1,7 @@
 import { FixRun } from './fix-run'
 import type { Period } from '@vario/types/flight'
 import { distanceM } from '@vario/engine/geo/sphere'
-import { BestChain, type Link, partsOf } from './best-chain'
+import { BestChain, type Chain, type Link, partsOf } from './best-chain'
 import { eastOf, northOf } from '@vario/engine/geo/local-plane'
 
 /** 400 km/h: a sailplane with a tail wind. */
@@ -35,12 +35,12 @@ const leastS = (from: FixRun, to: FixRun, metres: number): number =>
     metres / Math.min(FASTEST_MS, UNSEEN_HASTE * topOf(from, to))
 
 /** After a correction of the position, the fixes count from when the glider could have got there. */
-const reachedT = (from: FixRun | undefined, to: FixRun): number => {
-    if (!from) return to.fromT
-    return Math.max(
-        to.fromT,
-        from.toT + 1000 * leastS(from, to, wayM(from, to)),
-    )
+const periodOf = (before: FixRun | undefined, run: FixRun): Period[] => {
+    const reachedT = before
+        ? before.toT + 1000 * leastS(before, run, wayM(before, run))
+        : -Infinity
+    const fromT = Math.max(run.fromT, reachedT)
+    return fromT <= run.toT ? [{ fromT, toT: run.toT }] : []
 }
 
 const isBeyondReach = (from: FixRun, to: FixRun): boolean =>
@@ -95,6 +95,10 @@ export class PositionJudge {
 
     private readonly runs = new BestChain(link)
     private run: FixRun | null = null
+    private earlier: { chain: Chain<FixRun> | null; periods: Period[] } = {
+        chain: null,
+        periods: [],
+    }
     private lastT = NaN
     private stepS = 1
     private speedMs = FASTEST_MS
@@ -139,13 +143,17 @@ export class PositionJudge {
 
     /** The times whose fixes are believed, in order. */
     get believed(): Period[] {
-        const runs = partsOf(this.run && this.runs.bestWith(this.run))
-        return runs
-            .map((run, index) => ({
-                fromT: reachedT(runs[index - 1], run),
-                toT: run.toT,
-            }))
-            .filter(({ fromT, toT }) => fromT <= toT)
+        if (!this.run) return []
+        const { last, before } = this.runs.bestWith(this.run)
+        // It is asked each second, and seldom changes but for its end.
+        if (before !== this.earlier.chain)
+            this.earlier = {
+                chain: before,
+                periods: partsOf(before).flatMap((run, at, runs) =>
+                    periodOf(runs[at - 1], run),
+                ),
+            }
+        return this.earlier.periods.concat(periodOf(before?.last, last))
     }
 
     /** The last fix follows the one before without a jump or a gap. */
@@ -157,7 +165,7 @@ export class PositionJudge {
         const { run } = this
         if (!run || this.isFrozen) return false
         const { last, before } = this.runs.bestWith(run)
-        return last === run && reachedT(before?.last, run) <= run.toT
+        return last === run && periodOf(before?.last, run).length > 0
     }
 
     private hasFrozen(t: number, baroM: number, reportedMs: number): boolean {

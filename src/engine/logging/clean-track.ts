@@ -93,10 +93,20 @@ export function* timedTrack(raw: Track): Job<CleanTrack> {
 export function* believePositions(track: Track, faults: Fault[]): Job<void> {
     const { t, lat, lon, gnssAltM, baroAltM, valid } = track
     const judge = new PositionJudge()
-    yield* eachIndex(t.length, at => {
-        if (valid[at])
+    // A jump or a gap is as much work as a step's worth of ordinary fixes.
+    const judgeFrom = (at: number): number => {
+        for (
+            const end = Math.min(t.length, at + ROWS_PER_STEP);
+            at < end;
+            at++
+        ) {
+            if (!valid[at]) continue
             judge.push(t[at], lat[at], lon[at], gnssAltM[at], baroAltM[at])
-    })
+            if (!judge.goesOn) return at + 1
+        }
+        return at
+    }
+    for (let at = 0; at < t.length; at = judgeFrom(at)) yield
     let row = 0
     const end = { fromT: Infinity, toT: Infinity }
     for (const { fromT, toT } of [...judge.believed, end]) {

@@ -53,6 +53,7 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
     private detector = new FlightDetector()
     private recent: LogRecord[] = []
     private flown = new FlownPoints()
+    private lastFlight: TrackPoint[] | null = null
     private lastT = -Infinity
     private offered: InterruptedLog | null = null
 
@@ -99,12 +100,13 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
             this.emit('takeoff', event.t)
             this.beginFlight(event.t)
         } else if (event?.kind === 'relaunch') {
+            this.keepLastFlight()
             if (this.flightSinceT !== null) {
                 this.flightSinceT = event.t
                 this.emit('flightRevised', this.flown.from(event.t))
             }
         } else if (event) {
-            this.emit('landing', event.t)
+            this.land(event.t)
             // Start was pressed for the flight, not for the cable car or the ground handling before it.
             this.isWaiting ||=
                 !this.autoStart &&
@@ -125,7 +127,7 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
     /** In the air, nothing starts again by itself until after a landing. On the ground, the next take-off does. */
     stop(): void {
         const landing = this.detector.isSlow ? this.detector.end() : null
-        if (landing) this.emit('landing', landing.t)
+        if (landing) this.land(landing.t)
         this.isWaiting = false
         this.finish()
     }
@@ -134,6 +136,7 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
     reset(): void {
         this.stop()
         this.detector = new FlightDetector()
+        this.lastFlight = null
         this.recent = []
         this.lastT = -Infinity
     }
@@ -161,6 +164,21 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
         this.flown = log.flown
         if (this.flightSinceT !== null)
             this.emit('flightBegan', this.flown.from(this.flightSinceT))
+    }
+
+    private land(t: number): void {
+        this.emit('landing', t)
+        if (this.keepLastFlight() || this.flightSinceT === null) return
+        // The drive down must not stay on the screen as the day's score.
+        if (this.lastFlight) this.emit('flightRevised', this.lastFlight)
+    }
+
+    /** Keeps the points of the outing that has just ended, if it was a flight. */
+    private keepLastFlight(): boolean {
+        const outing = this.detector.outings.at(-1)
+        if (!outing || outing.looksLikeRide) return false
+        this.lastFlight = this.flown.from(outing.fromT, outing.toT)
+        return true
     }
 
     private follow(point: TrackPoint): void {

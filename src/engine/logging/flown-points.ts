@@ -24,10 +24,10 @@ export class FlownPoints {
         this.times.push(t)
     }
 
-    /** All that are believed from `fromT` on. */
-    from(fromT: number): TrackPoint[] {
+    /** All that are believed from one time to another. */
+    from(fromT: number, toT = Infinity): TrackPoint[] {
         this.told = this.judge.believed
-        return this.within(this.told, fromT)
+        return this.within(this.told, fromT, toT)
     }
 
     /** Those that have come to be believed since the last call, or null if the verdict on earlier ones has changed. */
@@ -51,12 +51,16 @@ export class FlownPoints {
         return indexFrom(this.times, t)
     }
 
-    private within(periods: readonly Period[], sinceT: number): TrackPoint[] {
+    private within(
+        periods: readonly Period[],
+        sinceT: number,
+        untilT = Infinity,
+    ): TrackPoint[] {
         return ([] as TrackPoint[]).concat(
             ...periods.map(({ fromT, toT }) =>
                 this.points.slice(
                     this.indexAt(Math.max(fromT, sinceT)),
-                    this.indexAt(toT + 1),
+                    this.indexAt(Math.min(toT, untilT) + 1),
                 ),
             ),
         )

@@ -177,9 +177,9 @@ const linkOver =
     }
 
 /** What to add to each run's times. NaN for a run that has no room between its neighbours. */
-const shiftsOf = (t: Float64Array, runs: readonly ClockRun[]): number[] => {
+function* shiftsOf(t: Float64Array, runs: readonly ClockRun[]): Job<number[]> {
     const chain = new BestChain(linkOver(t))
-    runs.forEach(run => chain.add(run))
+    for (const run of runs) yield chain.add(run)
     const right = new Set(partsOf(chain.best))
     const shifts = runs.map(run => (right.has(run) ? 0 : NaN))
     const stepMs = (at: number): number => t[runs[at].from] - t[runs[at - 1].to]
@@ -216,7 +216,7 @@ export function* mendClock(
     const smallestMs = yield* findJumps(track, times)
     if (smallestMs === Infinity) return { t: times, hasJumped: false }
     const runs = yield* cutIntoRuns(track, times, smallestMs)
-    const shifts = shiftsOf(track.t, runs)
+    const shifts = yield* shiftsOf(track.t, runs)
     for (const [at, { from, to }] of runs.entries()) {
         if (shifts[at] === 0) continue
         for (let row = from; row <= to; row++) {
