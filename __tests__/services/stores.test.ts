@@ -114,6 +114,7 @@ const SETTINGS = {
 }
 /** Release 0.1.0's store has none of these. */
 const NEWER_SETTINGS = {
+    recordSensors: true,
     fields: {
         first: ['clock', '', 'wind', 'speed', 'average'],
         map: ['', '', 'clock', 'wind'],

@@ -1,5 +1,9 @@
-import { filterCsv } from '../../tools/cli/commands/filter'
 import { flightOf } from '../support/vario-run'
+import { gzipSync } from 'node:zlib'
+import { join } from 'node:path'
+import { tmpdir } from 'node:os'
+import { filter, filterCsv } from '../../tools/cli/commands/filter'
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 
 const HEADER = 't_s,ax,ay,az,qx,qy,qz,qw,pressure_hpa'
 
@@ -23,6 +27,55 @@ it('prints 50 rows a second', () => {
         expect.closeTo(-1.1, 0.7),
         expect.closeTo(1983.5, 0),
     ])
+})
+
+it('takes the gyroscope’s word over a rotation vector that leans away', () => {
+    const lastClimb = (header: string): number => {
+        const lines = Array.from({ length: 2150 }, (_, at) => {
+            const half = Math.max(0, at / 50 - 40) * 0.1
+            return [
+                at / 50,
+                0,
+                0,
+                9.807,
+                Math.sin(half),
+                0,
+                0,
+                Math.cos(half),
+                at % 50 ? '' : 900,
+                0,
+                0,
+                0,
+            ].join()
+        })
+        return Number(
+            filterCsv([header, ...lines].join('\n'))
+                .split(',')
+                .at(-2),
+        )
+    }
+    expect(lastClimb(`${HEADER},gx,gy,gz`)).toBeCloseTo(0, 1)
+    expect(lastClimb(`${HEADER},a,b,c`)).toBeLessThan(-0.5)
+})
+
+it('unpacks a recording, and says when that is damaged', async () => {
+    const folder = mkdtempSync(join(tmpdir(), 'vario-filter-'))
+    const path = join(folder, 'sensors.csv.gz')
+    const packed = Buffer.concat([
+        gzipSync(csv.slice(0, 999)),
+        gzipSync(csv.slice(999)),
+    ])
+    const write = jest.spyOn(process.stdout, 'write').mockReturnValue(true)
+    try {
+        writeFileSync(path, packed)
+        await filter(path)
+        expect(write.mock.calls).toEqual([[output]])
+        writeFileSync(path, packed.subarray(0, -50))
+        await expect(filter(path)).rejects.toThrow(/cannot be unpacked/)
+    } finally {
+        write.mockRestore()
+        rmSync(folder, { recursive: true })
+    }
 })
 
 it('uses earlier samples only', () => {
@@ -53,6 +106,7 @@ it.each([
     ['t_s,pressure_hpa\n0,90000\n1,90001', /must be in hPa/],
     ['t_s,pressure_hpa\n0,900\n40,900\n80,900', /must be in seconds/],
     ['t_s,pressure_hpa\n2,900\n1,900\n0,900', /runs backwards/],
+    [`${HEADER},gx,gz`, /lacks gy/],
     [HEADER, /no row has a pressure/],
 ])('names what is wrong with %j', (text, cause) =>
     expect(() => filterCsv(text)).toThrow(cause),

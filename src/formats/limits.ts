@@ -2,6 +2,9 @@ import type { InputFile } from '@vario/types/files'
 
 const MB = 1_000_000
 
+/** The space that all sensor recordings together may take. */
+export const SENSOR_SPACE_MB = 200
+
 const LIMIT_MB = {
     'an IGC file': 50,
     'an airspace or waypoint file': 50,

@@ -256,7 +256,7 @@ it('does not take noiseless, steady sensors for frozen ones', () => {
 it('never shows a number that is not finite, and recovers from any rubbish', () => {
     const value = fc.oneof(fc.double(), fc.double({ min: -50, max: 1200 }))
     const stamp = fc.oneof(fc.double(), fc.double({ min: 5, max: 15 }))
-    const rubbish = fc.array(fc.tuple(fc.nat(4), stamp, value), {
+    const rubbish = fc.array(fc.tuple(fc.nat(5), stamp, value), {
         maxLength: 40,
     })
     fc.assert(
@@ -270,6 +270,7 @@ it('never shows a number that is not finite, and recovers from any rubbish', () 
                 if (kind === 2) vario.gnssAltitude(t, x)
                 if (kind === 3) vario.external(t, { hPa: x, climbMs: x })
                 if (kind === 4) vario.tick(t)
+                if (kind === 5) vario.gyro(t, x, 0, 0)
             }
             flight.advance(50, sink)
             expect(

@@ -10,6 +10,7 @@ const record = (platform: 'android' | 'ios') => {
         calls,
         read: batchReader(platform, {
             imu: note('imu'),
+            gyro: note('gyro'),
             pressure: note('pressure'),
             fix: note('fix'),
             tick: note('tick'),
@@ -23,11 +24,13 @@ it('passes a batch on in time order, and then a tick', () => {
     read({
         nowS: 10.03,
         imu: [...faceUp(10), ...faceUp(10.02)],
+        gyro: [10.02, 1, 2, 3],
         pressure: [10.01, 900],
     })
     expect(calls).toEqual([
         ['imu', ...faceUp(10)],
         ['pressure', 10.01, 900],
+        ['gyro', 10.02, 1, 2, 3],
         ['imu', ...faceUp(10.02)],
         ['tick', 10.03],
     ])

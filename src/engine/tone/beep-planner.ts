@@ -3,7 +3,7 @@ import { toneZone } from './zone'
 import type { Tone, ToneRule, ToneZone, Voice } from '@vario/types/sound'
 
 /** The audio thread has rendered a few blocks past the clock that we read; a change must land after them. */
-export const LEAD_S = 0.012
+export const LEAD_S = 0.01
 /** The tone outlasts a busy JS thread by this long, and then ends: a dead vario must not go on singing. */
 export const HORIZON_S = 0.5
 /** A phone's audio parameter holds 64 events, and a beep takes two. */

@@ -12,6 +12,8 @@ const GUESS_SD_S = 0.07
 const REMEMBERED_SD_S = 0.04
 /** Samples closer than this share their errors, so each says less than it seems to. */
 const UNRELATED_S = 0.7
+/** A hypothesis with less is not worth the time. */
+const LEAST_WEIGHT = 0.02
 /** Old evidence fades once the delay is known this well, so that new evidence always counts. */
 const FINEST_SD_S = 0.01
 const LEARNED_SD_S = 0.07
@@ -65,9 +67,10 @@ export class DelayScores {
         const { costs } = this
         const share = Math.min(1, sinceS / UNRELATED_S)
         for (const { innovations, variance, weight } of hypotheses)
-            for (let index = 0; index < costs.length; index++)
-                costs[index] +=
-                    weight * share * surprise(innovations[index], variance)
+            if (weight > LEAST_WEIGHT)
+                for (let index = 0; index < costs.length; index++)
+                    costs[index] +=
+                        weight * share * surprise(innovations[index], variance)
         this.findBest()
     }
 

@@ -7,10 +7,10 @@ import { surprise } from './kalman'
 import {
     BIAS,
     CLIMB,
+    FRAME,
     HEIGHT,
     Hypothesis,
     type Observation,
-    SCALE,
 } from './hypothesis'
 import { DELAYS_S, DelayScores } from './delay-scores'
 
@@ -48,7 +48,7 @@ export class Fusion {
     private gate = new JumpGate()
     private readonly gaps = new Float64Array(DELAYS_S.length)
     /** The weighted mean of the path's errors, at the best delay. */
-    private readonly mean = new Float64Array(SCALE + 1)
+    private readonly mean = new Float64Array(FRAME + 1)
     private startS = 0
     private climbOffset = 0
 

@@ -38,6 +38,14 @@ const LEVEL_EVERY_S = 0.25
 const LOST_S = 0.12
 /** Past the range of any phone's gyroscope (2000°/s). */
 const MAX_RATE = 35
+/** How far, in rad/s, a sound gyroscope may differ from the rotation vector, which follows the force at 0.5 at most. */
+const MOST_GAP = 1
+/** A further share of the turn, for sensors that are not read at one moment. */
+const GAP_SHARE = 0.4
+/** A frame that has the wing faster than this has lost its way. */
+const MAX_SPEED_MS = 60
+/** A lost frame starts again, and is used once it has held for this long. */
+const DOUBT_S = 20
 
 /**
  * The phone's attitude, from the gyroscope. A phone's own rotation vector takes the force for the vertical, and so
@@ -51,14 +59,15 @@ export class GyroFrame {
     private rateS = -Infinity
     private turnedS = -Infinity
     private forceS = -Infinity
-    /** The attitude at the last levelling, and the velocity gained since. */
+    private doubtedUntilS = -Infinity
+    /** Both attitudes at the last levelling, and the velocity gained since. */
+    private readonly phonesLevelled = new Rotation()
     private readonly levelled = new Rotation()
     private levelledS = 0
     private readonly gained = vector()
 
     constructor() {
-        for (let axis = 0; axis < 3; axis++)
-            this.kalman.widen(BIAS + axis, FIRST_BIAS ** 2)
+        this.restartBias()
     }
 
     gyro(clockS: number, x: number, y: number, z: number): void {
@@ -72,21 +81,54 @@ export class GyroFrame {
         if (clockS - this.forceS < LOST_S) this.turnUntil(clockS)
     }
 
-    /** Turns `force` from the phone's axes to the earth's. Without a gyroscope it returns false, and leaves it. */
-    toEarth(clockS: number, force: Vector, rotationVector: Rotation): boolean {
+    /** Sets `out` to a force on the earth's axes. False while there is no gyroscope, or none to be believed. */
+    toEarth(
+        clockS: number,
+        force: Vector,
+        rotationVector: Rotation,
+        out: Vector,
+    ): boolean {
         if (!(Math.abs(clockS - this.rateS) < LOST_S)) return false
         if (clockS - this.forceS > LOST_S) this.restart(clockS, rotationVector)
         this.turnUntil(clockS)
-        this.attitude.toEarth(force.x, force.y, force.z, force)
-        this.gained.x += force.x * (clockS - this.forceS)
-        this.gained.y += force.y * (clockS - this.forceS)
+        this.attitude.toEarth(force.x, force.y, force.z, out)
+        this.gained.x += out.x * (clockS - this.forceS)
+        this.gained.y += out.y * (clockS - this.forceS)
+        this.gained.z += out.z * (clockS - this.forceS)
         this.forceS = clockS
-        if (clockS - this.levelledS >= LEVEL_EVERY_S) {
-            this.predict(clockS - this.levelledS)
-            this.level(clockS - this.levelledS)
-            this.mark(clockS)
+
+        const dt = clockS - this.levelledS
+        if (dt >= LEVEL_EVERY_S) {
+            const turn = this.attitude.since(this.levelled)
+            if (
+                this.isLost(turn, rotationVector.since(this.phonesLevelled), dt)
+            ) {
+                this.doubtedUntilS = clockS + DOUBT_S
+                this.restartBias()
+                this.restart(clockS, rotationVector)
+            } else {
+                this.predict(turn, dt)
+                this.level(dt)
+                this.mark(clockS, rotationVector)
+            }
         }
-        return true
+        return clockS > this.doubtedUntilS
+    }
+
+    /** The gyroscope has slipped or has other units, or the frame has drifted away. */
+    private isLost(own: Vector, phones: Vector, dt: number): boolean {
+        const { states } = this.kalman
+        const gap = Math.hypot(
+            own.x - phones.x,
+            own.y - phones.y,
+            own.z - phones.z,
+        )
+        const allowed =
+            MOST_GAP * dt + GAP_SHARE * Math.hypot(phones.x, phones.y, phones.z)
+        return !(
+            gap < allowed &&
+            Math.hypot(states[FLOWN][0], states[FLOWN + 1][0]) < MAX_SPEED_MS
+        )
     }
 
     private turnUntil(clockS: number): void {
@@ -97,11 +139,16 @@ export class GyroFrame {
         this.turnedS = clockS
     }
 
+    private restartBias(): void {
+        for (let axis = 0; axis < 3; axis++)
+            this.kalman.restart(BIAS + axis, 0, FIRST_BIAS ** 2)
+    }
+
     private restart(clockS: number, rotationVector: Rotation): void {
         const { kalman } = this
         this.attitude.copy(rotationVector)
         this.turnedS = this.forceS = clockS
-        this.mark(clockS)
+        this.mark(clockS, rotationVector)
         for (let axis = 0; axis < 2; axis++) {
             kalman.restart(TILT + axis, 0, FIRST_TILT ** 2)
             kalman.restart(FLOWN + axis, 0, FIRST_SPEED_MS ** 2)
@@ -110,13 +157,14 @@ export class GyroFrame {
         }
     }
 
-    private mark(clockS: number): void {
+    private mark(clockS: number, rotationVector: Rotation): void {
+        this.phonesLevelled.copy(rotationVector)
         this.levelled.copy(this.attitude)
         this.levelledS = clockS
-        this.gained.x = this.gained.y = 0
+        this.gained.x = this.gained.y = this.gained.z = 0
     }
 
-    private predict(dt: number): void {
+    private predict(turn: Vector, dt: number): void {
         const { kalman, attitude, gained } = this
         // The rates already allow for the estimated bias, so only its uncertainty tilts the frame.
         for (let axis = 0; axis < 3; axis++) {
@@ -138,7 +186,6 @@ export class GyroFrame {
         kalman.add(VELOCITY + 1, -GRAVITY * dt, TILT)
 
         // Three shears turn the flown velocity with the heading.
-        const turn = attitude.since(this.levelled)
         const {
             x,
             y,
@@ -150,7 +197,12 @@ export class GyroFrame {
         kalman.add(FLOWN, -tangent, FLOWN + 1)
 
         const rate2 = (x ** 2 + y ** 2 + heading ** 2) / dt ** 2
-        const force2 = (gained.x ** 2 + gained.y ** 2) / dt ** 2
+        // A tilted frame shows a level force too, but no change of load: it must not pass for a change of speed.
+        const level2 = (gained.x ** 2 + gained.y ** 2) / dt ** 2
+        const force2 = Math.min(
+            level2,
+            Math.abs(level2 + (gained.z / dt) ** 2 - GRAVITY ** 2),
+        )
         for (let axis = 0; axis < 2; axis++) {
             kalman.widen(
                 TILT + axis,

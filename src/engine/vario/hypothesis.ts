@@ -4,18 +4,19 @@ import { Kalman } from './kalman'
 // The states. What the inertial path lacks, at the moment that the barometer reports on:
 export const HEIGHT = 0
 export const CLIMB = 1
-// The false lift for each unit of the path's five causes:
+// The false lift for each unit of the path's six causes:
 export const BIAS = 2
 const LEAN = 3
 const TILT_EAST = 4
 const TILT_NORTH = 5
-export const SCALE = 6
+const SCALE = 6
+export const FRAME = 7
 // The barometer's false height: in the airflow, for each g (a loaded wing flies faster), and from smoothing.
-const AIRFLOW = 7
-const AIRFLOW_PER_G = 8
-const SMOOTHING = 9
+const AIRFLOW = 8
+const AIRFLOW_PER_G = 9
+const SMOOTHING = 10
 /** Each state's standard deviation at the start. */
-const FIRST_SDS = [100, 1.5, 0.15, 0, 0.02, 0.02, 0.04, 0, 0.8, 0.3]
+const FIRST_SDS = [100, 1.5, 0.15, 0, 0.02, 0.02, 0.04, 0.2, 0, 0.8, 0.3]
 
 // Process noise, as variance a second or for each unit of the path's integrals.
 const CLIMB_NOISE = 6e-5
@@ -33,7 +34,7 @@ const AIRFLOW_NOISE_PER_JOLT = 0.005
 const TILT_S = 30
 const AIRFLOW_S = 8
 /** What is learned as constant is unlearned over this time, since the phone may be moved. */
-const CONSTANT_S = 3600
+const CONSTANT_S = 600
 
 /** What the path went through between two barometer samples. */
 export interface Interval {
@@ -122,7 +123,7 @@ export class Hypothesis {
             airflowDoubt *
                 (AIRFLOW_NOISE * dt + AIRFLOW_NOISE_PER_JOLT * jolts),
         )
-        for (const state of [SCALE, AIRFLOW_PER_G, SMOOTHING])
+        for (const state of [SCALE, FRAME, AIRFLOW_PER_G, SMOOTHING])
             if (kalman.variance(state) < FIRST_SDS[state] ** 2)
                 kalman.widen(state, (FIRST_SDS[state] ** 2 * dt) / CONSTANT_S)
     }

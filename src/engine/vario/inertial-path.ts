@@ -24,6 +24,13 @@ const follow = (slow: Vector, { x, y, z }: Vector, timeS: number): void => {
     slow.z += (z - slow.z) * fresh
 }
 
+const squaredGap = (one: Vector, other: Vector): number => {
+    const x = one.x - other.x
+    const y = one.y - other.y
+    const z = one.z - other.z
+    return x * x + y * y + z * z
+}
+
 /**
  * Integrates the phone's vertical acceleration, errors and all. It keeps the last seconds of that path, and of what
  * causes its errors, so that a late barometer is compared with the right moment.
@@ -33,8 +40,8 @@ export class InertialPath {
     readonly height = new Trace()
     /** The load beyond 1 g, in g. */
     readonly load = new Trace()
-    /** Of what false lift grows with: time, the size of the level force, and the acceleration east, north and up. */
-    readonly causes = Array.from({ length: 5 }, () => new Integral())
+    /** Of what false lift grows with: time, the size of the level force, the acceleration east, north and up, and `frameGap`. */
+    readonly causes = Array.from({ length: 6 }, () => new Integral())
     /** Of the square of the force that is neither vibration nor held. */
     readonly jolts = new Integral()
     /** Of the square of the recent change in level force, while there is no gyroscope. */
@@ -50,12 +57,16 @@ export class InertialPath {
     private heightM = 0
     private timeS = -Infinity
     private hasGyro = false
+    /** How much more lift the gyroscope's frame shows than the rotation vector. */
+    private frameGap = 0
     private knocked = false
     /** On the earth's axes, without gravity: the last sample, and two averages. */
     private readonly accel = vector()
     private readonly quick = vector()
     private readonly held = vector()
     private settledSideways = 0
+    /** The last sample, on the phone's axes and on the earth's. */
+    private readonly sensed = vector()
     private readonly force = vector()
     private readonly rotationVector = new Rotation()
     private readonly jitter = new JitterWatch(0.001)
@@ -78,16 +89,19 @@ export class InertialPath {
         if (!possible || clockS <= this.sampleS) return
         if (this.jitter.isStale(ax + ay + az)) return
 
-        const { force, accel, rotationVector } = this
-        force.x = ax
-        force.y = ay
-        force.z = az
-        this.hasGyro = this.frame.toEarth(
-            clockS,
-            force,
-            rotationVector.set(x, y, z, w),
+        const { sensed, force, accel, rotationVector } = this
+        sensed.x = ax
+        sensed.y = ay
+        sensed.z = az
+        rotationVector.set(x, y, z, w)
+        this.hasGyro = this.frame.toEarth(clockS, sensed, rotationVector, force)
+        const phones = rotationVector.toEarth(
+            ax,
+            ay,
+            az,
+            this.hasGyro ? sensed : force,
         )
-        if (!this.hasGyro) rotationVector.toEarth(ax, ay, az, force)
+        this.frameGap = force.z - phones.z
         const change = force.z - GRAVITY - accel.z
         this.knocked = !this.knocked && Math.abs(change) > KNOCK_ACCEL
         if (this.knocked) return
@@ -120,24 +134,24 @@ export class InertialPath {
         this.integrate(clockS)
         follow(quick, accel, QUICK_S)
         follow(held, accel, HELD_S)
-        const change = Math.hypot(held.x, held.y) - this.settledSideways
+        const change =
+            Math.sqrt(held.x * held.x + held.y * held.y) - this.settledSideways
         this.settledSideways += change / (SETTLED_S * STEP_HZ)
+        const { x, y, z } = quick
+        const sideways2 = x * x + y * y
 
         this.height.record(step, this.heightM)
         this.load.record(
             step,
-            Math.hypot(quick.x, quick.y, quick.z + GRAVITY) / GRAVITY - 1,
+            Math.sqrt(sideways2 + (z + GRAVITY) * (z + GRAVITY)) / GRAVITY - 1,
         )
         causes[0].add(step, 1)
-        causes[1].add(step, Math.hypot(quick.x, quick.y))
+        causes[1].add(step, Math.sqrt(sideways2))
         causes[2].add(step, accel.x)
         causes[3].add(step, accel.y)
         causes[4].add(step, accel.z - this.restingAccel)
-        this.jolts.add(
-            step,
-            Math.hypot(quick.x - held.x, quick.y - held.y, quick.z - held.z) **
-                2,
-        )
+        causes[5].add(step, this.frameGap)
+        this.jolts.add(step, squaredGap(quick, held))
         this.unsettled.add(step, this.hasGyro ? 0 : change * change)
         this.blind.add(step, clockS - this.sampleS > HOLD_S ? 1 : 0)
     }

@@ -52,15 +52,22 @@ export class Kalman {
     /** `state += factor * other` */
     add(state: number, factor: number, other: number): void {
         const { size, copies, covariance } = this
+        if (factor === 0) return
         const to = this.states[state]
         const from = this.states[other]
         for (let copy = 0; copy < copies; copy++)
             to[copy] += factor * from[copy]
+        const row = state * size
+        const otherRow = other * size
+        const variance =
+            covariance[row + state] +
+            factor *
+                (2 * covariance[row + other] +
+                    factor * covariance[otherRow + other])
         for (let at = 0; at < size; at++)
-            covariance[state * size + at] +=
-                factor * covariance[other * size + at]
-        for (let at = 0; at < size * size; at += size)
-            covariance[at + state] += factor * covariance[at + other]
+            covariance[at * size + state] = covariance[row + at] +=
+                factor * covariance[otherRow + at]
+        covariance[row + state] = variance
     }
 
     /** Prepares for a measurement of the states' sum with these weights. Returns the variance of that sum. */

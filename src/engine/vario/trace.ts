@@ -5,7 +5,7 @@ const SLOTS = 512
 /** A running value, with what it was at the last steps. */
 export class Trace {
     now = 0
-    private readonly past = new Float64Array(SLOTS)
+    protected readonly past = new Float64Array(SLOTS)
 
     record(step: number, value: number): void {
         this.past[step & (SLOTS - 1)] = this.now = value
@@ -30,7 +30,7 @@ export class Trace {
 /** The integral of a value over the steps. */
 export class Integral extends Trace {
     add(step: number, value: number): void {
-        this.record(step, this.now + value / STEP_HZ)
+        this.past[step & (SLOTS - 1)] = this.now += value / STEP_HZ
     }
 
     between(fromS: number, toS: number): number {

@@ -22,6 +22,8 @@ export const useUnitChoice = (): Preference<UnitChoice> =>
     usePreference(runtime.settings.units)
 export const useAutoStart = (): Preference<boolean> =>
     usePreference(runtime.settings.autoStart)
+export const useRecordSensors = (): Preference<boolean> =>
+    usePreference(runtime.settings.recordSensors)
 export const usePilot = (): Preference<{ name: string; glider: string }> =>
     usePreference(runtime.settings.pilot)
 

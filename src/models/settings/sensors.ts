@@ -24,6 +24,13 @@ export const phoneTraits = setting<PhoneTraits | null>({
     initial: null,
 })
 
+export const recordSensors = setting({
+    title: 'sensor recorder’s switch',
+    owner: 'phone',
+    schema: z.boolean(),
+    initial: false,
+})
+
 /** Null while the phone's own sensors are the source. */
 export const externalDevice = setting<ExternalDevice | null>({
     title: 'choice of external vario',

@@ -26,6 +26,7 @@ import { PhoneMemory } from './vario/phone-memory'
 import { Quiet } from './sound/quiet'
 import { Readiness } from './cockpit/readiness'
 import { SensorAlarm } from './cockpit/watchdog'
+import { SensorRecorder } from './vario/sensor-recorder'
 import { SignsOfLife } from './cockpit/signs-of-life'
 import { Source } from './cockpit/source'
 import { Speaker } from './sound/speaker'
@@ -54,6 +55,7 @@ export class Runtime implements Base {
     readonly faultLog
     readonly towns
     readonly source
+    readonly sensorRecorder
     readonly cues
     readonly tone
     readonly thermals
@@ -87,12 +89,13 @@ export class Runtime implements Base {
         this.settings = openSettings(stores.settings)
         this.faultLog = new FaultLog(stores.files)
         this.towns = new Towns(stores)
-        this.source = new Source(this)
+        this.book = new Book(this)
+        this.sensorRecorder = new SensorRecorder(this, this.book)
+        this.source = new Source(this, this.sensorRecorder)
         const speaker = new Speaker(this)
         const cues = (this.cues = new Cues(this, speaker))
         const elevation = (this.elevation = new Elevation(this))
         const library = (this.library = new Library())
-        this.book = new Book(this)
         this.battery = new Battery(this, cues)
         this.quiet = new Quiet(this)
 
@@ -140,6 +143,7 @@ export class Runtime implements Base {
             (this.dataFiles = new DataFiles(this, library)),
             (this.readiness = new Readiness(this, this.source, this.battery)),
             (this.life = new SignsOfLife(this, cues)),
+            this.sensorRecorder,
         ]
         this.importer = new Importer(this)
         this.connect()

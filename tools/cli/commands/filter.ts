@@ -1,5 +1,6 @@
 import { Variometer } from '@vario/engine/vario/variometer'
 import { decodeText } from '@vario/formats/text'
+import { gunzipSync } from 'node:zlib'
 import { messageOf } from '@vario/utils/errors'
 import { openInputFile } from '../input-file'
 import { readSensorCsv } from '@vario/formats/sensor-csv'
@@ -9,8 +10,9 @@ import {
     pressureAltitude,
 } from '@vario/engine/vario/pressure-altitude'
 
-/** Node cannot hold a longer text. It is about 18 hours at 100 Hz. */
+/** Node cannot hold a longer text. It is about 15 hours at 100 Hz. */
 const LIMIT_MB = 500
+const TOO_LARGE = `the limit for a sensor file is ${LIMIT_MB} MB`
 /** Fewer samples than this say nothing about the file's stamps. */
 const ORDER_SAMPLES = 3
 
@@ -54,13 +56,25 @@ export const filterCsv = (text: string): string => {
     return `${rows.join('\n')}\n`
 }
 
+/** The sensor recorder's files are packed. */
+const unpacked = (bytes: Uint8Array): Uint8Array => {
+    if (bytes[0] !== 0x1f || bytes[1] !== 0x8b) return bytes
+    try {
+        return gunzipSync(bytes, { maxOutputLength: LIMIT_MB * 1e6 })
+    } catch (error) {
+        throw new Error(
+            error instanceof RangeError
+                ? TOO_LARGE
+                : `it cannot be unpacked: ${messageOf(error)}`,
+        )
+    }
+}
+
 export const filter = async (path: string): Promise<void> => {
     const file = await openInputFile(path)
     try {
-        if (file.size > LIMIT_MB * 1e6)
-            throw new Error(`the limit for a sensor file is ${LIMIT_MB} MB`)
-        if (/\.gz$/i.test(path)) throw new Error('unpack it first, with gunzip')
-        process.stdout.write(filterCsv(decodeText(await file.read())))
+        if (file.size > LIMIT_MB * 1e6) throw new Error(TOO_LARGE)
+        process.stdout.write(filterCsv(decodeText(unpacked(await file.read()))))
     } catch (error) {
         throw new Error(`${path}: ${messageOf(error)}`)
     }

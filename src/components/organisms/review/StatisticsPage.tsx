@@ -8,11 +8,13 @@ import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
 import Glyph from '@vario/components/atoms/Glyph'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
+import SensorRecording from '@vario/components/organisms/book/SensorRecording'
 import { StyleSheet } from 'react-native'
 import Tappable from '@vario/components/atoms/Tappable'
 import TimesCard from './TimesCard'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { endName } from '@vario/utils/flight-text'
+import { fileIdsOf } from '@vario/engine/book/merge'
 import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { durationText, zoneText } from '@vario/utils/time-text'
@@ -96,6 +98,9 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                 />
             </TitledCard>
             <FlightFiles flight={flight} />
+            {fileIdsOf(flight).map(id => (
+                <SensorRecording key={id} logId={id} />
+            ))}
         </Page>
     )
 }

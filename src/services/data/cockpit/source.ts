@@ -14,22 +14,33 @@ export class Source {
     private readonly inTurn = takeTurns()
     private readonly phoneSink: SampleSink
 
-    constructor(private readonly base: Base) {
+    /** While `copy.rows` is set, it gets the phone's own samples too, after the computer. */
+    constructor(
+        private readonly base: Base,
+        copy: { readonly rows: Omit<SampleSink, 'tick'> | null },
+    ) {
         const { computer } = base
         // During a replay the phone's samples are dropped, and its ticks pace the replay, so that needs no timer either.
         this.phoneSink = {
             imu: (clockS, ax, ay, az, qx, qy, qz, qw) => {
-                if (!this.pacer)
-                    computer.imu(clockS, ax, ay, az, qx, qy, qz, qw)
+                if (this.pacer) return
+                computer.imu(clockS, ax, ay, az, qx, qy, qz, qw)
+                copy.rows?.imu(clockS, ax, ay, az, qx, qy, qz, qw)
             },
             gyro: (clockS, gx, gy, gz) => {
-                if (!this.pacer) computer.gyro(clockS, gx, gy, gz)
+                if (this.pacer) return
+                computer.gyro(clockS, gx, gy, gz)
+                copy.rows?.gyro?.(clockS, gx, gy, gz)
             },
             pressure: (clockS, hPa) => {
-                if (!this.pacer) computer.pressure(clockS, hPa)
+                if (this.pacer) return
+                computer.pressure(clockS, hPa)
+                copy.rows?.pressure(clockS, hPa)
             },
             fix: (clockS, fix) => {
-                if (!this.pacer) computer.fix(clockS, fix)
+                if (this.pacer) return
+                computer.fix(clockS, fix)
+                copy.rows?.fix(clockS, fix)
             },
             tick: clockS =>
                 this.pacer
