@@ -6,26 +6,39 @@ import {
     goBack,
     numbersIn,
     openSetting,
+    pick,
+    setReplaySpeed,
     startReplay,
     turnOf,
 } from './support/app'
 
-/** Ten minutes east along 45.5° N at 10 m/s, sinking 1 m/s from 3,600 m. */
-const glideEast = () => {
+/** Ten minutes near 45.5° N 6.5° E. `at` gives each second's metres east, north and up. */
+const flight = (at: (s: number) => number[]) => {
     const pad = (value: number, width: number) =>
         String(Math.round(value)).padStart(width, '0')
     const fixes = Array.from({ length: 600 }, (_, s) => {
-        const height = pad(3600 - s, 5)
-        return `B12${pad(Math.floor(s / 60), 2)}${pad(s % 60, 2)}4530000N006${pad(30_000 + s * 7.698, 5)}EA${height}${height}`
+        const [east, north, up] = at(s)
+        return `B12${pad(Math.floor(s / 60), 2)}${pad(s % 60, 2)}45${pad(30_000 + north * 0.5396, 5)}N006${pad(30_000 + east * 0.7698, 5)}EA${pad(up, 5)}${pad(up, 5)}`
     })
     return upload(
-        'east.igc',
+        'flight.igc',
         Buffer.from(
             ['AXXX001', 'HFDTE010726', 'HFALGALTGPS:GEO', ...fixes].join(
                 '\r\n',
             ),
         ),
     )
+}
+const glideEast = () => flight(s => [10 * s, 0, 3600 - s])
+
+const importTexts = async (page: Page, texts: Record<string, string>) => {
+    await page.goto('/setup/import')
+    const files = Object.entries(texts).map(([name, text]) =>
+        upload(name, Buffer.from(text)),
+    )
+    await pick(page, () => button(page, 'Import files').click(), ...files)
+    await expect(page.getByText(/^Imported .*:/)).toHaveCount(files.length)
+    await page.goto('/')
 }
 
 const drag = async (page: Page, [x, y]: number[], [toX, toY]: number[]) => {
@@ -127,4 +140,45 @@ test('a preset and a field of the pilot’s own choice reach both pages', async 
     await expect(page.getByTestId('flight-level')).toBeVisible()
     const [level, shownM] = await numbersIn(page, 'flight-level', 'altitude')
     expect(Math.abs(30.48 * level - shownM)).toBeLessThan(15)
+})
+
+const zone = (kind: string, name: string, west: string) =>
+    `AC ${kind}\nAN ${name}\nAL GND\nAH FL195\nDP 45:20:00 N ${west} E\nDP 45:40:00 N ${west} E\nDP 45:40:00 N 006:50:00 E\nDP 45:20:00 N 006:50:00 E\n`
+
+test('on a small phone a cable takes the top from a standing airspace, which it names', async ({
+    page,
+}) => {
+    await page.setViewportSize({ width: 360, height: 640 })
+    await importTexts(page, {
+        'big.txt': zone('E', 'Big', '006:10:00'),
+        'cable.csv':
+            'id,lat,lon,heightAglM,type,topMslM\nC1,45.5,6.512,,cable,3600\n',
+    })
+    await startReplay(page, 10, glideEast())
+    const banner = page.getByRole('alert')
+    await expect(banner).toContainText(/^.?Cable \d+ m ahead.*Also: Inside/)
+    await setReplaySpeed(page, 1)
+    expect((await banner.boundingBox())!.height).toBeLessThan(64)
+})
+
+test('a thermal’s close-up widens to show the airspace that is near', async ({
+    page,
+}) => {
+    await importTexts(page, { 'near.txt': zone('D', 'Valley', '006:30:06') })
+    const turn = (s: number) => (Math.PI * s) / 10
+    await startReplay(
+        page,
+        10,
+        flight(s => [35 * Math.sin(turn(s)), 35 * Math.cos(turn(s)), 3000 + s]),
+    )
+    await button(page, 'Full-screen map').click()
+    await expect(button(page, 'Show the wider map')).toBeVisible()
+    await expect(page.getByTestId('danger-pointer')).toBeVisible()
+    const scale = page.getByTestId('map-scale')
+    await expect(scale).toHaveText('50 m')
+
+    await button(page, 'Acknowledge').click()
+    await expect(scale).toHaveText('20 m')
+    await button(page, 'Show the wider map').click()
+    await expect(scale).toHaveText('1 km')
 })

@@ -8,7 +8,7 @@ export interface RibbonShape {
     points: readonly LatLon[]
     colors: readonly string[]
     width: number
-    /** The drawn map takes these in its place, like the colours. */
+    /** In its place, a width for each point, like the colours. */
     widths?: readonly number[]
     /** The colour of the outline that lifts it off the hills. */
     casing: string

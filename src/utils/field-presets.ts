@@ -9,7 +9,7 @@ export const FIELD_PRESETS = {
             'flightTime',
             'clock',
         ],
-        map: ['speed', 'flightTime', 'aboveGround', 'aboveTakeoff'],
+        map: ['speed', 'flightTime', 'aboveGround', 'bestLanding'],
         hasLargeField: true,
     },
     'Cross-country': {
@@ -19,7 +19,7 @@ export const FIELD_PRESETS = {
     },
     'Hang glider': {
         first: ['glideRatio', 'average', 'aboveGround', 'flightLevel', 'clock'],
-        map: ['speed', 'aboveGround', 'toTarget', 'toClose'],
+        map: ['speed', 'aboveGround', 'airspaceAbove', 'arrival'],
         hasLargeField: true,
     },
 } satisfies Record<string, FieldChoice>

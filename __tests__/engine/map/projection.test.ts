@@ -2,6 +2,7 @@ import { boundsOf } from '@vario/engine/geo/bounds'
 import fc from 'fast-check'
 import { travel } from '@vario/engine/geo/sphere'
 import {
+    evenPieces,
     fillPath,
     isInFrame,
     project,
@@ -149,6 +150,24 @@ describe('paths', () => {
         expect(isInFrame(line(along(2000, 3000)), frame)).toBe(true)
         expect(isInFrame(line(along(4000, 5000)), frame)).toBe(false)
         expect(isInFrame(line([]), frame)).toBe(false)
+    })
+
+    it("cut a ribbon where its width changes, for the phone's own map", () => {
+        const points = along(0, 100, 200, 300)
+        expect(
+            evenPieces({
+                id: 'a',
+                kind: 'ribbon',
+                points,
+                colors: [],
+                casing: '',
+                width: 5,
+                widths: [9, 2, 2, 9],
+            }),
+        ).toEqual([
+            { from: 0, to: 3, width: 2 },
+            { from: 2, to: 4, width: 9 },
+        ])
     })
 
     it('join the colours of a ribbon end to end', () => {

@@ -3,7 +3,7 @@ import React, { useMemo } from 'react'
 import Svg, { Path } from 'react-native-svg'
 import { type Tone, usePalette } from '@vario/theme'
 
-/** `turn` points the way to fly, with straight on at the top. `pointer` shows where a danger is, and so looks different. The wind's is hollow until it is well known. */
+/** `turn` points the way to fly, with straight on at the top. `pointer` shows where a danger is, and so must not look like a way to go. The wind's is hollow until it is well known. */
 export type ArrowKind = 'turn' | 'wind' | 'windGuess' | 'north' | 'pointer'
 
 interface ArrowProps {
@@ -19,7 +19,9 @@ const OUTLINES: Record<ArrowKind, string> = {
     turn: 'M0 -10.5L7.5 -1H2.2V10H-2.2V-1H-7.5Z',
     wind: DART,
     windGuess: DART,
-    pointer: 'M0 -10.5L6 -3H-6ZM0 2.5a2 2 0 1 0 0.01 0Z',
+    // A beam in a ring. The ring is traced there and back, so that it is not filled.
+    pointer:
+        'M0 0L-4.5 -9.5A10.5 10.5 0 0 1 4.5 -9.5ZM0 -10.5A10.5 10.5 0 1 1 -0.1 -10.5A10.5 10.5 0 1 0 0 -10.5',
     north: 'M0 -10.5L4.5 0H-4.5ZM-4.5 0L0 10.5L4.5 0L0 10.5Z',
 }
 

@@ -63,6 +63,7 @@ const useStyles = themedStyles(palette => ({
         backgroundColor: palette.panel,
     },
     tappable: { minWidth: touch.flight },
+    hidden: { display: 'none' },
     head: {
         flexDirection: 'row',
         justifyContent: 'space-between',
@@ -107,13 +108,21 @@ const InstrumentFace: React.FC<InstrumentFaceProps> = ({
     const window = useWindowDimensions()
     const side = Math.min(window.width, window.height)
     const labelSize = labelSizeFor(side)
-    const small = (letters: number): StyleProp<TextStyle> => {
-        const fitting = Math.floor(room.width / (LETTER_WIDTH * letters))
-        const fontSize =
-            fitting < labelSize && fitting >= LEAST_SMALL ? fitting : labelSize
-        return [styles.small, { fontSize, lineHeight: labelSize + 3 }]
-    }
-    const head = small(label.length + (unit ? unit.length + 1.5 : 0))
+    const sizeFor = (letters: number): number =>
+        Math.min(labelSize, Math.floor(room.width / (LETTER_WIDTH * letters)))
+    const small = (letters: number): StyleProp<TextStyle> => [
+        styles.small,
+        {
+            fontSize:
+                sizeFor(letters) < LEAST_SMALL ? labelSize : sizeFor(letters),
+            lineHeight: labelSize + 3,
+        },
+    ]
+    // In the narrowest cells the label matters more than the unit.
+    const withUnit = label.length + (unit ? unit.length + 1.5 : 0)
+    const dropsUnit =
+        sizeFor(withUnit) < LEAST_SMALL && sizeFor(label.length) >= LEAST_SMALL
+    const head = small(dropsUnit ? label.length : withUnit)
     const fontSize = Math.max(
         10,
         Math.floor(
@@ -149,7 +158,10 @@ const InstrumentFace: React.FC<InstrumentFaceProps> = ({
                     allowFontScaling={false}>
                     {label}
                 </Text>
-                <Text id={`${id}unit`} style={head} allowFontScaling={false}>
+                <Text
+                    id={`${id}unit`}
+                    style={dropsUnit ? styles.hidden : head}
+                    allowFontScaling={false}>
                     {unit}
                 </Text>
             </View>

@@ -137,3 +137,19 @@ export const ribbonPaths = (
         (a, b) => a.width - b.width || b.path.length - a.path.length,
     )
 }
+
+/** A ribbon's stretches of one width, as ranges of its points. Each begins with the last point of the one before. */
+export const evenPieces = ({
+    points,
+    width,
+    widths,
+}: RibbonShape): { from: number; to: number; width: number }[] => {
+    if (!widths) return [{ from: 0, to: points.length, width }]
+    const pieces: ReturnType<typeof evenPieces> = []
+    for (let i = 1; i < points.length; i++) {
+        const last = pieces[pieces.length - 1]
+        if (last?.width === widths[i]) last.to = i + 1
+        else pieces.push({ from: i - 1, to: i + 1, width: widths[i] })
+    }
+    return pieces
+}

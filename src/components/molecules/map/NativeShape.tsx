@@ -1,9 +1,9 @@
 import type { LatLon } from '@vario/types/geo'
 import React from 'react'
-import { outlineOf } from '@vario/engine/map/paths'
 import { wrap180 } from '@vario/engine/geo/sphere'
 import { type LatLng, Overlay, Polygon, Polyline } from 'react-native-maps'
 import type { RasterShape, VectorShape } from '@vario/types/scene'
+import { evenPieces, outlineOf } from '@vario/engine/map/paths'
 
 interface NativeShapeProps {
     shape: VectorShape | RasterShape
@@ -31,22 +31,22 @@ const NativeShape: React.FC<NativeShapeProps> = ({ shape, zIndex }) => {
     const coordinates = outlineOf(shape).map(toLatLng)
     if (coordinates.length < 2) return null
     if (shape.kind === 'ribbon')
-        return (
-            <>
+        return evenPieces(shape).map(({ from, to, width }, piece) => (
+            <React.Fragment key={piece}>
                 <Polyline
-                    coordinates={coordinates}
+                    coordinates={coordinates.slice(from, to)}
                     strokeColor={shape.casing}
-                    strokeWidth={shape.width + 2}
+                    strokeWidth={width + 2}
                     zIndex={zIndex - 1}
                 />
                 <Polyline
-                    coordinates={coordinates}
-                    strokeColors={shape.colors.slice()}
-                    strokeWidth={shape.width}
+                    coordinates={coordinates.slice(from, to)}
+                    strokeColors={shape.colors.slice(from, to)}
+                    strokeWidth={width}
                     zIndex={zIndex}
                 />
-            </>
-        )
+            </React.Fragment>
+        ))
 
     // A border is always a line of its own: a polygon's dashes never reach Android.
     const { stroke } = shape

@@ -28,11 +28,11 @@ const useStyles = themedStyles(palette => ({
     down: { flexDirection: 'column', gap: space.xs },
     fill: { flex: 1 },
     vario: {
-        flex: 1.5,
+        flex: 1.7,
         borderRadius: corner.m,
         backgroundColor: palette.panel,
     },
-    altitude: { flex: 1.25 },
+    altitude: { flex: 1.2 },
     average: { flex: 0.85 },
     wind: { flex: 1.4 },
     widest: { flex: 1.7 },
