@@ -42,6 +42,14 @@ it('starts as the phone app, flies, and opens every tab', async () => {
     expect(screen.getByTestId('altitude')).toHaveTextContent(/^1\d{3}$/)
     expect(screen.getByLabelText('Stop logging')).toBeOnTheScreen()
 
+    fireEvent.press(screen.getByLabelText('Full-screen map'))
+    await settle()
+    for (let depth = 0; depth < 2; depth++) await layOut()
+    expect(screen.getByTestId('vario-value')).toHaveTextContent(/^\+\d\.\d$/)
+    expect(screen.getByLabelText('Zoom in')).toBeOnTheScreen()
+    fireEvent.press(screen.getByLabelText('Back to the vario'))
+    await settle()
+
     for (const [tab, text] of [
         ['Flight book', /Mark corrupt|Recording|recording/],
         ['Tracking', /paste their invitations/],

@@ -89,6 +89,10 @@ const tour = async (page: Page): Promise<void> => {
     await page.waitForTimeout(4 * SETTLE_MS)
     await setReplaySpeed(page, 1)
     await save(page, 'flight', 'dark')
+    await button(page, 'Full-screen map').click()
+    await button(page, 'Show the wider map').click()
+    await save(page, 'map', 'light')
+    await button(page, 'Back to the vario').click()
 
     await button(page, 'More').click()
     await button(page, /^Backup mode/).click()

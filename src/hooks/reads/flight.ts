@@ -16,7 +16,7 @@ export const useClimbRate = (): number | null =>
     useReading(({ flight }) => flight.climbMs)
 
 /** A smaller move of the needle cannot be seen. */
-const VISIBLE_MS = 0.01
+const VISIBLE_MS = 0.02
 
 /** The climb rate at the filter's full rate, for the needle. It causes no render. */
 export const useClimbSignal = (): SharedValue<number> => {

@@ -79,8 +79,8 @@ export const useWaypointSearch = (
 export const useCourse = (
     to: (LatLon & { elevM: number | null }) | null,
 ): Course | null => {
-    const position = useFlightState(state => state.position)
-    const altitudeM = useFlightState(state => state.altitudeM)
+    const position = useFlightState(state => to && state.position)
+    const altitudeM = useFlightState(state => to && state.altitudeM)
     if (!position || !to) return null
     const ground = runtime.elevation.groundAt(to.lat, to.lon)
     return courseTo(position, altitudeM, to, elevationOf(to, ground))
