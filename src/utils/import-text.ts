@@ -53,6 +53,25 @@ export const otherFilesText = ({
             ([words, names]) => `${words}: ${countText(names.length, 'file')}.`,
         )
 
+/** "2 flights and 1 ride imported". */
+export const flightsHeadline = ({
+    added,
+    rides,
+    joined,
+    merged,
+    repaired,
+}: ImportReport): string => {
+    const flights = added.length - rides - joined
+    const kinds = [
+        flights > 0 && countText(flights, 'flight'),
+        rides > 0 && countText(rides, 'ride'),
+        flights + rides === 0 && joined > 0 && countText(joined, 'log'),
+    ].filter(Boolean)
+    return kinds.length === 0 && merged.length + repaired.length > 0
+        ? 'Flights updated'
+        : `${kinds.join(' and ') || 'Nothing'} imported`
+}
+
 export const outcomeWords = (outcome: ImportOutcome): OutcomeWords => {
     switch (outcome.kind) {
         case 'refusal':
@@ -101,14 +120,11 @@ export const outcomeWords = (outcome: ImportOutcome): OutcomeWords => {
         case 'tones':
             return done(`The vario now plays ${outcome.name}.`, outcome.notes)
         case 'flights': {
-            const { added, failed } = outcome.report
-            return done(
-                `${countText(added.length, 'flight')} added to the flight book.`,
-                [
-                    ...otherFilesText(outcome.report),
-                    ...failed.map(({ name, message }) => `${name}: ${message}`),
-                ],
-            )
+            const { failed } = outcome.report
+            return done(`Flight book: ${flightsHeadline(outcome.report)}.`, [
+                ...otherFilesText(outcome.report),
+                ...failed.map(({ name, message }) => `${name}: ${message}`),
+            ])
         }
     }
 }

@@ -36,7 +36,7 @@ program
     .requiredOption('--out <dir>', 'folder for the IGC and KML logs')
     .option('--airspace <file>', 'OpenAir file')
     .option('--obstacles <file>', 'obstacle file')
-    .option('--terrain <dir>', 'folder of .hgt tiles')
+    .option('--terrain <dir>', 'folder of .hgt or GeoTIFF tiles')
     .action(async (file, options) =>
         (await import('./commands/replay')).replay(file, options),
     )
@@ -50,7 +50,7 @@ program
 program
     .command('glide')
     .description('check a glide against terrain, in still air with no margin')
-    .requiredOption('--terrain <dir>', 'folder of .hgt tiles')
+    .requiredOption('--terrain <dir>', 'folder of .hgt or GeoTIFF tiles')
     .requiredOption(
         '--from <lat,lon,alt>',
         'start, with metres above sea level',
@@ -81,7 +81,9 @@ program
 
 program
     .command('terrain-pack')
-    .description('bundle a folder of .hgt tiles into the app (in a checkout)')
+    .description(
+        'bundle a folder of .hgt or GeoTIFF tiles into the app (in a checkout)',
+    )
     .argument('<dir>')
     .action(async dir =>
         (await import('./commands/terrain-pack')).terrainPack(dir),

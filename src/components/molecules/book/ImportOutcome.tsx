@@ -5,7 +5,7 @@ import Popup from '@vario/components/atoms/Popup'
 import React from 'react'
 import { View } from 'react-native'
 import { countText } from '@vario/utils/flight-text'
-import { otherFilesText } from '@vario/utils/import-text'
+import { flightsHeadline, otherFilesText } from '@vario/utils/import-text'
 
 interface ImportOutcomeProps {
     report: ImportReport
@@ -16,30 +16,11 @@ interface ImportOutcomeProps {
 const MAX_LISTED = 50
 
 const ImportOutcome: React.FC<ImportOutcomeProps> = ({ report, onClose }) => {
-    const {
-        added,
-        rides,
-        joined,
-        others,
-        namesSeveral,
-        merged,
-        repaired,
-        failed,
-    } = report
-    const flights = added.length - rides - joined
-    const kinds = [
-        flights > 0 && countText(flights, 'flight'),
-        rides > 0 && countText(rides, 'ride'),
-        flights + rides === 0 && joined > 0 && countText(joined, 'log'),
-    ].filter(Boolean)
+    const { rides, joined, others, namesSeveral, failed } = report
     return (
         <Popup
             visible
-            title={
-                kinds.length === 0 && merged.length + repaired.length > 0
-                    ? 'Flights updated'
-                    : `${kinds.join(' and ') || 'Nothing'} imported`
-            }
+            title={flightsHeadline(report)}
             onClose={onClose}
             actions={<ActionButton label="Done" onPress={onClose} />}>
             {rides > 0 && (
