@@ -176,3 +176,29 @@ test('folds rides away until one tap makes each a flight or deletes it', async (
     await button(page, 'Delete').click()
     await expect(flightRows(page)).toHaveText([/Lift 2/])
 })
+
+test('shows the flight being logged as such, and takes Mark corrupt back', async ({
+    page,
+}) => {
+    await page.goto('/')
+    await startReplay(page, 30)
+    await openTab(page, 'Flight book')
+    await expect(flightRows(page)).toHaveText([
+        /New flight.*[1-9]\d* min so far/,
+    ])
+    await flightRows(page).click()
+    await expect(
+        page.getByText(/min · max \d+ m/).filter({ visible: true }),
+    ).toBeVisible()
+    await openPage(page, 'Stats')
+    await expect(page.getByLabel(/^Last fix/)).toBeVisible()
+    await button(page, 'Delete flight').click()
+    await expect(page.getByRole('dialog')).toContainText('logging stops')
+    await button(page, 'Cancel').click()
+
+    await button(page, 'Mark corrupt').click()
+    await button(page, 'Stop logging').click()
+    await button(page, 'Not corrupt').click()
+    await expect(page.getByLabel(/^Landing/)).toBeVisible()
+    await expect(page.getByText('Corrupt', { exact: true })).toHaveCount(0)
+})

@@ -74,8 +74,8 @@ const pilotsSchema = z.object({
 })
 
 const recordSchema = pilotsSchema.extend({
-    /** Only the recorder makes it `due`, so no file that came from outside is ever signed. */
-    signature: z.enum(['none', 'due', 'signed']),
+    /** Only the recorder sets it, and only until the log is closed, so no file that came from outside is ever signed. */
+    isSignatureDue: z.boolean(),
     // The rest is worked out from the IGC files, and kept only to save time.
     /** The other logs of this flight. Null until it has been held against them. */
     twins: z.array(z.string()).nullable(),
@@ -117,7 +117,7 @@ export const blankRecord = (id: string): FlightRecord => ({
     judgedBy: 0,
     isIgcDamaged: false,
     mayLackMarks: false,
-    signature: 'none',
+    isSignatureDue: false,
     twins: null,
     stage: 'unread',
     summary: blankSummary(startTOf(id)),

@@ -69,8 +69,6 @@ export interface Flight extends FlightSummary, LeagueResult {
     nearTown: string | null
     /** Of an imported file. */
     fileName: string | null
-    /** Of the app's own log. It is `due` while one that will be signed is unfinished. */
-    signature: 'none' | 'due' | 'signed'
     /** The ids of logs that were found to be of the same flight. */
     twins: readonly string[]
     /** The pilot has parted it from its twins. */

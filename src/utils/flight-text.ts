@@ -117,15 +117,6 @@ export const fileTitle = ({ fileName, origin }: Flight): string =>
         origin
     ]
 
-/** What a league will make of the exported file. */
-export const igcText = ({ origin, state, signature }: Flight): string => {
-    if (origin === 'imported') return 'The file as it was imported'
-    if (signature === 'signed') return 'The log, signed for leagues'
-    return state === 'recording' && signature === 'due'
-        ? 'The log so far. It is signed when the flight is finished.'
-        : 'The log. It is unsigned, so a league may refuse it.'
-}
-
 /** What the end of a flight's track is called. */
 export const endName = ({ state }: Pick<Flight, 'state'>): string =>
     state === 'recording' ? 'Last fix' : 'Landing'

@@ -14,8 +14,8 @@ const mayJoin = (a: Flight, b: Flight): boolean =>
             !b.isOthers &&
             [a, b].some(({ edits }) => edits.isOthers === false)))
 
-const isSound = ({ state, isRide }: Flight): number =>
-    Number(state === 'finished' && !isRide)
+const isSound = ({ state, isRide, damage }: Flight): number =>
+    Number(state === 'finished' && !isRide && damage !== 'log')
 
 /** The pilot's choice, or else the log that has most of the flight. */
 const bestFirst = (a: Flight, b: Flight): number =>

@@ -133,6 +133,10 @@ export const igcFixLine = (fix: IgcFix): string => {
 export const wholeLines = (log: Uint8Array): Uint8Array =>
     log.subarray(0, log.lastIndexOf(LINE_END.charCodeAt(1)) + 1)
 
+/** The code that a log was written under. */
+export const makerOf = (log: Uint8Array): string | undefined =>
+    /^A(\w{3})/.exec(String.fromCharCode(...log.subarray(0, 4)))?.[1]
+
 /** The format's long file name, without its extension. */
 export const igcBaseName = (
     firstT: number,

@@ -66,7 +66,7 @@ it('signs a flight as it lands, and notices a later change', async () => {
     const app = await phone.launch(WITH_KEY)
     await app.fly(simulate(DAY))
     const { text, ...rest } = await exported(app)
-    expect(rest).toMatchObject(SIGNED)
+    expect(rest).toEqual({ ...SIGNED, name: '2026-06-20-XVT-VFL-01.igc' })
     expect(text).toMatch(/^AXVT/)
 
     const [{ id, igcPath }] = await listFlights(app.book)
@@ -135,7 +135,7 @@ it('never signs what came from outside, not even its own unfinished log', async 
         [`flights/${id}.igc`]: Buffer.from(text),
         [`flights/${id}.jsonl`]: encodeChange({
             state: 'recording',
-            signature: 'due',
+            isSignatureDue: true,
         }),
     })
     for (const file of [namedFile('a.igc', text), namedFile('book.zip', zip)]) {

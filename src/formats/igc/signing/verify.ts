@@ -1,4 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js'
+import { makerOf } from '@vario/formats/igc/write'
 import { startMac } from './key'
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js'
 
@@ -13,11 +14,10 @@ export const signatureFault = (
     file: Uint8Array,
     key: Uint8Array,
 ): string | null => {
-    const text = latin1toString(file)
-    const maker = /^A(\w{3})/.exec(text)?.[1]
+    const maker = makerOf(file)
     if (!maker)
         return 'not a signed IGC file: it does not begin with an A record'
-    const lines = text
+    const lines = latin1toString(file)
         .split(/[\r\n]+/)
         .filter(line =>
             line.startsWith('L')

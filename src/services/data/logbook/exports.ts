@@ -10,7 +10,7 @@ import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
 import { type LoadedFlight, loadFlight } from './detail'
 import { endName, placeName } from '@vario/utils/flight-text'
 import { flightOfDay, originOf, startTOf } from '@vario/models/flight-id'
-import { igcBaseName, wholeLines } from '@vario/formats/igc/write'
+import { igcBaseName, makerOf, wholeLines } from '@vario/formats/igc/write'
 
 const MIME_TYPES = {
     igc: 'application/vnd.fai.igc',
@@ -73,12 +73,13 @@ export const flightFile = async (
 ): Promise<OutputFile> => {
     const entry = await book.require(id)
     const ids = (await book.all()).map(each => each.id)
+    const log = await igcForExport(book, entry)
     const baseName =
         entry.record.fileName?.replace(/\.\w+$/, '') ??
-        igcBaseName(startTOf(id), flightOfDay(id, ids))
+        igcBaseName(startTOf(id), flightOfDay(id, ids), makerOf(log))
     const bytes =
         format === 'igc'
-            ? await igcForExport(book, entry)
+            ? log
             : await runJob(encodeTextInSteps(await flightKml(book, id)))
     // What is left of a damaged file must not pass for the flight.
     const mark = (await book.require(id)).record.isIgcDamaged ? '-damaged' : ''

@@ -60,7 +60,6 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
         glider: record.glider ?? summary.glider,
         edits: { site: record.site, glider: record.glider, isOthers },
         fileName: record.fileName,
-        signature: record.signature,
         twins: record.twins ?? NONE,
         isApart: record.isApart,
         preference: record.preference,

@@ -73,8 +73,7 @@ const addEntry = async (
     part: FoundFlight,
     { id, record }: IndexEntry,
 ): Promise<void> => {
-    const { state, fileName, site, glider, isOthers, shiftDays, signature } =
-        record
+    const { state, fileName, site, glider, isOthers, shiftDays } = record
     const marks = {
         state,
         fileName,
@@ -82,7 +81,6 @@ const addEntry = async (
         glider,
         isOthers,
         shiftDays,
-        signature,
     }
     const newId = newFlightId(originOf(id), part.track.t[0])
     const figures = await studyPart(book, log, flightFor(newId, log, marks))

@@ -167,7 +167,7 @@ export class Logging implements Unit {
         this.book
             .put(id, {
                 state: 'recording',
-                signature: signatory ? 'due' : 'none',
+                isSignatureDue: signatory !== null,
             })
             .catch(reportError)
         return {

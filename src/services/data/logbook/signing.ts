@@ -38,7 +38,7 @@ export const keyFor = async (
     { signatory }: Signing,
     id: string,
 ): Promise<Uint8Array | null> =>
-    signatory && (await book.readRecord(id)).signature === 'due'
+    signatory && (await book.readRecord(id)).isSignatureDue
         ? signatory.key
         : null
 
@@ -58,7 +58,7 @@ export const settleSignature = async (
         ? ''
         : (await runJob(LogSigner.resume(log, key)))?.signature()
     const { files } = book.base.stores
-    await book.change(id, { signature: 'none' }, async () => {
+    await book.change(id, { isSignatureDue: false }, async () => {
         if (!signature) return
         await files.writeAt(
             igcPathOf(id),
