@@ -10,7 +10,7 @@ import {
 } from './support/book'
 import { type Page, expect, test } from '@playwright/test'
 import { TWO_THERMALS, trackOfLegs } from '../fixtures/profiles'
-import { button, goBack, pick } from './support/app'
+import { button, goBack, openTab, pick, startReplay } from './support/app'
 
 test.use({ timezoneId: 'Europe/Zurich' })
 
