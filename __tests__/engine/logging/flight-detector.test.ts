@@ -143,6 +143,8 @@ const THRESHOLDS: Threshold[] = [
     ['the wait up there without one', s => [...soarTo(90), stand(s)], 1700, 1900, state, LANDS],
 
     ['the stop between a flight and a drive', s => [...SLED, stand(s), move(600, 70)], 30, 55, outings, ['R', 'FR']],
+    ['the descent to a valley, from which a gentle way is a road', m => [move(120, 36, -m), stand(200), ...winding(400, 40, -300)], 80, 120, outings, ['FF', 'FR']],
+    ['the climb out of that valley', m => [...SLED, stand(200), move(400, 4, m), stand(60), ...winding(400, 40, -300)], 25, 40, outings, ['FR', 'FF']],
     ['the pause between two hops', s => [...SLED, stand(s), ...SLED], 55, 75, outings, SPLITS],
     ['the pace of the walk between them', kmh => [...SLED, move(150, kmh), ...SLED], 5, 7, outings, ['FF', 'F']],
     ['the pause after a top landing', s => [...soarTo(0), stand(s), ...SLED], 160, 200, outings, SPLITS],

@@ -57,6 +57,15 @@ const isAtBottom = ({ lowest, highest }: Underway, motion: Motion): boolean =>
     riseM(lowest, motion) <= noiseM(motion) &&
     riseM(motion, highest) >= LIMITS.duneM
 
+const looksLikeTouchdown = ({
+    cameDown,
+    flatS,
+    inBandS,
+    last,
+}: Calm): boolean =>
+    cameDown &&
+    (flatS >= LIMITS.steepS || (!last.position && inBandS >= LIMITS.stopS))
+
 const proofOf = (outing: Underway, calm: Calm): MaybeLanded['proof'] => {
     const { cameDown, flatS, restS, first } = calm
     const isDown = cameDown
@@ -106,6 +115,8 @@ export class FlightDetector {
     readonly outings: Outing[] = []
 
     private state: State = GROUND
+    /** Where the last flight ended, if that was far below its take-off. */
+    private valley: Motion | null = null
     private readonly recent = new RecentMotion()
 
     get stateName(): State['name'] {
@@ -183,12 +194,21 @@ export class FlightDetector {
         const motions = this.recent.from(t)
         const [first] = motions
         const flown = stop && !stop.after.judge.looksLikeRide
+        const isInValley =
+            this.valley !== null &&
+            riseM(this.valley, first) < LIMITS.aboveLaunchM
         const outing = {
             first,
             launch: flown ? stop.after.launch : first,
             lowest: first,
             highest: first,
-            judge: new RideJudge(flown && !stop.cameDown),
+            judge: new RideJudge(
+                flown && !stop.cameDown
+                    ? 'hover'
+                    : !stop && isInValley
+                      ? 'valley'
+                      : 'anywhere',
+            ),
             mayContinue: stop !== undefined,
         }
         for (const motion of motions) this.follow(outing, motion)
@@ -222,7 +242,7 @@ export class FlightDetector {
     private wait(state: MaybeLanded, motion: Motion): DetectorEvent | null {
         const { recent } = this
         const { outing, touchdown } = state
-        if (touchdown && state.proof === 'down') {
+        if (touchdown && state.proof === 'down' && !motion.isAloft) {
             const relaunch = this.takeOff('relaunch')
             if (relaunch) {
                 this.close(outing, touchdown.first.t)
@@ -248,20 +268,17 @@ export class FlightDetector {
                 touchdown?.cameDown === true,
         ))
         calm.push(motion)
-        if (state.proof !== 'down') {
-            const proof = proofOf(outing, calm)
-            if (proof !== 'none') state.proof = proof
-            if (
-                proof !== 'none' ||
-                (calm.cameDown &&
-                    (calm.flatS >= LIMITS.steepS ||
-                        (!motion.position && calm.inBandS >= LIMITS.stopS)))
-            )
-                state.touchdown ??= calm
-            if (proof === 'down')
-                recent.forgetBefore(motion.t - LIMITS.steepS * 1000)
-        }
+        if (state.proof !== 'down') this.weigh(state, calm)
         return hasLanded(state, calm) ? this.land(state) : null
+    }
+
+    private weigh(state: MaybeLanded, calm: Calm): void {
+        const proof = proofOf(state.outing, calm)
+        if (proof !== 'none') state.proof = proof
+        if (proof !== 'none' || looksLikeTouchdown(calm))
+            state.touchdown ??= calm
+        if (proof === 'down')
+            this.recent.forgetBefore(calm.last.t - LIMITS.steepS * 1000)
     }
 
     /** What looked like a touchdown was none, or a new outing begins after it. */
@@ -312,6 +329,11 @@ export class FlightDetector {
     private close(outing: Underway, toT: number): void {
         const previous = this.continuedBy(outing)
         const { looksLikeRide } = outing.judge
+        if (!looksLikeRide)
+            this.valley =
+                riseM(outing.lowest, outing.launch) > LIMITS.valleyM
+                    ? outing.lowest
+                    : null
         if (previous) previous.toT = toT
         else this.outings.push({ fromT: outing.first.t, toT, looksLikeRide })
     }

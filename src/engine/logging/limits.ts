@@ -44,6 +44,8 @@ export const LIMITS = {
     /** This far above the take-off, a pilot who stands still is more likely soaring than top landed. */
     aboveLaunchM: 30,
     waitAboveS: { afterApproach: 900, without: 1800 },
+    /** A flight that ends this far below its take-off has ended in the valley, from where nobody glides on. */
+    valleyM: 100,
     /** Walking away, this far and for this long, is as good as standing. */
     walkedM: 150,
     walkedS: 240,

@@ -54,8 +54,8 @@ export class RideJudge {
     private downM = 0
     private readonly uTurns = new UTurns()
 
-    /** After a glider has stood still, perhaps in the air, only a long way makes a ride. */
-    constructor(private readonly followsHover = false) {}
+    /** From a hover, only a long way makes a ride. From the valley where a flight has landed, any road does. */
+    constructor(private readonly from: 'hover' | 'valley' | 'anywhere') {}
 
     push(motion: Motion): void {
         if (this.circled) return
@@ -71,7 +71,7 @@ export class RideJudge {
     get looksLikeRide(): boolean {
         const { first, last, start, stride, pathM, upM, downM } = this
         if (this.circled) return false
-        if (this.followsHover && pathM < LONG_RIDE.pathM) return false
+        if (this.from === 'hover' && pathM < LONG_RIDE.pathM) return false
         if (!first || !last) return true
         if (last.t - first.t < SHORTEST_FLIGHT_S * 1000) return true
         // A launch into a strong wind goes straight up, which only a barometer can tell from noise.
@@ -95,6 +95,9 @@ export class RideJudge {
                 this.uTurns.windedDownM > downM / 2 &&
                 this.uTurns.windedM > pathM / 2) ||
             (slope > CABLE_SLOPE && straightness > CABLE_STRAIGHTNESS) ||
+            (this.from === 'valley' &&
+                slope < PASS_SLOPE &&
+                pathM > LONG_RIDE.pathM) ||
             slope < LEVEL_SLOPE ||
             (isRoadLike && this.fastM > pathM / 3)
         )
