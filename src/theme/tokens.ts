@@ -21,3 +21,11 @@ export const READABLE_WIDTH = 720
 
 /** The largest value of an instrument, as a share of the window's shorter side. The vario's number stays above both. */
 export const figureShare = { usual: 0.088, leading: 0.13 } as const
+
+/** For the content of a list that fills its screen. */
+export const readableList = {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
+} as const

@@ -23,7 +23,7 @@ export const marginText = (
     { depth, alert }: Encounter,
     { altitude }: Units,
 ): string => {
-    const { sidewaysM, verticalM, doubt } = alert
+    const { sidewaysM, verticalM, edge, doubt } = alert
     if (depth)
         return `Up to ${altitude.text(depth.metres)} ${DEPTHS[depth.past]}`
     const gaps = [
@@ -34,6 +34,6 @@ export const marginText = (
     const margin =
         gaps.length > 0
             ? `Closest ${doubt ? 'perhaps ' : ''}${gaps.join(' and ')}`
-            : 'Within its outline'
+            : `${edge ? `Up to about ${altitude.text(edge.distanceM)}` : 'Well'} inside its outline`
     return doubt ? `${margin}; ${doubtText(doubt)}` : margin
 }

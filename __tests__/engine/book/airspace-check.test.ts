@@ -75,6 +75,10 @@ it('has the doubts that the alert has in flight', () => {
     ]
     const overGround = { floorM: 0, ceilingM: 300, ceilingRef: 'AGL' } as const
     expect(check(overGround)).toEqual([])
+    expect(
+        check(overGround, crossing(150), flatGround(500, false))[0].alert.edge
+            ?.distanceM,
+    ).toBeCloseTo(150, -1.3)
     expect(check(overGround, crossing(), flatGround(500, false))).toMatchObject(
         doubtful('coarse'),
     )

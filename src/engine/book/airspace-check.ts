@@ -56,12 +56,15 @@ const verdictOf = (alert: AirspaceAlert): Verdict => {
         : 'possiblyNear'
 }
 
-/** Grows with depth, and with closeness. */
+/** Grows with depth, and with closeness. Where only the outline is sure to have been crossed, it goes by that. */
 const gravityOf = ({
+    verdict,
     alert,
     depth,
-}: Pick<Encounter, 'alert' | 'depth'>): number =>
-    depth?.metres ?? -gapOf(alert.sidewaysM, alert.verticalM)
+}: Pick<Encounter, 'verdict' | 'alert' | 'depth'>): number =>
+    verdict === 'possiblyInside'
+        ? (alert.edge?.distanceM ?? Infinity)
+        : (depth?.metres ?? -gapOf(alert.sidewaysM, alert.verticalM))
 
 /** What a log knows of each fix's height. Without GNSS heights, its profile is not above sea level. */
 export function* heightsOfLog(

@@ -12,16 +12,13 @@ import { useFlightSearch } from '@vario/hooks/book-queries/use-flight-search'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import { useParty } from '@vario/hooks/together/use-party'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { READABLE_WIDTH, space } from '@vario/theme'
 import React, { useMemo, useState } from 'react'
 import { type RouteProp, useRoute } from '@react-navigation/native'
+import { readableList, space } from '@vario/theme'
 
 const styles = StyleSheet.create({
     list: {
-        flexGrow: 1,
-        width: '100%',
-        maxWidth: READABLE_WIDTH,
-        alignSelf: 'center',
+        ...readableList,
     },
     head: {
         gap: space.s,

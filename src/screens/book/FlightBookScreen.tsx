@@ -1,5 +1,6 @@
 import ActionButton from '@vario/components/atoms/ActionButton'
 import BookTotals from '@vario/components/organisms/book/BookTotals'
+import FailurePlacard from '@vario/components/molecules/common/FailurePlacard'
 import FlightList from '@vario/components/organisms/book/FlightList'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import ImportOutcome from '@vario/components/molecules/book/ImportOutcome'
@@ -9,7 +10,6 @@ import Placard from '@vario/components/molecules/common/Placard'
 import Popup from '@vario/components/atoms/Popup'
 import ProgressLine from '@vario/components/atoms/ProgressLine'
 import TabPages from '@vario/components/molecules/common/TabPages'
-import { messageOf } from '@vario/utils/errors'
 import { space } from '@vario/theme'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useExportCsv } from '@vario/hooks/book-actions/use-export-csv'
@@ -71,11 +71,11 @@ const FlightBookScreen: React.FC = () => {
     const renderBook = (): React.ReactElement => {
         if (error)
             return (
-                <Placard
-                    state="error"
-                    message={`The flight book could not be read. ${messageOf(error)}`}>
-                    <ActionButton label="Try again" onPress={refetch} />
-                </Placard>
+                <FailurePlacard
+                    what="The flight book could not be read."
+                    error={error}
+                    onRetry={refetch}
+                />
             )
         if (!flights)
             return (

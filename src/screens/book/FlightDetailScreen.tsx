@@ -4,6 +4,7 @@ import Confirmation from '@vario/components/molecules/common/Confirmation'
 import CorruptNotice from '@vario/components/molecules/book/CorruptNotice'
 import DamageNotice from '@vario/components/molecules/book/DamageNotice'
 import ExportDialog from '@vario/components/organisms/book/ExportDialog'
+import FailurePlacard from '@vario/components/molecules/common/FailurePlacard'
 import type { Flight } from '@vario/types/book'
 import FlightHeadline from '@vario/components/molecules/review/FlightHeadline'
 import FlightPages from '@vario/components/organisms/review/FlightPages'
@@ -117,11 +118,11 @@ const FlightDetailScreen: React.FC = () => {
             )
         if (error)
             return (
-                <Placard
-                    state="error"
-                    message={`The track could not be read. ${messageOf(error)}`}>
-                    <ActionButton label="Try again" onPress={refetch} />
-                </Placard>
+                <FailurePlacard
+                    what="The track could not be read."
+                    error={error}
+                    onRetry={refetch}
+                />
             )
         return review ? (
             <Placard

@@ -1,11 +1,10 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
+import FailurePlacard from '@vario/components/molecules/common/FailurePlacard'
 import GlobeViewer from '@vario/components/organisms/globe/GlobeViewer'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
 import Page from '@vario/components/atoms/Page'
 import Placard from '@vario/components/molecules/common/Placard'
 import type { RootRoutes } from '@vario/types/navigation'
 import { ShownFlightContext } from '@vario/context/shown-flight-context'
-import { messageOf } from '@vario/utils/errors'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFlightReview } from '@vario/hooks/book-queries/use-flight-review'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
@@ -38,11 +37,11 @@ const GlobeScreen: React.FC = () => {
 
     if (!review)
         return error ? (
-            <Placard
-                state="error"
-                message={`The track could not be read. ${messageOf(error)}`}>
-                <ActionButton label="Try again" onPress={refetch} />
-            </Placard>
+            <FailurePlacard
+                what="The track could not be read."
+                error={error}
+                onRetry={refetch}
+            />
         ) : (
             <Placard state="loading" message="Reading the track…" />
         )

@@ -1,10 +1,9 @@
-import ActionButton from '@vario/components/atoms/ActionButton'
+import FailurePlacard from '@vario/components/molecules/common/FailurePlacard'
 import { MOST_TOGETHER } from '@vario/utils/pilot-colors'
 import Page from '@vario/components/atoms/Page'
 import PartyViewer from '@vario/components/organisms/together/PartyViewer'
 import Placard from '@vario/components/molecules/common/Placard'
 import type { RootRoutes } from '@vario/types/navigation'
-import { messageOf } from '@vario/utils/errors'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useParty } from '@vario/hooks/together/use-party'
 import { whenText } from '@vario/utils/flight-text'
@@ -25,11 +24,11 @@ const TogetherScreen: React.FC = () => {
 
     if (error)
         return (
-            <Placard
-                state="error"
-                message={`The flights could not be opened. ${messageOf(error)}`}>
-                <ActionButton label="Try again" onPress={retry} />
-            </Placard>
+            <FailurePlacard
+                what="The flights could not be opened."
+                error={error}
+                onRetry={retry}
+            />
         )
     return party ? (
         <Page scroll={false}>

@@ -5,6 +5,7 @@ import type { LicenceName } from '@vario/hooks/use-licence'
 import ListRow from '@vario/components/atoms/ListRow'
 import Page from '@vario/components/atoms/Page'
 import TitledCard from '@vario/components/atoms/TitledCard'
+import { useSigningText } from '@vario/hooks/book-queries/use-signing'
 import React, { useState } from 'react'
 
 interface Credit {
@@ -51,14 +52,12 @@ const AboutScreen: React.FC = () => {
                     There is no account. Flights stay on this device, and your
                     position leaves it only for live tracking or a METAR lookup.
                 </Copy>
-                <Copy>
-                    IGC files are not signed, so some leagues will refuse them.
-                </Copy>
+                <Copy>{useSigningText()}</Copy>
             </TitledCard>
             <TitledCard
                 title="Credits and licences"
                 flush
-                hint="The icons are Material Design Icons by Pictogrammers, under the Apache 2.0 licence.">
+                hint="The icons are Material Design Icons by Pictogrammers, under the Apache 2.0 licence. Time zones are from timezone-boundary-builder, © OpenStreetMap contributors (ODbL).">
                 {CREDITS.map(credit => (
                     <ListRow
                         key={credit.title}

@@ -9,6 +9,7 @@ import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useChecklist } from '@vario/hooks/checklist/use-checklist'
 import { useFirstStart } from '@vario/hooks/checklist/use-first-start'
 import { useOpenSystemSettings } from '@vario/hooks/cockpit-actions/use-open-system-settings'
+import { useSigningText } from '@vario/hooks/book-queries/use-signing'
 import React, { useState } from 'react'
 
 const GROUPS = [
@@ -86,6 +87,7 @@ const ChecklistScreen: React.FC = () => {
                     )
                 )
             })}
+            <Copy variant="caption">{useSigningText()}</Copy>
             {isTesting && (
                 <SoundCheck
                     onHeard={() => save({ ...firstStart, hasHeardSound: true })}

@@ -2,7 +2,7 @@ import Copy from '@vario/components/atoms/Copy'
 import React from 'react'
 import Tappable from '@vario/components/atoms/Tappable'
 import { FlatList, View } from 'react-native'
-import { READABLE_WIDTH, space, themedStyles, touch } from '@vario/theme'
+import { readableList, space, themedStyles, touch } from '@vario/theme'
 
 export interface TableColumn<Row> {
     title: string
@@ -24,10 +24,7 @@ interface FigureTableProps<Row> {
 
 const useStyles = themedStyles(palette => ({
     list: {
-        flexGrow: 1,
-        width: '100%',
-        maxWidth: READABLE_WIDTH,
-        alignSelf: 'center',
+        ...readableList,
         padding: space.l,
     },
     intro: { gap: space.m, paddingBottom: space.s },

@@ -10,7 +10,7 @@ import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import { usePalette } from '@vario/theme'
 import { useSize } from '@vario/hooks/use-size'
 import { useUnits } from '@vario/hooks/reads/preferences'
-import { Circle, Rect } from 'react-native-svg'
+import { Circle, G, Rect } from 'react-native-svg'
 import type { FlightProfile, GroundSample } from '@vario/types/analysis'
 import React, { useContext, useMemo } from 'react'
 
@@ -27,7 +27,9 @@ interface FlightGraphsProps {
 }
 
 /** So that a few seconds in a long flight still show. */
-const MIN_BAND_WIDTH = 2
+const MIN_BAND_WIDTH = 3
+/** A solid top tells a band from the ground. */
+const CAP_HEIGHT = 6
 
 /** Altitude and vario over time, with a band for each airspace met. A touch moves the cursor. */
 const FlightGraphs: React.FC<FlightGraphsProps> = props => {
@@ -61,20 +63,23 @@ const FlightGraphs: React.FC<FlightGraphsProps> = props => {
                 Math.min(span.to, range[1]),
             ]
             const x = layout.xOf(profile.t[from])
+            const width = Math.max(
+                MIN_BAND_WIDTH,
+                layout.xOf(profile.t[to]) - x,
+            )
             return (
                 from <= to && (
-                    <Rect
+                    <G
                         key={i}
                         testID="airspace-band"
-                        x={x}
-                        width={Math.max(
-                            MIN_BAND_WIDTH,
-                            layout.xOf(profile.t[to]) - x,
-                        )}
-                        height={layout.floor}
-                        fill={palette[toneOfVerdict(verdict)]}
-                        opacity={verdict === 'inside' ? 0.45 : 0.22}
-                    />
+                        fill={palette[toneOfVerdict(verdict)]}>
+                        <Rect {...{ x, width }} height={CAP_HEIGHT} />
+                        <Rect
+                            {...{ x, width }}
+                            height={layout.floor}
+                            opacity={verdict === 'inside' ? 0.4 : 0.2}
+                        />
+                    </G>
                 )
             )
         })

@@ -14,9 +14,9 @@ import { isDated } from '@vario/engine/book/totals'
 import { sortIntoMonths } from '@vario/engine/book/months'
 import { useFlightSearch } from '@vario/hooks/book-queries/use-flight-search'
 import { NO_DATE, countText } from '@vario/utils/flight-text'
-import { READABLE_WIDTH, space, themedStyles, touch } from '@vario/theme'
 import React, { useMemo, useState } from 'react'
 import { SectionList, View } from 'react-native'
+import { readableList, space, themedStyles, touch } from '@vario/theme'
 
 interface FlightListProps {
     flights: readonly Flight[]
@@ -33,10 +33,7 @@ const RIDES = 'rides'
 
 const useStyles = themedStyles(palette => ({
     list: {
-        flexGrow: 1,
-        width: '100%',
-        maxWidth: READABLE_WIDTH,
-        alignSelf: 'center',
+        ...readableList,
         paddingBottom: space.l,
     },
     search: { paddingHorizontal: space.l, paddingTop: space.m },

@@ -2,6 +2,7 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import type { AirspaceReport } from '@vario/services/data/logbook/airspace-check'
 import Copy from '@vario/components/atoms/Copy'
 import type { Encounter } from '@vario/engine/book/airspace-check'
+import FailurePlacard from '@vario/components/molecules/common/FailurePlacard'
 import type { FlightProfile } from '@vario/types/analysis'
 import Placard from '@vario/components/molecules/common/Placard'
 import React from 'react'
@@ -9,18 +10,17 @@ import Tag from '@vario/components/atoms/Tag'
 import Tappable from '@vario/components/atoms/Tappable'
 import type { UseQueryResult } from '@tanstack/react-query'
 import { limitsText } from '@vario/utils/aero-text'
-import { messageOf } from '@vario/utils/errors'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useFlightClock } from '@vario/hooks/book-queries/use-flight-clock'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { FlatList, View } from 'react-native'
-import { READABLE_WIDTH, space, themedStyles } from '@vario/theme'
 import {
     VERDICT_NAMES,
     marginText,
     toneOfVerdict,
 } from '@vario/utils/encounter-text'
 import { durationText, minutesText } from '@vario/utils/time-text'
+import { readableList, space, themedStyles } from '@vario/theme'
 
 interface AirspacePageProps {
     profile: FlightProfile
@@ -30,10 +30,7 @@ interface AirspacePageProps {
 
 const useStyles = themedStyles(palette => ({
     list: {
-        flexGrow: 1,
-        width: '100%',
-        maxWidth: READABLE_WIDTH,
-        alignSelf: 'center',
+        ...readableList,
         padding: space.l,
     },
     row: {
@@ -75,11 +72,11 @@ const AirspacePage: React.FC<AirspacePageProps> = ({
     const { data: report, error, refetch } = check
     if (error)
         return (
-            <Placard
-                state="error"
-                message={`The airspace could not be checked. ${messageOf(error)}`}>
-                <ActionButton label="Try again" onPress={refetch} />
-            </Placard>
+            <FailurePlacard
+                what="The airspace could not be checked."
+                error={error}
+                onRetry={refetch}
+            />
         )
     if (!report) return <Placard state="loading" message="Checking airspace…" />
     if (!report.isCovered)

@@ -12,8 +12,8 @@ import { useDebrief } from '@vario/hooks/together/use-debrief'
 import { useFlights } from '@vario/hooks/book-queries/use-flights'
 import { useUnits } from '@vario/hooks/reads/preferences'
 import { DASH, type Quantity, type Units } from '@vario/utils/units'
-import { READABLE_WIDTH, space, themedStyles } from '@vario/theme'
 import { ScrollView, View } from 'react-native'
+import { readableList, space, themedStyles } from '@vario/theme'
 
 interface DebriefTableProps {
     party: readonly Companion[]
@@ -87,9 +87,7 @@ const rowsOf = ({ altitude, climb, distance, speed }: Units): Row[] => {
 
 const useStyles = themedStyles(palette => ({
     table: {
-        width: '100%',
-        maxWidth: READABLE_WIDTH,
-        alignSelf: 'center',
+        ...readableList,
         paddingHorizontal: space.s,
     },
     head: { paddingTop: space.s, backgroundColor: palette.ground },

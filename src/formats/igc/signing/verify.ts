@@ -26,11 +26,12 @@ export const signatureFault = (
         )
     const signature = lines.findIndex(line => line.startsWith('G'))
     if (signature < 0) return 'the file is not signed: it has no G record'
-    if (signature < lines.length - 1)
-        return 'the signature does not hold: records follow the first G record'
+    if (lines.slice(signature).some(line => !line.startsWith('G')))
+        return 'the signature does not hold: records follow the G record'
     const signed = lines.slice(0, signature).join('\r\n') + '\r\n'
     const digest = startMac(key).update(latin1fromString(signed)).digest()
-    return lines[signature] === `G${bytesToHex(digest).toUpperCase()}`
+    return lines.slice(signature).join() ===
+        `G${bytesToHex(digest).toUpperCase()}`
         ? null
         : 'the signature does not hold: the file was changed, or signed with another key'
 }
