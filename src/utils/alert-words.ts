@@ -57,7 +57,8 @@ export const airspaceAlertWords = (
     units: Units,
 ): Words => ({
     headline: airspaceHeadline(alert, trackDeg, units),
-    text: `${airspaceText(alert.airspace, units)}${alert.doubt ? `. Possible: ${doubtText(alert.doubt)}` : ''}`,
+    // The doubt comes first, since a narrow screen cuts the end off.
+    text: `${alert.doubt ? `Possible: ${doubtText(alert.doubt)}. ` : ''}${airspaceText(alert.airspace, units)}`,
 })
 
 /** For the nearest, which comes first. */

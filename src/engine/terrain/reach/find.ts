@@ -10,10 +10,10 @@ import { sweep } from './sweep'
 import { type Air, sinkOf } from '@vario/engine/terrain/wing'
 import { type Pilot, RANGE_M, marginFor } from '@vario/engine/terrain/glide'
 
-/** In the patches that a glide may enter. Searching them takes under 100 ms on a phone's engine. */
+/** In the patches that a glide may enter. Searching them takes up to 100 ms on a phone's engine. */
 const MOST_SEARCHED_CELLS = 200_000
-/** Four megabytes. */
-const MOST_CELLS = 600_000
+/** Seven megabytes, for a reach along valleys that fills little of its box. */
+const MOST_CELLS = 1_000_000
 
 export interface ReachOptions {
     /** How far to look to each side. */

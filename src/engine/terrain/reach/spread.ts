@@ -15,7 +15,6 @@ const LEAST_GAIN_M = 0.01
 /** Bounds the queue's length for a very flat glide. */
 const MOST_BUCKETS = 2000
 const CELLS_PER_STEP = 200
-const MISSES_PER_STEP = 20
 
 /** Over a col, a cell's top can be this much higher than the way through it. */
 const COL_M = 15
@@ -71,40 +70,51 @@ class Spread {
         }
     }
 
-    /** Tries a near miss on the true ground, if a cell that is not yet reached lies clear beyond it. */
-    *tryCol(store: ElevationStore, { from, fromM, move }: NearMiss): Job<void> {
+    /** How many times a failed move must be made to end on a clear cell that is not yet reached. 0 if there is none. */
+    timesOver({ from, fromM, move }: NearMiss): number {
         const { field } = this
-        const { grid, ways, pilot } = field
-        const [dx, dy] = MOVES[move]
-        const x = from % grid.columns
-        const y = (from - x) / grid.columns
+        const { columns } = field.grid
         for (let times = 2; times <= COL_MOVES; times++) {
             const to = from + times * this.offsets[move]
-            const toX = x + times * dx
-            if (toX < 0 || toX >= grid.columns || ways[to] !== 0) return
+            const x = (from % columns) + times * MOVES[move][0]
+            if (x < 0 || x >= columns || field.ways[to] !== 0) return 0
             const lossM = fromM + times * this.movesM[move]
-            if (!field.clears(to, lossM + field.cornerM)) {
-                if (field.clears(to, lossM - COL_M)) continue
-                return
-            }
-            const start = {
-                ...grid.pointAt(x + 0.5, y + 0.5),
-                altitudeM: pilot.altitudeM - fromM,
-            }
-            if (
-                !(yield* getsThrough(
-                    store,
-                    field,
-                    start,
-                    times * dx * grid.cellWidthM,
-                    -times * dy * grid.cellHeightM,
-                ))
-            )
-                return
-            ways[to] = BY_MOVE + move
-            field.beforeCols.set(to, from)
-            return this.queue(to, lossM)
+            if (!field.clears(to, lossM - COL_M)) return 0
+            if (field.clears(to, lossM + field.cornerM)) return times
         }
+        return 0
+    }
+
+    /** Tries that longer move on the true ground. */
+    *tryCol(
+        store: ElevationStore,
+        { from, fromM, move }: NearMiss,
+        times: number,
+    ): Job<void> {
+        const { field } = this
+        const { grid, pilot } = field
+        const [dx, dy] = MOVES[move]
+        const start = {
+            ...grid.pointAt(
+                (from % grid.columns) + 0.5,
+                Math.floor(from / grid.columns) + 0.5,
+            ),
+            altitudeM: pilot.altitudeM - fromM,
+        }
+        if (
+            !(yield* getsThrough(
+                store,
+                field,
+                start,
+                times * dx * grid.cellWidthM,
+                -times * dy * grid.cellHeightM,
+            ))
+        )
+            return
+        const to = from + times * this.offsets[move]
+        field.ways[to] = BY_MOVE + move
+        field.beforeCols.set(to, from)
+        this.queue(to, fromM + times * this.movesM[move])
     }
 
     private queue(cell: number, lossM: number): void {
@@ -192,9 +202,11 @@ export function* spread(store: ElevationStore, field: ReachField): Job<void> {
             if (buckets[level])
                 yield* inSteps(buckets[level], cells => search.leave(cells))
         buckets.length = 0
-        for (const [index, miss] of misses.splice(0).entries()) {
-            yield* search.tryCol(store, miss)
-            if (index % MISSES_PER_STEP === 0) yield
+        for (let index = 0; index < misses.length; index++) {
+            const times = search.timesOver(misses[index])
+            if (times > 0) yield* search.tryCol(store, misses[index], times)
+            if (times > 0 || index % CELLS_PER_STEP === 0) yield
         }
+        misses.length = 0
     }
 }
