@@ -10,8 +10,8 @@ import { sweep } from './sweep'
 import { type Air, sinkOf } from '@vario/engine/terrain/wing'
 import { type Pilot, RANGE_M, marginFor } from '@vario/engine/terrain/glide'
 
-/** In the patches that a glide may enter. Searching them takes up to 100 ms on a phone's engine. */
-const MOST_SEARCHED_CELLS = 200_000
+/** In the patches that a glide may enter. Searching them takes up to about 100 ms on a phone's engine. */
+const MOST_SEARCHED_CELLS = 280_000
 /** Seven megabytes, for a reach along valleys that fills little of its box. */
 const MOST_CELLS = 1_000_000
 
