@@ -87,7 +87,7 @@ const PlanBoard: React.FC<PlanBoardProps> = ({ plan, camera, children }) => {
     })
     return (
         <MapSplit
-            share={0.68}
+            share={0.64}
             map={
                 <SceneMap
                     // A map that the pilot has moved would not follow a new camera.
