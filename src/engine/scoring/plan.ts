@@ -7,7 +7,7 @@ import { hasFaiShape, trianglePoints } from './rules'
 /** A shorter leg has no direction to speak of. */
 const SHORTEST_LEG_M = 10
 
-export interface PlanFigures {
+interface PlanFigures {
     /** From each turnpoint to the next, and from the last to the first. */
     legsKm: number[]
     perimeterKm: number

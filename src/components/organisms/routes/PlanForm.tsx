@@ -2,8 +2,10 @@ import ActionButton from '@vario/components/atoms/ActionButton'
 import Choice from '@vario/components/atoms/Choice'
 import Copy from '@vario/components/atoms/Copy'
 import GlyphButton from '@vario/components/atoms/GlyphButton'
+import MapSplit from '@vario/components/molecules/map/MapSplit'
 import Page from '@vario/components/atoms/Page'
-import PlanBoard from './PlanBoard'
+import PlanLegs from './PlanLegs'
+import PlanMap from './PlanMap'
 import RouteEnding from './RouteEnding'
 import type { RouteFormProps } from './RouteForm'
 import TextBox from '@vario/components/atoms/TextBox'
@@ -16,12 +18,13 @@ import { usePlanCamera } from '@vario/hooks/routes/use-plan-camera'
 import { useRules } from '@vario/hooks/reads/scoring'
 import { useSaveRoute } from '@vario/hooks/aero-actions/use-save-route'
 import React, { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 const TURNPOINTS = [0, 1, 2].map(value => ({ value, label: `TP${value + 1}` }))
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+    panel: { padding: space.s, gap: space.s },
     wide: { flex: 1 },
 })
 
@@ -66,33 +69,42 @@ const PlanForm: React.FC<RouteFormProps> = ({ route, isOwn }) => {
     )
     return (
         <Page scroll={false} footer={footer}>
-            <PlanBoard plan={plan} camera={camera}>
-                {turnpoints.length === 3 ? (
-                    <>
-                        <Copy variant="caption">
-                            Drag a turnpoint, or choose it and tap its new
-                            place.
-                        </Copy>
-                        <Choice
-                            label="Turnpoint to move"
-                            options={TURNPOINTS}
-                            value={chosen}
-                            onChange={plan.choose}
-                        />
-                        <TextBox
-                            label="Route name"
-                            value={name}
-                            maxLength={120}
-                            onChangeText={setName}
-                        />
-                    </>
-                ) : null}
-                <RouteEnding
-                    ownId={isOwn ? route?.id : undefined}
-                    isChanged={plan.isChanged || name !== (route?.name ?? '')}
-                    isSaved={save.isSuccess}
-                />
-            </PlanBoard>
+            <MapSplit
+                share={0.64}
+                map={<PlanMap plan={plan} camera={camera} />}>
+                <ScrollView
+                    contentContainerStyle={styles.panel}
+                    keyboardShouldPersistTaps="handled">
+                    <PlanLegs plan={plan} />
+                    {turnpoints.length === 3 ? (
+                        <>
+                            <Copy variant="caption">
+                                Drag a turnpoint, or choose it and tap its new
+                                place.
+                            </Copy>
+                            <Choice
+                                label="Turnpoint to move"
+                                options={TURNPOINTS}
+                                value={chosen}
+                                onChange={plan.choose}
+                            />
+                            <TextBox
+                                label="Route name"
+                                value={name}
+                                maxLength={120}
+                                onChangeText={setName}
+                            />
+                        </>
+                    ) : null}
+                    <RouteEnding
+                        ownId={isOwn ? route?.id : undefined}
+                        isChanged={
+                            plan.isChanged || name !== (route?.name ?? '')
+                        }
+                        isSaved={save.isSuccess}
+                    />
+                </ScrollView>
+            </MapSplit>
             <WaypointPicker
                 visible={isPicking}
                 title={`Put TP${chosen + 1} on a waypoint`}

@@ -1,11 +1,20 @@
 import Copy from '@vario/components/atoms/Copy'
 import { FAI_LEG_SHARE } from '@vario/engine/scoring/rules'
-import type { PlanFigures } from '@vario/engine/scoring/plan'
 import React from 'react'
 import { View } from 'react-native'
+import { measurePlan } from '@vario/engine/scoring/plan'
+import { useRules } from '@vario/hooks/reads/scoring'
 import { useUnits } from '@vario/hooks/reads/preferences'
+import { type Plan, useShownPlan } from '@vario/hooks/routes/use-plan'
 import { corner, space, themedStyles } from '@vario/theme'
 import { pointsText, shapeName, shareText } from '@vario/utils/route-names'
+
+const HINTS = [
+    'Tap the map to place the first turnpoint.',
+    'Tap the map to place the second turnpoint.',
+    'Tap the map to place the third. In a green sector it makes an FAI triangle.',
+    'Drag the turnpoints apart.',
+]
 
 const useStyles = themedStyles(palette => ({
     head: {
@@ -25,10 +34,14 @@ const useStyles = themedStyles(palette => ({
 }))
 
 /** A planned triangle's kind and points, and its legs with their shares. One too short for FAI stands out. */
-const PlanLegs: React.FC<PlanFigures & { rulesName: string }> = props => {
-    const { legsKm, perimeterKm, isFai, points, rulesName } = props
+const PlanLegs: React.FC<{ plan: Plan }> = ({ plan }) => {
     const styles = useStyles()
     const { distance } = useUnits()
+    const rules = useRules()
+    const { turnpoints } = useShownPlan(plan)
+    const figures = measurePlan(turnpoints, rules)
+    if (!figures) return <Copy>{HINTS[turnpoints.length]}</Copy>
+    const { legsKm, perimeterKm, isFai, points } = figures
     return (
         <>
             <View style={styles.head}>
@@ -39,7 +52,7 @@ const PlanLegs: React.FC<PlanFigures & { rulesName: string }> = props => {
                     {`${shapeName(isFai)} triangle ${distance.text(perimeterKm)}`}
                 </Copy>
                 <Copy testID="plan-points" variant="strong" tone="accent">
-                    {`${pointsText(points, 1)} ${rulesName}`}
+                    {`${pointsText(points, 1)} ${rules.name}`}
                 </Copy>
             </View>
             <View style={styles.legs}>
