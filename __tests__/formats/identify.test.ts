@@ -22,6 +22,11 @@ const read = (content: string | Uint8Array, name = 'file') =>
     readDataFile(namedFile(name, content))
 
 it.each([
+    [
+        'a lone file of any name',
+        OPENAIR_SAMPLE,
+        zipOf({ 'france.v2': OPENAIR_SAMPLE }),
+    ],
     ['zipped OpenAir', OPENAIR_SAMPLE, zipOf({ 'fr/a.txt': OPENAIR_SAMPLE })],
     [
         'a zip with notes and pictures',

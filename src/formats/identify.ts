@@ -141,6 +141,9 @@ const filesInZip = async (
         if (kind) found.push({ kind, file: entry })
         else if (ARCHIVE_NAME.test(entry.name) && nesting < MAX_NESTING)
             found.push(...(await filesInZip(inMemory(entry), run, nesting + 1)))
+        // A file by itself is what was meant, whatever it is called.
+        else if (kind === undefined && entries.length === 1)
+            found.push({ kind: 'data', file: entry })
     }
     return found
 }

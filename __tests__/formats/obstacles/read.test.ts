@@ -76,9 +76,9 @@ it('refuses a KMZ that is cut short, or that holds no KML', async () => {
     await expect(
         read(zipSync({ 'doc.kml': strToU8(SWISS_KML) }).slice(0, 200)),
     ).rejects.toThrow('cut short')
-    await expect(read(zipSync({ 'a.png': strToU8('AC D') }))).rejects.toThrow(
-        'holds no airspace',
-    )
+    await expect(
+        read(zipSync({ 'a.png': strToU8('AC D'), 'b.png': strToU8('') })),
+    ).rejects.toThrow('holds no airspace')
 })
 
 /** Sets the unpacked size that a zip's directory gives for its one file. */

@@ -161,6 +161,10 @@ it.each([
     [styled('Meduno takeoff', 1), 'launch'],
     [styled('Doussard atterrissage', ''), 'landing'],
     [styled('No landing', ''), undefined],
+    [
+        'name,lat,lon,desc\nMast,1,1,From here you can see the landing',
+        undefined,
+    ],
     ['1,33:30.000S,070:15:00W,5000F,TL,A,', 'landing'],
     ['$FormatGEO\nA  S 33 30 00.00    W 070 15 00.00  5 B [A]', 'landing'],
     ['W  A A 33.5S 70.25W 27-MAR-62 00:00:00 5\nw Airport,,', 'landing'],

@@ -7,6 +7,9 @@ import { heightM, orUnknown } from '@vario/formats/data-file/values'
 /** Longer descriptions are whole guidebook pages, which nothing shows. */
 const MAX_TEXT_LENGTH = 120
 
+/** A short description is a second name. A longer one may only mention a landing. */
+const MAX_NAME_WORDS = 5
+
 export interface WaypointRecord {
     line: number
     name: string | undefined
@@ -42,7 +45,11 @@ export class WaypointCollector {
         const { waypoints } = this.findings
         const name = tidy(record.name) || `Point ${waypoints.length + 1}`
         const description = tidy(record.description)
-        const named = kindOfName(`${name} ${description}`)
+        const named = kindOfName(
+            description.split(' ').length > MAX_NAME_WORDS
+                ? name
+                : `${name} ${description}`,
+        )
         const kind =
             record.kind ??
             (named === 'landing' && record.marksLandings ? undefined : named)
