@@ -1,4 +1,4 @@
-import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { DeskFlight } from '../../../fixtures/desk-flight'
 import type { Phase } from '@vario/engine/simulator/script'
 import { altitudeAtPressure } from '@vario/engine/geo/atmosphere'
 import { buildProfile } from '@vario/engine/analysis/profile'

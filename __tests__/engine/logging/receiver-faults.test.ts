@@ -1,4 +1,4 @@
-import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { DeskFlight } from '../../../fixtures/desk-flight'
 import type { IgcFix } from '@vario/formats/igc/write'
 import { cleanTrack } from '@vario/engine/logging/clean-track'
 import fc from 'fast-check'

@@ -1,4 +1,4 @@
-import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { DeskFlight } from '../../../fixtures/desk-flight'
 import type { Fix } from '@vario/types/samples'
 import type { IgcFix } from '@vario/formats/igc/write'
 import { altitudeAtPressure } from '@vario/engine/geo/atmosphere'

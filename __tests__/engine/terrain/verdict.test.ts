@@ -1,5 +1,5 @@
 import { BoxIndex } from '@vario/engine/geo/box-index'
-import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { DeskFlight } from '../../../fixtures/desk-flight'
 import { GlideMeter } from '@vario/engine/terrain/held-glide'
 import { WING_PRESETS } from '@vario/engine/terrain/wing'
 import { findHazard } from '@vario/engine/terrain/hazards'

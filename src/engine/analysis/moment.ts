@@ -1,5 +1,6 @@
 import type { FlightProfile } from '@vario/types/analysis'
 import { bearingDeg } from '@vario/engine/geo/sphere'
+import { kmhOf } from '@vario/engine/geo/speed'
 import { GAP_MS, MAX_SPEED_MS, metresAcross, positionOf } from './series'
 
 /** Slower than this, the direction between two fixes is noise. */
@@ -21,7 +22,7 @@ export const motionBetween = (
     const speedMs = (metresAcross(profile, from, to) * 1000) / spanMs
     if (spanMs > GAP_MS || !(speedMs <= MAX_SPEED_MS)) return null
     return {
-        speedKmh: speedMs * 3.6,
+        speedKmh: kmhOf(speedMs),
         trackDeg:
             speedMs < MIN_MOVING_MS
                 ? undefined

@@ -1,4 +1,5 @@
 import type { Job } from '@vario/engine/job'
+import { kmhOf } from '@vario/engine/geo/speed'
 import { towEnd } from './tow'
 import type {
     FlightProfile,
@@ -91,7 +92,7 @@ export function* findGlides(
                 distanceKm: distanceM / 1000,
                 lossM,
                 ratio: lossM >= MIN_LOSS_M ? distanceM / lossM : null,
-                speedKmh: (distanceM / glide.durationS) * 3.6,
+                speedKmh: kmhOf(distanceM / glide.durationS),
             })
         from = legStart = nextFrom
         metres = 0

@@ -1,4 +1,5 @@
 import type { Job } from '@vario/engine/job'
+import { kmhOf } from '@vario/engine/geo/speed'
 import type { FlightProfile, FlightStatistics } from '@vario/types/analysis'
 import {
     GAP_MS,
@@ -83,7 +84,7 @@ export function* measureFlight(profile: FlightProfile): Job<FlightStatistics> {
         maxGainM: known(maxGainM),
         totalClimbM: known(altM[0]) === null ? null : totalClimbM,
         trackKm: (trackM + movingM) / 1000,
-        meanSpeedKmh: known((movingM / movingS) * 3.6),
-        maxSpeedKmh: known(maxSpeedMs * 3.6),
+        meanSpeedKmh: known(kmhOf(movingM / movingS)),
+        maxSpeedKmh: known(kmhOf(maxSpeedMs)),
     }
 }

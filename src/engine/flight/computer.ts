@@ -3,6 +3,7 @@ import type { Geoid } from '@vario/engine/geo/geoid'
 import { TrueAltitude } from '@vario/engine/altimeter/true-altitude'
 import { Variometer } from '@vario/engine/vario/variometer'
 import { WindEstimator } from '@vario/engine/wind/wind-estimator'
+import { kmhOf } from '@vario/engine/geo/speed'
 import type { ExternalSample, Fix, SampleSink } from '@vario/types/samples'
 import { FixGate, type GatedFix } from './fix-gate'
 import type { FlightEvents, FlightState } from '@vario/types/flight'
@@ -88,7 +89,7 @@ export class FlightComputer
         if (fix.speedMs !== null) {
             this.windEstimator.update(
                 fix.t,
-                fix.speedMs * 3.6,
+                kmhOf(fix.speedMs),
                 fix.trackDeg ?? NaN,
             )
         }
@@ -149,7 +150,7 @@ export class FlightComputer
             altitudeM: this.trueAltitude.altitudeM(baroAltM, gnssMslM),
             varioMs: climbMs,
             varioSource: source,
-            speedKmh: fix && fix.speedMs !== null ? fix.speedMs * 3.6 : null,
+            speedKmh: fix && fix.speedMs !== null ? kmhOf(fix.speedMs) : null,
             trackDeg: fix?.trackDeg ?? null,
             satCount: fix?.satCount ?? null,
             accuracyM: fix?.accuracyM,

@@ -1,6 +1,7 @@
 import type { Fix } from '@vario/types/samples'
 import { HeightFilter } from './height-jumps'
 import { PositionJudge } from './position-judge'
+import { msOf } from '@vario/engine/geo/speed'
 import { bearingDeg, distanceM } from '@vario/engine/geo/sphere'
 
 /** A late delivery puts fix time this far out of step without any jump. */
@@ -8,7 +9,7 @@ const CLOCK_SLACK_MS = 3000
 /** Over a longer step, the way between two fixes says nothing of speed and track. */
 const OUTAGE_S = 30
 /** Ten fixes at take-off speed show a flight. It lasts until the pilot has been slow and level for ten minutes. */
-const FLYING_MS = 15 / 3.6
+const FLYING_MS = msOf(15)
 const FLYING_FIXES = 10
 const LEVEL_M = 15
 const LANDED_S = 600

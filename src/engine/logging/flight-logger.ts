@@ -3,6 +3,7 @@ import { FlightDetector } from './flight-detector'
 import { FlownPoints } from './flown-points'
 import type { InterruptedLog } from './interrupted-log'
 import { LOOK_BACK_S } from './limits'
+import { kmhOf } from '@vario/engine/geo/speed'
 import type { FlightEvents, FlightState, TrackPoint } from '@vario/types/flight'
 import type { GroundSource, LatLon } from '@vario/types/geo'
 
@@ -206,7 +207,7 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
             gnssEllM: doubtfulFix?.ellM ?? state.gnssEllM,
             baroAltM,
             varioMs,
-            speedKmh: doubtfulMs === null ? state.speedKmh : doubtfulMs * 3.6,
+            speedKmh: doubtfulMs === null ? state.speedKmh : kmhOf(doubtfulMs),
             satCount,
             accuracyM,
             valid: state.position !== null || doubtfulFix !== null,

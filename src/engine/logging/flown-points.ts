@@ -1,5 +1,6 @@
 import { PositionJudge } from '@vario/engine/flight/position-judge'
 import { indexFrom } from './track'
+import { msOf } from '@vario/engine/geo/speed'
 import type { Period, TrackPoint } from '@vario/types/flight'
 
 /** The points of a flight that are believed, judged as the flight book will judge them. */
@@ -18,7 +19,7 @@ export class FlownPoints {
             lon,
             gnssEllM ?? NaN,
             baroAltM ?? NaN,
-            (speedKmh ?? NaN) / 3.6,
+            msOf(speedKmh ?? NaN),
         )
         this.points.push(point)
         this.times.push(t)

@@ -1,5 +1,6 @@
 import type { LatLon } from '@vario/types/geo'
 import { UTurns } from './u-turns'
+import { kmhOf } from '@vario/engine/geo/speed'
 import { type Motion, riseM } from './motion'
 import { bearingDeg, distanceM, wrap180 } from '@vario/engine/geo/sphere'
 
@@ -122,7 +123,7 @@ export class RideJudge {
         )
         this.circled = Math.abs(this.turnedDeg) > CIRCLING_DEG
         this.pathM += metres
-        if ((metres / seconds) * 3.6 > ROAD_SPEED_KMH) this.fastM += metres
+        if (kmhOf(metres / seconds) > ROAD_SPEED_KMH) this.fastM += metres
         this.trackDeg = trackDeg
         this.stride = { ...position, t }
     }

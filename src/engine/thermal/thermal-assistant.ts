@@ -1,5 +1,6 @@
 import type { LatLon } from '@vario/types/geo'
 import { STEP_HZ } from '@vario/engine/vario/trace'
+import { msOf } from '@vario/engine/geo/speed'
 import type { FlightState, VarioSource } from '@vario/types/flight'
 import { type LiftSample, fitCore } from './core-fit'
 import {
@@ -170,7 +171,7 @@ export class ThermalAssistant {
                 (sum, each) => sum + Math.hypot(each.east, each.north),
                 0,
             ) / places.length
-        const ratio = speedKmh / 3.6 / -averageMs
+        const ratio = msOf(speedKmh) / -averageMs
         return ratio <= MOST_GLIDE_RATIO && speedKmh >= LEAST_FLYING_KMH / 2
             ? ratio
             : null
@@ -184,8 +185,8 @@ export class ThermalAssistant {
         const path = this.places.map((place): LiftSample => {
             const ageS = clockS - place.clockS
             return {
-                eastM: eastOf(here, place) + (drift.east / 3.6) * ageS,
-                northM: northOf(here, place) + (drift.north / 3.6) * ageS,
+                eastM: eastOf(here, place) + msOf(drift.east) * ageS,
+                northM: northOf(here, place) + msOf(drift.north) * ageS,
                 climbMs: this.climbShownAt(place.clockS + LAG_S[varioSource]),
                 ageS,
             }

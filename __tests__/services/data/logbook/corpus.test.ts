@@ -1,4 +1,4 @@
-import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { DeskFlight } from '../../../../fixtures/desk-flight'
 import { Phone } from '../../../support/phone'
 import { expectValidIgc } from '../../../support/igc-conformance'
 import { finishJob } from '@vario/engine/job'

@@ -1,4 +1,4 @@
-import { DeskFlight } from '@vario/engine/replay/desk-flight'
+import { DeskFlight } from '../../../../fixtures/desk-flight'
 import { FlightLogger } from '@vario/engine/logging/flight-logger'
 import type { FlightState } from '@vario/types/flight'
 import { MemoryFiles } from '../../../support/memory-files'
