@@ -14,8 +14,12 @@ export interface ServerConfig {
     /** Whether an address is a proxy whose X-Forwarded-For is to be believed. */
     isProxy: (address: string, hop: number) => boolean
     guessesPerMinute: number
+    claimsPerDay: number
     fixesPerMinute: number
 }
+
+/** A pilot claims a code once, so this is thirty large meets, and 0.3 MB that never expire. */
+const CLAIMS_PER_DAY = 5000
 
 const wholeNumber = (min: number, max: number) => {
     const message = `must be a whole number from ${min} to ${max}`
@@ -54,6 +58,7 @@ const envSchema = z.object({
         }),
     // At this rate it takes 33 days on average to hit one of 10,000 live codes, among 31^8.
     GUESSES_PER_MINUTE: wholeNumber(1, 1_000_000).default(1800),
+    CLAIMS_PER_DAY: wholeNumber(1, 100_000_000).optional(),
     // 2,000 pilots at the shortest interval behind one carrier's address, or 60 full offline queues.
     FIXES_PER_MINUTE: wholeNumber(BATCH_LIMITS.fixes, 100_000_000).default(
         12_000,
@@ -81,6 +86,10 @@ export const readConfig = (
         redisUrl: data.REDIS_URL,
         isProxy: data.TRUST_PROXY,
         guessesPerMinute: data.GUESSES_PER_MINUTE,
+        // Whoever has raised the guesses for a crowd has raised its claims too.
+        claimsPerDay:
+            data.CLAIMS_PER_DAY ??
+            Math.max(CLAIMS_PER_DAY, data.GUESSES_PER_MINUTE),
         fixesPerMinute: data.FIXES_PER_MINUTE,
     }
 }

@@ -8,7 +8,6 @@ import type { ZodType } from 'zod'
 import { addLiveRoutes } from './live/routes'
 import { addMetarRoutes } from './metar/routes'
 import { addRooms } from './live/rooms'
-import { answerFor } from './refusal'
 import fastifyCors from '@fastify/cors'
 import { limitClients } from './live/limits'
 import { messageOf } from '@vario/utils/errors'
@@ -16,6 +15,7 @@ import { openRedisStore } from './stores/redis'
 import { openSqliteStore } from './stores/sqlite'
 import { setTimeout } from 'node:timers'
 import { watchMetarFolder } from './metar/folder'
+import { Refusal, answerFor } from './refusal'
 import type { ServerEvents, ViewerEvents } from '@vario/formats/live/messages'
 import { addWebApp, isDeepLink } from './web-app'
 
@@ -68,7 +68,8 @@ export const startServer = async (
     })
     app.setErrorHandler((error, _request, reply) => {
         const { status, body } = answerFor(error, log)
-        if (status === 429) reply.header('Retry-After', 60)
+        if (error instanceof Refusal && error.waitS)
+            reply.header('Retry-After', error.waitS)
         return reply.status(status).send(body)
     })
     app.setNotFoundHandler((request, reply) =>

@@ -8,6 +8,8 @@ export class Refusal extends Error {
     constructor(
         readonly statusCode: number,
         message: string,
+        /** When it is worth asking again. */
+        readonly waitS?: number,
     ) {
         super(message)
     }

@@ -209,6 +209,30 @@ const contract = (
         expect(guesses / perMinute / (24 * 60)).toBeGreaterThan(31)
     })
 
+    it('limits the codes that one client claims for ever in a day, and nothing else with them', async () => {
+        const server = await start({
+            CLAIMS_PER_DAY: '2',
+            TRUST_PROXY: 'loopback',
+        })
+        const hoarder = clientOf(server.url, '192.0.2.1')
+        const fixes = liveFixFactory.buildList(1)
+        const [second, third] = keysFactory.buildList(2)
+        for (const each of [keys, keys, second])
+            expect((await hoarder.post({ ...each, fixes })).status).toBe(200)
+        expect(await hoarder.post({ ...third, fixes })).toEqual({
+            status: 429,
+            body: { error: 'Too many new codes: wait a day' },
+        })
+        expect((await hoarder.post({ ...keys, fixes })).status).toBe(200)
+        expect((await hoarder.get(path)).status).toBe(200)
+
+        const { writeSecret } = keysFactory.build()
+        const other = clientOf(server.url, '192.0.2.2')
+        expect(
+            (await other.post({ ...third, writeSecret, fixes })).status,
+        ).toBe(200)
+    })
+
     it('drops only the bad fixes of a batch, and names them', async () => {
         const server = await start()
         const fixes = liveFixFactory.buildList(42)

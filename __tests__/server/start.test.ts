@@ -12,6 +12,14 @@ describe('settings', () => {
         expect(config.dataDir.startsWith(process.cwd())).toBe(false)
     })
 
+    it('lets one client claim 5,000 codes a day, or a raised limit of guesses', () => {
+        const claimsWith = (GUESSES_PER_MINUTE?: string) =>
+            readConfig({ GUESSES_PER_MINUTE }).claimsPerDay
+        expect([undefined, '60', '90000'].map(claimsWith)).toEqual([
+            5000, 5000, 90_000,
+        ])
+    })
+
     it.each([
         ['PORT', 'abc'],
         ['PORT', '65536'],

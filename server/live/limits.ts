@@ -12,40 +12,46 @@ export const clientOf = (address: string): string => {
         : ip.toString()
 }
 
-/** What one client may do in a minute. Each call counts, and throws once that client has done too much. */
+/** What one client may do. Each call counts, and throws once that client has done too much. */
 export interface ClientLimits {
     /**
      * Past the limit a right guess is refused too, or the refusal would tell the two apart. What the client has lately
      * been told about is no guess, so everyone at a meet may ask for the same codes as often as they like.
      */
     guess(address: string, subject: string, missed: boolean): Promise<void>
-    /** Anyone can claim a code, so only this keeps one client from filling the disk. */
+    /** Anyone can claim a code and write to it, so only these two keep one client from filling the disk. */
+    claim(address: string, codes: number): Promise<void>
     write(address: string, fixes: number): Promise<void>
 }
 
 /** Short beside a track's life, so that watching old guesses for a new pilot gains a guesser next to nothing. */
 const REMEMBERED_S = 600
+const PERIOD_S = { minute: 60, day: 86_400 }
 
 export const limitClients = (
     store: Store,
-    { guessesPerMinute, fixesPerMinute }: ServerConfig,
+    { guessesPerMinute, claimsPerDay, fixesPerMinute }: ServerConfig,
 ): ClientLimits => {
-    const limit = (name: string, perMinute: number) => {
+    const limit = (name: string, most: number, per: keyof typeof PERIOD_S) => {
         const counter = store.counter({
             keyPrefix: name,
-            points: perMinute,
-            duration: 60,
+            points: most,
+            duration: PERIOD_S[per],
         })
         return async (address: string, points: number) => {
             const client = clientOf(address)
             const count = await (points > 0
                 ? counter.penalty(client, points)
                 : counter.get(client))
-            if (count && count.consumedPoints > perMinute)
-                throw new Refusal(429, `Too many ${name}: wait a minute`)
+            if (count && count.consumedPoints > most)
+                throw new Refusal(
+                    429,
+                    `Too many ${name}: wait a ${per}`,
+                    Math.ceil(count.msBeforeNext / 1000),
+                )
         }
     }
-    const countGuess = limit('unknown codes', guessesPerMinute)
+    const countGuess = limit('unknown codes', guessesPerMinute, 'minute')
     const answered = store.counter({
         keyPrefix: 'answered',
         points: 1,
@@ -67,6 +73,7 @@ export const limitClients = (
             admitting.set(key, verdict)
             return verdict
         },
-        write: limit('fixes', fixesPerMinute),
+        claim: limit('new codes', claimsPerDay, 'day'),
+        write: limit('fixes', fixesPerMinute, 'minute'),
     }
 }

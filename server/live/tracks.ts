@@ -54,9 +54,11 @@ export class Tracks {
         const hash = createHash('sha256')
             .update(`${shareCode}:${writeSecret}`)
             .digest('base64url')
-        if ((await this.store.claimOf(shareCode)) === hash) return
+        const holder = await this.store.claimOf(shareCode)
+        if (holder === hash) return
         // Any other write shows whether the code is taken, so it is a guess.
         await this.limits.guess(address, hash, true)
+        if (holder === null) await this.limits.claim(address, 1)
         if ((await this.store.claim(shareCode, hash)) !== hash)
             throw new Refusal(403, 'This share code belongs to another secret')
     }
