@@ -1,7 +1,7 @@
 import { BatteryGauge } from '@vario/engine/flight/battery-gauge'
 import fc from 'fast-check'
 
-/** Reads a gauge every 5 s, as a phone that reports in steps would feed it. Gives the outlook at each minute. */
+/** Reads a gauge every 5 s, as a phone that reports 32-bit floats in steps would feed it. Gives the outlook at each minute. */
 const drain = (
     minutes: number,
     levelAt: (minute: number) => number,
@@ -12,7 +12,7 @@ const drain = (
     return Array.from({ length: minutes * 12 + 1 }, (_, n) =>
         gauge.update(
             n * 5,
-            Math.round(Math.round(levelAt(n / 12) / step) * step * 100) / 100,
+            Math.fround(Math.round(levelAt(n / 12) / step) * step),
             isPlugged(n / 12),
         ),
     ).filter((_, n) => n % 12 === 0)
@@ -95,4 +95,50 @@ it('is calm on a charger, takes the stages back as it fills, and warns of one th
         () => true,
     )
     expect(losing[60]).toMatchObject({ stage: 2, isCharging: false })
+})
+
+it('reaches each stage at its level, also the last of a phone that goes from 5 % to nothing', () =>
+    expect(
+        [0.25, 0.2, 0.1, 0.05].map(
+            level => drain(0, () => level, 0.05)[0].stage,
+        ),
+    ).toEqual([0, 2, 3, 4]))
+
+it.each([0.01, 0.05])(
+    'keeps its estimate and its stages while a level wavers between steps of %d',
+    step => {
+        const outlooks = drain(
+            200,
+            minute => 0.8 - minute / 300 + 0.004 * Math.sin(minute * 5),
+            step,
+        )
+        for (let minute = 45; minute <= 200; minute++)
+            expect(
+                Math.abs(outlooks[minute].minutesLeft! / (240 - minute) - 1),
+            ).toBeLessThan(0.3)
+        const stages = outlooks.map(each => each.stage)
+        expect(stages).toEqual([...stages].sort())
+    },
+)
+
+it.each([
+    ['overnight', 12 * 3600, 1],
+    ['for a few minutes', 240, 0.25],
+])(
+    'forgets a flat battery that was charged %s with the vario off',
+    (_, laterS, level) => {
+        const gauge = new BatteryGauge()
+        expect(gauge.update(0, 0.08, false).stage).toBe(3)
+        expect(gauge.update(laterS, level, false).stage).toBe(0)
+    },
+)
+
+it('does not take the slow fall on a power bank for the fall without it', () => {
+    const outlooks = drain(
+        70,
+        minute => 0.5 - minute / 1200 - Math.max(0, minute - 60) / 150,
+        0.01,
+        minute => minute < 60,
+    )
+    expect(outlooks[70].minutesLeft).toBeCloseTo(50, -1)
 })

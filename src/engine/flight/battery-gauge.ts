@@ -32,6 +32,8 @@ const MEMORY_S = 40 * 60
 const LEAST_SPAN_S = 5 * 60
 /** After a longer silence the vario was off, and the phone did something else. */
 const LONGEST_GAP_S = 5 * 60
+/** With no charger, a level may go back up by one step, which is 5 % on an iPhone. */
+const MOST_WAVER = 0.075
 
 interface Sample {
     timeS: number
@@ -44,18 +46,22 @@ export class BatteryGauge {
     private last: (Sample & { isPlugged: boolean }) | null = null
     private stage = 0
 
-    update(timeS: number, level: number, isPlugged: boolean): BatteryOutlook {
+    update(
+        timeS: number,
+        reported: number,
+        isPlugged: boolean,
+    ): BatteryOutlook {
+        // Phones give a 32-bit float, in which 10 % is a little more than 0.1.
+        const level = Math.round(reported * 100) / 100
         const { last } = this
-        const hasRisen = last !== null && level > last.level
-        if (
-            !last ||
-            hasRisen ||
-            (isPlugged && !last.isPlugged) ||
-            timeS < last.timeS ||
-            timeS > last.timeS + LONGEST_GAP_S
-        )
+        const rise = last ? level - last.level : 0
+        const isBreak =
+            !last || timeS < last.timeS || timeS > last.timeS + LONGEST_GAP_S
+        const hasCharged = rise > (isPlugged ? 0 : MOST_WAVER)
+        if (isBreak || hasCharged || isPlugged !== last.isPlugged)
             this.steps = []
-        else if (level < last.level) this.steps.push({ timeS, level })
+        else if (rise < 0) this.steps.push({ timeS, level })
+        else this.steps = this.steps.filter(step => step.level >= level)
         while (this.steps.length > 2 && this.steps[1].timeS < timeS - MEMORY_S)
             this.steps.shift()
         this.last = { timeS, level, isPlugged }
@@ -70,9 +76,9 @@ export class BatteryGauge {
                     (level <= stage.timedBelow &&
                         (minutesLeft ?? Infinity) <= stage.minutes),
             ).lastIndexOf(true)
-        // An estimate wavers, and a weak power bank charges on and off, so only a charged level takes a stage back.
-        if (hasRisen && isPlugged) this.stage = Math.min(this.stage, due)
-        else if (!isCharging) this.stage = Math.max(this.stage, due)
+        // An estimate wavers, and a weak power bank charges on and off, so only a charged level or a new start takes a stage back.
+        if (isBreak || hasCharged) this.stage = Math.min(this.stage, due)
+        if (!isCharging) this.stage = Math.max(this.stage, due)
         return { level, isCharging, minutesLeft, stage: this.stage }
     }
 

@@ -48,8 +48,9 @@ export class Battery {
         )
         if (status.switchedOff.get()) return
         const isWorse = stage > this.stage
+        const isBetter = stage < this.stage
         this.stage = stage
-        if (isCharging) return notices.clear(ID)
+        if (isCharging || isBetter) return notices.clear(ID)
         if (isWorse) this.cues.play('batteryLow')
         // A banner that is still up keeps its figures true.
         if (isWorse || notices.banners.get().some(({ id }) => id === ID))
