@@ -63,9 +63,11 @@ test('locked, it shows its signs of life and every warning, and only a hold clea
 }) => {
     await page.goto('/')
     await startReplay(page, 10, igc(glide(1500)))
+    await page.setViewportSize({ width: 640, height: 360 })
     await button(page, 'My position').click()
     await expect(page.getByTestId('position')).toContainText(/^\d+\.\d{5}° N/)
     await button(page, 'Close').click()
+    await page.setViewportSize({ width: 390, height: 844 })
     await button(page, 'Mute').click()
     await openMenu(page)
     await button(page, /^Backup mode/).click()

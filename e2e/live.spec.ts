@@ -128,6 +128,16 @@ test('the off screen says so until the last position has gone out', async ({
     page,
 }) => {
     const fix = { t: Date.now(), lat: 46, lon: 8, altM: 500, distKm: 12 }
+    await page.addInitScript(() => {
+        const locks = new Set()
+        Object.assign(window, { locks })
+        navigator.wakeLock.request = async () => {
+            const lock = { release: async () => locks.delete(lock) }
+            locks.add(lock)
+            return lock as never
+        }
+    })
+    const heldLocks = () => page.evaluate('locks.size')
     await page.goto('/')
     const shareCode = await shownCode(page)
     await page.evaluate(
@@ -145,8 +155,10 @@ test('the off screen says so until the last position has gone out', async ({
     await button(page, /^Switch off/).click()
     const unsent = page.getByText('has not sent your last position')
     await expect(unsent).toBeVisible()
+    await expect.poll(heldLocks).toBe(1)
     await page.context().setOffline(false)
     await expect(unsent).toBeHidden()
+    await expect.poll(heldLocks).toBe(0)
     expect(
         await (await page.request.get(`/live/${shareCode}`)).json(),
     ).toMatchObject({ lat: 46, distKm: 12 })

@@ -78,7 +78,7 @@ const SETTINGS = {
             ],
         },
     ],
-    silentUntilTakeoff: true,
+    silentUntilTakeoff: 'inBackupMode',
     sites: [
         {
             id: 'upper',

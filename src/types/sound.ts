@@ -66,3 +66,6 @@ export interface ToneEngine {
     sleep(): void
     wake(): void
 }
+
+/** When the tone waits for the take-off. */
+export type SilentWhen = 'never' | 'inBackupMode' | 'always'

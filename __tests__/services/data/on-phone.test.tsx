@@ -165,6 +165,12 @@ it('names what is not ready, and warns once at each step of a failing battery', 
     app.battery.stopSparing()
     await app.flight.flyUntil(50)
     expect(app.status.sparing.get()).toBe(false)
+
+    // Charged and unplugged again while nothing was looking.
+    phoneState.batteryLevel = 1
+    await app.flight.flyUntil(56)
+    expect(app.notices.banners.get()).toEqual([])
+    expect(app.preflight().join()).not.toContain('Battery 100')
 })
 
 it.each([true, false])(
@@ -172,7 +178,7 @@ it.each([true, false])(
     async autoStart => {
         const app = await startApp()
         await app.settings.autoStart.set(autoStart)
-        await app.settings.silentUntilTakeoff.set(true)
+        await app.settings.silentUntilTakeoff.set('always')
         await app.flight.flyUntil(55)
         // Standing still is within the pre-lift band, which would otherwise sound.
         expect(beepsBetween(5, 55)).toBe(0)

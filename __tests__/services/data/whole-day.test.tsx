@@ -161,7 +161,7 @@ it.each([
         const pocket = new Pocket()
 
         await pocket.launch('active')
-        await pocket.app.settings.silentUntilTakeoff.set(true)
+        await pocket.app.settings.silentUntilTakeoff.set('always')
         await pocket.app.live.setOn(true)
         await flight.flyUntil(TAKEOFF_S - 5)
         expect(pocket.cues).toEqual(['ready'])

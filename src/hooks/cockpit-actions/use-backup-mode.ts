@@ -1,6 +1,8 @@
 import { runtime } from '@vario/services/data/instance'
 import { useEffect } from 'react'
 
-/** A pilot who locks the screen on the ground is about to launch. */
 export const useBackupMode = (): void =>
-    useEffect(() => runtime.quiet.awaitTakeoff(), [])
+    useEffect(() => {
+        runtime.quiet.setBackupMode(true)
+        return () => runtime.quiet.setBackupMode(false)
+    }, [])

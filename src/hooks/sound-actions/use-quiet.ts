@@ -1,4 +1,5 @@
 import type { QuietReason } from '@vario/services/data/sound/quiet'
+import type { SilentWhen } from '@vario/types/sound'
 import { runtime } from '@vario/services/data/instance'
 import { useWatched } from '@vario/hooks/use-watched'
 import { type Preference, usePreference } from '@vario/hooks/reads/preferences'
@@ -11,7 +12,7 @@ export const QUIET_LABELS: Record<
     untilTakeoff: { short: 'Silent', full: 'Silent until take-off' },
 }
 
-export const useSilentUntilTakeoff = (): Preference<boolean> =>
+export const useSilentUntilTakeoff = (): Preference<SilentWhen> =>
     usePreference(runtime.settings.silentUntilTakeoff)
 
 export const useAlertsOnly = (): Preference<boolean> =>

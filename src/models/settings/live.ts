@@ -1,3 +1,4 @@
+import { MAX_FOLLOWED } from '@vario/formats/live/messages'
 import { liveFixSchema } from '@vario/formats/live/batch'
 import { setting } from './spec'
 import { shareCodeSchema } from '@vario/formats/live/keys'
@@ -48,4 +49,12 @@ export const followedPilots = setting({
         }),
     ),
     initial: [],
+    merge: (here, restored) =>
+        [
+            ...here,
+            ...restored.filter(
+                ({ shareCode }) =>
+                    !here.some(each => each.shareCode === shareCode),
+            ),
+        ].slice(0, MAX_FOLLOWED),
 })

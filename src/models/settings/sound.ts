@@ -1,7 +1,7 @@
 import { MAX_POINTS } from '@vario/engine/tone/curve'
 import { PRESETS } from '@vario/engine/tone/presets'
 import { z } from 'zod'
-import type { SoundProfile, Volumes } from '@vario/types/sound'
+import type { SilentWhen, SoundProfile, Volumes } from '@vario/types/sound'
 import { joinById, setting } from './spec'
 
 export interface SoundLibrary {
@@ -55,11 +55,15 @@ export const sound = setting<SoundLibrary>({
     }),
 })
 
-export const silentUntilTakeoff = setting({
+export const silentUntilTakeoff = setting<SilentWhen>({
     title: 'silent-until-take-off setting',
     owner: 'pilot',
-    schema: z.boolean(),
-    initial: false,
+    schema: z.enum(['never', 'inBackupMode', 'always']),
+    initial: 'never',
+    // Version 1 was a switch for backup mode alone.
+    migrations: [
+        wasOn => (z.boolean().parse(wasOn) ? 'inBackupMode' : 'never'),
+    ],
 })
 
 export const alertsOnly = setting({

@@ -133,6 +133,16 @@ it('merges with a phone in use: it keeps both notes, and what the pilot has set 
     expect(app.settings.theme.get()).toBe('light')
 })
 
+it('adds the followed pilots to those that this phone follows', async () => {
+    const app = await new Phone().launch()
+    const here = { shareCode: 'HERE2345', nickname: 'Here', fix: null }
+    await app.settings.followedPilots.set([here])
+    await restoreBackup(app, backup)
+    await restoreBackup(app, backup)
+    const [restored] = old.settings.followedPilots.get()
+    expect(app.settings.followedPilots.get()).toEqual([here, restored])
+})
+
 it('says what it left when it is stopped, and takes that the next time', async () => {
     const app = await new Phone().launch()
     const stop = new AbortController()

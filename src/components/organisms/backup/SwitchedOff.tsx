@@ -7,11 +7,14 @@ import React from 'react'
 import TitledCard from '@vario/components/atoms/TitledCard'
 import { useKnownPosition } from '@vario/hooks/reads/whereabouts'
 import { useLiveSession } from '@vario/hooks/reads/live'
+import { useScreenAwake } from '@vario/hooks/use-screen-awake'
 
 /** The flight screen while the vario is off. */
 const SwitchedOff: React.FC<{ onSwitchOn: () => void }> = ({ onSwitchOn }) => {
     const { state, pendingCount } = useLiveSession()
     const isUnsent = state !== 'off' && pendingCount > 0
+    // A phone that sleeps would suspend the app, and with it the retries.
+    useScreenAwake(isUnsent)
     const isKnown = useKnownPosition() !== null
     return (
         <Page>

@@ -11,8 +11,12 @@ import Tag from '@vario/components/atoms/Tag'
 import Tappable from '@vario/components/atoms/Tappable'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useReplay } from '@vario/hooks/cockpit-actions/use-replay'
-import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native'
+import { useSize } from '@vario/hooks/use-size'
+import { Platform, StyleSheet, View } from 'react-native'
 import { space, touch } from '@vario/theme'
+
+/** A narrower row leaves out the shortcuts that have another way: a tap on the replay's mark, and Settings. */
+const ROOMY_WIDTH = 340
 
 const styles = StyleSheet.create({
     row: {
@@ -40,12 +44,13 @@ const styles = StyleSheet.create({
 /** The top of the flight screen: the pre-flight line, or the mark of a replay. */
 const StatusRow: React.FC = () => {
     const { status, end } = useReplay()
-    const { width, height } = useWindowDimensions()
+    const [{ width }, onLayout] = useSize()
+    const isRoomy = width === 0 || width >= ROOMY_WIDTH
     const navigation = useAppNavigation()
     const openReplay = (): void => navigation.navigate('Replay')
 
     return (
-        <View style={styles.row}>
+        <View style={styles.row} onLayout={onLayout}>
             {status ? (
                 <Tappable
                     aria-label={`Replay of ${status.name} at ${status.speed}×`}
@@ -65,8 +70,8 @@ const StatusRow: React.FC = () => {
                 </Tappable>
             ) : null}
             <PreflightLine compact={status !== null} />
-            {status ? null : <ChecklistInvitation />}
-            {status ? (
+            {!status && isRoomy ? <ChecklistInvitation /> : null}
+            {status && isRoomy ? (
                 <GlyphButton
                     icon="close"
                     label="End replay"
@@ -83,8 +88,7 @@ const StatusRow: React.FC = () => {
                     onPress={openReplay}
                 />
             ) : null}
-            {/* Sideways, a replay's own buttons leave no room. */}
-            {status && width > height ? null : <PositionButton />}
+            <PositionButton />
             <FlightMenu />
             <SnackbarHost place="top" />
         </View>

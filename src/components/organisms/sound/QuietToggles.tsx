@@ -14,9 +14,17 @@ const QuietToggles: React.FC = () => {
                 icon="volume-low"
                 title="Silent until take-off"
                 detail="No tone on the launch"
-                value={silent}
-                onChange={setSilent}
+                value={silent !== 'never'}
+                onChange={on => setSilent(on ? 'always' : 'never')}
             />
+            {silent !== 'never' && (
+                <ToggleRow
+                    icon="subdirectory-arrow-right"
+                    title="Only in backup mode"
+                    value={silent === 'inBackupMode'}
+                    onChange={on => setSilent(on ? 'inBackupMode' : 'always')}
+                />
+            )}
             <ToggleRow
                 icon="bell-ring-outline"
                 title="Alerts only"

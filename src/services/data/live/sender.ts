@@ -103,7 +103,7 @@ export class LiveSender {
         } catch (error) {
             const status = error instanceof ServerError ? error.status : null
             const problem = messageOf(error)
-            // An older server turns a whole batch down for one bad fix. The others go again at once.
+            // A batch that is turned down names one bad fix. The others go again at once.
             const faulty = status === 400 && fixes[faultyIndex(problem) ?? -1]
             if (faulty) this.settle(fixes, [faulty], [problem])
             else this.fail(status, problem)

@@ -5,7 +5,7 @@ import { getLatestFix, openViewerSocket } from '@vario/services/network/live'
 
 /** The shortest interval that a pilot can choose. */
 export const POLL_MS = 10_000
-/** Each read of an unknown code counts as a guess, and too many would lock the viewer out of the known ones. */
+/** A pilot who is not flying is asked for once a minute. */
 const POLLS_AN_UNKNOWN_READ = 6
 
 export interface ViewerListener {

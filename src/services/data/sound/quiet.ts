@@ -12,6 +12,7 @@ export class Quiet implements Unit {
     /** Null while the tone may sound. */
     readonly reason = observable<QuietReason | null>(null)
     private readonly launch = new LaunchSense()
+    private isBackupMode = false
 
     constructor(private readonly base: Base) {}
 
@@ -38,15 +39,27 @@ export class Quiet implements Unit {
         this.awaitTakeoff()
     }
 
-    /** On the ground, waits for a take-off anew, as after the ride up. */
-    readonly awaitTakeoff = (): void => {
-        const { settings, status } = this.base
-        if (!settings.silentUntilTakeoff.get() || status.logging.get().airborne)
-            return
-        this.launch.reset()
-        this.reason.set(this.reason.get() ?? 'untilTakeoff')
+    /** A pilot who locks the screen on the ground is about to launch, so the wait begins anew, as after the ride up. */
+    setBackupMode(isOn: boolean): void {
+        this.isBackupMode = isOn
+        if (isOn) this.awaitTakeoff()
+        else if (!this.isWanted && this.reason.get() === 'untilTakeoff')
+            this.release()
     }
 
     /** Lets the tone sound until the vario is next switched on, as when the main vario has died. */
     readonly release = (): void => this.reason.set(null)
+
+    private get isWanted(): boolean {
+        const when = this.base.settings.silentUntilTakeoff.get()
+        return (
+            when === 'always' || (when === 'inBackupMode' && this.isBackupMode)
+        )
+    }
+
+    private awaitTakeoff(): void {
+        if (!this.isWanted || this.base.status.logging.get().airborne) return
+        this.launch.reset()
+        this.reason.set(this.reason.get() ?? 'untilTakeoff')
+    }
 }
