@@ -15,8 +15,8 @@ export const run = (program: string, ...args: string[]): string => {
             },
         })
     } catch (cause) {
-        const { message, stdout = '' } = cause as Error & { stdout?: string }
-        throw new Error(`${message}\n${stdout}`, { cause })
+        const { message, stdout } = cause as Error & { stdout?: string | null }
+        throw new Error(`${message}\n${stdout ?? ''}`, { cause })
     }
 }
 
