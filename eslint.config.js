@@ -5,7 +5,7 @@ const ts = require('typescript-eslint')
 
 const SCREENS = ['screens', 'components', 'navigation']
 const STATE = ['hooks', 'store', 'context', 'theme']
-const PLATFORM = ['react', 'react-*', '@react-*/*', 'expo*', 'node:*']
+const PLATFORM = ['react', 'react-*', '@react-*/*', 'expo', 'expo-*', 'node:*']
 
 const layers = names =>
     names.flatMap(name => [`@vario/${name}`, `@vario/${name}/*`])
@@ -102,6 +102,41 @@ module.exports = ts.config(
     },
     forbid(['src/{hooks,store,context,theme}/**'], layers(SCREENS)),
     forbid(['src/{services,models}/**'], layers([...SCREENS, ...STATE])),
+    {
+        // The runtime is given its devices, and holds all the state.
+        ...forbid(
+            ['src/services/data/**'],
+            [...layers([...SCREENS, ...STATE, 'services/device']), ...PLATFORM],
+        ),
+        ignores: ['src/services/data/instance.ts'],
+    },
+    {
+        files: ['src/services/data/**'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        ':matches(Program, ExportNamedDeclaration) > VariableDeclaration[kind=let]',
+                    message:
+                        'Keep state in a part of the runtime: see docs/architecture.md.',
+                },
+            ],
+        },
+    },
+    {
+        files: ['{__tests__,e2e,fixtures}/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                { patterns: ['**/tools/bench/**'] },
+            ],
+        },
+    },
+    {
+        files: ['src/navigation/**'],
+        rules: { '@typescript-eslint/no-require-imports': 'off' },
+    },
     forbid(
         ['src/{engine,formats,utils}/**'],
         [...layers([...SCREENS, ...STATE, 'services', 'models']), ...PLATFORM],

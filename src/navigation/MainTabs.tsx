@@ -14,8 +14,6 @@ import {
 } from 'react-native-safe-area-context'
 import { touch, typeWeight, usePalette } from '@vario/theme'
 
-/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is run when it is first opened, not at start-up. */
-
 const Tabs = createBottomTabNavigator<TabRoutes>()
 
 const RAIL_WIDTH = 68

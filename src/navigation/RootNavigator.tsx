@@ -1,134 +1,58 @@
-import MainTabs from './MainTabs'
-import React from 'react'
 import type { RootRoutes } from '@vario/types/navigation'
-import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { stackOptions } from './stack-options'
+import { stackOf } from './stack-of'
 
-/* eslint-disable @typescript-eslint/no-require-imports -- A screen's code is run when it is first opened, not at start-up. */
+/** A drag from the edge moves its map, and must not close it. */
+const DRAGGED = { gestureEnabled: false }
+const IN_FLIGHT = { ...DRAGGED, headerShown: false, animation: 'none' } as const
 
-const Stack = createNativeStackNavigator<RootRoutes>()
-
-const RootNavigator: React.FC = () => (
-    <Stack.Navigator screenOptions={stackOptions}>
-        <Stack.Screen
-            name="Tabs"
-            component={MainTabs}
-            options={{ headerShown: false }}
-        />
-        <Stack.Screen
-            name="Map"
-            getComponent={() => require('@vario/screens/fly/MapScreen').default}
-            options={{
-                title: 'Map',
-                headerShown: false,
-                gestureEnabled: false,
-                animation: 'none',
-            }}
-        />
-        <Stack.Screen
-            name="Terrain"
-            getComponent={() =>
-                require('@vario/screens/fly/TerrainScreen').default
-            }
-            options={{ title: 'Terrain', animation: 'none' }}
-        />
-        <Stack.Screen
-            name="Backup"
-            getComponent={() =>
-                require('@vario/screens/fly/BackupScreen').default
-            }
-            options={{
-                title: 'Backup mode',
-                headerShown: false,
-                gestureEnabled: false,
-                animation: 'none',
-            }}
-        />
-        <Stack.Screen
-            name="Replay"
-            getComponent={() =>
-                require('@vario/screens/fly/ReplayScreen').default
-            }
-            options={{ title: 'Replay' }}
-        />
-        <Stack.Screen
-            name="Globe"
-            getComponent={() =>
-                require('@vario/screens/book/GlobeScreen').default
-            }
-            options={{ title: 'Globe', gestureEnabled: false }}
-        />
-        <Stack.Screen
-            name="ChooseFlights"
-            getComponent={() =>
-                require('@vario/screens/book/ChooseFlightsScreen').default
-            }
-            options={{ title: 'Fly again together' }}
-        />
-        <Stack.Screen
-            name="Together"
-            getComponent={() =>
-                require('@vario/screens/book/TogetherScreen').default
-            }
-            options={{ title: 'Together', gestureEnabled: false }}
-        />
-        <Stack.Screen
-            name="Fields"
-            getComponent={() =>
-                require('@vario/screens/settings/FieldsScreen').default
-            }
-            options={{ title: 'Fields' }}
-        />
-        <Stack.Screen
-            name="Altimeter"
-            getComponent={() =>
-                require('@vario/screens/settings/AltimeterScreen').default
-            }
-            options={{ title: 'Altimeter' }}
-        />
-        <Stack.Screen
-            name="Sites"
-            getComponent={() =>
-                require('@vario/screens/settings/SitesScreen').default
-            }
-            options={{ title: 'Sites' }}
-        />
-        <Stack.Screen
-            name="SiteForm"
-            getComponent={() =>
-                require('@vario/screens/settings/SiteFormScreen').default
-            }
-            options={{ title: 'Site' }}
-        />
-        <Stack.Screen
-            name="DataImport"
-            getComponent={() =>
-                require('@vario/screens/settings/DataImportScreen').default
-            }
-            options={{ title: 'Data import' }}
-        />
-        <Stack.Screen
-            name="TerrainData"
-            getComponent={() =>
-                require('@vario/screens/settings/TerrainDataScreen').default
-            }
-            options={{ title: 'Terrain data' }}
-        />
-        <Stack.Screen
-            name="Planner"
-            getComponent={() =>
-                require('@vario/screens/settings/RouteEditorScreen').default
-            }
-            options={{ title: 'Plan a triangle', gestureEnabled: false }}
-        />
-        <Stack.Screen
-            name="PhoneBackup"
-            getComponent={() =>
-                require('@vario/screens/settings/PhoneBackupScreen').default
-            }
-            options={{ title: 'Back up and restore' }}
-        />
-    </Stack.Navigator>
-)
+const RootNavigator = stackOf<RootRoutes>({
+    Tabs: ['Vario Flight', () => require('./MainTabs'), { headerShown: false }],
+    Map: ['Map', () => require('@vario/screens/fly/MapScreen'), IN_FLIGHT],
+    Terrain: [
+        'Terrain',
+        () => require('@vario/screens/fly/TerrainScreen'),
+        { animation: 'none' },
+    ],
+    Backup: [
+        'Backup mode',
+        () => require('@vario/screens/fly/BackupScreen'),
+        IN_FLIGHT,
+    ],
+    Replay: ['Replay', () => require('@vario/screens/fly/ReplayScreen')],
+    Globe: ['Globe', () => require('@vario/screens/book/GlobeScreen'), DRAGGED],
+    ChooseFlights: [
+        'Fly again together',
+        () => require('@vario/screens/book/ChooseFlightsScreen'),
+    ],
+    Together: [
+        'Together',
+        () => require('@vario/screens/book/TogetherScreen'),
+        DRAGGED,
+    ],
+    Fields: ['Fields', () => require('@vario/screens/settings/FieldsScreen')],
+    Altimeter: [
+        'Altimeter',
+        () => require('@vario/screens/settings/AltimeterScreen'),
+    ],
+    Sites: ['Sites', () => require('@vario/screens/settings/SitesScreen')],
+    SiteForm: ['Site', () => require('@vario/screens/settings/SiteFormScreen')],
+    DataImport: [
+        'Data import',
+        () => require('@vario/screens/settings/DataImportScreen'),
+    ],
+    TerrainData: [
+        'Terrain data',
+        () => require('@vario/screens/settings/TerrainDataScreen'),
+    ],
+    Planner: [
+        'Plan a triangle',
+        () => require('@vario/screens/settings/RouteEditorScreen'),
+        DRAGGED,
+    ],
+    PhoneBackup: [
+        'Back up and restore',
+        () => require('@vario/screens/settings/PhoneBackupScreen'),
+    ],
+})
 
 export default RootNavigator

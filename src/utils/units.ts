@@ -1,5 +1,6 @@
 import { METRES_PER_FOOT } from '@vario/engine/geo/atmosphere'
 import type { UnitChoice } from '@vario/types/units'
+import { msOf } from '@vario/engine/geo/speed'
 
 /** Stands for a value that is not known. */
 export const DASH = '–'
@@ -28,7 +29,7 @@ const SCALES: Record<
     climb: {
         'm/s': [1, 1],
         'ft/min': [METRES_PER_FOOT / 60, 0],
-        kt: [1.852 / 3.6, 1],
+        kt: [msOf(1.852), 1],
     },
 }
 

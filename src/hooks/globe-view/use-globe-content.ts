@@ -5,6 +5,7 @@ import type { GlobeFlights } from '@vario/formats/globe/messages'
 import type { Job } from '@vario/engine/job'
 import { encodeParty } from '@vario/formats/globe/party'
 import { endName } from '@vario/utils/flight-text'
+import { locateGlobePage } from '@vario/services/device/globe-page'
 import { runtime } from '@vario/services/data/instance'
 import { scoredFlightKml } from '@vario/formats/kml/scored-flight'
 import { useWatched } from '@vario/hooks/use-watched'
@@ -23,8 +24,13 @@ const useContent = (
 ): UseQueryResult<GlobeContent> =>
     useQuery({
         queryKey: ['globe', key, useWatched(runtime.elevation.revision)],
-        queryFn: ({ signal }) =>
-            loadGlobeContent(runtime, format, write(), profiles, signal),
+        queryFn: async ({ signal }) => {
+            const [pageUri, content] = await Promise.all([
+                locateGlobePage(),
+                loadGlobeContent(runtime, format, write(), profiles, signal),
+            ])
+            return { pageUri, ...content }
+        },
         structuralSharing: false,
         staleTime: Infinity,
         gcTime: 0,

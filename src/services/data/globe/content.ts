@@ -3,7 +3,6 @@ import type { FlightProfile } from '@vario/types/analysis'
 import type { GroundedPlace } from '@vario/types/places'
 import type { Job } from '@vario/engine/job'
 import type { PlaceSources } from '@vario/services/data/places/labels'
-import { locateGlobePage } from '@vario/services/device/globe-page'
 import { placesAround } from './places'
 import { runJob } from '@vario/services/core/jobs'
 import type {
@@ -38,10 +37,9 @@ export const loadGlobeContent = async (
     writing: Job<string>,
     profiles: readonly FlightProfile[],
     signal: AbortSignal,
-): Promise<GlobeContent> => {
+): Promise<Omit<GlobeContent, 'pageUri'>> => {
     const { elevation } = sources
-    const [pageUri, text, bundled] = await Promise.all([
-        locateGlobePage(),
+    const [text, bundled] = await Promise.all([
         runJob(writing, signal),
         elevation.bundledTiles(),
     ])
@@ -52,7 +50,6 @@ export const loadGlobeContent = async (
         ),
     )
     return {
-        pageUri,
         flights: { format, text },
         surveys,
         places: await placesAround(sources, track, signal),
