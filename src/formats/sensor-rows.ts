@@ -1,7 +1,7 @@
 import type { Job } from '@vario/engine/job'
 import { deflateInSteps } from '@vario/formats/zip/write'
+import { encodeTextInSteps } from '@vario/formats/text'
 import { joinPieces } from '@vario/formats/pieces'
-import { strToU8 } from 'fflate'
 import type { Fix, SampleSink } from '@vario/types/samples'
 
 /** The `filter` command's columns, each with decimals finer than a phone's noise. A fix's time and height serve to check the result. */
@@ -30,7 +30,9 @@ const GZIP_HEADER = Uint8Array.of(0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 255)
 
 /** Gzip members can be joined end to end, and are then one file. */
 function* gzipMember(text: string): Job<Uint8Array> {
-    const { packed, checksum } = yield* deflateInSteps(strToU8(text, true))
+    const { packed, checksum } = yield* deflateInSteps(
+        yield* encodeTextInSteps(text),
+    )
     const ending = new DataView(new ArrayBuffer(8))
     ending.setUint32(0, checksum, true)
     ending.setUint32(4, text.length, true)

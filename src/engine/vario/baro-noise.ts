@@ -3,8 +3,6 @@ const FIRST_SD_M = 0.15
 /** The air around a phone is never stiller than this. */
 const LEAST_SD_M = 0.03
 const MEMORY_SAMPLES = 100
-/** One odd sample must not pass for noise. */
-const MOST_SDS = 3
 
 /**
  * Measures the barometer's white noise from the differences between successive innovations.
@@ -17,10 +15,7 @@ export class BaroNoise {
 
     /** `share` is the part of the innovation's variance that is due to this noise. */
     add(innovation: number, share: number): void {
-        const seen = Math.min(
-            (share * (innovation - this.last) ** 2) / 2,
-            MOST_SDS ** 2 * this.variance,
-        )
+        const seen = (share * (innovation - this.last) ** 2) / 2
         this.last = innovation
         this.count = Math.min(MEMORY_SAMPLES, this.count + 1)
         this.variance = Math.max(

@@ -26,8 +26,7 @@ const TILT_NOISE = 3e-6
 /** For each (rad/s)² of turning: the gyroscope's scale error. */
 const TILT_NOISE_PER_RATE = 3e-5
 const BIAS_NOISE = 1e-9
-const WIND_NOISE = 0.02
-const AIRSPEED_NOISE = 0.01
+const AIRSPEED_NOISE = 0.03
 /** For each (m/s²)² of level force: a wing changes speed as it banks. */
 const AIRSPEED_NOISE_PER_FORCE = 0.05
 /** The measurement's, in (m/s)² over one second: the pilot's swing under the wing. */
@@ -208,7 +207,6 @@ export class GyroFrame {
                 TILT + axis,
                 (TILT_NOISE + TILT_NOISE_PER_RATE * rate2) * dt,
             )
-            kalman.widen(VELOCITY + axis, WIND_NOISE * dt)
             kalman.widen(
                 FLOWN + axis,
                 (AIRSPEED_NOISE + AIRSPEED_NOISE_PER_FORCE * force2) * dt,
