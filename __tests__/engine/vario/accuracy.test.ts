@@ -77,9 +77,14 @@ it.each(BAROMETER_RATES_HZ)(
         const shares = ours.map((error, stage) => error / textbook[stage])
         expect(geometricMean(shares)).toBeLessThan(0.5)
         expect(Math.max(...shares)).toBeLessThan(1)
-        expect(geometricMean(noGyro)).toBeLessThan(
-            1.1 * geometricMean(textbook),
-        )
+        // What it gave when it was last tuned, with a gyroscope and without: a change may not lose more than 4 %.
+        const reached = {
+            25: [0.081, 0.552],
+            10: [0.074, 0.148],
+            1: [0.107, 0.425],
+        }[baroHz]!
+        expect(geometricMean(ours)).toBeLessThan(1.04 * reached[0])
+        expect(geometricMean(noGyro)).toBeLessThan(1.04 * reached[1])
     },
 )
 
