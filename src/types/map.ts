@@ -43,6 +43,8 @@ export type MapShape = { id: string } & (
           at: LatLon
           symbol: MapSymbol
           color: string
+          /** The colour of its outline, where the map's own would not do. */
+          rim?: string
           label?: string
           headingDeg?: number
           /** It only helps to find the way: its label is as faint as it is. */

@@ -4,6 +4,9 @@ import { useMemo } from 'react'
 import { useTarget } from '@vario/hooks/reads/waypoints'
 import type { MapShape, MapWindow } from '@vario/types/map'
 
+/** In either theme: yellow in black is like nothing else on the map. */
+const OWN_MARK = { color: '#ffd600', rim: '#14181c' }
+
 /** The target, the line to it, and the pilot, who is drawn only while the position is fresh. */
 export const usePilotLayer = (
     window: MapWindow | null = null,
@@ -40,7 +43,7 @@ export const usePilotLayer = (
                 kind: 'marker',
                 at,
                 symbol: 'pilot',
-                color: colors.pilot,
+                ...OWN_MARK,
                 headingDeg: pilot.headingDeg ?? undefined,
             })
         return shapes

@@ -1,6 +1,5 @@
 import type { Prospect } from '@vario/types/score'
 import { routeShapes } from '@vario/utils/route-shapes'
-import { useMapColors } from '@vario/theme/map-colors'
 import { useMemo } from 'react'
 import type { MapShape, MapWindow } from '@vario/types/map'
 import { type Palette, usePalette } from '@vario/theme'
@@ -52,12 +51,12 @@ export const useScoringLayer = (
     _window: MapWindow | null,
 ): readonly MapShape[] => {
     const palette = usePalette()
-    const { route: color } = useMapColors()
     const score = useLiveScore()
     const prospect = useProspect()
     return useMemo(() => {
         const route = score?.best && score.routes[score.best]
-        const best = route ? routeShapes(route, color) : []
+        // In the closing guide's colour, so that it is not taken for the outline of the reach.
+        const best = route ? routeShapes(route, palette.caution) : []
         return [
             ...(prospect ? prospectShapes(prospect, palette) : []),
             // Names would crowd the small map, and the finish trails just behind the pilot.
@@ -67,5 +66,5 @@ export const useScoringLayer = (
                     : shape,
             ),
         ]
-    }, [score, prospect, palette, color])
+    }, [score, prospect, palette])
 }

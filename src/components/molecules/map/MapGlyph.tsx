@@ -73,7 +73,7 @@ const MapGlyph: React.FC<MapGlyphProps> = ({
                     transform={`rotate(${(headingDeg ?? 0) - upDeg})`}
                     fill={shape.color}
                     fillRule="evenodd"
-                    stroke={colors.ground}
+                    stroke={shape.rim ?? colors.ground}
                     strokeWidth={symbol === 'pilot' ? 2 : 1}
                     strokeLinejoin="round"
                 />

@@ -24,6 +24,8 @@ const BANDS = { climb: 0.25, row: 0.175, left: 0.42, right: 0.48 }
 const useStyles = themedStyles(palette => ({
     cover: { position: 'absolute', inset: 0 },
     overlay: { gap: space.xs, pointerEvents: 'box-none' },
+    // Keeps the map's lines and labels from showing between the cells.
+    band: { borderRadius: corner.m, backgroundColor: palette.ground },
     across: { flexDirection: 'row', gap: space.xs },
     down: { flexDirection: 'column', gap: space.xs },
     fill: { flex: 1 },
@@ -122,7 +124,9 @@ const MapPage: React.FC = () => {
                     along,
                     { margin: space.xs, top, right, bottom, left },
                 ]}>
-                <SwipeArea style={[athwart, thick(first)]} onSwipe={leave}>
+                <SwipeArea
+                    style={[styles.band, athwart, thick(first)]}
+                    onSwipe={leave}>
                     <VarioGauge style={styles.vario} />
                     <Field id="altitude" leading style={styles.altitude} />
                     <Field id="average" style={styles.average} />
@@ -130,7 +134,9 @@ const MapPage: React.FC = () => {
                 <View style={styles.clear}>
                     <SnackbarHost place="top" />
                 </View>
-                <SwipeArea style={[styles.down, thick(second)]} onSwipe={leave}>
+                <SwipeArea
+                    style={[styles.band, styles.down, thick(second)]}
+                    onSwipe={leave}>
                     <View style={[styles.fill, athwart]}>
                         <View style={[styles.wider, styles.across]}>
                             <Field id="wind" style={styles.wind} />
