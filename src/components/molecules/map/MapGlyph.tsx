@@ -65,12 +65,13 @@ const MapGlyph: React.FC<MapGlyphProps> = ({
         symbol === 'pilot' && headingDeg === undefined
             ? disc(8)
             : OUTLINES[symbol]
+    const place = `translate(${x} ${y})`
     return (
-        <G transform={`translate(${x} ${y})`}>
+        <>
             {outline !== '' && (
                 <Path
                     d={outline}
-                    transform={`rotate(${(headingDeg ?? 0) - upDeg})`}
+                    transform={`${place} rotate(${(headingDeg ?? 0) - upDeg})`}
                     fill={shape.color}
                     fillRule="evenodd"
                     stroke={shape.rim ?? colors.ground}
@@ -79,16 +80,18 @@ const MapGlyph: React.FC<MapGlyphProps> = ({
                 />
             )}
             {label && side ? (
-                <HaloText
-                    {...(BESIDE[side] ?? { x: 0 })}
-                    y={labelOffset(label, side)[1] + LABEL_SIZE / 3}
-                    text={shortLabel(label)}
-                    size={LABEL_SIZE}
-                    color={shape.isBackground ? shape.color : colors.ink}
-                    halo={colors.ground}
-                />
+                <G transform={place}>
+                    <HaloText
+                        {...(BESIDE[side] ?? { x: 0 })}
+                        y={labelOffset(label, side)[1] + LABEL_SIZE / 3}
+                        text={shortLabel(label)}
+                        size={LABEL_SIZE}
+                        color={shape.isBackground ? shape.color : colors.ink}
+                        halo={colors.ground}
+                    />
+                </G>
             ) : null}
-        </G>
+        </>
     )
 }
 

@@ -18,6 +18,8 @@ export interface ReachChart {
 
 /** Cells are this many points at least. Finer ones would not show beside the outline's width. */
 const CELL_POINTS = 4
+/** From the pilot to the window's far edge. It halves the work for a map that fills the screen. */
+const MOST_CELLS_OUT = 100
 /** A way into the window may bend outside it. */
 const RANGE_SLACK = 1.2
 /** In its cells: an estimate that runs this near the checked reach adds nothing. */
@@ -38,7 +40,10 @@ export function* chartReach(
             .map(Math.abs),
     )
     const rangeM = Math.min(RANGE_M, RANGE_SLACK * farthestM)
-    const finestM = CELL_POINTS * metresPerPoint
+    const finestM = Math.max(
+        CELL_POINTS * metresPerPoint,
+        farthestM / MOST_CELLS_OUT,
+    )
     const sure = yield* findReach(
         store,
         pilot,
