@@ -112,7 +112,8 @@ export const arrivalReadout = (
         value: signed(units.altitude.number(glide?.arrivalM)),
         unit: units.altitude.unit,
         tone: words?.tone,
-        note: words?.brief,
+        // A note takes room from the figure, so plain good news has none.
+        note: words?.brief === 'clear' ? undefined : words?.brief,
     }
 }
 

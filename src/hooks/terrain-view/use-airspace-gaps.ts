@@ -10,7 +10,7 @@ import {
 } from '@vario/engine/airspace/ahead'
 
 /** `none` is known. Null stands for no airspace file, position, height or track. */
-export type Gap = { class: string; gapM: number; isRough: boolean } | 'none'
+export type Gap = { gapM: number; isRough: boolean } | 'none'
 
 const GAP_MS = 1000
 /** About half an hour of glide. */
@@ -19,7 +19,6 @@ const AHEAD_M = 20_000
 const gapOf = (found: AirspaceGap | null): Gap =>
     found
         ? {
-              class: found.airspace.class,
               gapM: Math.floor(found.gapM),
               isRough: found.isRough,
           }

@@ -1,5 +1,6 @@
 import { Phone } from '../../../support/phone'
 import { backupFile } from '@vario/services/data/phone-backup/write'
+import { fileOf } from '../../../../fixtures/aero'
 import { flightFile } from '@vario/services/data/logbook/exports'
 import { importFlights } from '@vario/services/data/logbook/import'
 import { listFlights } from '@vario/services/data/logbook/flights'
@@ -203,6 +204,11 @@ describe('the flight book', () => {
         })
         await app.settings.sites.set([site('Far', 46.52, 'start')])
         expect((await listFlights(app.book))[0].siteName).toBeNull()
+
+        const launches =
+            'name,code,country,lat,lon,elev,style\n"Listed",,CH,4630.100N,00806.000E,2000m,20\n'
+        await app.dataFiles.add(fileOf(launches))
+        expect((await listFlights(app.book))[0].siteName).toBe('Listed')
     })
 
     it('keeps the old notes when saving fails, and takes the next', async () => {

@@ -2,7 +2,6 @@ import { DASH } from '@vario/utils/units'
 import type { GlidePlan } from '@vario/engine/terrain/glide-planner'
 import type { Readout } from '@vario/components/atoms/Instrument'
 import TargetPicker from './TargetPicker'
-import { classLabel } from '@vario/utils/airspace-style'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
 import { useState } from 'react'
 import { useTurn } from '@vario/hooks/map-view/use-turn'
@@ -58,7 +57,6 @@ const gapReadout = (
     gap && gap !== 'none'
         ? {
               value: roughUnless(!gap.isRough, number(gap.gapM)),
-              note: classLabel(gap.class),
           }
         : { value: DASH, note: gap ?? undefined }
 

@@ -7,6 +7,7 @@ import {
     type AirspaceIndex,
     indexAirspaces,
 } from '@vario/engine/airspace/airspace-index'
+import { type LaunchIndex, indexLaunches } from '@vario/engine/book/sites'
 import {
     type ObstacleIndex,
     indexObstacles,
@@ -21,6 +22,7 @@ export interface AeroLibrary {
     obstacles: ObstacleIndex
     obstacleCount: number
     waypoints: readonly Waypoint[]
+    launches: LaunchIndex
     routes: readonly Route[]
     /** False until the stored files have been read, shortly after start-up. */
     ready: boolean
@@ -40,6 +42,7 @@ export class Library {
         obstacles: new BoxIndex(),
         obstacleCount: 0,
         waypoints: [],
+        launches: new BoxIndex(),
         routes: [],
         ready: false,
         faults: {},
@@ -71,8 +74,10 @@ export class Library {
                 obstacleCount: obstacles.length,
             })
         } else {
+            const waypoints = joined(contents.map(data => data.waypoints))
             this.change({
-                waypoints: joined(contents.map(data => data.waypoints)),
+                waypoints,
+                launches: await runJob(indexLaunches(waypoints)),
                 routes: joined(contents.map(data => data.routes)),
             })
         }

@@ -1,5 +1,7 @@
 import type { Base } from '@vario/services/data/base'
 import type { Flight } from '@vario/types/book'
+import type { LaunchIndex } from '@vario/engine/book/sites'
+import type { Library } from '@vario/services/data/imports/library'
 import type { RuleSetId } from '@vario/types/score'
 import type { Site } from '@vario/types/geo'
 import { observable } from '@vario/services/core/observable'
@@ -84,7 +86,13 @@ export class Book {
     /** An unchanged flight stays the same object, so that its row is not drawn again. */
     readonly listed = new WeakMap<
         IndexEntry,
-        { sites: Site[]; ownName: string; rules: RuleSetId; flight: Flight }
+        {
+            sites: Site[]
+            launches: LaunchIndex
+            ownName: string
+            rules: RuleSetId
+            flight: Flight
+        }
     >()
     /** For scoring in the background, one flight at a time. */
     readonly refineInTurn = takeTurns()
@@ -93,7 +101,11 @@ export class Book {
     /** So that no change comes between another's file and its entry. */
     private readonly inTurn = takeTurns()
 
-    constructor(readonly base: Base) {
+    constructor(
+        readonly base: Base,
+        readonly library: Library,
+    ) {
+        library.contents.watch(this.noteChange)
         base.settings.sites.watch(this.noteChange)
         base.settings.pilot.watch(this.noteChange)
         base.settings.scoringRules.watch(this.noteChange)

@@ -5,14 +5,15 @@ import { compareText } from '@vario/engine/book/text'
 import { mergeTwins } from '@vario/engine/book/merge'
 import { namesConflict } from '@vario/engine/book/pilot-names'
 import { originOf } from '@vario/models/flight-id'
-import { siteAt } from '@vario/engine/book/sites'
 import { igcPathOf, kmlPathOf } from '@vario/services/local/flight-files'
+import { launchNameAt, siteAt } from '@vario/engine/book/sites'
 
 const NONE = [] as const
 
 /** One log as a flight. Sites and the pilot's name are matched each time, so that a change holds for older flights too. */
 export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     const sites = book.base.settings.sites.get()
+    const { launches } = book.library.contents.get()
     const ownName = book.base.settings.pilot.get().name
     const rules = book.base.settings.scoringRules.get()
     const { takeoff } = entry.record.summary
@@ -20,6 +21,7 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     const known = book.listed.get(entry)
     if (
         known?.sites === sites &&
+        known.launches === launches &&
         known.ownName === ownName &&
         known.rules === rules &&
         known.flight.nearTown === nearTown
@@ -55,7 +57,11 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
               ? 'marks'
               : null,
         siteId: site?.id ?? null,
-        siteName: record.site ?? site?.name ?? (summary.headerSite || null),
+        siteName:
+            record.site ??
+            site?.name ??
+            (takeoff && launchNameAt(takeoff, launches)) ??
+            (summary.headerSite || null),
         nearTown,
         glider: record.glider ?? summary.glider,
         edits: { site: record.site, glider: record.glider, isOthers },
@@ -67,7 +73,7 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
         igcPath: igcPathOf(id),
         kmlPath: record.hasKml ? kmlPathOf(id) : null,
     }
-    book.listed.set(entry, { sites, ownName, rules, flight })
+    book.listed.set(entry, { sites, launches, ownName, rules, flight })
     return flight
 }
 
