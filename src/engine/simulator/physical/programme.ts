@@ -16,7 +16,7 @@ export interface Command {
     roughness: number
 }
 
-export interface Leg {
+export interface Manoeuvre {
     stage: Stage
     durationS: number
     at(inS: number): Partial<Command>
@@ -34,11 +34,11 @@ const wave = (inS: number, periodS: number): number =>
     Math.sin((2 * Math.PI * inS) / periodS)
 
 /** Eleven minutes or so: launch, glide, two thermals, wingovers, a spiral of about 3 g, and the glide after it. */
-export const drawProgramme = (random: Random): Leg[] => {
+export const drawProgramme = (random: Random): Manoeuvre[] => {
     const between = random.between.bind(random)
     const side = (): number => Math.sign(between(-1, 1))
 
-    const glide = (stage: Stage, durationS: number): Leg => {
+    const glide = (stage: Stage, durationS: number): Manoeuvre => {
         const [bar, barS] = [between(0, 0.25), between(30, 70)]
         const [weave, weaveS] = [between(0, 8) * RAD, between(15, 40)]
         return {
@@ -50,7 +50,7 @@ export const drawProgramme = (random: Random): Leg[] => {
             }),
         }
     }
-    const thermal = (): Leg => {
+    const thermal = (): Manoeuvre => {
         const bank = side() * between(20, 42) * RAD
         const [change, changeS] = [between(0.1, 0.4), between(12, 35)]
         const [liftMs, offCentre] = [between(2, 5), between(0.1, 0.5)]
