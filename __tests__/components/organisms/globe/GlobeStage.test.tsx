@@ -1,6 +1,7 @@
-import GlobeStage from '@vario/components/organisms/globe/GlobeStage'
+import * as mockWebView from '../../../support/web-view'
 import { PaperProvider } from 'react-native-paper'
 import type { Playback } from '@vario/hooks/globe-view/use-playback'
+import { installFakePhone } from '../../../support/fake-phone'
 import type { FromGlobe, ToGlobe } from '@vario/formats/globe/messages'
 import {
     act,
@@ -10,10 +11,12 @@ import {
     waitFor,
 } from '@testing-library/react-native'
 
-jest.mock('react-native-webview')
-const { posted } = jest.requireMock<{ posted: string[] }>(
-    'react-native-webview',
-)
+installFakePhone()
+// In place of the fake phone's, which keeps no messages.
+jest.doMock('react-native-webview', () => mockWebView)
+const GlobeStage =
+    require('@vario/components/organisms/globe/GlobeStage').default
+const { posted } = mockWebView
 
 const content = {
     pageUri: 'file:///cache/page.html',
