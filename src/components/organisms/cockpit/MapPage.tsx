@@ -4,6 +4,7 @@ import type { Insets } from '@vario/types/scene'
 import MapButton from '@vario/components/atoms/MapButton'
 import MapModeButton from './MapModeButton'
 import MapTags from './MapTags'
+import PositionButton from '@vario/components/organisms/whereabouts/PositionButton'
 import SnackbarHost from '@vario/components/atoms/SnackbarHost'
 import SwipeArea from '@vario/components/molecules/cockpit/SwipeArea'
 import VarioGauge from './VarioGauge'
@@ -105,6 +106,7 @@ const MapPage: React.FC = () => {
                     onZoom={zoom}>
                     <View style={[styles.controls, covered]}>
                         <MapTags />
+                        <PositionButton onMap />
                         <MapModeButton
                             closesIn={closesIn}
                             onClosesIn={setClosesIn}
