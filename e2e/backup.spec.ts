@@ -86,4 +86,8 @@ test('locked, it shows its signs of life and every warning, and only a hold clea
     await expect(page.getByText('Map off, to spare the battery')).toBeVisible()
     await button(page, 'Show it').click()
     await expect(page.getByTestId('map')).toBeVisible()
+    await button(page, 'Full-screen map').click()
+    await expect(button(page, 'Back to the vario')).toBeVisible()
+    await button(page, 'My position').click()
+    await expect(button(page, 'Send my position')).toBeVisible()
 })
