@@ -8,7 +8,7 @@ const ADDED_HEADER = /^H[OP](CCL|CID|CLB|SIT|TZN)/
 
 /**
  * Why a file's signature does not hold, or null if it does. The G record is the HMAC-SHA256 of
- * every protected line, each ended with CRLF. tools/validator makes the same check.
+ * every protected line, each ended with CRLF.
  */
 export const signatureFault = (
     file: Uint8Array,
