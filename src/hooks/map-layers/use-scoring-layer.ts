@@ -16,7 +16,7 @@ const prospectShapes = (prospect: Prospect, palette: Palette): MapShape[] => {
             kind: 'area',
             ring,
             fill: `${palette.lift}22`,
-            stroke: { color: palette.lift, width: 1 },
+            stroke: { color: palette.lift, width: 2 },
         })),
         {
             id: 'score-prospect',

@@ -30,7 +30,7 @@ const MapModeButton: React.FC<MapModeButtonProps> = ({
 
     return circling ? (
         <MapButton
-            icon={closesIn ? 'map-outline' : 'weather-tornado'}
+            icon={closesIn ? 'map-outline' : 'rotate-right'}
             label={closesIn ? 'Show the wider map' : 'Show the thermal'}
             onPress={() => onClosesIn(!closesIn)}
         />
