@@ -127,6 +127,26 @@ describe('an external vario', () => {
         },
     )
 
+    it.each([
+        ['its own climb', (climbMs: number) => climbMs, 0.4],
+        ['its heights, if its climb is always 0', () => 0, 2.5],
+    ])(
+        'follows one that sends once a second by %s',
+        (_what, reported, afterS) => {
+            const run = varioRun()
+            for (let tenth = 0; tenth <= 300; tenth++) {
+                const s = tenth / 10
+                run.vario.tick(s)
+                if (tenth % 10 === 0)
+                    run.vario.external(s, {
+                        hPa: pressureAtAltitude(1000 + 2 * Math.max(0, s - 20)),
+                        climbMs: reported(s > 20 ? 2 : 0),
+                    })
+            }
+            expect(run.between(21 + afterS)[0].climbMs).toBeGreaterThan(1.8)
+        },
+    )
+
     it('reads steadily although its sentences arrive in bunches', () => {
         const run = varioRun()
         for (let sent = 0; sent < 300; sent++) {

@@ -105,6 +105,17 @@ it('reads a table the same from a spreadsheet with decimal commas', async () => 
     expect(await read(saved)).toMatchObject({ obstacles, problems: [] })
 })
 
+it('makes no obstacle of a row of totals', async () => {
+    expect(
+        await read(
+            'id,lat,lon,heightAglM\nA,4.1,7,30\nB,4.2,7,20\nTotal,8.3,14,50',
+        ),
+    ).toMatchObject({
+        count: 2,
+        problems: [{ line: 4, message: expect.stringContaining('totals') }],
+    })
+})
+
 it('names each bad row, and keeps an obstacle whose height is unreadable', async () => {
     const { obstacles, problems } = await read(
         `${OBSTACLE_CSV}X,,7,30,pylon,900\nY,46,5,7,1,30,pylon,900\nZ,46,7,tall,pylon,high`,

@@ -161,6 +161,8 @@ it.each([
     [styled('Meduno takeoff', 1), 'launch'],
     [styled('Doussard atterrissage', ''), 'landing'],
     [styled('No landing', ''), undefined],
+    ['name,lat,lon\nKnights Landing,1,1', undefined],
+    ['name,lat,lon\nBordano Landing,1,1\nCuarnan Launch,1,2', 'landing'],
     [
         'name,lat,lon,desc\nMast,1,1,From here you can see the landing',
         undefined,

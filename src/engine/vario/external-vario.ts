@@ -9,12 +9,16 @@ const MAX_CLIMB_MS = 50
 /** A sentence further than this from its expected time is not merely bunched. */
 const BUNCHING_S = 0.5
 const PACE_MEMORY = 20
+/** Heights further apart than this show a change of climb later than the device's own figure does. */
+const SLOW_S = 0.4
 
 /** Climb and pressure altitude from an external vario's sentences. */
 export class ExternalVario {
     private readonly tracker = new HeightTracker(BARO_SMOOTHING_S, BARO_JUMP_M)
     private reportedMs = 0
     private reportedS = -Infinity
+    /** Some firmware fills the field with 0. */
+    private reportsClimb = false
     private arrivedS = -Infinity
     private intervalS = 0
     private count = 0
@@ -25,12 +29,17 @@ export class ExternalVario {
         if (climbMs !== null && Math.abs(climbMs) <= MAX_CLIMB_MS) {
             this.reportedMs = climbMs
             this.reportedS = clockS
+            this.reportsClimb ||= climbMs !== 0
         }
     }
 
     climbAt(clockS: number): number | null {
-        if (clockS - this.arrivedS < LOST_S) return this.tracker.climbMs
-        return clockS - this.reportedS < LOST_S ? this.reportedMs : null
+        const hasReport = clockS - this.reportedS < LOST_S
+        const isReportBetter =
+            hasReport && this.reportsClimb && this.intervalS > SLOW_S
+        if (clockS - this.arrivedS < LOST_S && !isReportBetter)
+            return this.tracker.climbMs
+        return hasReport ? this.reportedMs : null
     }
 
     heightAt(clockS: number): number | null {

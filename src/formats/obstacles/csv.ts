@@ -1,6 +1,6 @@
-import type { LineFormat } from '@vario/formats/data-file/findings'
 import { addObstacle } from './collect'
 import { decimalPosition } from '@vario/formats/data-file/values'
+import { BadRecord, type LineFormat } from '@vario/formats/data-file/findings'
 import {
     POSITION_HEADINGS,
     type Table,
@@ -18,6 +18,9 @@ const HEADINGS = {
     height: /^(max)?height(agl)?(m|ft|feet)?$/,
     top: /^top(elevation)?(a?msl)?(m|ft|feet)?$/,
 }
+
+/** Near the equator, or in a short list, a spreadsheet's sums can pass for a position. */
+const TOTAL = /^((grand |sub)?total[es]?|sum(me|a)?|somme|gesamt|average):?$/i
 
 /** The latitude shows which mark the row has for decimals, so the other one groups thousands. */
 const ungrouped = (height: string | undefined, lat = ''): string | undefined =>
@@ -47,6 +50,8 @@ export const OBSTACLE_TABLE: LineFormat = {
         const { delimiter, columns } = table
         return rowReader(delimiter, findings, (cells, line) => {
             requireWidth(table, cells)
+            if (TOTAL.test(cells[0]))
+                throw new BadRecord('it is a row of totals')
             const height = (column: number) =>
                 ungrouped(heightCell(table, cells, column), cells[columns.lat])
             addObstacle(

@@ -1,8 +1,8 @@
 import type { LatLon } from '@vario/types/geo'
-import { kindOfName } from './kinds'
 import { type Findings, quoted } from '@vario/formats/data-file/findings'
 import type { Waypoint, WaypointKind } from '@vario/types/aero'
 import { heightM, orUnknown } from '@vario/formats/data-file/values'
+import { isNamedLikeTown, kindOfName } from './kinds'
 
 /** Longer descriptions are whole guidebook pages, which nothing shows. */
 const MAX_TEXT_LENGTH = 120
@@ -38,6 +38,9 @@ export const withRadius = (
 /** Adds a file's waypoints and routes to its findings. */
 export class WaypointCollector {
     private readonly byPlace = new Map<string, Waypoint>()
+    /** Those named like "Knights Landing". They count once a launch shows that the file is about flying sites. */
+    private readonly mayBeLandings: Waypoint[] = []
+    private hasLaunch = false
 
     constructor(private readonly findings: Findings) {}
 
@@ -50,9 +53,12 @@ export class WaypointCollector {
                 ? name
                 : `${name} ${description}`,
         )
+        const isByName = !record.kind && named === 'landing'
+        const mayBeTown = isByName && isNamedLikeTown(name)
         const kind =
-            record.kind ??
-            (named === 'landing' && record.marksLandings ? undefined : named)
+            isByName && (record.marksLandings || mayBeTown)
+                ? undefined
+                : (record.kind ?? named)
         const waypoint: Waypoint = {
             id: `w${waypoints.length + 1}`,
             name,
@@ -61,6 +67,11 @@ export class WaypointCollector {
             description: description === name ? '' : description,
             ...(kind && { kind }),
         }
+        if (mayBeTown && !record.marksLandings)
+            this.mayBeLandings.push(waypoint)
+        if ((this.hasLaunch ||= kind === 'launch'))
+            for (const each of this.mayBeLandings.splice(0))
+                each.kind = 'landing'
         this.setElevation(waypoint, line, elevation)
         waypoints.push(waypoint)
         this.byPlace.set(`${record.name}/${at.lat}/${at.lon}`, waypoint)

@@ -41,3 +41,8 @@ export const kindOfName = (name: string): WaypointKind | undefined => {
     if (LAUNCH.test(name)) return 'launch'
     return LANDING.test(name) ? 'landing' : undefined
 }
+
+/** Many American places are, such as Moss Landing. */
+export const isNamedLikeTown = (name: string): boolean =>
+    /[A-Za-z] Landing$/.test(name) &&
+    !/\b(main|top|official|emergency) landing/i.test(name)
