@@ -238,3 +238,20 @@ it.each(DAMAGES)(
         }
     },
 )
+
+it('notices one changed digit in a stored import', async () => {
+    const phone = new WholePhone()
+    await restoreBackup(await phone.launch(), backup)
+    const paths = phone.files.paths.filter(path => path.endsWith('.data'))
+    for (const path of paths) {
+        const text = Buffer.from(phone.files.peek(path)!).toString()
+        await phone.files.write(
+            path,
+            Buffer.from(text.replace(/(?<=\n.*)4(?=\d\.\d)/, '3')),
+        )
+    }
+    const { faults } = (await phone.launch()).library.contents.get()
+    expect(Object.values(faults)).toEqual(
+        Array(3).fill('its stored copy is damaged'),
+    )
+})

@@ -151,11 +151,17 @@ const linesOf = (bytes: Uint8Array): string[] =>
 export const endsTorn = (bytes: Uint8Array): boolean =>
     !decodeLine(linesOf(bytes).at(-1) ?? '')
 
+export const hasTornLine = (bytes: Uint8Array): boolean =>
+    !linesOf(bytes).every(decodeLine)
+
+/** What the whole lines say, the later over the earlier. */
+export const decodeChanges = (bytes: Uint8Array): RecordChange =>
+    linesOf(bytes).reduce<RecordChange>(
+        (all, line) => ({ ...all, ...decodeLine(line) }),
+        {},
+    )
+
 export const decodeRecord = (
     id: string,
     bytes: Uint8Array | null,
-): FlightRecord =>
-    (bytes ? linesOf(bytes) : []).reduce<FlightRecord>(
-        (record, line) => ({ ...record, ...decodeLine(line) }),
-        blankRecord(id),
-    )
+): FlightRecord => ({ ...blankRecord(id), ...(bytes && decodeChanges(bytes)) })

@@ -62,6 +62,11 @@ export const encodeSetting = <Value>(
     value: Value,
 ): string => JSON.stringify({ version: versionOf(spec), value })
 
+export const backedUp = <Value>(
+    spec: SettingSpec<Value>,
+    value: Value,
+): Value => spec.forBackup?.(value) ?? value
+
 /** Reads any earlier version, and whatever is whole in a damaged text. */
 export const decodeSetting = <Value>(
     spec: SettingSpec<Value>,

@@ -21,6 +21,12 @@ export const altimeter = setting<AltimeterSetting>({
             .nullable(),
     }),
     initial: { mode: 'QNH', qfeSiteId: null, qnh: null },
+    // A QNH is one day's, and may hold one barometer's error.
+    forBackup: value => ({ ...value, qnh: null }),
+    merge: (here, restored) =>
+        here.mode === 'QNH' && here.qfeSiteId === null
+            ? { ...restored, qnh: here.qnh }
+            : here,
 })
 
 /** In order of name. */

@@ -34,6 +34,10 @@ export const pilot = setting({
     owner: 'pilot',
     schema: z.object({ name: z.string(), glider: z.string() }),
     initial: { name: '', glider: '' },
+    merge: (here, restored) => ({
+        name: here.name || restored.name,
+        glider: here.glider || restored.glider,
+    }),
 })
 
 export const permissionsAsked = setting({

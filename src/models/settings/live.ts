@@ -49,6 +49,7 @@ export const followedPilots = setting({
         }),
     ),
     initial: [],
+    forBackup: pilots => pilots.map(pilot => ({ ...pilot, fix: null })),
     merge: (here, restored) =>
         [
             ...here,

@@ -10,6 +10,8 @@ export interface SettingSpec<Value> {
     initial: Value
     /** The first turns version 1 into 2, and so on. Add steps; never change one. */
     migrations?: readonly ((old: unknown) => unknown)[]
+    /** The part of the pilot's value that holds on any phone and any day. */
+    forBackup?(value: Value): Value
     /** Joins a backup's value to this phone's. Without it, a backup's is taken only where the pilot has set none. */
     merge?(here: Value, restored: Value): Value
 }

@@ -1,13 +1,15 @@
 import type { FileStore } from '@vario/types/files'
 import type { Job } from '@vario/engine/job'
+import { crcOf } from '@vario/formats/checksum'
 import { runJob } from '@vario/services/core/jobs'
 import { decodeText, encodeTextInSteps } from '@vario/formats/text'
 
 /*
  * Long lists in a file that is written and read a little at a time. The first line gives the version and each
- * list's length; every other line is `["list name", items...]`.
+ * list's length; every other line is `["list name", items...]`, but for the last, which is the CRC-32 of all before it.
+ * Version 1 has no such line.
  */
-const FORMAT_VERSION = 1
+const FORMAT_VERSION = 2
 /** A line of this length is parsed in about a millisecond on the phone's engine. */
 const LINE_LENGTH = 16_000
 const LINES_PER_WRITE = 16
@@ -52,18 +54,21 @@ export const writeLists = async <Shape extends Lists<Shape>>(
     lists: Shape,
 ): Promise<void> => {
     const lines = linesOf(lists)
+    let crc = 0
     for (;;) {
         const bytes = await runJob(encodeSome(lines))
-        if (bytes.length === 0) return
+        if (bytes.length === 0) break
+        crc = await runJob(crcOf(bytes, crc))
         await files.append(path, bytes)
     }
+    await files.append(path, await runJob(encodeTextInSteps(`${crc}`)))
 }
 
 function* parseLists(bytes: Uint8Array): Job<Record<string, unknown[]>> {
     let end = bytes.indexOf(NEWLINE)
     const header: { version: number; lengths: Record<string, number> } =
         JSON.parse(decodeText(bytes.subarray(0, end)))
-    if (header.version !== FORMAT_VERSION)
+    if (header.version !== FORMAT_VERSION && header.version !== 1)
         throw new Error('it was stored by another version of the app')
     const names = Object.keys(header.lengths)
     const lists = Object.fromEntries(
@@ -82,6 +87,11 @@ function* parseLists(bytes: Uint8Array): Job<Record<string, unknown[]>> {
     }
     if (names.some(name => lists[name].length !== header.lengths[name]))
         throw new Error('its stored copy is cut short')
+    const lastLineAt = bytes.lastIndexOf(NEWLINE) + 1
+    const written = decodeText(bytes.subarray(lastLineAt))
+    const due =
+        header.version === 1 ? '' : yield* crcOf(bytes.subarray(0, lastLineAt))
+    if (written !== `${due}`) throw new Error('its stored copy is damaged')
     return lists
 }
 

@@ -1,4 +1,5 @@
 import { NOON } from '../../../../fixtures/logs'
+import { backedUp } from '@vario/models/setting-text'
 import { backupFile } from '@vario/services/data/phone-backup/write'
 import { everySetting } from '@vario/services/local/settings'
 import { importFlights } from '@vario/services/data/logbook/import'
@@ -26,7 +27,7 @@ const NOTHING = {
 const pilotsSettings = (app: App) =>
     everySetting(app.settings)
         .filter(([, { spec }]) => spec.owner === 'pilot')
-        .map(([name, setting]) => [name, setting.get()])
+        .map(([name, setting]) => [name, backedUp(setting.spec, setting.get())])
 const rows = async (app: App) => {
     await app.idle()
     return (await listFlights(app.book)).map(
@@ -140,7 +141,10 @@ it('adds the followed pilots to those that this phone follows', async () => {
     await restoreBackup(app, backup)
     await restoreBackup(app, backup)
     const [restored] = old.settings.followedPilots.get()
-    expect(app.settings.followedPilots.get()).toEqual([here, restored])
+    expect(app.settings.followedPilots.get()).toEqual([
+        here,
+        { ...restored, fix: null },
+    ])
 })
 
 it('says what it left when it is stopped, and takes that the next time', async () => {
@@ -209,5 +213,97 @@ it('opens a book that 0.1.0 exported, and reports notes that it adds', async () 
         added: [],
         merged: [`${id}.igc`],
         duplicates: { length: 4 },
+    })
+})
+
+it('leaves the QNH behind, and fills in what the checklist left blank', async () => {
+    const from = await new Phone().launch()
+    await from.altimeter.setQnh({ source: 'manual', qnhHpa: 1030 })
+    await from.altimeter.setMode('QNE')
+    await from.settings.pilot.set({ name: 'A. Pilot', glider: 'Wing 3' })
+    const zip = await picked(backupFile(from, { withImports: false }))
+    const app = await new Phone().launch()
+    await app.settings.pilot.set({ name: 'Anna', glider: '' })
+    expect(await restoreBackup(app, zip)).toMatchObject({
+        added: ['altimeter setting', 'name and glider'],
+    })
+    expect(app.settings.altimeter.get()).toMatchObject({
+        mode: 'QNE',
+        qnh: null,
+    })
+    expect(app.settings.pilot.get()).toEqual({ name: 'Anna', glider: 'Wing 3' })
+    await app.altimeter.setQnh({ source: 'manual', qnhHpa: 1001 })
+    expect(await restoreBackup(app, zip)).toMatchObject({
+        added: [],
+        skipped: ['altimeter setting'],
+    })
+    expect(app.settings.altimeter.get().qnh?.qnhHpa).toBe(1001)
+})
+
+it.each([
+    ['has lost its extension', () => namedFile('Document', backup.bytes)],
+    [
+        'was zipped once more',
+        () => namedFile('mail.zip', zipSync({ [backup.name]: backup.bytes })),
+    ],
+])('restores a backup that %s', async (_how, file) => {
+    const app = await new Phone().launch()
+    await app.importer.take([file()])
+    expect(outcomeWords(app.importer.outcomes.get()[0]).details).toEqual([
+        expect.stringMatching(/^Added: 5 logs.*valley\.txt/),
+    ])
+})
+
+it('takes the flights of a backup whose list of imports, or a record, is damaged', async () => {
+    const { id } = (await rows(old)).find(({ notes }) => notes)!
+    const app = await new Phone().launch()
+    const zip = zipSync({
+        ...unzipSync(backup.bytes),
+        'backup.json': strToU8('{"vers'),
+        [`flights/${id}.jsonl`]: strToU8('\n{"vers'),
+    })
+    expect(await restoreBackup(app, namedFile('b.zip', zip))).toMatchObject({
+        added: expect.arrayContaining(['5 logs']),
+        failed: ['list of imported files: it is damaged'],
+    })
+    const damaged = async () =>
+        (await listFlights(app.book)).filter(({ damage }) => damage)
+    await restoreBackup(app, namedFile('b.zip', zip))
+    expect(await damaged()).toMatchObject([{ id, damage: 'marks' }])
+    await restoreBackup(app, backup)
+    expect(await damaged()).toEqual([])
+})
+
+describe('imports', () => {
+    const zone = (name: string) =>
+        namedFile(
+            name,
+            'AC R\nAN Zone\nAL GND\nAH FL95\nV X=46:00:00 N 008:00:00 E\nDC 2\n',
+        )
+    const names = (app: App) =>
+        app.settings.importedFiles
+            .get()
+            .map(({ name }) => name)
+            .sort()
+
+    it('keeps two of one name apart, and adds no old edition beside a new one', async () => {
+        const from = await new Phone().launch()
+        await from.dataFiles.add(zone('alps.txt'))
+        await from.dataFiles.add(zone('alps.txt'))
+        await from.dataFiles.add(zone('jura.txt'))
+        const zip = await picked(backupFile(from, { withImports: true }))
+        const app = await new Phone().launch()
+        jest.setSystemTime(NOON + 1000)
+        await app.dataFiles.add(zone('Jura (1).txt'))
+        expect((await restoreBackup(app, zip)).kept).toEqual(['jura.txt'])
+        expect(names(app)).toEqual(['Jura (1).txt', 'alps.txt', 'alps.txt'])
+    })
+
+    it('gives recovered files their names back, and does not load them twice', async () => {
+        const phone = await WholePhone.from(STORE)
+        await phone.settings.setItem('setting/importedFiles', '')
+        const app = await phone.launch()
+        await restoreBackup(app, backup)
+        expect(names(app)).toEqual(names(old))
     })
 })

@@ -5,6 +5,7 @@ import { UnknownKind } from '@vario/formats/data-file/lines'
 import { importFlights } from '@vario/services/data/logbook/import'
 import { importTiles } from '@vario/services/data/terrain/tiles'
 import { importToneFile } from '@vario/services/data/sound/tone-files'
+import { isEditionOf } from '@vario/services/data/imports/editions'
 import { messageOf } from '@vario/utils/errors'
 import { observable } from '@vario/services/core/observable'
 import { restoreBackup } from '@vario/services/data/phone-backup/restore'
@@ -20,10 +21,6 @@ import type {
 
 /** From one edition to the next, a country's file changes by a few percent. */
 const FAR_FEWER = 0.9
-
-/** Browsers save a second download as "france (1).txt". */
-const editionOf = (name: string): string =>
-    name.toLowerCase().replace(/ ?\(\d+\)(?=\.\w+$|$)/, '')
 
 /** Takes any kind of file to where it belongs. Its progress and results outlive the screen that began it. */
 export class Importer {
@@ -57,7 +54,13 @@ export class Importer {
                     if (kind === 'flight') flights.push(file)
                     else if (kind === 'data')
                         await this.takeDataFiles(found.map(each => each.file))
-                    else await this.takeOther(kind, file)
+                    else if (kind === 'terrain')
+                        await this.takeOther(kind, file)
+                    // A sound or a backup may have been zipped once more, to be sent.
+                    else
+                        for (const each of found)
+                            if (each.kind === kind)
+                                await this.takeOther(kind, each.file)
                 })
             }
             if (flights.length > 0)
@@ -137,11 +140,7 @@ export class Importer {
             chosen ??
             this.base.settings.importedFiles
                 .get()
-                .find(
-                    each =>
-                        each.kind === kind &&
-                        editionOf(each.name) === editionOf(name),
-                )
+                .find(each => isEditionOf(each, { name, kind }))
         const hasFarFewer = old?.kind === kind && count < FAR_FEWER * old.count
         const answer =
             old && (!chosen || hasFarFewer)

@@ -3,16 +3,18 @@ import type { Book } from './book'
 import type { InputFile } from '@vario/types/files'
 import { igcForExport } from './exports'
 import { isFlightId } from '@vario/models/flight-id'
-import { openZip } from '@vario/formats/zip/read'
 import { readWithinLimit } from '@vario/formats/limits'
+import { reportError } from '@vario/services/core/faults'
 import { runJob } from '@vario/services/core/jobs'
 import {
     type RecordChange,
     decodeRecord,
     encodeChange,
+    endsTorn,
     pilotsPart,
 } from '@vario/models/flight-record'
 import { igcPathOf, recordPathOf } from '@vario/services/local/flight-files'
+import { isZip, openZip } from '@vario/formats/zip/read'
 
 export interface ArchivedLog {
     file: InputFile
@@ -38,7 +40,11 @@ const baseName = (path: string): string => path.replace(/^.*[/\\]/, '')
 
 /** The IGC files in a zip, none of them unpacked yet. Any other file is taken for one IGC file. */
 export const logsIn = async (file: InputFile): Promise<ArchivedLog[]> => {
-    if (!/\.zip$/i.test(file.name)) return [{ file }]
+    const isArchive =
+        /\.zip$/i.test(file.name) ||
+        (!/\.igc$/i.test(file.name) &&
+            isZip(await file.read(0, Math.min(file.size, 4))))
+    if (!isArchive) return [{ file }]
     const packed = await openZip(file, runJob)
     const byName = new Map(packed.map(each => [each.name, each]))
     const logs = packed.filter(({ name }) => /\.igc$/i.test(name))
@@ -47,10 +53,15 @@ export const logsIn = async (file: InputFile): Promise<ArchivedLog[]> => {
         const id = log.name.slice(0, -'.igc'.length)
         const record = byName.get(baseName(recordPathOf(id)))
         if (!record || !isFlightId(id)) return { file: log }
-        const readMarks = async (): Promise<RecordChange> =>
-            pilotsPart(
-                decodeRecord(id, await readWithinLimit(record, 'an IGC file')),
+        const readMarks = async (): Promise<RecordChange> => {
+            const bytes = await readWithinLimit(record, 'an IGC file').catch(
+                reportError,
             )
+            // A damaged record costs the flight its notes, and no more.
+            return bytes && !endsTorn(bytes)
+                ? pilotsPart(decodeRecord(id, bytes))
+                : { state: 'finished', mayLackMarks: true }
+        }
         return { file: log, saved: { id, readMarks } }
     })
 }

@@ -1,5 +1,6 @@
 import type { Base } from '@vario/services/data/base'
 import type { Flight } from '@vario/types/book'
+import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { LaunchIndex } from '@vario/engine/book/sites'
 import type { Library } from '@vario/services/data/imports/library'
 import type { RuleSetId } from '@vario/types/score'
@@ -7,77 +8,24 @@ import type { Site } from '@vario/types/geo'
 import { observable } from '@vario/services/core/observable'
 import { reportError } from '@vario/services/core/faults'
 import { runJob } from '@vario/services/core/jobs'
-import { utcOffsetMinAt } from '@vario/engine/book/local-time'
-import {
-    type FlightFiles,
-    igcPathOf,
-    listFlightFiles,
-    recordPathOf,
-    removeFlightFiles,
-} from '@vario/services/local/flight-files'
-import type {
-    FlightIndex,
-    IndexEntry,
-} from '@vario/services/local/flight-index'
 import {
     type FlightRecord,
     type RecordChange,
     blankRecord,
     decodeRecord,
     encodeChange,
-    endsTorn,
-    pilotsPart,
 } from '@vario/models/flight-record'
+import { changed, entryOf, markText, openEntries, readEntry } from './entries'
 import { checkIgc, sumOf } from './igc-check'
+import {
+    igcPathOf,
+    recordPathOf,
+    removeFlightFiles,
+} from '@vario/services/local/flight-files'
 import { loadOnce, takeTurns } from '@vario/services/core/promises'
-
-interface Opened {
-    index: FlightIndex
-    entries: Map<string, IndexEntry>
-}
-
-/** Enough to keep the disk busy, and few enough to let samples through in between. */
-const READS_AT_ONCE = 16
-
-const entryOf = (
-    id: string,
-    recordBytes: number,
-    { score, ...record }: IndexEntry['record'] & RecordChange,
-): IndexEntry => {
-    const { takeoff, startedAt } = record.summary
-    return {
-        id,
-        recordBytes,
-        record,
-        utcOffsetMin: takeoff && utcOffsetMinAt(takeoff, Date.parse(startedAt)),
-    }
-}
-
-const changed = (
-    old: IndexEntry,
-    change: RecordChange,
-    moreBytes = 0,
-): IndexEntry =>
-    entryOf(old.id, old.recordBytes + moreBytes, { ...old.record, ...change })
-
-const markText = (record: RecordChange): string =>
-    JSON.stringify(pilotsPart(record))
-
-/** An entry holds all of its record but the score, which is worked out again. */
-const mendedFrom = ({ record }: IndexEntry): FlightRecord => ({
-    ...record,
-    stage: 'unread',
-    score: null,
-})
 
 const isDamaged = ({ record }: IndexEntry): boolean =>
     record.isIgcDamaged || record.mayLackMarks
-
-const hasWrongSize = (
-    { record }: IndexEntry,
-    { igcBytes }: FlightFiles,
-): boolean =>
-    !record.isIgcDamaged && !!record.igcSum && record.igcSum.bytes !== igcBytes
 
 /** The flight book's entries. The functions beside it import, study and export them. */
 export class Book {
@@ -97,7 +45,9 @@ export class Book {
     /** For scoring in the background, one flight at a time. */
     readonly refineInTurn = takeTurns()
     readonly matchInTurn = takeTurns()
-    private readonly open = loadOnce(() => this.readEntries())
+    private readonly open = loadOnce(() =>
+        openEntries(this.base.stores, (...found) => this.mend(...found)),
+    )
     /** So that no change comes between another's file and its entry. */
     private readonly inTurn = takeTurns()
 
@@ -136,25 +86,39 @@ export class Book {
     /** With its score, which the entries leave out. A file that no longer says what its entry knows is mended from that. */
     readScored(id: string): Promise<FlightRecord> {
         return this.inTurn(async () => {
-            const entry = await this.require(id)
-            const stored = await this.readRecord(id)
-            if (markText(stored) === markText(entry.record))
-                return { ...entry.record, score: stored.score }
-            await this.save(entry, mendedFrom(entry)).catch(reportError)
-            return mendedFrom(entry)
+            const known = await this.require(id)
+            const { entry, score, mend } = await readEntry(
+                this.base.stores,
+                id,
+                known,
+            )
+            // Another tab of the browser may have added to the file.
+            const isAsKnown = markText(entry.record) === markText(known.record)
+            if (!mend && isAsKnown) return { ...known.record, score }
+            const now = mend ? await this.mend(entry, mend, known) : entry
+            await this.enter(
+                now,
+                markText(now.record) !== markText(known.record),
+            )
+            return { ...now.record, score }
         })
     }
 
-    /** Each read of a closed flight's file checks it, and notes damage in its entry. */
+    /** Each read of a closed flight's file checks it, and notes in its entry whether it is damaged. */
     async readIgc(id: string): Promise<Uint8Array> {
         const record = (await this.find(id))?.record
         const bytes =
             (await this.base.stores.files.read(igcPathOf(id))) ??
             new Uint8Array()
         const isClosed = record && record.state !== 'recording'
-        const found =
-            isClosed && !record.isIgcDamaged && (await checkIgc(bytes, record))
-        if (found) await this.change(id, found).catch(reportError)
+        const found = isClosed && (await checkIgc(bytes, record))
+        if (found)
+            await this.inTurn(async () => {
+                const entry = await this.find(id)
+                // A verdict on a file that has been replaced meanwhile is void.
+                if (entry && entry.record.igcSum === record.igcSum)
+                    await this.enter(await this.mend(entry, found))
+            })
         return bytes
     }
 
@@ -168,7 +132,9 @@ export class Book {
         change: RecordChange,
     ): Promise<void> {
         const igcSum =
-            change.state === 'recording' ? null : await runJob(sumOf(bytes))
+            change.state === 'recording' || change.isIgcDamaged
+                ? null
+                : await runJob(sumOf(bytes))
         await this.inTurn(async () =>
             this.save(
                 await this.findOrBlank(id),
@@ -221,12 +187,17 @@ export class Book {
         change: RecordChange,
         writeIgc?: () => Promise<void>,
     ): Promise<void> {
-        const { index, entries } = await this.open()
         const entry = await this.append(old, change)
         await writeIgc?.()
+        this.tellOfDamage(entry, old)
+        await this.enter(entry)
+    }
+
+    private async enter(entry: IndexEntry, isNews = true): Promise<void> {
+        const { index, entries } = await this.open()
         entries.set(entry.id, entry)
         index.put([entry])
-        this.noteChange()
+        if (isNews) this.noteChange()
     }
 
     private async append(
@@ -235,7 +206,30 @@ export class Book {
     ): Promise<IndexEntry> {
         const line = encodeChange(change)
         await this.base.stores.files.append(recordPathOf(old.id), line)
-        const entry = changed(old, change, line.length)
+        return changed(old, change, line.length)
+    }
+
+    /** What has been found out about the files holds on a full disk too. */
+    private async mend(
+        found: IndexEntry,
+        change: RecordChange,
+        known = found,
+    ): Promise<IndexEntry> {
+        const entry = await this.append(found, change).catch(
+            (error: unknown) => {
+                reportError(error)
+                // Its old size makes the next reading try again.
+                return changed(
+                    { ...found, recordBytes: known.recordBytes },
+                    change,
+                )
+            },
+        )
+        this.tellOfDamage(entry, known)
+        return entry
+    }
+
+    private tellOfDamage(entry: IndexEntry, old: IndexEntry): void {
         if (isDamaged(entry) && !isDamaged(old))
             this.base.notices.raise({
                 id: 'flight damaged',
@@ -243,66 +237,5 @@ export class Book {
                 text: 'A stored flight is damaged. The flight book marks it, and a backup mends it.',
                 actionLabel: 'OK',
             })
-        return entry
-    }
-
-    /** The files are the truth. A record only ever grows, so its size tells whether the index is up to date, or the file cut short. */
-    private async readEntries(): Promise<Opened> {
-        const { stores } = this.base
-        const [index, onDisk] = await Promise.all([
-            stores.openFlightIndex(),
-            listFlightFiles(stores.files),
-        ])
-        const indexed = new Map(index.entries.map(entry => [entry.id, entry]))
-        const entries = new Map<string, IndexEntry>()
-        const stale = onDisk.filter(file => {
-            const entry = indexed.get(file.id)
-            if (
-                entry?.recordBytes === file.recordBytes &&
-                !hasWrongSize(entry, file)
-            )
-                entries.set(file.id, entry)
-            return !entries.has(file.id)
-        })
-        for (let at = 0; at < stale.length; at += READS_AT_ONCE) {
-            const fresh = await Promise.all(
-                stale
-                    .slice(at, at + READS_AT_ONCE)
-                    .map(file => this.readEntry(file, indexed.get(file.id))),
-            )
-            fresh.forEach(entry => entries.set(entry.id, entry))
-            index.put(fresh)
-        }
-        index.remove([...indexed.keys()].filter(id => !entries.has(id)))
-        return { index, entries }
-    }
-
-    private async readEntry(
-        file: FlightFiles,
-        indexed?: IndexEntry,
-    ): Promise<IndexEntry> {
-        const bytes = await this.base.stores.files.read(recordPathOf(file.id))
-        const entry = entryOf(
-            file.id,
-            file.recordBytes,
-            decodeRecord(file.id, bytes),
-        )
-        const isTorn = bytes !== null && endsTorn(bytes)
-        const isBehind =
-            indexed &&
-            (file.recordBytes < indexed.recordBytes ||
-                (isTorn && markText(entry.record) !== markText(indexed.record)))
-        const found: RecordChange = isBehind
-            ? mendedFrom(indexed)
-            : isTorn && !indexed
-              ? { mayLackMarks: true }
-              : {}
-        if (hasWrongSize(changed(entry, found), file)) found.isIgcDamaged = true
-        if (Object.keys(found).length === 0) return entry
-        // The book must open on a full disk too.
-        return this.append(entry, found).catch((error: unknown) => {
-            reportError(error)
-            return changed(entry, found)
-        })
     }
 }

@@ -15,6 +15,7 @@ import { refineFlights } from './refine'
 import { reportError } from '@vario/services/core/faults'
 import { runJob } from '@vario/services/core/jobs'
 import { tallyOf } from '@vario/engine/book/import-tally'
+import { wholeLines } from '@vario/formats/igc/write'
 import { type ArchivedLog, logsIn } from './archive'
 import type {
     ImportProgress,
@@ -23,6 +24,7 @@ import type {
 } from '@vario/types/book'
 import { JUDGING, type RecordChange } from '@vario/models/flight-record'
 import { type LogContents, readLog } from '@vario/engine/book/log-contents'
+import { beginsWith, isGoodCopy } from './igc-check'
 import { flightFor, partFor, partsOf, studyPart } from './study'
 import { newFlightId, originOf } from '@vario/models/flight-id'
 
@@ -36,6 +38,8 @@ interface Outcome {
     isRepaired?: boolean
     isMerged?: boolean
 }
+
+const STUDY_AGAIN = { stage: 'unread', twins: null } as const
 
 /** All of a file's entries, or none. */
 const store = async (
@@ -73,15 +77,43 @@ const copyOf = async (
                 t[0] + shiftDays * DAY_MS,
     )
 
-/** Puts a good copy in the place of an entry's file, if that is damaged. */
+/** Puts a good copy in the place of an entry's file, if that is damaged. Rejects for a copy that is no better. */
 const repair = async (
     book: Book,
     id: string,
     read: () => Promise<Uint8Array>,
 ): Promise<boolean> => {
-    await book.readIgc(id)
-    if (!(await book.require(id)).record.isIgcDamaged) return false
-    await book.putWithIgc(id, await read(), { stage: 'unread' })
+    const here = await book.readIgc(id)
+    const { record } = await book.require(id)
+    if (!record.isIgcDamaged) return false
+    const copy = await read()
+    if (!(await isGoodCopy(copy, here, record)))
+        throw new Error(
+            'it does not mend the damaged flight, since it is not a whole copy either',
+        )
+    await book.putWithIgc(id, copy, STUDY_AGAIN)
+    return true
+}
+
+/** A backup that was made in flight leaves a log that is only the start of a later backup's. */
+const complete = async (
+    book: Book,
+    { id, record }: IndexEntry,
+    file: InputFile,
+    { state }: RecordChange,
+): Promise<boolean> => {
+    const here = await book.readIgc(id)
+    if (
+        here.length >= file.size ||
+        (await book.require(id)).record.isIgcDamaged
+    )
+        return false
+    const whole = await readWithinLimit(file, 'an IGC file')
+    if (!(await runJob(beginsWith(whole, wholeLines(here))))) return false
+    await book.putWithIgc(id, whole, {
+        ...STUDY_AGAIN,
+        state: record.state === 'recording' ? state : record.state,
+    })
     return true
 }
 
@@ -139,33 +171,20 @@ const restoreLog = async (
             }
         }
     }
-    // A backup that was made in flight leaves a log that is only the start of this one.
-    const isStart =
-        copy.id === id &&
-        !marks.isIgcDamaged &&
-        (await book.readIgc(id)).length < file.size
-    if (isStart)
-        await book.putWithIgc(id, await read(), {
-            state:
-                copy.record.state === 'recording'
-                    ? marks.state
-                    : copy.record.state,
-            stage: 'unread',
-        })
-    const isRepaired =
-        isStart || (!marks.isIgcDamaged && (await repair(book, copy.id, read)))
     const added = marksToAdd(
         copy.id,
         copy.record,
         copy.id === id ? marks : { ...marks, fileName: null },
     )
     const isMerged = Object.keys(added).length > 0
-    if (isMerged || copy.record.mayLackMarks)
-        await book.change(copy.id, {
-            ...added,
-            mayLackMarks: false,
-            stage: 'unread',
-        })
+    const mayLackMarks = copy.record.mayLackMarks && !!marks.mayLackMarks
+    if (isMerged || mayLackMarks !== copy.record.mayLackMarks)
+        await book.change(copy.id, { ...added, ...STUDY_AGAIN, mayLackMarks })
+    const isRepaired =
+        !marks.isIgcDamaged &&
+        ((copy.id === id &&
+            (await complete(book, await book.require(id), file, marks))) ||
+            (await repair(book, copy.id, read)))
     return { added: [], isRepaired, isMerged }
 }
 

@@ -77,6 +77,7 @@ const refineAll = async (book: Book): Promise<void> => {
                     (record.stage !== 'exact' ||
                         record.judgedBy < JUDGING ||
                         (rules !== XCONTEST &&
+                            !record.isIgcDamaged &&
                             record.summary.league?.rules !== rules.id)) &&
                     !failed.has(id),
             )

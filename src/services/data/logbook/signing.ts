@@ -37,10 +37,12 @@ export const keyFor = async (
     book: Book,
     { signatory }: Signing,
     id: string,
-): Promise<Uint8Array | null> =>
-    signatory && (await book.readRecord(id)).isSignatureDue
-        ? signatory.key
-        : null
+): Promise<Uint8Array | null> => {
+    if (!signatory) return null
+    const { isSignatureDue, igcSum } = await book.readRecord(id)
+    // A file that has its checksum is final.
+    return isSignatureDue && !igcSum ? signatory.key : null
+}
 
 /**
  * Ends a log's one chance of a signature. The recorder signs what it closes itself; one that a crash

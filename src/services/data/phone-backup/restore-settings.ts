@@ -1,6 +1,6 @@
 import type { RestoreReport } from '@vario/types/backup'
 import type { Setting } from '@vario/services/local/settings'
-import { decodeSetting } from '@vario/models/setting-text'
+import { backedUp, decodeSetting } from '@vario/models/setting-text'
 
 /** The items of a value's outermost lists, as text. */
 const recordsIn = (value: unknown): string[] => {
@@ -32,18 +32,17 @@ export const restoreSetting = async (
         : (spec.merge?.(here, restored) ?? here)
     if (!isSame(joined, here)) await setting.set(joined)
 
+    const [was, is] = [here, joined].map(value => backedUp(spec, value))
     const records = spec.merge ? recordsIn(restored) : []
     if (records.length === 0) {
-        const outcome = isSame(restored, here)
-            ? 'skipped'
-            : isSame(restored, joined)
-              ? 'added'
+        const outcome = !isSame(was, is)
+            ? 'added'
+            : isSame(restored, was)
+              ? 'skipped'
               : 'kept'
         return void report[outcome].push(spec.title)
     }
-    const [before, after] = [here, joined].map(
-        value => new Set(recordsIn(value)),
-    )
+    const [before, after] = [was, is].map(value => new Set(recordsIn(value)))
     const outcomes = records.map(record =>
         before.has(record) ? 'skipped' : after.has(record) ? 'added' : 'kept',
     )

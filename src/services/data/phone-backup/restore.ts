@@ -8,6 +8,7 @@ import { decodeText } from '@vario/formats/text'
 import { everySetting } from '@vario/services/local/settings'
 import { fileOfBytes } from '@vario/formats/pieces'
 import { importFlights } from '@vario/services/data/logbook/import'
+import { isEditionOf } from '@vario/services/data/imports/editions'
 import { messageOf } from '@vario/utils/errors'
 import { openBundle } from '@vario/formats/hgt/bundle'
 import { readCopy } from '@vario/services/local/data-copies'
@@ -36,34 +37,43 @@ export interface RestoreOptions {
 const readPart = (entry: ZipEntry): Promise<Uint8Array> =>
     readWithinLimit(entry, 'a file in a backup')
 
+/** Rejects for a backup from a newer app. A damaged list costs only the imports. */
 const readImportList = async (
     { settings }: Keepers,
-    manifest: ZipEntry | undefined,
+    entry: ZipEntry | undefined,
+    report: RestoreReport,
 ): Promise<ImportedFile[]> => {
-    if (!manifest) return []
-    const { version, app, imports } = manifestSchema.parse(
-        JSON.parse(decodeText(await readPart(manifest))),
-    )
-    if (version > BACKUP_VERSION)
+    if (!entry) return []
+    const manifest = await readPart(entry)
+        .then(bytes => manifestSchema.parse(JSON.parse(decodeText(bytes))))
+        .catch(reportError)
+    if (manifest && manifest.version > BACKUP_VERSION)
         throw new Error(
-            `it is a backup from version ${app}; update this app to restore it`,
+            `it is a backup from version ${manifest.app}; update this app to restore it`,
         )
-    return decodeSetting(settings.importedFiles.spec, imports).value
+    const { spec } = settings.importedFiles
+    const { value, loss } = decodeSetting(spec, manifest?.imports ?? '')
+    if (loss !== 'none') report.failed.push(`${spec.title}: it is damaged`)
+    return value
 }
 
 const restoreImport = async (
     { settings, library, dataFiles }: Keepers,
     file: ImportedFile,
+    inBackup: readonly ImportedFile[],
     read: (path: string) => Promise<Uint8Array | null>,
 ): Promise<Outcome> => {
-    const here = settings.importedFiles
-        .get()
-        .find(
-            ({ id, name, kind }) =>
-                id === file.id || (name === file.name && kind === file.kind),
+    const listed = settings.importedFiles.get()
+    const here =
+        listed.find(({ id, copy }) => id === file.id || copy === file.copy) ??
+        // Two editions that the pilot has kept side by side stay two.
+        listed.find(
+            each =>
+                isEditionOf(each, file) &&
+                !inBackup.some(({ id }) => id === each.id),
         )
-    const isDamaged = here && here.id in library.contents.get().faults
-    if (here && !isDamaged)
+    const hasLostName = here?.copy === file.copy && here.name !== file.name
+    if (here && !hasLostName && !(here.id in library.contents.get().faults))
         return here.importedAt === file.importedAt ? 'skipped' : 'kept'
     await dataFiles.restore(
         { ...file, id: here?.id ?? file.id },
@@ -77,19 +87,19 @@ const restoreTile = async (
     name: string,
     entry: ZipEntry,
 ): Promise<Outcome> => {
-    const isHere = elevation.imported.list
-        .get()
-        .some(tile => tile.name === name)
-    if (isHere && (await elevation.imported.isSound(name))) return 'skipped'
+    const here = elevation.imported.list.get().find(tile => tile.name === name)
+    if (here && (await elevation.imported.isSound(name))) return 'skipped'
     const [tile] = (await openBundle(fileOfBytes(name, await readPart(entry))))
         .tiles
+    if (here && tile.blocks.length < here.blocks.length)
+        throw new Error('the backup’s copy is not whole either')
     await elevation.imported.save(
         tile,
         index => readWholeBlock(tile, index),
         () => {},
     )
     elevation.forgetTile(tile.name)
-    return isHere ? 'repaired' : 'added'
+    return here ? 'repaired' : 'added'
 }
 
 /** Merges a backup into what this phone has. Each part is taken whole or not at all, and one that fails stops no other. */
@@ -104,7 +114,6 @@ export const restoreBackup = async (
         entries.find(
             ({ path }) => path === wanted || path.endsWith(`/${wanted}`),
         )
-    const imports = await readImportList(keepers, find(MANIFEST_PATH))
     const tiles = entries.filter(
         ({ path, name }) =>
             path.endsWith(TERRAIN_FOLDER + name) && name.endsWith('.bin'),
@@ -120,6 +129,7 @@ export const restoreBackup = async (
         left: [],
         failed: [],
     }
+    const imports = await readImportList(keepers, find(MANIFEST_PATH), report)
     const showDone = (done: number): void =>
         onProgress?.(done / (logCount + imports.length + tiles.length))
     const attempt = async (
@@ -177,7 +187,9 @@ export const restoreBackup = async (
     }
     for (const [done, each] of imports.entries()) {
         showDone(logCount + done)
-        await attempt(each.name, () => restoreImport(keepers, each, read))
+        await attempt(each.name, () =>
+            restoreImport(keepers, each, imports, read),
+        )
     }
     for (const [done, entry] of tiles.entries()) {
         const name = entry.name.slice(0, -'.bin'.length)

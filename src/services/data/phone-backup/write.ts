@@ -8,7 +8,6 @@ import type { Library } from '@vario/services/data/imports/library'
 import type { StreamedFile } from '@vario/types/files'
 import { archiveFlight } from '@vario/services/data/logbook/archive'
 import dayjs from 'dayjs'
-import { encodeSetting } from '@vario/models/setting-text'
 import { everySetting } from '@vario/services/local/settings'
 import { pathsOfCopy } from '@vario/services/local/data-copies'
 import { runJob } from '@vario/services/core/jobs'
@@ -20,6 +19,7 @@ import {
     settingPathOf,
     tilePathOf,
 } from '@vario/formats/backup'
+import { backedUp, encodeSetting } from '@vario/models/setting-text'
 
 /** What a backup is made from, and restored to. */
 export interface Keepers extends Base {
@@ -50,7 +50,9 @@ const addSettings = async (
             )
         await add(
             settingPathOf(name),
-            utf8fromStringLoose(encodeSetting(spec, setting.get())),
+            utf8fromStringLoose(
+                encodeSetting(spec, backedUp(spec, setting.get())),
+            ),
         )
     }
 }
