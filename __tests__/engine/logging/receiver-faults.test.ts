@@ -148,6 +148,24 @@ const CASES: [string, ReceiverFault[], number][] = [
         [away('jump', 0, 130, 3000), freeze(0, 130)],
         0.9,
     ],
+    [
+        'a stale fix until the pilot could have got from there',
+        [away('jump', 0, 500, 3000), freeze(0, 500)],
+        0.3,
+    ],
+    [
+        'a false end that is within reach of an earlier gap',
+        [outage(540, 555), away('jump', 700, END_S + 1, 1500, 250)],
+        0.6,
+    ],
+    [
+        'a jump one way, and a false end the other',
+        [
+            away('jump', 300, 340, 4000, 90),
+            away('jump', 750, END_S + 1, 3000, 270),
+        ],
+        0.6,
+    ],
     ['a false end', [away('jump', 880, END_S + 1)], 0.9],
     [
         'the same false place twice',
@@ -214,6 +232,16 @@ describe('a log from a lying receiver', () => {
             booked(faultyLog(FIXES, [away('jump', 500, END_S + 1, 150)]))[0]
                 .points / CLEAN.points,
         ).toBeCloseTo(1, 1))
+
+    it('believes none of many fixes that are scattered nearby', () => {
+        const scatter = Array.from({ length: 200 }, (_, s) =>
+            away('jump', 400 + s, 401 + s, 300 + ((s * 389) % 600), s * 37),
+        )
+        const log = Buffer.from(igcText(faultyLog(FIXES, scatter)))
+        expect(finishJob(readLog(log)).track.faults).toEqual([
+            { kind: 'position', fromT: NOON + 400_000, toT: NOON + 599_000 },
+        ])
+    })
 
     it('names what it left out', () => {
         const log = faultyLog(FIXES, [
@@ -309,77 +337,95 @@ describe('a lying receiver in flight', () => {
 })
 
 describe('any mix of faults', () => {
-    const bearingDeg = fc.nat(359)
-    const kinds = fc.oneof(
-        fc.record({
-            kind: fc.constantFrom('outage' as const, 'freeze' as const),
-        }),
-        fc.record({
-            kind: fc.constantFrom('jump' as const, 'spoof' as const),
-            metres: fc.integer({ min: 600, max: 300_000 }),
-            bearingDeg,
-        }),
-        fc.record({
-            kind: fc.constant('spoof' as const),
-            metres: fc.integer({ min: 2000, max: 6000 }),
-            bearingDeg,
-        }),
-        fc.record({
-            kind: fc.constant('jump' as const),
-            metres: fc.integer({ min: 600, max: 6000 }),
-            bearingDeg,
-        }),
-        fc.record({
-            kind: fc.constant('clock' as const),
-            ms: fc.constantFrom(
-                5000,
-                -7000,
-                45_000,
-                -585_000,
-                HOUR,
-                -HOUR,
-                -11 * HOUR,
-                YEAR + HOUR,
-            ),
-        }),
-    )
-    /** One after the other, with a few true fixes between. A false stretch that borders an outage may be one that a glider could have flown. */
-    const mixes = (firstS: number) =>
+    const kinds = (min: number, max: number) =>
+        fc.oneof(
+            fc.record({
+                kind: fc.constantFrom('outage' as const, 'freeze' as const),
+            }),
+            fc.record({
+                kind: fc.constantFrom('jump' as const, 'spoof' as const),
+                metres: fc.integer({ min, max }),
+                bearingDeg: fc.nat(359),
+            }),
+            fc.record({
+                kind: fc.constant('clock' as const),
+                ms: fc.constantFrom(
+                    5000,
+                    -7000,
+                    45_000,
+                    -585_000,
+                    HOUR,
+                    -HOUR,
+                    -11 * HOUR,
+                    YEAR + HOUR,
+                ),
+            }),
+        )
+    const lengthS = fc.integer({ min: 1, max: 150 })
+
+    /** Touching and overlapping at will, with false places out of reach. */
+    const tangled = (firstS: number) =>
+        fc.array(
+            fc
+                .tuple(
+                    kinds(8000, 300_000),
+                    fc.integer({ min: firstS, max: 850 }),
+                    lengthS,
+                )
+                .map(([kind, fromS, s]): ReceiverFault => ({
+                    ...kind,
+                    fromS,
+                    toS: fromS + s,
+                })),
+            { minLength: 1, maxLength: 5 },
+        )
+
+    /** With a few true fixes between, since a glider could have flown to a false place this near during an outage. */
+    const near = (firstS: number) =>
         fc
             .array(
                 fc.tuple(
-                    kinds,
+                    kinds(600, 8000),
                     fc.integer({ min: 5, max: 250 }),
-                    fc.integer({ min: 1, max: 150 }),
+                    lengthS,
                 ),
                 { minLength: 1, maxLength: 4 },
             )
             .map(parts => {
                 let toS = firstS
-                return parts.map(([kind, afterS, lengthS]): ReceiverFault => ({
+                return parts.map(([kind, afterS, s]): ReceiverFault => ({
                     ...kind,
                     fromS: (toS += afterS),
-                    toS: (toS += lengthS),
+                    toS: (toS += s),
                 }))
             })
 
-    it('never raises a log’s score by over 1 %, nor moves its times by over 10 s', () =>
-        fc.assert(
-            fc.property(mixes(0), faults =>
-                expectTrue(booked(faultyLog(FIXES, faults))),
-            ),
-            { seed: 14, numRuns: 60 * RUNS },
-        ))
+    describe.each([
+        ['tangled', tangled],
+        ['near', near],
+    ])('%s', (_name, mixes) => {
+        it('never raises a log’s score by over 1 %, nor moves its times by over 10 s', () =>
+            fc.assert(
+                fc.property(mixes(5), faults =>
+                    expectTrue(booked(faultyLog(FIXES, faults))),
+                ),
+                { seed: 14, numRuns: 50 * RUNS, unbiased: true },
+            ))
 
-    it('does neither in flight', () =>
-        fc.assert(
-            fc.property(mixes(TAKEOFF_S + 20), faults => {
-                const { livePoints, logs } = flown(faultyFeed(flight(), faults))
-                expect(livePoints).toBeLessThanOrEqual(CLEAN.points * 1.01)
-                expectTrue(
-                    logs.flatMap(booked).filter(each => !each.looksLikeRide),
-                )
-            }),
-            { seed: 14, numRuns: 12 * RUNS },
-        ))
+        it('does neither in flight', () =>
+            fc.assert(
+                fc.property(mixes(TAKEOFF_S + 20), faults => {
+                    const { livePoints, logs } = flown(
+                        faultyFeed(flight(), faults),
+                    )
+                    expect(livePoints).toBeLessThanOrEqual(CLEAN.points * 1.01)
+                    expectTrue(
+                        logs
+                            .flatMap(booked)
+                            .filter(each => !each.looksLikeRide),
+                    )
+                }),
+                { seed: 14, numRuns: 8 * RUNS, unbiased: true },
+            ))
+    })
 })

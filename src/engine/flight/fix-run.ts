@@ -16,6 +16,14 @@ const LEVEL_M = 10
 const UNPROVEN_SHARE = 0.1
 const MOST_UNPROVEN = 60
 
+/** Totals over the steps from each run that shows flight to the next. */
+export interface Steps {
+    leaps: number
+    leaptM: number
+    /** The most that the position can have shifted in the other steps, unnoticed. */
+    hiddenM: number
+}
+
 /** Fixes that follow one another without a jump or a gap, and how much speaks for them. */
 export class FixRun {
     readonly first: LatLon
@@ -24,6 +32,9 @@ export class FixRun {
     toT: number
     /** The run that the receiver reported next. */
     next: FixRun | null = null
+    /** The last run before it that shows flight. */
+    readonly flown: FixRun | null
+    steps: Steps = { leaps: 0, leaptM: 0, hiddenM: 0 }
 
     private block: LatLon & { t: number }
     private shrink: number
@@ -43,6 +54,9 @@ export class FixRun {
         readonly previous: FixRun | null,
         public topMs: number,
     ) {
+        this.flown = previous?.showsFlight
+            ? previous
+            : (previous?.flown ?? null)
         this.first = { lat, lon }
         this.last = { lat, lon }
         this.block = { lat, lon, t: fromT }

@@ -1,7 +1,7 @@
-import { FixRun } from './fix-run'
 import type { Period } from '@vario/types/flight'
 import { distanceM } from '@vario/engine/geo/sphere'
 import { BestChain, type Chain, type Link, partsOf } from './best-chain'
+import { FixRun, type Steps } from './fix-run'
 import { eastOf, northOf } from '@vario/engine/geo/local-plane'
 
 /** 400 km/h: a sailplane with a tail wind. */
@@ -43,17 +43,22 @@ const periodOf = (before: FixRun | undefined, run: FixRun): Period[] => {
     return fromT <= run.toT ? [{ fromT, toT: run.toT }] : []
 }
 
-const isBeyondReach = (from: FixRun, to: FixRun): boolean =>
-    from.toT + 1000 * leastS(from, to, wayM(from, to) - CORRECTION_M) > to.fromT
+const isBeyondReach = (
+    from: FixRun,
+    to: FixRun,
+    slackM = CORRECTION_M,
+): boolean =>
+    from.toT + 1000 * leastS(from, to, wayM(from, to) - slackM) > to.fromT
 
-const isLeaptTo = (run: FixRun): boolean =>
-    run.previous !== null && isBeyondReach(run.previous, run)
+const isLeaptTo = (run: FixRun, slackM?: number): boolean =>
+    run.previous !== null && isBeyondReach(run.previous, run, slackM)
 
 /** The receiver leapt away after `from`, and back by as much before `to`. One of the two may be hidden in a gap. */
 const comesBack = (from: FixRun, to: FixRun): boolean => {
     const away = from.next
     const back = to.previous
-    if (!away || !back || away === to) return false
+    if (!away || !back || away === to || to.steps.leaps > from.steps.leaps + 2)
+        return false
     const leapM = Math.min(wayM(from, away), wayM(back, to))
     const restM = Math.hypot(
         eastOf(from.last, away.first) - eastOf(to.first, back.last),
@@ -65,20 +70,45 @@ const comesBack = (from: FixRun, to: FixRun): boolean => {
     )
 }
 
+const stepsTo = (run: FixRun): Steps => {
+    const { flown } = run
+    if (!flown) return run.steps
+    const { leaps, leaptM, hiddenM } = flown.steps
+    const metres = wayM(flown, run)
+    const flownM = (flown.topMs * (run.fromT - flown.toT)) / 1000
+    return metres > flownM + CORRECTION_M
+        ? { leaps: leaps + 1, leaptM: leaptM + metres, hiddenM }
+        : { leaps, leaptM, hiddenM: hiddenM + metres + flownM }
+}
+
+/** Between them the receiver leapt once, and neither a gap nor a dash brought it back. To leave out flight until the way looks flyable would score the leap. */
+const staysAway = (from: FixRun, { flown, steps }: FixRun): boolean =>
+    flown !== null &&
+    flown.fromT > from.fromT &&
+    flown.topMs < UNSEEN_HASTE * from.topMs &&
+    steps.leaps === from.steps.leaps + 1 &&
+    steps.hiddenM - from.steps.hiddenM < steps.leaptM - from.steps.leaptM
+
 const link: Link<FixRun> = (from, to, bridge) => {
     const metres = wayM(from, to)
     const disagree =
         (from.isConfirmed && to.isContradicted) ||
         (from.isContradicted && to.isConfirmed)
-    if (isBeyondReach(from, to) || (disagree && metres > CORRECTION_M))
+    if (
+        isBeyondReach(from, to) ||
+        (disagree && metres > CORRECTION_M) ||
+        staysAway(from, to)
+    )
         return -Infinity
+    const gapS = (to.fromT - from.toT) / 1000
     const wayS = metres / topOf(from, to)
-    const lackingS = Math.max(0, wayS - (to.fromT - from.toT) / 1000)
+    const lackingS = Math.max(0, wayS - gapS)
     const cost = lackingS * LACKING_COST
     // A flight that goes on where it left off outweighs a false stretch of any length.
     if (comesBack(from, to))
         return from.showsFlight && to.showsFlight ? bridge - cost : -cost
-    return isLeaptTo(to)
+    // Amid scattered fixes, a small leap is no correction.
+    return isLeaptTo(to, gapS > GAP_S ? 0 : CORRECTION_M)
         ? -cost - LEAP_COST.seconds - LEAP_COST.share * wayS
         : -cost
 }
@@ -144,7 +174,11 @@ export class PositionJudge {
     /** The times whose fixes are believed, in order. */
     get believed(): Period[] {
         if (!this.run) return []
-        const { last, before } = this.runs.bestWith(this.run)
+        const best = this.isStale
+            ? this.runs.best
+            : this.runs.bestWith(this.run)
+        if (!best) return []
+        const { last, before } = best
         // It is asked each second, and seldom changes but for its end.
         if (before !== this.earlier.chain)
             this.earlier = {
@@ -168,6 +202,11 @@ export class PositionJudge {
         return last === run && periodOf(before?.last, run).length > 0
     }
 
+    /** The run is one position that the receiver froze on or leapt from, so nothing shows that the pilot was ever there. */
+    private get isStale(): boolean {
+        return this.isFrozen && this.run?.durationS === 0
+    }
+
     private hasFrozen(t: number, baroM: number, reportedMs: number): boolean {
         const { pinned } = this
         if (t - pinned.t > FROZEN.withinMs) this.pinned = { t, baroM }
@@ -177,17 +216,18 @@ export class PositionJudge {
         )
     }
 
-    /** The repeats say nothing of where the pilot was. A run of nothing else is a stale fix, from which no way leads on. */
+    /** The repeats say nothing of where the pilot was. */
     private freeze(run: FixRun): void {
-        if (!this.isFrozen && this.pinnedT > run.fromT) run.toT = this.pinnedT
+        run.toT = this.pinnedT
         this.isFrozen = true
     }
 
     private beginRun(t: number, lat: number, lon: number): FixRun {
         const { run: ended, runs } = this
-        if (ended) runs.add(ended)
+        if (ended && !this.isStale) runs.add(ended)
         const topMs = runs.best?.last.topMs ?? SLOWEST_TOP_MS
         const run = new FixRun(t, lat, lon, ended, topMs)
+        run.steps = stepsTo(run)
         if (ended) ended.next = run
         this.isFrozen = false
         this.speedMs = FASTEST_MS

@@ -2,6 +2,7 @@ import { FlightDetector } from './flight-detector'
 import type { Job } from '@vario/engine/job'
 import { LIMITS } from './limits'
 import type { Motion } from './motion'
+import { RecentMotion } from './recent-motion'
 import type { Track } from '@vario/types/flight'
 import { cleanTrack } from './clean-track'
 import { orNull } from './heights'
@@ -120,6 +121,17 @@ export function* findFlights(track: Track): Job<FoundFlight[]> {
         track: trackBetween(track, fromT, toT),
         looksLikeRide,
     }))
+}
+
+/** False for a flight that is slow soaring throughout. */
+export function* meetsStartRule(track: Track): Job<boolean> {
+    const recent = new RecentMotion()
+    for (let row = 0; row < track.t.length; row++) {
+        recent.push(motionAt(track, row))
+        if (recent.ruleMetT() !== null) return true
+        if (row % FIXES_PER_STEP === 0) yield
+    }
+    return false
 }
 
 const preferFlights = (

@@ -21,8 +21,10 @@ class Spell {
     sinceT: number | null = null
     private lullS = 0
 
-    push(stepS: number, holds: boolean, beganT: number): void {
-        this.lullS = holds ? 0 : this.lullS + stepS
+    push(stepS: number, holds: boolean, beganT: number, isSeen = true): void {
+        // The barometer alone cannot tell a lull from level flight, so it may last as long as a gap.
+        const share = isSeen ? 1 : LIMITS.steepS / LIMITS.climbS
+        this.lullS = holds ? 0 : this.lullS + stepS * share
         if (this.lullS > LIMITS.steepS || stepS > LIMITS.climbS)
             this.sinceT = null
         if (holds) this.sinceT ??= beganT
@@ -95,7 +97,7 @@ export class RecentMotion {
 
         const burstT = this.briskSinceT ?? t
         const isBurst = t - burstT >= LIMITS.burstS * 1000
-        this.lively.push(stepS, isSteep || isBurst, burstT)
+        this.lively.push(stepS, isSteep || isBurst, burstT, !!motion.position)
         this.stirring.push(stepS, isSteep || speedKmh > LIMITS.walkKmh, t)
         moment.stirringSinceT = this.stirring.sinceT ?? t
     }
@@ -124,13 +126,19 @@ export class RecentMotion {
             .map(({ motion }) => motion)
     }
 
-    /** If a start rule is met now: when the flight began. */
-    takeoffT(): number | null {
+    /** If one of the two start rules is met now: since when. */
+    ruleMetT(): number | null {
         const { moments, fastSinceT } = this
         const now = moments[moments.length - 1].motion
         const isFast =
             fastSinceT !== null && now.t - fastSinceT >= LIMITS.fastS * 1000
-        const ruleT = isFast ? fastSinceT : this.climbBeganT(now)
+        return isFast ? fastSinceT : this.climbBeganT(now)
+    }
+
+    /** If a flight shows now, by a start rule or as slow soaring: when it began. */
+    takeoffT(): number | null {
+        const now = this.moments[this.moments.length - 1].motion
+        const ruleT = this.ruleMetT()
         const t =
             ruleT === null
                 ? this.soaringBeganT(now)

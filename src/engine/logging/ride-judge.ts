@@ -1,14 +1,11 @@
 import type { LatLon } from '@vario/types/geo'
 import { UTurns } from './u-turns'
 import { kmhOf } from '@vario/engine/geo/speed'
-import { type Motion, riseM } from './motion'
+import { type Motion, noiseM, riseM } from './motion'
 import { bearingDeg, distanceM, wrap180 } from '@vario/engine/geo/sphere'
 
 /** Positions lie on a 2 m grid, so a direction needs a longer stride than that. */
 const STRIDE_M = 15
-/** Height changes smaller than this are noise. */
-const BARO_STEP_M = 3
-const GNSS_STEP_M = 8
 /** A height that changes faster than this is being corrected. */
 const LEAP_MS = 20
 /** Turning is forgotten at this rate. Two thermal turns then pass the limit; a roundabout and hairpins do not. */
@@ -93,14 +90,13 @@ export class RideJudge {
             (isFarUp && downM < upM / ONE_WAY) ||
             (onlyGoesDown &&
                 slope < PASS_SLOPE &&
-                this.uTurns.windedDownM > downM / 2 &&
                 this.uTurns.windedM > pathM / 2) ||
             (slope > CABLE_SLOPE && straightness > CABLE_STRAIGHTNESS) ||
             (this.from === 'valley' &&
                 slope < PASS_SLOPE &&
                 pathM > LONG_RIDE.pathM) ||
             slope < LEVEL_SLOPE ||
-            (isRoadLike && this.fastM > pathM / 3)
+            (isRoadLike && this.fastM > pathM / 2)
         )
     }
 
@@ -132,8 +128,7 @@ export class RideJudge {
         if (this.level?.isBarometric !== motion.isBarometric)
             this.level = motion
         const change = heightM - (this.level.heightM ?? heightM)
-        const stepM = motion.isBarometric ? BARO_STEP_M : GNSS_STEP_M
-        if (Math.abs(change) < stepM) return
+        if (Math.abs(change) < noiseM(motion)) return
         if (change > 0) this.upM += change
         else this.downM -= change
         this.level = motion

@@ -8,10 +8,9 @@ const BEND_MEMORY_M = 200
 const BEAT_RETURN = 0.25
 const BEAT_SLOPE = 0.03
 
-/** Between hairpins, a road runs on for this far at least, and a driver brakes for each to this share of the speed between. */
-const SHORTEST_RAMP_M = 120
-const BRAKED_SHARE = 0.65
+/** Between hairpins, a road is no steeper than this, and a driver brakes for each to this share of the speed between. */
 const STEEPEST_RAMP = 0.12
+const BRAKED_SHARE = 0.65
 
 interface UTurn {
     at: LatLon
@@ -26,9 +25,8 @@ interface UTurn {
 export class UTurns {
     /** The way that was covered in beats. */
     beatenM = 0
-    /** The way that was covered, and the height that was lost, between hairpins to left and right in turn. */
+    /** The way that was covered between hairpins to left and right in turn. */
     windedM = 0
-    windedDownM = 0
 
     private pathM = 0
     private bendDeg = 0
@@ -64,15 +62,10 @@ export class UTurns {
         const slope = (last.heightM - heightM) / rampM
         const isHairpin =
             last.side !== side &&
-            slope > BEAT_SLOPE &&
             slope < STEEPEST_RAMP &&
-            rampM > SHORTEST_RAMP_M &&
             speedMs < (BRAKED_SHARE * rampM * 1000) / (at.t - last.t)
         if (isBack && Math.abs(heightM - before.heightM) < BEAT_SLOPE * wayM)
             this.beatenM += rampM
-        else if (isHairpin) {
-            this.windedM += rampM
-            this.windedDownM += last.heightM - heightM
-        }
+        else if (isHairpin) this.windedM += rampM
     }
 }

@@ -113,6 +113,39 @@ describe('flights from older rules', () => {
         ])
     })
 
+    it.each([
+        ['exact', 1],
+        ['provisional', 2],
+    ] as const)(
+        'leave out a hop that was deleted, where figures that are %s tell so',
+        async (stage, count) => {
+            const phone = await oldBook('imported', simulatedIgc(HOPS), [
+                [60, 120, { stage }],
+            ])
+            expect(await flightsOf(await phone.launch())).toHaveLength(count)
+        },
+    )
+
+    it('gain the slow soaring that was missed', async () => {
+        const dashes = [
+            stand(20),
+            glide(7),
+            stand(20),
+            glide(7),
+            stand(20),
+            glide(7),
+        ]
+        const text = simulatedIgc([
+            stand(60),
+            glide(60),
+            stand(300),
+            ...dashes,
+            stand(200),
+        ])
+        const phone = await oldBook('imported', text, [[60, 120, {}]])
+        expect(await flightsOf(await phone.launch())).toHaveLength(2)
+    })
+
     it.each(['logged', 'imported'] as const)(
         'become two %s hops, of which a deleted one stays deleted',
         async origin => {

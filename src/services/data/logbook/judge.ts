@@ -1,7 +1,11 @@
 import type { Book } from './book'
-import type { FoundFlight } from '@vario/engine/logging/find-flights'
 import type { IndexEntry } from '@vario/services/local/flight-index'
 import type { LogContents } from '@vario/engine/book/log-contents'
+import { runJob } from '@vario/services/core/jobs'
+import {
+    type FoundFlight,
+    meetsStartRule,
+} from '@vario/engine/logging/find-flights'
 import { JUDGING, type RecordChange } from '@vario/models/flight-record'
 import { flightFor, partFor, partsOf, readLogOf, studyPart } from './study'
 import { newFlightId, originOf } from '@vario/models/flight-id'
@@ -67,6 +71,20 @@ const figuresOf = async (
         : { ...(await studyPart(book, log, flight)), twins: null }
 }
 
+/** An import has always made an entry for each flight that meets a start rule. If none of the file's entries covers it, the pilot has deleted it. */
+const wasDeleted = async (
+    { track }: FoundFlight,
+    entries: readonly IndexEntry[],
+): Promise<boolean> =>
+    entries.every(
+        ({ id, record: { stage, summary } }) =>
+            originOf(id) === 'imported' &&
+            // A restored entry has new figures, which do not tell what it covered.
+            stage === 'exact' &&
+            (Date.parse(summary.startedAt) > track.t[track.t.length - 1] ||
+                Date.parse(summary.endedAt ?? '') < track.t[0]),
+    ) && runJob(meetsStartRule(track))
+
 const addEntry = async (
     book: Book,
     log: LogContents,
@@ -100,7 +118,7 @@ const addEntry = async (
 
 /**
  * Judges an entry's file by today's rules, so that each of its flights has one
- * entry. The pilot's notes and marks stay, and a ride gets no new entry. It can
+ * entry. The pilot's notes, marks and deletions stay, and a ride gets no new entry. It can
  * be cut short at any point, and is then done again.
  */
 export const judgeFile = async (
@@ -115,7 +133,11 @@ export const judgeFile = async (
         holders: entries.filter(({ id }) => partFor(id, log) === part),
     }))
     for (const { part, holders } of groups)
-        if (holders.length === 0 && !part.looksLikeRide)
+        if (
+            holders.length === 0 &&
+            !part.looksLikeRide &&
+            !(await wasDeleted(part, entries))
+        )
             await addEntry(book, log, part, entry)
     for (const { holders } of groups) {
         if (holders.length === 0) continue
