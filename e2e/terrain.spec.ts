@@ -1,3 +1,4 @@
+import { VOID } from '../src/engine/terrain/block'
 import { gzipSync } from 'node:zlib'
 import { type Page, expect, test } from '@playwright/test'
 import {
@@ -5,9 +6,11 @@ import {
     goBack,
     numberIn,
     openSetting,
+    openTab,
     pick,
     startReplay,
 } from './support/app'
+import { flightRows, importFlights } from './support/book'
 import { hgtBytes, makeTile } from '../fixtures/terrain'
 
 const upload = (name: string, bytes: Uint8Array) => ({
@@ -30,12 +33,12 @@ const walledPlain = () =>
     )
 
 /** Twenty minutes north from 45.5° N at 10 m/s, sinking 1 m/s from 2,000 m. */
-const glideNorth = () => {
+const glideNorth = (lon = '00630000') => {
     const pad = (value: number, width: number) =>
         String(Math.round(value)).padStart(width, '0')
     const fixes = Array.from({ length: 1200 }, (_, s) => {
         const height = pad(2000 - s, 5)
-        return `B12${pad(Math.floor(s / 60), 2)}${pad(s % 60, 2)}45${pad(30_000 + s * 5.396, 5)}N00630000EA${height}${height}`
+        return `B12${pad(Math.floor(s / 60), 2)}${pad(s % 60, 2)}45${pad(30_000 + s * 5.396, 5)}N${lon}EA${height}${height}`
     })
     return upload(
         'north.igc',
@@ -106,6 +109,35 @@ test('coarse terrain leads to the import, and the tile turns a guess into a verd
         /^[45]\.\d$/,
         { timeout: 40_000 },
     )
+})
+
+test('a new tile refreshes an open flight, and a void in it is called a gap', async ({
+    page,
+}) => {
+    await page.goto('/')
+    await openTab(page, 'Flight book')
+    await importFlights(page, glideNorth())
+    await flightRows(page).click()
+    const rough = page.getByText('Dashed ground is a rough estimate')
+    await expect(rough).toBeVisible()
+
+    await openSetting(page, 'Terrain data')
+    const holed = makeTile('N45E006', (column, row) =>
+        Math.hypot(column - 720, row - 600) < 8 ? VOID : 500,
+    )
+    await pick(
+        page,
+        () => button(page, 'Import tiles').click(),
+        upload('N45E006.hgt.gz', gzipSync(hgtBytes(holed))),
+    )
+    await expect(page.getByText('Imported N45E006')).toBeVisible()
+    await goBack(page)
+    await openTab(page, 'Flight book')
+    await expect(page.getByTestId('cursor-readout')).toContainText('1500AGL')
+    await expect(rough).toBeHidden()
+
+    await startReplay(page, 1, glideNorth('00636000'))
+    await expect(page.getByText('tile has gap')).toBeVisible()
 })
 
 test('a tile outlives a restart, and can be removed', async ({ page }) => {
@@ -189,4 +221,29 @@ test('a landing site is a target, with airspace in its profile and alerts in vie
     // The terrain is coarse, but the site's elevation is known.
     await expect(button(page, /^Target: Unchecked for ridges/)).toBeVisible()
     expect(await numberIn(page, 'terrain-arrival')).toBeCloseTo(650, -2)
+})
+
+test('a landing of a waypoint file can be the zero of QFE', async ({
+    page,
+}) => {
+    await page.goto('/setup/import')
+    await pick(
+        page,
+        () => button(page, 'Import files').click(),
+        upload(
+            'fields.cup',
+            Buffer.from(
+                'name,code,country,lat,lon,elev,style\n"Meadow",,FR,4533.000N,00630.000E,600m,21\n',
+            ),
+        ),
+    )
+    await expect(page.getByText(/^Imported .*:/)).toBeVisible()
+    await page.goto('/')
+    await startReplay(page, 1, glideNorth())
+    await openSetting(page, 'Altimeter')
+    await show(page, 'QFE')
+    await button(page, /^Meadow Landing/).click()
+    await expect(page.getByTestId('altimeter')).toHaveText(/^1[34]\d\d m$/)
+    await button(page, 'I am at a site').click()
+    await expect(button(page, /^Meadow/)).toHaveCount(1)
 })

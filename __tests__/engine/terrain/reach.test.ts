@@ -9,6 +9,7 @@ import { outlinesOf } from '@vario/engine/terrain/reach/outline'
 import { RAD, travel } from '@vario/engine/geo/sphere'
 import {
     type ReachTrial,
+    SIDES,
     shareFound,
     tryReach,
 } from '../../../fixtures/exhaustive-reach'
@@ -175,8 +176,17 @@ it('draws outlines that never leave the reach, and lose little of it', () => {
                     from.x + share * dx - 1e-5 * dy,
                     from.y + share * dy + 1e-5 * dx,
                 ]
-                if (!ways[Math.floor(y) * grid.columns + Math.floor(x)])
-                    strays++
+                const cell = Math.floor(y) * grid.columns + Math.floor(x)
+                const isInFringe = ([sideX, sideY]: number[]) => {
+                    const beside = cell - sideY * grid.columns - sideX
+                    const into =
+                        0.5 + sideX * ((x % 1) - 0.5) + sideY * ((y % 1) - 0.5)
+                    return (
+                        ways[beside] &&
+                        into <= search.fringeOf(beside, sideX, sideY)
+                    )
+                }
+                if (!ways[cell] && !SIDES.some(isInFringe)) strays++
             }
         })
     }

@@ -4,6 +4,7 @@ import { boundsAround } from '@vario/engine/geo/sphere'
 import { courseTo } from '@vario/engine/navigation/course'
 import { finishJob } from '@vario/engine/job'
 import { makeTile } from '../../../fixtures/terrain'
+import { saveSite } from '@vario/services/data/altimeter/sites'
 import { unitsFor } from '@vario/utils/units'
 import { arrivalText, verdictWords } from '@vario/utils/glide-words'
 import { fileOf, offset, stateAt } from '../../../fixtures/aero'
@@ -75,4 +76,29 @@ it('ranks the sites and the landings of a waypoint file, the best first', async 
         glide: null,
         outOfReach: false,
     })
+})
+
+it('offers the launches and landings of a waypoint file as sites, each once and with no placeholder elevation', async () => {
+    const app = await new Phone().launch()
+    await app.dataFiles.add(fileOf(FIELDS))
+    const offered = () => finishJob(app.glides.sitesOnOffer(HERE))
+    const listed = () => offered().map(({ name, elevM }) => [name, elevM])
+    expect(listed()).toEqual([
+        ['Launch', 500],
+        ['Beyond the zone', 500],
+        ['Far', 500],
+    ])
+
+    finishJob(
+        addTile(
+            app.elevation.store,
+            makeTile('N45E006', (_, row) => (row < 400 ? 900 : 520)),
+        ),
+    )
+    await saveSite(app.settings, offered()[0])
+    expect(listed()).toEqual([
+        ['Near', 520],
+        ['Beyond the zone', 500],
+        ['Far', 900],
+    ])
 })

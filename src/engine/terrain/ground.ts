@@ -26,6 +26,9 @@ export const heightOver = (
     }
 }
 
+/** A survey is seldom off by more at a launch or on a field. */
+const SURVEY_ERROR_M = 100
+
 /** Files write 0 for "not known", so it is believed only where the ground is about this low. */
 const SHORE_M = 50
 
@@ -43,4 +46,15 @@ export const elevationOf = (
     if (kind === 'site') return elevM
     if (elevM === 0) return ground && ground.elevM <= SHORE_M ? 0 : null
     return elevM >= groundRange(ground).lowM ? elevM : null
+}
+
+/** The elevation to set an altimeter by: a waypoint's own where the terrain bears it out, since that is the more exact. */
+export const standingElevationOf = (
+    elevM: number | null,
+    ground: Ground | null,
+): number | null => {
+    if (!ground?.certain) return elevationOf({ elevM }, ground)
+    return elevM && Math.abs(elevM - ground.elevM) <= SURVEY_ERROR_M
+        ? elevM
+        : Math.round(ground.elevM)
 }

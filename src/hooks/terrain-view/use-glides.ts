@@ -1,6 +1,5 @@
 import type { GlidePlan } from '@vario/engine/terrain/glide-planner'
 import type { Job } from '@vario/engine/job'
-import type { LatLon } from '@vario/types/geo'
 import { RANGE_M } from '@vario/engine/terrain/glide'
 import { boundsAround } from '@vario/engine/geo/sphere'
 import { runJob } from '@vario/services/core/jobs'
@@ -11,6 +10,7 @@ import { useLiveJob } from './use-live-job'
 import { useLiveResult } from './use-live-result'
 import { useReading } from '@vario/hooks/use-reading'
 import type { Field, Landing } from '@vario/engine/terrain/landings'
+import type { LatLon, Site } from '@vario/types/geo'
 
 /** A plan for each fix. */
 const PLAN_MS = 900
@@ -61,3 +61,11 @@ export const useFieldsAt = (centre: LatLon, reachM: number): Field[] =>
             [centre, reachM],
         ),
     ) ?? NO_FIELDS
+
+function* sitesOnOffer(): Job<Site[]> {
+    const centre = runtime.trail.readings.lastPosition.get()
+    return centre ? yield* runtime.glides.sitesOnOffer(centre) : []
+}
+
+/** Launches and landings of waypoint files near the pilot, the nearest first. */
+export const useSitesOnOffer = (): Site[] => useJobResult(sitesOnOffer) ?? []

@@ -1,4 +1,5 @@
 import type { Situation } from '@vario/engine/terrain/outlook'
+import { kmhOf } from '@vario/engine/geo/speed'
 import { runtime } from '@vario/services/data/instance'
 import { steadyTrack } from '@vario/engine/flight/steady-track'
 import { useReading } from '@vario/hooks/use-reading'
@@ -25,7 +26,7 @@ export const useSituation = (): (Situation & Motion) | null => {
     const flownRatio =
         isStraight && glideRatio !== null && glideRatio > 0 ? glideRatio : null
     const climbSlope =
-        isStraight && averageMs !== null ? (3.6 * averageMs) / speedKmh : null
+        isStraight && averageMs !== null ? kmhOf(averageMs) / speedKmh : null
     return {
         pilot: { ...position, altitudeM },
         trackDeg,

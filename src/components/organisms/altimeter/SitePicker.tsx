@@ -6,7 +6,9 @@ import type { Site } from '@vario/types/geo'
 import SiteRow from '@vario/components/molecules/altimeter/SiteRow'
 import { View } from 'react-native'
 import { useAppNavigation } from '@vario/hooks/use-app-navigation'
+import { useSaveSite } from '@vario/hooks/altimeter-actions/use-save-site'
 import { useSites } from '@vario/hooks/reads/altimeter'
+import { useSitesOnOffer } from '@vario/hooks/terrain-view/use-glides'
 
 interface SitePickerProps {
     title: string
@@ -18,6 +20,8 @@ interface SitePickerProps {
 const SitePicker: React.FC<SitePickerProps> = ({ title, onPick, onClose }) => {
     const navigation = useAppNavigation()
     const sites = useSites()
+    const offered = useSitesOnOffer()
+    const saveSite = useSaveSite()
     const closeAnd = (action: () => void) => (): void => {
         onClose()
         action()
@@ -44,7 +48,7 @@ const SitePicker: React.FC<SitePickerProps> = ({ title, onPick, onClose }) => {
                 </>
             }>
             <View>
-                {sites.length === 0 && (
+                {sites.length + offered.length === 0 && (
                     <Copy>
                         No sites yet. Add your start or landing site first.
                     </Copy>
@@ -54,6 +58,23 @@ const SitePicker: React.FC<SitePickerProps> = ({ title, onPick, onClose }) => {
                         key={site.id}
                         site={site}
                         onPress={closeAnd(() => onPick(site))}
+                    />
+                ))}
+                {offered.length > 0 && (
+                    <Copy variant="caption">
+                        Near you in your waypoint files. The one that you pick
+                        joins your sites.
+                    </Copy>
+                )}
+                {offered.map(site => (
+                    <SiteRow
+                        key={site.id}
+                        site={site}
+                        onPress={() =>
+                            saveSite.mutate(site, {
+                                onSuccess: closeAnd(() => onPick(site)),
+                            })
+                        }
                     />
                 ))}
             </View>

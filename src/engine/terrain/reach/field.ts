@@ -18,7 +18,7 @@ export const BY_MOVE = 2
 export class ReachField {
     /** For each cell, how it is reached; 0 if it is not. */
     readonly ways: Uint8Array
-    /** The height lost on the way to each cell's middle, which a new way must beat. 0 where none can. */
+    /** The height lost on the way to each cell's middle, which a new way must beat. Negated once none can, and 0 in plain sight. */
     readonly lossesM: Float32Array
     /** The cells in sight of the pilot that border on a shadow. */
     readonly edges: number[] = []
@@ -85,6 +85,31 @@ export class ReachField {
                 this.beforeCols.get(cell) ??
                 cell - move[1] * grid.columns - move[0]
         }
+    }
+
+    /** The height lost on the way to a reached cell's middle. */
+    lossTo(cell: number): number {
+        if (this.ways[cell] !== STRAIGHT) return -this.lossesM[cell]
+        const x = cell % this.grid.columns
+        return this.lossOver(
+            x + 0.5 - this.x,
+            (cell - x) / this.grid.columns + 0.5 - this.y,
+        )
+    }
+
+    /** The share of the next cell, along their whole common side, that is reached from a reached one. */
+    fringeOf(cell: number, dx: number, dy: number): number {
+        const { grid } = this
+        const riseM = grid.steepestRiseM(cell, dx, dy)
+        const spareM =
+            this.pilot.altitudeM -
+            this.margin.fullM -
+            this.lossTo(cell) -
+            this.cornerM -
+            grid.tops[cell]
+        return spareM > 0
+            ? Math.min(1, spareM / (riseM + this.lossOver(dx, dy)))
+            : 0
     }
 
     lossOver(dx: number, dy: number): number {

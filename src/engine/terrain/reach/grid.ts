@@ -1,8 +1,9 @@
 import type { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import type { Extent } from './extent'
+import { HIGHEST_GROUND_M } from '@vario/engine/terrain/ground'
 import type { LatLon } from '@vario/types/geo'
-import { PATCHES } from '@vario/engine/terrain/block'
 import { blockY } from '@vario/engine/terrain/lattice'
+import { type Block, PATCHES } from '@vario/engine/terrain/block'
 import {
     PATCHES_PER_DEGREE,
     PATCH_HEIGHT_M,
@@ -92,6 +93,36 @@ export class ReachGrid {
                 (this.west + x / this.across) / PATCHES_PER_DEGREE - 180,
             ),
         }
+    }
+
+    /**
+     * Going into the next cell, the ground is nowhere above a ramp that starts at this cell's top and rises by this
+     * much a cell. Ground is straight between samples, so at worst it gets to the next top at the first line of them.
+     */
+    steepestRiseM(cell: number, dx: number, dy: number): number {
+        const next = cell + dy * this.columns + dx
+        const topM = this.topAt(cell, -Infinity)
+        const nextM = this.topAt(next, -Infinity)
+        const block = this.blockOf(cell)
+        // Two blocks may be of different surveys, which differ along their common side.
+        if (nextM > HIGHEST_GROUND_M || block !== this.blockOf(next))
+            return Infinity
+        let lines = block.patches === PATCHES ? block.cells / PATCHES : 1
+        for (
+            let cells = dx ? this.across : this.down;
+            cells > 1 && lines % 2 === 0;
+            cells /= 2
+        )
+            lines /= 2
+        return lines * Math.max(0, nextM - topM)
+    }
+
+    private blockOf(cell: number): Block {
+        return blockOfPatch(
+            this.store,
+            this.west + (((cell % this.columns) / this.across) | 0),
+            this.north + ((cell / this.columns / this.down) | 0),
+        )
     }
 
     /** The cell's highest ground, or any bound of it that is no higher than `enoughM`. */

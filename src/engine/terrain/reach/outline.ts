@@ -4,26 +4,35 @@ import type { ReachField } from './field'
 
 /** In cells. The outline may lie this far inside the reach, and never outside. */
 const TOLERANCE = 1
-const CORNERS_PER_STEP = 500
+const CORNERS_PER_STEP = 200
 
 interface Corner {
     x: number
     y: number
 }
 
-/** The corners of the border that runs north from the cell's south-west corner, with the reach on its right. */
+/** For a border that runs north, east, south or west: the way out of the reach. */
+const OUT_X = [-1, 0, 1, 0]
+const OUT_Y = [0, -1, 0, 1]
+
+/**
+ * The border that runs north from the cell's south-west corner, with the reach on its right. Each cell's side gives a
+ * corner, pushed out as far as the fringes that meet there allow.
+ */
 function* traceBorder(
-    ways: Uint8Array,
-    columns: number,
+    field: ReachField,
     start: number,
     seen: Uint8Array,
 ): Job<Corner[]> {
-    // North, east, south, west: a step from corner to corner, and the cell ahead on the right.
+    const { ways } = field
+    const { columns } = field.grid
+    // By heading: a step from corner to corner, and the cell ahead on the right.
     const steps = [-columns, 1, columns, -1]
     const ahead = [-columns, 0, -1, -columns - 1]
     const corners: Corner[] = []
     let at = start + columns
     let heading = 0
+    let fringe = field.fringeOf(start, OUT_X[0], OUT_Y[0])
     do {
         at += steps[heading]
         if (heading === 0) seen[at] = 1
@@ -32,14 +41,25 @@ function* traceBorder(
             : ways[at + ahead[(heading + 3) % 4]]
               ? 3
               : 0
-        if (turn === 0) continue
-        heading = (heading + turn) % 4
-        if (
-            corners.push({ x: at % columns, y: (at / columns) | 0 }) %
-                CORNERS_PER_STEP ===
-            0
+        const next = (heading + turn) % 4
+        const nextFringe = field.fringeOf(
+            at + ahead[next],
+            OUT_X[next],
+            OUT_Y[next],
         )
-            yield
+        const out =
+            turn === 0 ? Math.min(fringe, nextFringe) : turn === 3 ? fringe : 0
+        const nextOut = turn === 3 ? nextFringe : 0
+        corners.push({
+            x: (at % columns) + out * OUT_X[heading] + nextOut * OUT_X[next],
+            y:
+                ((at / columns) | 0) +
+                out * OUT_Y[heading] +
+                nextOut * OUT_Y[next],
+        })
+        heading = next
+        fringe = nextFringe
+        if (corners.length % CORNERS_PER_STEP === 0) yield
     } while (at !== start + columns || heading !== 0)
     return corners
 }
@@ -71,7 +91,7 @@ function* straighten(corners: Corner[]): Job<Corner[]> {
             from = to
             ends.pop()
         }
-        if (checked > 4 * CORNERS_PER_STEP) {
+        if (checked > 10 * CORNERS_PER_STEP) {
             checked = 0
             yield
         }
@@ -80,7 +100,8 @@ function* straighten(corners: Corner[]): Job<Corner[]> {
 }
 
 /** The borders of a reach, around it and around the peaks in it. Each ends where it begins. */
-export function* outlinesOf({ ways, grid }: ReachField): Job<LatLon[][]> {
+export function* outlinesOf(field: ReachField): Job<LatLon[][]> {
+    const { ways, grid } = field
     const { columns, rows } = grid
     const seen = new Uint8Array(ways.length)
     const outlines: LatLon[][] = []
@@ -91,11 +112,10 @@ export function* outlinesOf({ ways, grid }: ReachField): Job<LatLon[][]> {
             at++
         ) {
             if (!ways[at] || ways[at - 1] || seen[at]) continue
-            const ring = yield* straighten(
-                yield* traceBorder(ways, columns, at, seen),
-            )
+            const ring = yield* straighten(yield* traceBorder(field, at, seen))
             if (ring.length > 3)
                 outlines.push(ring.map(({ x, y }) => grid.pointAt(x, y)))
+            yield
         }
         if (row % 8 === 0) yield
     }

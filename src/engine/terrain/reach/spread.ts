@@ -57,16 +57,9 @@ class Spread {
     /** Queues cells that a straight glide reaches. */
     enter(cells: readonly number[]): void {
         const { field } = this
-        const { columns } = field.grid
         for (let index = 0; index < cells.length; index++) {
             const cell = cells[index]
-            if (field.lossesM[cell] > 0) continue
-            const x = cell % columns
-            const lossM = field.lossOver(
-                x + 0.5 - field.x,
-                (cell - x) / columns + 0.5 - field.y,
-            )
-            this.queue(cell, lossM)
+            if (field.lossesM[cell] === 0) this.queue(cell, field.lossTo(cell))
         }
     }
 
@@ -133,8 +126,8 @@ class Spread {
         for (let index = 0; index < cells.length; index++) {
             const from = cells[index]
             const fromM = lossesM[from]
-            if (fromM === 0) continue
-            lossesM[from] = 0
+            if (fromM <= 0) continue
+            lossesM[from] = -fromM
             if (
                 (from + BORDER) % columns < 2 * BORDER ||
                 from < firstCell ||

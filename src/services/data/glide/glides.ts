@@ -5,8 +5,11 @@ import type { Elevation } from '@vario/services/data/terrain/elevation'
 import type { FlightState } from '@vario/types/flight'
 import type { Job } from '@vario/engine/job'
 import type { Library } from '@vario/services/data/imports/library'
+import { RANGE_M } from '@vario/engine/terrain/glide'
 import type { Unit } from '@vario/services/data/unit'
 import { findHazard } from '@vario/engine/terrain/hazards'
+import { nanoid } from '@reduxjs/toolkit'
+import { standingElevationOf } from '@vario/engine/terrain/ground'
 import {
     type Area,
     type Field,
@@ -19,6 +22,11 @@ import {
     type GlidePlan,
     GlidePlanner,
 } from '@vario/engine/terrain/glide-planner'
+import type { LatLon, Site } from '@vario/types/geo'
+import { boundsAround, distanceM } from '@vario/engine/geo/sphere'
+
+/** Of each kind. */
+const SITES_ON_OFFER = 8
 
 /** Follows the glide being flown, and plans glides when a screen asks. A plan is null without a position and a height. */
 export class Glides implements Unit {
@@ -81,6 +89,32 @@ export class Glides implements Unit {
             kind,
             area,
         )
+    }
+
+    /** The nearest launches and landings of waypoint files that are not yet among the pilot's sites, if their elevation is known. */
+    *sitesOnOffer(centre: LatLon): Job<Site[]> {
+        const area = {
+            centre,
+            bounds: boundsAround(centre, RANGE_M),
+            count: SITES_ON_OFFER,
+        }
+        return [
+            ...(yield* this.fields('start', area)),
+            ...(yield* this.fields('landing', area)),
+        ]
+            .flatMap(({ kind, target: { name, lat, lon, ...listed } }) => {
+                const elevM = standingElevationOf(
+                    listed.elevM,
+                    this.elevation.groundAt(lat, lon),
+                )
+                return listed.kind === 'waypoint' && elevM !== null
+                    ? [{ id: nanoid(), name, lat, lon, elevM, kind }]
+                    : []
+            })
+            .sort(
+                (one, other) =>
+                    distanceM(centre, one) - distanceM(centre, other),
+            )
     }
 
     /** The best first. */
