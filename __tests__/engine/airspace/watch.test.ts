@@ -214,6 +214,30 @@ it('sounds again where the pilot may have entered, and tells when the level rise
     ])
 })
 
+it('keeps an acknowledged doubt quiet for its whole approach, until it is sure or the pilot comes back', () => {
+    const watch = watchOf(
+        { floorM: 0, ceilingM: 300, ceilingRef: 'AGL' },
+        flatGround(2000, false),
+    )
+    let clockS = 0
+    const after = (seconds: number, northM: number, altitudeM: number) =>
+        watch.update(
+            stateAt(offset(northM), altitudeM, { clockS: (clockS += seconds) }),
+        )
+    watch.acknowledge(after(0, 500, 2500)[0], clockS)
+    expect(after(3 * ACKNOWLEDGED_S, 500, 2500)).toEqual([])
+    expect(after(1, 500, 1850)).toMatchObject([{ level: 'near' }])
+    expect(after(1, 500, 1700)).toMatchObject([
+        { level: 'inside', sounds: true },
+    ])
+
+    watch.acknowledge(after(1, 500, 2500)[0], clockS)
+    expect(after(1, -3000, 2500)).toEqual([])
+    expect(after(1, 500, 2500)).toMatchObject([
+        { level: 'possible', sounds: true },
+    ])
+})
+
 it('is never sure of what the true ground does not bear out, and never silent where it alerts', () =>
     fc.assert(
         fc.property(
@@ -279,15 +303,18 @@ it('is silent in a gliding sector, in a zone that is off, and outside the stated
         { airspace: namesake },
     ])
 
+    const noon = Date.UTC(2026, 6, 1, 12)
     const timed = watchOf({
         activeTimes: [
-            { fromT: 10, toT: 20 },
-            { fromT: 40, toT: null },
+            { fromT: noon + 10, toT: noon + 20 },
+            { fromT: noon + 40, toT: null },
         ],
     })
-    expect([9, 10, 20, 21, 1e12, null].map(t => count(timed, t))).toEqual([
-        0, 1, 1, 0, 1, 1,
+    expect([9, 10, 20, 21, 1e12].map(t => count(timed, noon + t))).toEqual([
+        0, 1, 1, 0, 1,
     ])
+    // With no time, and with a log that has no date.
+    expect([null, 43_200_000].map(t => count(timed, t))).toEqual([1, 1])
 })
 
 it('ignores a class that is switched off', () => {

@@ -52,12 +52,15 @@ export class Approach {
     private readonly depth = new Peak()
     private quietUntilS = -Infinity
     private isTold = false
+    /** Over rough land with no tile, a doubt can last for hours. Once acknowledged, it is no news for the rest of the approach. */
+    private isDoubtKnown = false
 
     isQuiet(clockS: number): boolean {
         return clockS < this.quietUntilS
     }
 
-    acknowledge(clockS: number): void {
+    acknowledge(level: AlertLevel, clockS: number): void {
+        this.isDoubtKnown ||= level === 'possible'
         this.quietUntilS = clockS + ACKNOWLEDGED_S
     }
 
@@ -67,6 +70,7 @@ export class Approach {
         this.level = new Peak()
         this.depth.value = 0
         this.isTold = false
+        this.isDoubtKnown = false
     }
 
     /** `outM` is how far outside the pilot is at least. Null while acknowledged. */
@@ -80,8 +84,12 @@ export class Approach {
             clockS,
             this.level.value === 2 ? holdS : RELEASE_S,
         )
-        if (enters) this.quietUntilS = -Infinity
-        if (this.isQuiet(clockS)) return null
+        if (enters) {
+            this.quietUntilS = -Infinity
+            this.isDoubtKnown = false
+        }
+        if (this.isQuiet(clockS) || (this.isDoubtKnown && level === 'possible'))
+            return null
         const began = !this.isTold
         this.isTold = true
         return { began, rises: began || rises, sounds: began || enters }

@@ -35,18 +35,22 @@ export const zoneKey = (airspace: Airspace): string =>
 export const isGlidingSector = (airspaceClass: string): boolean =>
     airspaceClass === 'GSEC' || airspaceClass === 'GS'
 
+/** A log with no date counts from 1970. */
+const FIRST_DATED_T = Date.UTC(1980, 0)
+
 export const isActive = (
     { activeTimes }: Airspace,
     t: number | null,
 ): boolean =>
     !activeTimes ||
     t === null ||
+    t < FIRST_DATED_T ||
     activeTimes.some(({ fromT, toT }) => t >= (fromT ?? t) && t <= (toT ?? t))
 
 /** Only an airspace `inForce` alerts. The others name why not. */
 export type Standing = 'inForce' | 'hidden' | 'off' | 'gliding' | 'inactive'
 
-/** `t` is UTC in epoch ms. While it is unknown, every airspace counts as active. */
+/** `t` is UTC in epoch ms. While the date is unknown, every airspace counts as active. */
 export const standingOf = (
     airspace: Airspace,
     { hiddenClasses, zonesOff }: AirspaceRules,

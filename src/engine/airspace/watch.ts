@@ -113,8 +113,8 @@ export class AirspaceWatch implements AirspaceRules {
     }
 
     /** Quiets an airspace for a while. Entering it, or entering it again, still alerts. */
-    acknowledge({ airspace }: AirspaceAlert, clockS: number): void {
-        this.approaches.get(airspace)?.acknowledge(clockS)
+    acknowledge({ airspace, level }: AirspaceAlert, clockS: number): void {
+        this.approaches.get(airspace)?.acknowledge(level, clockS)
     }
 
     reset(): void {

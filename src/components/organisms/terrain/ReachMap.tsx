@@ -10,7 +10,6 @@ import { corner, space, themedStyles } from '@vario/theme'
 const SPAN_M = 20_000
 
 const useStyles = themedStyles(palette => ({
-    fill: { flex: 1 },
     legend: {
         position: 'absolute',
         // Under the map's scale bar; the bottom corners are the base map's credits'.
@@ -44,8 +43,7 @@ const ReachMap: React.FC = () => {
     ] as const
 
     return (
-        <View style={styles.fill}>
-            <FlightMap interactive spanM={SPAN_M} closesInOnThermals={false} />
+        <FlightMap interactive spanM={SPAN_M} closesInOnThermals={false}>
             <View style={styles.legend}>
                 {legend.map(([label, swatch]) => (
                     <View key={label} style={styles.entry}>
@@ -59,7 +57,7 @@ const ReachMap: React.FC = () => {
                     </View>
                 ))}
             </View>
-        </View>
+        </FlightMap>
     )
 }
 
