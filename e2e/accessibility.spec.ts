@@ -3,6 +3,7 @@ import { expect, test } from '@playwright/test'
 
 const SCREENS = [
     '',
+    'fly/map',
     'fly/replay',
     'fly/terrain',
     'fly/backup',
@@ -22,9 +23,15 @@ const SCREENS = [
         'live-tracking',
         'about',
     ].map(name => `settings/${name}`),
-    ...['altimeter', 'sites', 'site', 'import', 'terrain', 'plan'].map(
-        name => `setup/${name}`,
-    ),
+    ...[
+        'fields',
+        'altimeter',
+        'sites',
+        'site',
+        'import',
+        'terrain',
+        'plan',
+    ].map(name => `setup/${name}`),
 ]
 
 test('every screen passes the WCAG 2.1 AA rules of axe', async ({ page }) => {

@@ -7,7 +7,6 @@ import {
     numbersIn,
     openSetting,
     pick,
-    setReplaySpeed,
     startReplay,
     turnOf,
 } from './support/app'
@@ -152,12 +151,11 @@ test('on a small phone a cable takes the top from a standing airspace, which it 
     await importTexts(page, {
         'big.txt': zone('E', 'Big', '006:10:00'),
         'cable.csv':
-            'id,lat,lon,heightAglM,type,topMslM\nC1,45.5,6.512,,cable,3600\n',
+            'id,lat,lon,heightAglM,type,topMslM\nC1,45.5,6.508,,cable,3600\n',
     })
-    await startReplay(page, 10, glideEast())
+    await startReplay(page, 3, glideEast())
     const banner = page.getByRole('alert')
     await expect(banner).toContainText(/^.?Cable \d+ m ahead.*Also: Inside/)
-    await setReplaySpeed(page, 1)
     expect((await banner.boundingBox())!.height).toBeLessThan(64)
 })
 
