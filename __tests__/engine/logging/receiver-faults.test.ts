@@ -1,6 +1,7 @@
 import { DeskFlight } from '../../../fixtures/desk-flight'
 import type { IgcFix } from '@vario/formats/igc/write'
 import { cleanTrack } from '@vario/engine/logging/clean-track'
+import { distanceM } from '@vario/engine/geo/sphere'
 import fc from 'fast-check'
 import { finishJob } from '@vario/engine/job'
 import { readIgc } from '@vario/formats/igc/read'
@@ -241,6 +242,48 @@ describe('a log from a lying receiver', () => {
         expect(finishJob(readLog(log)).track.faults).toEqual([
             { kind: 'position', fromT: NOON + 400_000, toT: NOON + 599_000 },
         ])
+    })
+
+    it('is one flight where a frozen receiver goes on at the same place, but higher', () => {
+        const log = everySecond(
+            simulate([
+                stand(100),
+                glide(60),
+                { kind: 'circle', durationS: 400, climbMs: 1 },
+                glide(60),
+                stand(100),
+            ]),
+        )
+        const held = log[200]
+        const back = log.findIndex(
+            (fix, s) => s > 450 && distanceM(fix, held) < 15,
+        )
+        const frozen = log.map((fix, s) => ({
+            ...(s > 200 && s < back ? held : fix),
+            t: fix.t,
+            baroAltM: null,
+        }))
+        expect(
+            finishJob(readLog(Buffer.from(igcText(frozen)))).track.faults,
+        ).toEqual([
+            { kind: 'frozen', fromT: held.t + 1000, toT: log[back - 1].t },
+        ])
+    })
+
+    it('keeps the flight before a gap, where the receiver’s height follows slowly', () => {
+        const log = faultyLog(FIXES, [outage(260, 330)]).map((fix, s) =>
+            s >= 260
+                ? fix
+                : {
+                      ...fix,
+                      gnssEllM: FIXES[s < 150 ? 0 : s < 240 ? 150 : s].gnssEllM,
+                  },
+        )
+        expect(
+            finishJob(readLog(Buffer.from(igcText(log)))).track.faults.filter(
+                ({ kind }) => kind === 'position',
+            ),
+        ).toEqual([])
     })
 
     it('names what it left out', () => {

@@ -112,6 +112,10 @@ export class FlightComputer
         this.emit('tick', clockS)
     }
 
+    forgetWind(): void {
+        this.windEstimator.reset()
+    }
+
     /** The state now. */
     get state(): FlightState {
         return this.stateAt(this.clockS)

@@ -7,6 +7,8 @@ const WALKING_MS = 2
 /** After the barometer has moved this far, a true GNSS height has followed by a quarter of it at least. */
 const CHECKED_M = 20
 const FOLLOWED_SHARE = 0.25
+/** Some receivers follow so slowly that they miss this many such moves for each that they show. */
+const DOUBTS = 3
 /** Weather parts pressure altitude from GNSS height by this much, and warm air by this share of the height. */
 const WEATHER_M = 400
 const WARMTH_SHARE = 0.1
@@ -74,7 +76,7 @@ export class FixRun {
     }
 
     get isContradicted(): boolean {
-        return this.disagreed > 1 + 3 * this.agreed
+        return this.disagreed > DOUBTS * (1 + this.agreed)
     }
 
     /** It moves, and the barometer has nothing against it. */
@@ -125,7 +127,7 @@ export class FixRun {
     private compareHeights(gnssM: number, baroM: number): void {
         const climbedM = baroM - this.checkedBaroM
         if (Math.abs(gnssM - baroM) > WEATHER_M + WARMTH_SHARE * baroM)
-            this.disagreed++
+            this.disagreed += 2
         else if (Math.abs(climbedM) < CHECKED_M) return
         else if ((gnssM - this.checkedGnssM) / climbedM > FOLLOWED_SHARE)
             this.agreed++

@@ -130,6 +130,7 @@ export class PositionJudge {
         periods: [],
     }
     private lastT = NaN
+    private lastHeightM = NaN
     private stepS = 1
     private speedMs = FASTEST_MS
     /** Since when the position has not changed. */
@@ -146,6 +147,7 @@ export class PositionJudge {
         reportedMs = NaN,
     ): void {
         let { run } = this
+        const heightM = Number.isNaN(baroM) ? gnssM : baroM
         const stepS = (t - this.lastT) / 1000
         if (run && lat === run.last.lat && lon === run.last.lon) {
             if (!this.isFrozen && this.hasFrozen(t, baroM, reportedMs))
@@ -155,7 +157,7 @@ export class PositionJudge {
             const jumps =
                 speedMs - NOISE_M / stepS >
                 Math.min(FASTEST_MS, this.speedMs + SURGE_MS)
-            if (run && jumps) this.freeze(run)
+            if (run && (jumps || this.thaws(heightM, stepS))) this.freeze(run)
             if (
                 !run ||
                 this.isFrozen ||
@@ -169,6 +171,7 @@ export class PositionJudge {
         if (!this.isFrozen) run.add(t, lat, lon, gnssM, baroM)
         this.stepS = stepS || 1
         this.lastT = t
+        this.lastHeightM = heightM
     }
 
     /** The times whose fixes are believed, in order. */
@@ -213,6 +216,15 @@ export class PositionJudge {
         return (
             Math.abs(baroM - pinned.baroM) > FROZEN.climbM ||
             (reportedMs > FROZEN.speedMs && t - this.pinnedT >= FROZEN.afterMs)
+        )
+    }
+
+    /** It stopped dead at flying speed, and goes on at another height, though a glider that soars may be back at the same place. */
+    private thaws(heightM: number, stepS: number): boolean {
+        return (
+            this.lastT - this.pinnedT >= FROZEN.afterMs &&
+            this.speedMs > FROZEN.speedMs &&
+            Math.abs(heightM - this.lastHeightM) > FROZEN.climbM + stepS
         )
     }
 

@@ -37,6 +37,8 @@ interface LoggerEvents extends Pick<
     closed: () => void
     takeoff: (t: number) => void
     landing: (t: number) => void
+    /** What has just ended was no flight. */
+    rode: () => void
 }
 
 /** Decides what is logged and when. It is given the flight computer's state each second. */
@@ -96,6 +98,11 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
             isBarometric: state.baroAltM !== null,
             isAloft: this.isAloft(state),
         })
+        const wasRide =
+            !!event &&
+            event.kind !== 'takeoff' &&
+            this.detector.outings.at(-1)?.looksLikeRide === true
+        if (wasRide) this.emit('rode')
         if (event?.kind === 'takeoff') {
             if (this.autoStart || this.isWaiting) this.open(event.t)
             this.emit('takeoff', event.t)
@@ -110,9 +117,7 @@ export class FlightLogger extends EventEmitter<LoggerEvents> {
             this.land(event.t)
             // Start was pressed for the flight, not for the cable car or the ground handling before it.
             this.isWaiting ||=
-                !this.autoStart &&
-                this.logSinceT !== null &&
-                this.detector.outings.at(-1)?.looksLikeRide === true
+                !this.autoStart && this.logSinceT !== null && wasRide
             this.finish()
         } else if (this.isWaiting && record.valid) {
             this.open(t)

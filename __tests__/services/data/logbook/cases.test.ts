@@ -107,6 +107,13 @@ describeWithData('logs that are hard to read', () => {
         expect(finishJob(findThermals(profile))).toEqual([])
     })
 
+    it('the wind that hairpins show is forgotten after the drive', async () => {
+        const app = await new Phone().launch()
+        const { track } = finishJob(readIgc(bytesOf('drive-down')))
+        await app.fly(trackFeed(track, flatGeoid))
+        expect(app.computer.state.wind).toBeNull()
+    })
+
     it('beats give a partial wind', async () =>
         expect((await replayed('wind-beats-only')).winds.at(-1)).toMatchObject({
             dirDeg: expect.closeTo(270, -1),

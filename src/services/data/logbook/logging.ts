@@ -43,6 +43,8 @@ export class Logging implements Unit {
     ) {
         this.signing = signingOf(base.devices.signingSettings)
         this.logger = new FlightLogger(elevation)
+        // Hairpins and roundabouts on the way to the launch pass for turns in wind.
+        this.logger.on('rode', () => base.computer.forgetWind())
         this.recorder = new Recorder(this.logger, base.stores.files, {
             begin: firstT => this.begin(firstT),
             conclude: async id => {
