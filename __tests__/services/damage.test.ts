@@ -92,7 +92,7 @@ describe.each([
     }
     const expectBackupToMend = async (app: App) => {
         await restoreBackup(app, backup)
-        expect({ ...(await lookAt(app)), told: [] }).toEqual(whole)
+        expect(await lookAt(app)).toEqual(whole)
     }
 
     it.each(DAMAGES)(
@@ -254,4 +254,13 @@ it('notices one changed digit in a stored import', async () => {
     expect(Object.values(faults)).toEqual(
         Array(3).fill('its stored copy is damaged'),
     )
+})
+
+it('takes a setting’s notice down when a backup has mended it', async () => {
+    const phone = await WholePhone.from(today)
+    await phone.settings.setItem('setting/sites', '')
+    const app = await phone.launch()
+    expect((await lookAt(app)).told).toEqual([expect.stringContaining('sites')])
+    await restoreBackup(app, backup)
+    expect(await lookAt(app)).toEqual(whole)
 })

@@ -24,6 +24,8 @@ import {
 } from '@vario/services/local/flight-files'
 import { loadOnce, takeTurns } from '@vario/services/core/promises'
 
+const DAMAGE_BANNER = 'flight damaged'
+
 const isDamaged = ({ record }: IndexEntry): boolean =>
     record.isIgcDamaged || record.mayLackMarks
 
@@ -195,8 +197,11 @@ export class Book {
 
     private async enter(entry: IndexEntry, isNews = true): Promise<void> {
         const { index, entries } = await this.open()
+        const old = entries.get(entry.id)
         entries.set(entry.id, entry)
         index.put([entry])
+        if (old && isDamaged(old) && ![...entries.values()].some(isDamaged))
+            this.base.notices.clear(DAMAGE_BANNER)
         if (isNews) this.noteChange()
     }
 
@@ -232,9 +237,9 @@ export class Book {
     private tellOfDamage(entry: IndexEntry, old: IndexEntry): void {
         if (isDamaged(entry) && !isDamaged(old))
             this.base.notices.raise({
-                id: 'flight damaged',
+                id: DAMAGE_BANNER,
                 level: 'warning',
-                text: 'A stored flight is damaged. The flight book marks it, and a backup mends it.',
+                text: 'A stored flight is damaged. See the flight book.',
                 actionLabel: 'OK',
             })
     }

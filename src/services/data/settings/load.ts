@@ -53,6 +53,12 @@ export const loadSettings = async ({
 
     await load()
     review()
-    for (const each of all)
-        if (each.health.get() === 'unread') each.health.watch(review)
+    // A restore may mend one of the pilot's. The phone's own are saved anew unasked, which must not hide their notice.
+    for (const { health, spec } of all)
+        if (
+            health.get() === 'unread' ||
+            (spec.owner === 'pilot' &&
+                ['damaged', 'lost'].includes(health.get()))
+        )
+            health.watch(review)
 }
