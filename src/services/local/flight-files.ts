@@ -13,25 +13,28 @@ export interface FlightFiles {
     recordBytes: number
 }
 
-/** Every flight that has an IGC file. */
+/** Every flight that has an IGC file, and those of `expected` that still have their record. */
 export const listFlightFiles = async (
     store: FileStore,
+    expected: readonly string[] = [],
 ): Promise<FlightFiles[]> => {
     const sizes = new Map(
         (await store.list(FOLDER)).map(({ name, size }) => [name, size]),
     )
-    return [...sizes.keys()]
+    const withLog = [...sizes.keys()]
         .filter(name => name.endsWith('.igc'))
         .map(name => name.slice(0, -'.igc'.length))
-        .filter(isFlightId)
-        .map(id => ({
-            id,
-            igcBytes: sizes.get(`${id}.igc`) ?? 0,
-            recordBytes: sizes.get(`${id}.jsonl`) ?? 0,
-        }))
+    const withoutLog = expected.filter(
+        id => !sizes.has(`${id}.igc`) && sizes.has(`${id}.jsonl`),
+    )
+    return [...withLog, ...withoutLog].filter(isFlightId).map(id => ({
+        id,
+        igcBytes: sizes.get(`${id}.igc`) ?? 0,
+        recordBytes: sizes.get(`${id}.jsonl`) ?? 0,
+    }))
 }
 
-/** The IGC file goes first: without it the flight is gone, whatever else an interruption leaves. */
+/** The IGC file goes first: without it and its row in the index the flight is gone, whatever else an interruption leaves. */
 export const removeFlightFiles = async (
     store: FileStore,
     id: string,

@@ -76,6 +76,15 @@ describe('a damaged log', () => {
         ])
     })
 
+    it('that is gone altogether leaves its flight in the book, to be mended', async () => {
+        const { phone, id } = await bookWith()
+        await phone.files.remove(`flights/${id}.igc`)
+        const app = await phone.launch()
+        expect(await flightIn(app)).toMatchObject({ id, damage: 'log' })
+        await importFlights(app.book, [namedFile('a.igc', LOG)])
+        expect(await flightIn(app)).toMatchObject({ id, damage: null })
+    })
+
     it('is not scored under other rules', async () => {
         const { app, id, store } = await bookWith()
         const { points } = await flightIn(app)

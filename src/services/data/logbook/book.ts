@@ -170,9 +170,10 @@ export class Book {
     remove(id: string): Promise<void> {
         return this.inTurn(async () => {
             const { index, entries } = await this.open()
+            // First, or a deletion that is cut short would pass for a lost file.
+            index.remove([id])
             await removeFlightFiles(this.base.stores.files, id)
             entries.delete(id)
-            index.remove([id])
             this.noteChange()
         })
     }

@@ -102,10 +102,11 @@ export const openEntries = async (
         known?: IndexEntry,
     ) => Promise<IndexEntry>,
 ): Promise<Entries> => {
-    const [index, onDisk] = await Promise.all([
-        stores.openFlightIndex(),
-        listFlightFiles(stores.files),
-    ])
+    const index = await stores.openFlightIndex()
+    const onDisk = await listFlightFiles(
+        stores.files,
+        index.entries.filter(({ record }) => record.igcSum).map(({ id }) => id),
+    )
     const indexed = new Map(index.entries.map(entry => [entry.id, entry]))
     const entries = new Map<string, IndexEntry>()
     const stale = onDisk.filter(file => {
