@@ -14,7 +14,7 @@ export const fingerprintOf = (track: Track): string => {
 
 /** The least number of fixes that the file holds. */
 export const fixCountIn = (fingerprint: string): number =>
-    Number(fingerprint.split(' ')[0])
+    Number(fingerprint.split(' ')[0]) || 0
 
 /** Whether the track has the fingerprint's middle fix. It also holds for one from 0.1.0, which counted other fixes. */
 export const bearsFingerprint = (

@@ -1,9 +1,12 @@
+import { backupFile } from '@vario/services/data/phone-backup/write'
 import { encodeChange } from '@vario/models/flight-record'
 import { flightFile } from '@vario/services/data/logbook/exports'
 import { importFlights } from '@vario/services/data/logbook/import'
 import { listFlights } from '@vario/services/data/logbook/flights'
 import { namedFile } from '../../../../fixtures/files'
+import { picked } from '../../../support/whole-phone'
 import { randomBytes } from 'node:crypto'
+import { restoreBackup } from '@vario/services/data/phone-backup/restore'
 import { setFlightState } from '@vario/services/data/logbook/marks'
 import { signatureFault } from '@vario/formats/igc/signing/verify'
 import { signatureOf } from '@vario/services/data/logbook/signing'
@@ -144,6 +147,23 @@ it('never signs what came from outside, not even its own unfinished log', async 
         await finish(app, added[0])
         expect(await exported(app)).toMatchObject({ text })
     }
+})
+
+it('is still signed after a restore, also over a backup made in flight', async () => {
+    const { phone, id } = await crashed()
+    const old = await phone.launch(WITH_KEY)
+    const backUp = () => picked(backupFile(old, { withImports: false }))
+    const early = await backUp()
+    await flyOn(old)
+    const late = await backUp()
+
+    const app = await new Phone().launch(WITH_KEY)
+    await restoreBackup(app, early)
+    await finish(app, id)
+    expect(await exported(app)).toMatchObject(UNSIGNED)
+    await restoreBackup(app, late)
+    expect(await exported(app)).toEqual({ ...(await exported(old)), ...SIGNED })
+    expect(await listFlights(app.book)).toMatchObject([{ damage: null }])
 })
 
 it('never signs a replay', async () => {
