@@ -1,6 +1,5 @@
 import { PRESETS } from '@vario/engine/tone/presets'
 import fc from 'fast-check'
-import { mean } from '../../../fixtures/vario/trial'
 import { pointAt } from '@vario/engine/tone/curve'
 import { toneZone } from '@vario/engine/tone/zone'
 import { AUDIO_PATHS, sampleToSoundS } from '../../../fixtures/vario/sound-lag'
@@ -100,7 +99,7 @@ describe('BeepPlanner', () => {
                 sampleToSoundS(path, seed),
             )
             expect(Math.min(...lagsS)).toBeGreaterThan(LEAD_S)
-            expect(mean(lagsS)).toBeLessThan(0.05)
+            expect(Math.max(...lagsS)).toBeLessThan(0.05)
         },
     )
 

@@ -3,17 +3,20 @@ import type { Motion } from './motion'
 import type { Phone } from './script'
 import { RAD } from '@vario/engine/geo/sphere'
 import type { Random } from './random'
+import { Rotation } from '@vario/engine/geo/rotation'
 import type { SampleSink } from '@vario/types/samples'
 
 /**
- * The accelerometer and attitude estimate of a phone tilted towards the pilot.
+ * The accelerometer, gyroscope and attitude estimate of a phone tilted towards the pilot.
  * In a long turn the estimate leans towards the banked vertical, as phones' do.
  */
 export class ImuModel {
     private readonly tilt: number
     private lostBank = 0
     private force = [0, 0, 0]
-    private attitude = [0, 0, 0, 1]
+    private readonly attitude = new Rotation()
+    private readonly trueAttitude = new Rotation()
+    private readonly sampledAttitude = new Rotation()
 
     constructor(
         private readonly phone: Phone,
@@ -43,33 +46,34 @@ export class ImuModel {
         this.lostBank +=
             ((phone.attitudeDrift * bank - this.lostBank) * motion.stepS) /
             phone.attitudeDriftS
-        // Heading about z, then bank about y, then tilt about x.
-        const sz = Math.sin(-heading / 2)
-        const cz = Math.cos(-heading / 2)
-        const sy = Math.sin((bank - this.lostBank) / 2)
-        const cy = Math.cos((bank - this.lostBank) / 2)
-        const sx = Math.sin(tilt / 2)
-        const cx = Math.cos(tilt / 2)
-        this.attitude = [
-            cz * cy * sx - sz * sy * cx,
-            cz * sy * cx + sz * cy * sx,
-            sz * cy * cx - cz * sy * sx,
-            cz * cy * cx + sz * sy * sx,
-        ]
+        this.orient(this.attitude, heading, bank - this.lostBank)
+        if (phone.hasGyro) this.orient(this.trueAttitude, heading, bank)
     }
 
     sample(clockS: number, sink: SampleSink): void {
-        const { force, attitude, random } = this
-        const sd = this.phone.accelSd
+        const { force, attitude, random, phone } = this
+        if (phone.hasGyro) {
+            const { x, y, z } = this.trueAttitude.since(this.sampledAttitude)
+            const hz = clockS > 0 ? phone.imuHz : 0
+            this.sampledAttitude.copy(this.trueAttitude)
+            sink.gyro?.(clockS, x * hz, y * hz, z * hz)
+        }
         sink.imu(
             clockS,
-            force[0] + sd * random.normal(),
-            force[1] + sd * random.normal(),
-            force[2] + sd * random.normal(),
-            attitude[0],
-            attitude[1],
-            attitude[2],
-            attitude[3],
+            force[0] + phone.accelSd * random.normal(),
+            force[1] + phone.accelSd * random.normal(),
+            force[2] + phone.accelSd * random.normal(),
+            attitude.x,
+            attitude.y,
+            attitude.z,
+            attitude.w,
         )
+    }
+
+    /** Heading about z, then bank about y, then tilt about x. */
+    private orient(out: Rotation, heading: number, bank: number): void {
+        out.set(0, 0, Math.sin(-heading / 2), Math.cos(heading / 2))
+            .turn(0, bank, 0)
+            .turn(this.tilt, 0, 0)
     }
 }

@@ -1,4 +1,5 @@
 import type { LatLon } from '@vario/types/geo'
+import { msOf } from '@vario/engine/geo/speed'
 import type { FlightScript, Phase } from './script'
 import { RAD, wrap180 } from '@vario/engine/geo/sphere'
 import { Random, Wander } from './random'
@@ -54,8 +55,8 @@ export class Motion implements LatLon {
         this.stepS = 1 / (script.motionHz ?? 10)
         this.random = new Random(script.seed)
         this.airspeedMs = script.airspeedMs ?? AIRSPEED_MS
-        this.windEastMs = (-wind.speedKmh / 3.6) * Math.sin(wind.dirDeg * RAD)
-        this.windNorthMs = (-wind.speedKmh / 3.6) * Math.cos(wind.dirDeg * RAD)
+        this.windEastMs = -msOf(wind.speedKmh) * Math.sin(wind.dirDeg * RAD)
+        this.windNorthMs = -msOf(wind.speedKmh) * Math.cos(wind.dirDeg * RAD)
         this.lat = start.lat
         this.lon = start.lon
         this.altitudeM = start.altitudeM

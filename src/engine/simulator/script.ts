@@ -48,6 +48,8 @@ export interface Phone {
     /** The share of the bank angle that the attitude estimate loses in a long turn. */
     attitudeDrift: number
     attitudeDriftS: number
+    /** It is read with the accelerometer, and has no errors. */
+    hasGyro: boolean
     baroHz: number
     baroSdM: number
     baroNoiseS: number
@@ -66,6 +68,7 @@ export const TYPICAL_PHONE: Phone = {
     accelScale: 1,
     attitudeDrift: 0.12,
     attitudeDriftS: 8,
+    hasGyro: false,
     baroHz: 25,
     baroSdM: 0.1,
     baroNoiseS: 0.2,

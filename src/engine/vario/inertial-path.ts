@@ -71,6 +71,11 @@ export class InertialPath {
     private readonly rotationVector = new Rotation()
     private readonly jitter = new JitterWatch(0.001)
 
+    /** The last vertical acceleration, less what it reads at rest. */
+    get liftAccel(): number {
+        return this.accel.z - this.restingAccel
+    }
+
     /** Takes a sample in Android's conventions, unless it is impossible, out of order or stale. */
     sample(
         clockS: number,
@@ -149,7 +154,7 @@ export class InertialPath {
         causes[1].add(step, Math.sqrt(sideways2))
         causes[2].add(step, accel.x)
         causes[3].add(step, accel.y)
-        causes[4].add(step, accel.z - this.restingAccel)
+        causes[4].add(step, this.liftAccel)
         causes[5].add(step, this.frameGap)
         this.jolts.add(step, squaredGap(quick, held))
         this.unsettled.add(step, this.hasGyro ? 0 : change * change)

@@ -63,6 +63,11 @@ export class Variometer {
         return this.phone.traits
     }
 
+    /** What the accelerometer says that the climb will gain by the next step. The tone adds it, so as not to wait for that step. */
+    get comingMs(): number {
+        return this.source === 'fused' ? this.phone.path.liftAccel / STEP_HZ : 0
+    }
+
     /** Starts from what an earlier flight showed. */
     recall(traits: PhoneTraits): void {
         this.phone.recall(traits)

@@ -66,6 +66,13 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks())
 
 describe('the rendered tone', () => {
+    test('does not wait for the step in which the lift will arrive', async () => {
+        const { fly, beeps, computer } = await start()
+        jest.spyOn(computer.variometer, 'comingMs', 'get').mockReturnValue(1.5)
+        fly(1, () => 0.5)
+        expect((await beeps())[0].freqHz).toBeCloseTo(830, -1)
+    })
+
     test.each([
         [0.5, 630, 0.53],
         [2, 830, 0.38],

@@ -41,7 +41,8 @@ export class VarioTone implements Unit {
     }
 
     climb(climbMs: number | null): void {
-        this.climbMs = climbMs
+        const { comingMs } = this.base.computer.variometer
+        this.climbMs = climbMs === null ? null : climbMs + comingMs
         this.speaker.use(this.plan)
     }
 
