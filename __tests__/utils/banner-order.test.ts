@@ -1,4 +1,5 @@
 import type { Banner } from '@vario/types/notices'
+import { Notices } from '@vario/services/core/notices'
 import { rankBanners } from '@vario/utils/banner-order'
 
 const place = { lat: 46, lon: 7 }
@@ -19,6 +20,19 @@ describe('the order of banners', () => {
         expect(order('inside', 'cable')).toEqual(['cable', 'inside'])
         expect(order('cable', 'inside')).toEqual(['inside', 'cable'])
         expect(order('inside', 'near')).toEqual(['near', 'inside'])
+    })
+
+    it('counts entering a zone as new, and its countdown not', () => {
+        const notices = new Notices()
+        const topAfter = (id: string, kind: string, text = '') => {
+            notices.raise({ id, text, ...BANNERS[kind] })
+            return rankBanners(notices.banners.get())[0].id
+        }
+        topAfter('zone', 'near')
+        expect(topAfter('cable', 'cable')).toBe('cable')
+        expect(topAfter('zone', 'near', 'nearer')).toBe('cable')
+        expect(topAfter('zone', 'inside')).toBe('zone')
+        expect(topAfter('cable', 'cable', 'nearer')).toBe('zone')
     })
 
     it('lets no other news hide a danger', () => {

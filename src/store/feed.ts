@@ -5,8 +5,10 @@ import { FEATURES, type Feature, readingsArrived } from './slices/readings'
 
 /** Digits that change faster than this cannot be read; the needle and the tone carry the rest. */
 const INTERVAL_MS = 250
-/** A smaller change of the climb waits for the next fix, which keeps the last digit calm. */
+/** A smaller change of the climb waits for the next second's state, which keeps the last digit calm. */
 const CLIMB_NEWS_MS = 0.25
+/** Between lift and sink, one digit is news. */
+const SIGN_NEWS_MS = 0.1
 
 /**
  * Passes the services' readings to the store, together and four times a second
@@ -43,7 +45,8 @@ export const feedStore = (): void => {
         if (
             now === null ||
             shown === null ||
-            Math.abs(now - shown) >= CLIMB_NEWS_MS
+            Math.abs(now - shown) >=
+                (now * shown < 0 ? SIGN_NEWS_MS : CLIMB_NEWS_MS)
         )
             noteChange('flight')
     }

@@ -42,6 +42,12 @@ export interface Insets {
     left: number
 }
 
+/** A part of a map, by its middle from the map's centre, in points. */
+export interface Patch extends Size {
+    x: number
+    y: number
+}
+
 /** Where a map looks. */
 export interface MapView {
     centre: LatLon
@@ -59,6 +65,8 @@ export interface MapRendererProps {
     view: MapView
     frame: MapFrame
     size: Size
+    /** What lies over the map, where no label is put. */
+    hidden?: readonly Patch[]
     interactive: boolean
     onMove: (view: MapView) => void
     onPress?: (at: LatLon) => void

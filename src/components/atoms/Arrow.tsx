@@ -19,9 +19,9 @@ const OUTLINES: Record<ArrowKind, string> = {
     turn: 'M0 -10.5L7.5 -1H2.2V10H-2.2V-1H-7.5Z',
     wind: DART,
     windGuess: DART,
-    // A beam in a ring. The ring is traced there and back, so that it is not filled.
+    // A needle in a ring. The ring is traced there and back, so that it is not filled.
     pointer:
-        'M0 0L-4.5 -9.5A10.5 10.5 0 0 1 4.5 -9.5ZM0 -10.5A10.5 10.5 0 1 1 -0.1 -10.5A10.5 10.5 0 1 0 0 -10.5',
+        'M0 -8.5L3.5 5L0 2.5L-3.5 5ZM0 -10.5A10.5 10.5 0 1 1 -0.1 -10.5A10.5 10.5 0 1 0 0 -10.5',
     north: 'M0 -10.5L4.5 0H-4.5ZM-4.5 0L0 10.5L4.5 0L0 10.5Z',
 }
 

@@ -18,7 +18,8 @@ const styles = StyleSheet.create({
 /**
  * Draws a whole screen of instruments over its place, but outside the navigators. React walks from the root to each
  * component that changes or is passed over, and two navigators would make that way three times as long.
- * While the screen is unseen nothing is mounted, and so it costs nothing.
+ * While the screen is unseen nothing is mounted, and so it costs nothing. That needs a render on blur, so its
+ * navigators must not freeze their screens.
  */
 const Foreground: React.FC<React.PropsWithChildren> = ({ children }) => {
     const [size, onLayout] = useLayoutSize()

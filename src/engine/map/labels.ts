@@ -1,5 +1,5 @@
 import type { Offset } from './projection'
-import type { MarkerShape, Size } from '@vario/types/scene'
+import type { Insets, MarkerShape, Patch, Size } from '@vario/types/scene'
 
 export type LabelSide = 'right' | 'left' | 'above' | 'below' | 'centre'
 
@@ -31,17 +31,41 @@ export const labelOffset = (label: string, side: LabelSide): Offset => {
     return [0, side === 'below' ? down : -down]
 }
 
+/** The covered edges of a map, and the buttons that stand in the two lower corners of the rest. */
+export const hiddenPatches = (
+    { width, height }: Size,
+    { top, right, bottom, left }: Insets,
+    buttons: Size,
+): Patch[] => {
+    const low = height - bottom
+    const buttonsTop = low - buttons.height
+    return [
+        [0, 0, width, top],
+        [0, low, width, height],
+        [0, 0, left, height],
+        [width - right, 0, width, height],
+        [left, buttonsTop, left + buttons.width, low],
+        [width - right - buttons.width, buttonsTop, width - right, low],
+    ].map(([x0, y0, x1, y1]) => ({
+        x: (x0 + x1 - width) / 2,
+        y: (y0 + y1 - height) / 2,
+        width: x1 - x0,
+        height: y1 - y0,
+    }))
+}
+
 /**
- * Finds each label a side where it is whole and covers no other, or leaves it
+ * Finds each label a side where it is whole, not hidden and covers no other, or leaves it
  * out. The markers on top choose first. Offsets are from the map's centre.
  */
 export const placeLabels = (
     markers: readonly { shape: MarkerShape; offset: Offset }[],
     size: Size,
+    hidden: readonly Patch[] = [],
 ): Map<MarkerShape, LabelSide> => {
     const placed = new Map<MarkerShape, LabelSide>()
-    const taken: { x: number; y: number; half: number }[] = []
-    for (let i = markers.length - 1; i >= 0 && taken.length < MAX_LABELS; i--) {
+    const taken = [...hidden]
+    for (let i = markers.length - 1; i >= 0 && placed.size < MAX_LABELS; i--) {
         const { shape, offset } = markers[i]
         if (!shape.label) continue
         if (Math.abs(offset[0]) > size.width / 2) continue
@@ -57,11 +81,12 @@ export const placeLabels = (
                 Math.abs(y) + LINE_HEIGHT / 2 <= size.height / 2 &&
                 taken.every(
                     other =>
-                        Math.abs(other.x - x) > other.half + half ||
-                        Math.abs(other.y - y) > LINE_HEIGHT,
+                        Math.abs(other.x - x) > other.width / 2 + half ||
+                        Math.abs(other.y - y) >
+                            (other.height + LINE_HEIGHT) / 2,
                 )
             if (!isFree) continue
-            taken.push({ x, y, half })
+            taken.push({ x, y, width: 2 * half, height: LINE_HEIGHT })
             placed.set(shape, side)
             break
         }

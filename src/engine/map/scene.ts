@@ -3,6 +3,7 @@ import { type LabelSide, placeLabels } from './labels'
 import type {
     MapView,
     MarkerShape,
+    Patch,
     RasterShape,
     SceneShape,
     ShapeGroup,
@@ -43,11 +44,12 @@ export const markersInView = (
     markers: readonly MarkerShape[],
     view: MapView,
     size: Size,
+    hidden?: readonly Patch[],
 ): { shape: MarkerShape; side?: LabelSide }[] => {
     const seen = markers
         .map(shape => ({ shape, offset: offsetOf(view, shape.at) }))
         .filter(({ offset }) => isInSight(offset, size))
-    const sides = placeLabels(seen, size)
+    const sides = placeLabels(seen, size, hidden)
     return seen.map(({ shape }) => ({ shape, side: sides.get(shape) }))
 }
 

@@ -24,8 +24,11 @@ export class Notices {
     readonly preflight = observable<readonly PreflightItem[]>([])
     private readonly actions = new Map<string, () => void>()
 
-    /** Shows a banner, or updates the one with its id. Without `onAction`, its button dismisses it. */
+    /** Shows a banner, or updates the one with its id. One that turns into a danger counts as new. Without `onAction`, its button dismisses it. */
     raise(banner: Banner, onAction = (): void => this.clear(banner.id)): void {
+        const old = this.banners.get().find(({ id }) => id === banner.id)
+        if (banner.level === 'danger' && old?.level !== 'danger')
+            this.clear(banner.id)
         this.actions.set(banner.id, onAction)
         put(this.banners, banner.id, banner)
     }

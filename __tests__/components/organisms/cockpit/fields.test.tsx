@@ -15,7 +15,7 @@ it('has every field that a preset names', () => {
     expect(Object.keys(FIELDS)).toEqual(expect.arrayContaining(named))
 })
 
-it('shows real lift and a lost vario at once, and a small change with the next fix', () => {
+it('shows real lift, a change of sign and a lost vario at once, and a small change with the next fix', () => {
     jest.useFakeTimers()
     feedStore()
     const { climbMs, state } = runtime.status
@@ -28,5 +28,7 @@ it('shows real lift and a lost vario at once, and a small change with the next f
     expect(shownAfter(() => climbMs.set(-0.9))).toBe(-1)
     expect(shownAfter(() => state.set({ ...state.get() }))).toBe(-0.9)
     expect(shownAfter(() => climbMs.set(-0.6))).toBe(-0.6)
+    expect(shownAfter(() => climbMs.set(-0.1))).toBe(-0.1)
+    expect(shownAfter(() => climbMs.set(0.1))).toBe(0.1)
     expect(shownAfter(() => climbMs.set(null))).toBeNull()
 })

@@ -147,3 +147,15 @@ it('cautions that obstacles are beta, and alerts near one', async () => {
     ])
     expect(app.alarms()).toEqual(['obstacle'])
 })
+
+it('brings the obstacles’ banner back to the top for a new one', async () => {
+    const app = await launch(`${OBSTACLE_CSV}M2,46.001,7.002,45,mast,1520\n`)
+    const newest = () => app.notices.banners.get().at(-1)!.id
+    app.at(-556)
+    app.notices.raise({ id: 'zone', level: 'danger', text: 'Inside' })
+    for (let s = 0; s < 10; s++) app.at(-556)
+    expect(newest()).toBe('zone')
+    app.at(-300)
+    expect(app.alarms()).toEqual(['obstacle', 'obstacle'])
+    expect(newest()).toBe('obstacle')
+})

@@ -58,8 +58,12 @@ const AlertBanner: React.FC<AlertBannerProps> = ({
 }) => {
     const palette = usePalette()
     const { id, level, headline, text, place, actionLabel } = banner
+    // News can wait, and would only lengthen an alert.
+    const named = behind.filter(
+        other => other.level !== 'info' || banner.level === 'info',
+    )
     const also =
-        behind.length > 0 ? `Also: ${behind.map(nameOf).join(' · ')}` : ''
+        named.length > 0 ? `Also: ${named.map(nameOf).join(' · ')}` : ''
     const hasHeadline = headline !== undefined
     const hasAlso = also !== ''
     const { tone, icon } = LOOKS[level]

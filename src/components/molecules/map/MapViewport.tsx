@@ -1,6 +1,8 @@
 import type { LatLon } from '@vario/types/geo'
 import MapControls from './MapControls'
 import MapRenderer from './MapRenderer'
+import { hiddenPatches } from '@vario/engine/map/labels'
+import { touch } from '@vario/theme'
 import {
     FINGER_REACH,
     boundsOfView,
@@ -12,7 +14,7 @@ import {
     type MapViewOptions,
     useMapView,
 } from '@vario/hooks/map-view/use-map-view'
-import React, { useEffect, useRef } from 'react'
+import React, { useEffect, useMemo, useRef } from 'react'
 
 export interface MapViewportProps
     extends
@@ -28,15 +30,35 @@ export interface MapViewportProps
 
 /** With the fitted view's own padding, this keeps a track and its markers from under the zoom buttons. */
 const BUTTONS_WIDTH = 38
+/** In flight, up to three buttons stand under each thumb. */
+const THUMB_BUTTONS = {
+    width: touch.flight + 6,
+    height: 3 * (touch.flight + 6),
+}
 
 const MapViewport: React.FC<MapViewportProps> = props => {
-    const { camera, size, interactive = false, onPress } = props
+    const {
+        camera,
+        size,
+        covered,
+        inFlight,
+        interactive = false,
+        onPress,
+    } = props
     const { view, frame, isMoved, actions } = useMapView(
         interactive && 'fit' in camera
             ? { ...camera, clearRight: BUTTONS_WIDTH }
             : camera,
         size,
         props,
+    )
+
+    const hidden = useMemo(
+        () =>
+            inFlight && interactive && covered
+                ? hiddenPatches(size, covered, THUMB_BUTTONS)
+                : undefined,
+        [inFlight, interactive, size, covered],
     )
 
     const onWindowChange = useRef(props.onWindowChange)
@@ -55,6 +77,7 @@ const MapViewport: React.FC<MapViewportProps> = props => {
                 view={view}
                 frame={frame}
                 size={size}
+                hidden={hidden}
                 interactive={interactive}
                 onMove={actions.move}
                 onPress={
@@ -72,8 +95,8 @@ const MapViewport: React.FC<MapViewportProps> = props => {
                 metresPerPoint={view.metresPerPoint}
                 actions={interactive ? actions : undefined}
                 restores={isMoved ? ('fit' in camera ? 'all' : 'centre') : null}
-                inFlight={props.inFlight}
-                covered={props.covered}
+                inFlight={inFlight}
+                covered={covered}
             />
         </>
     )

@@ -103,15 +103,14 @@ const NativeMap: React.FC<MapRendererProps> = props => {
                     />
                 ) : null,
             )}
-            {markersInView(markers.filter(isLackedByBaseMap), view, size).map(
-                (marker, i) => (
-                    <NativeMarker
-                        key={marker.shape.id}
-                        {...marker}
-                        zIndex={i}
-                    />
-                ),
-            )}
+            {markersInView(
+                markers.filter(isLackedByBaseMap),
+                view,
+                size,
+                props.hidden,
+            ).map((marker, i) => (
+                <NativeMarker key={marker.shape.id} {...marker} zIndex={i} />
+            ))}
         </BaseMap>
     )
 }

@@ -15,7 +15,7 @@ const tenths = (value: number): number => Math.round(value * 10) / 10
 
 /** Draws each layer once for a frame. While the view stays inside it, only two transforms change. */
 const SvgMap: React.FC<MapRendererProps> = props => {
-    const { shapes, view, frame, size, interactive, onPress } = props
+    const { shapes, view, frame, size, hidden, interactive, onPress } = props
     const latest = useRef(props)
     latest.current = props
     const colors = useMapColors()
@@ -46,8 +46,9 @@ const SvgMap: React.FC<MapRendererProps> = props => {
                     offset: offsetOf(settled, shape.at),
                 })),
                 size,
+                hidden,
             ),
-        [labelled, settled, size],
+        [labelled, settled, size, hidden],
     )
 
     const at = offsetOf(origin, view.centre)

@@ -66,6 +66,8 @@ export class ObstacleAlerts implements Unit {
             this.isCueOwed = false
             this.cueS = state.clockS
             this.cues.play('obstacle')
+            // All obstacles share a banner, which a new one brings back to the top.
+            notices.clear('obstacle')
         }
         notices.raise(
             {
