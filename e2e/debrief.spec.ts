@@ -31,7 +31,7 @@ const flight = (
 test('two logs are one flight, at its local time, which can be edited, parted and shared', async ({
     page,
 }) => {
-    const whole = flight('whole', Date.parse('2023-10-01T23:24Z'), undefined, {
+    const whole = flight('whole', Date.parse('2023-10-01T23:24Z'), 'A\x01&#%', {
         lat: 4.4,
         lon: -76.2,
     })
@@ -79,6 +79,23 @@ test('two logs are one flight, at its local time, which can be edited, parted an
     expect(String((await download(page, /^Export as CSV/)).buffer)).toContain(
         `,-5,"'=Pico ""d'Or"" <b>",Iota,`,
     )
+})
+
+test('a log with a wrong clock can be joined by hand', async ({ page }) => {
+    await page.goto('/book')
+    expect(
+        await importFlights(
+            page,
+            flight('right', LEGS_START_T),
+            flight('late', LEGS_START_T + 18_000),
+        ),
+    ).toMatch(/2 flights imported/)
+    await flightRows(page).first().click()
+    await openPage(page, 'Stats')
+    await button(page, /^Join$/).click()
+    await expect(page.getByTestId('flight-file')).toHaveCount(2)
+    await goBack(page)
+    await expect(flightRows(page)).toHaveText([/2 logs/])
 })
 
 test('the airspace check names what was entered, and marks it on map and graph', async ({

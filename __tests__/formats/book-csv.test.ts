@@ -46,6 +46,8 @@ it.each([
     '1/2',
     '1e5',
     'TRUE',
+    '3 June',
+    'Mar-1',
 ])('keeps %j as text', typed =>
     expect(
         rowsOf({ notes: typed, glider: typed, pilot: typed, siteName: typed }),
@@ -59,6 +61,11 @@ it.each([
     ]),
 )
 
+it("starts no formula from a friend's header where cells end at a semicolon", () =>
+    expect(rowsOf({ pilot: 'x;=1+1;', glider: 'Mars 2; -5 %' })).toMatchObject([
+        { pilot: "x;'=1+1;", glider: 'Mars 2; -5 %' },
+    ]))
+
 it('gives any notes back, in one cell that starts no formula', () =>
     fc.assert(
         fc.property(
@@ -66,8 +73,8 @@ it('gives any notes back, in one cell that starts no formula', () =>
             notes => {
                 const [row, ...more] = rowsOf({ notes })
                 expect(more).toEqual([])
-                expect(row.notes.replace(/^'/, '')).toBe(notes)
-                expect(row.notes).not.toMatch(/^\s*[=+\-@]/)
+                expect(row.notes.replace(/(^|[;\t])'/g, '$1')).toBe(notes)
+                expect(row.notes).not.toMatch(/(^\s*|[;\t]"*)[=+\-@]/)
             },
         ),
         { seed: 1 },

@@ -11,11 +11,16 @@ const BYTE_ORDER_MARK = '\ufeff'
 /** What a spreadsheet would take for a formula, a number, a date or a truth value. */
 const NOT_READ_AS_TEXT =
     /^\s*[=+\-@]|^[\t\r]|^[\s\d.,:/%()$e-]*\d[\s\d.,:/%()e-]*$|^(true|false)$/i
+const DATE_IN_WORDS =
+    /^(?=.*\d)[\s\d.,/-]*(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sept?(ember)?|oct(ober)?|nov(ember)?|dec(ember)?)[\s\d.,/-]*$/i
+/** Where cells end at a semicolon or a tab, as in much of Europe, one starts there whatever the quotes say. */
+const BEFORE_FORMULA = /[;\t](?="*[=+\-@])/g
 const ROWS_PER_STEP = 5
 
 /** The apostrophe is how spreadsheets mark text. */
 const text = (typed: string): string =>
-    NOT_READ_AS_TEXT.test(typed) ? `'${typed}` : typed
+    (NOT_READ_AS_TEXT.test(typed) || DATE_IN_WORDS.test(typed) ? "'" : '') +
+    typed.replace(BEFORE_FORMULA, "$&'")
 
 const rounded = (
     value: number | null | undefined,
@@ -71,7 +76,6 @@ export function* bookCsv(flights: readonly Flight[]): Job<string> {
         const rows = flights
             .slice(at, at + ROWS_PER_STEP)
             .map(flight => cells.map(cell => cell(flight)))
-        // Where cells end at a semicolon or a tab, quotes keep what follows one from starting a cell.
         csv += `${Papa.unparse(rows, { quotes: value => /[;\t]/.test(value) })}\r\n`
         yield
     }

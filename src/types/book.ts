@@ -71,6 +71,8 @@ export interface Flight extends FlightSummary, LeagueResult {
     fileName: string | null
     /** The ids of logs that were found to be of the same flight. */
     twins: readonly string[]
+    /** The ids of logs that the pilot has said are of the same flight. */
+    joinedWith: readonly string[]
     /** The pilot has parted it from its twins. */
     isApart: boolean
     /** Among twins, the highest counts. */

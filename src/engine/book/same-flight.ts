@@ -15,8 +15,10 @@ export type Trail = Omit<FlightProfile, 'varioMs'>
 
 const TRAIL_STEP_MS = 4000
 const SAMPLES = 120
-/** Receivers stamp and smooth their fixes differently. Any more would match the pilot who follows. */
-const LAGS_MS = [0, 1000, -1000, 2000, -2000]
+/** Receivers stamp and smooth their fixes differently. */
+export const RECEIVER_LAG_S = 2
+/** Enough for an instrument that logs GPS time, 18 s ahead of UTC. */
+export const WRONG_CLOCK_S = 30
 /** Two receivers on one harness stay this close, and two wings in a thermal do not. */
 const SAME_PLACE_M = 20
 /** Beyond their constant difference, which a wrong datum or a missing GNSS height gives. */
@@ -85,7 +87,11 @@ const agrees = (
 }
 
 /** Whether two logs were made on one harness: in one place at one time, for as long as both were logging. */
-export function* isSameFlight(a: Trail, b: Trail): Job<boolean> {
+export function* isSameFlight(
+    a: Trail,
+    b: Trail,
+    maxLagS = RECEIVER_LAG_S,
+): Job<boolean> {
     const fromT = Math.max(a.t[0], b.t[0])
     const toT = Math.min(a.t[a.t.length - 1], b.t[b.t.length - 1])
     const neededMs = Math.min(LONG_OVERLAP_MS, spanOf(a) / 2, spanOf(b) / 2)
@@ -96,8 +102,8 @@ export function* isSameFlight(a: Trail, b: Trail): Job<boolean> {
     const first = indexAtTime(coarse.t, fromT)
     const count = indexAtTime(coarse.t, toT) - first + 1
     const fixes = spreadIndices(count, SAMPLES).map(i => first + i)
-    for (const lagMs of LAGS_MS) {
-        if (agrees(coarse, fixes, fine, lagMs)) return true
+    for (let lagS = 0; lagS <= maxLagS; lagS = lagS > 0 ? -lagS : 1 - lagS) {
+        if (agrees(coarse, fixes, fine, 1000 * lagS)) return true
         yield
     }
     return false

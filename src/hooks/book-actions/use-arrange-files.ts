@@ -1,7 +1,11 @@
 import { runtime } from '@vario/services/data/instance'
 import { useSnackbar } from '@vario/hooks/use-snackbar'
 import { type UseMutationResult, useMutation } from '@tanstack/react-query'
-import { countLog, setApart } from '@vario/services/data/logbook/marks'
+import {
+    countLog,
+    joinLogs,
+    setApart,
+} from '@vario/services/data/logbook/marks'
 
 const CONFIRMATIONS = {
     count: 'This log counts now',
@@ -13,6 +17,8 @@ interface Arrangement {
     /** Of one log. */
     id: string
     how: keyof typeof CONFIRMATIONS
+    /** A log to join it with, beside those that it was parted from. */
+    otherId?: string
 }
 
 /** Changes how the logs of one flight stand to each other. */
@@ -23,10 +29,12 @@ export const useArrangeFiles = (): UseMutationResult<
 > => {
     const confirm = useSnackbar()
     return useMutation({
-        mutationFn: ({ id, how }: Arrangement) =>
+        mutationFn: ({ id, how, otherId }: Arrangement) =>
             how === 'count'
                 ? countLog(runtime.book, id)
-                : setApart(runtime.book, id, how === 'part'),
+                : otherId
+                  ? joinLogs(runtime.book, id, otherId)
+                  : setApart(runtime.book, id, how === 'part'),
         onSuccess: (_, { how }) => confirm(CONFIRMATIONS[how]),
     })
 }

@@ -1,5 +1,5 @@
 import type { Flight } from '@vario/types/book'
-import { listFlights } from '@vario/services/data/logbook/flights'
+import { glanceAtFlights } from '@vario/services/data/logbook/flights'
 import { runtime } from '@vario/services/data/instance'
 import { useEffect } from 'react'
 import { useReading } from '@vario/hooks/use-reading'
@@ -13,7 +13,7 @@ const readBook = async (): Promise<{
     flights: Flight[]
 }> => ({
     revision: runtime.book.revision.get(),
-    flights: await listFlights(runtime.book),
+    flights: await glanceAtFlights(runtime.book),
 })
 
 /** The whole book, newest first, kept up to date. */

@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs'
 import Share from 'react-native-share'
+import anyAscii from 'any-ascii'
 import { appendBytes } from './disk'
 import type { OutputFile, StreamedFile } from '@vario/types/files'
 
@@ -12,7 +13,7 @@ export const shareFile = async (
     if (await fs.exists(folder)) await fs.unlink(folder)
     await fs.mkdir(folder)
     // The name may hold the pilot's text, and becomes part of a path and an address.
-    const path = `${folder}/${file.name.replace(/[^\w.-]+/g, '_')}`
+    const path = `${folder}/${anyAscii(file.name).replace(/[^\w.-]+/g, '_')}`
     const append = (bytes: Uint8Array): Promise<void> =>
         appendBytes(path, bytes)
     await ('bytes' in file ? append(file.bytes) : file.writeTo(append))

@@ -19,10 +19,12 @@ import {
     countLog,
     deleteFlight,
     editFlight,
+    joinLogs,
     setApart,
     setFlightState,
 } from '@vario/services/data/logbook/marks'
 import { describeWithData, sharedData } from '../../../support/shared-data'
+import { flightWithFile, flightsAtSameTime } from '@vario/engine/book/merge'
 
 const DAY = [stand(20), ...SHORT_FLIGHT, stand(150)]
 /** Another seed is another receiver on the same harness. */
@@ -107,6 +109,40 @@ describe('one flight in several logs', () => {
             )
         }
         expect(await names(await phone.launch())).toEqual(['main+cut'])
+    })
+
+    it.each([18, -25])(
+        "joins the app's own log and an instrument whose clock is %i s out",
+        async seconds => {
+            const app = await new Phone().launch()
+            await app.fly(simulate(DAY))
+            const main = instrument('', { startT: NOON + 1000 * seconds })
+            expect(await add(app, { main })).toMatchObject({ joined: 1 })
+        },
+    )
+
+    it('lets the pilot join logs of one time that were not matched, and part them again', async () => {
+        const phone = new Phone()
+        let app = await phone.launch()
+        const {
+            added: [main, late],
+        } = await add(app, {
+            main: MAIN,
+            late: instrument('', { startT: NOON + 70_000 }),
+            ben: instrument('Ben', { startT: NOON - 70_000 }),
+            next: instrument('Test Pilot', { startT: NOON + 3_600_000 }),
+        })
+        const flights = await listFlights(app.book)
+        expect(
+            flightsAtSameTime(flights, flightWithFile(flights, main)!),
+        ).toMatchObject([{ id: late }])
+        await joinLogs(app.book, late, main)
+        app = await phone.launch()
+        expect(await counted(app)).toBe(3)
+        await setApart(app.book, main, true)
+        expect(await counted(app)).toBe(4)
+        await joinLogs(app.book, late, main)
+        expect(await counted(app)).toBe(3)
     })
 
     it('keeps two pilots of one gaggle apart', async () => {

@@ -1,11 +1,16 @@
 import { Phone } from '../../../support/phone'
+import { blankSummary } from '@vario/engine/book/summary'
 import { importFlights } from '@vario/services/data/logbook/import'
-import { listFlights } from '@vario/services/data/logbook/flights'
 import { namedFile } from '../../../../fixtures/files'
+import { newFlightId } from '@vario/models/flight-id'
 import { openInputFile } from '../../../../tools/cli/input-file'
 import { placeText } from '@vario/utils/flight-text'
 import { placesToLabel } from '@vario/services/data/places/labels'
 import { boundsAround, distanceM } from '@vario/engine/geo/sphere'
+import {
+    glanceAtFlights,
+    listFlights,
+} from '@vario/services/data/logbook/flights'
 
 const PATH = 'assets/towns/towns.bin'
 const ANNECY = { lat: 45.85, lon: 6.22 }
@@ -53,6 +58,25 @@ it.each([
     ])
     await app.idle()
     expect((await listFlights(app.book)).map(placeText)).toEqual([name])
+})
+
+it('shows a book before its older flights have their towns, which come as a change', async () => {
+    const app = await launch()
+    for (let day = 0; day < 12; day++) {
+        const t = Date.UTC(2026, 5, 1 + day)
+        await app.book.put(newFlightId('imported', t), {
+            summary: {
+                ...blankSummary(t),
+                takeoff: { ...ANNECY, lon: ANNECY.lon + day / 50 },
+            },
+        })
+    }
+    const named = async () =>
+        (await glanceAtFlights(app.book)).map(each => each.nearTown !== null)
+    const changed = new Promise(resolve => app.book.revision.watch(resolve))
+    expect(await named()).toEqual([...Array(10).fill(true), false, false])
+    await changed
+    expect(await named()).toEqual(Array(12).fill(true))
 })
 
 it('labels the largest towns and imported peaks, with room between them', async () => {

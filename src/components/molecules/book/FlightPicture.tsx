@@ -25,9 +25,9 @@ interface FlightPictureProps {
 const { ground, panel, ink, inkSoft, accent, second } = darkPalette
 const { margin } = PICTURE
 
-/** Text in a drawing does not wrap. */
+/** Text in a drawing does not wrap, and with a control character it is no XML, from which a browser makes the picture. */
 const cut = (text: string, most: number): string => {
-    const letters = [...text.replace(/\s+/g, ' ')]
+    const letters = [...text.replace(/[^!-~\u00a1-\ufffd]+/g, ' ')]
     return letters.length > most
         ? `${letters.slice(0, most - 1).join('')}…`
         : letters.join('')

@@ -8,6 +8,7 @@ import type { FlightReview } from '@vario/hooks/book-queries/use-flight-review'
 import Glyph from '@vario/components/atoms/Glyph'
 import Page from '@vario/components/atoms/Page'
 import React from 'react'
+import SameTimeFlights from '@vario/components/organisms/book/SameTimeFlights'
 import SensorRecording from '@vario/components/organisms/book/SensorRecording'
 import { StyleSheet } from 'react-native'
 import Tappable from '@vario/components/atoms/Tappable'
@@ -98,6 +99,7 @@ const StatisticsPage: React.FC<StatisticsPageProps> = props => {
                 />
             </TitledCard>
             <FlightFiles flight={flight} />
+            <SameTimeFlights flight={flight} />
             {fileIdsOf(flight).map(id => (
                 <SensorRecording key={id} logId={id} />
             ))}

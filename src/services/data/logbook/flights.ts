@@ -1,14 +1,21 @@
 import type { Book } from './book'
 import type { Flight } from '@vario/types/book'
 import type { IndexEntry } from '@vario/services/local/flight-index'
+import type { Job } from '@vario/engine/job'
+import type { LatLon } from '@vario/types/geo'
 import { compareText } from '@vario/engine/book/text'
+import { eachIndex } from '@vario/engine/analysis/series'
 import { mergeTwins } from '@vario/engine/book/merge'
 import { namesConflict } from '@vario/engine/book/pilot-names'
 import { originOf } from '@vario/models/flight-id'
+import { reportError } from '@vario/services/core/faults'
+import { runJob } from '@vario/services/core/jobs'
 import { igcPathOf, kmlPathOf } from '@vario/services/local/flight-files'
 import { launchNameAt, siteAt } from '@vario/engine/book/sites'
 
 const NONE = [] as const
+const FLIGHTS_PER_STEP = 20
+const FIRST_ROWS = 10
 
 /** One log as a flight. Sites and the pilot's name are matched each time, so that a change holds for older flights too. */
 export const flightOf = (book: Book, entry: IndexEntry): Flight => {
@@ -68,6 +75,7 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
         fileName: record.fileName,
         twins: record.twins ?? NONE,
         isApart: record.isApart,
+        joinedWith: record.joinedWith,
         preference: record.preference,
         otherFiles: NONE,
         igcPath: igcPathOf(id),
@@ -77,20 +85,44 @@ export const flightOf = (book: Book, entry: IndexEntry): Flight => {
     return flight
 }
 
+const takeoffsOf = (entries: readonly IndexEntry[]): LatLon[] =>
+    entries.flatMap(({ record }) => record.summary.takeoff ?? [])
+
 /** Before `flightOf`, which names a flight only after a town that has been looked up. */
 export const learnTowns = (
     book: Book,
     entries: readonly IndexEntry[],
-): Promise<void> =>
-    book.base.towns.learn(
-        entries.flatMap(({ record }) => record.summary.takeoff ?? []),
+): Promise<void> => book.base.towns.learn(takeoffsOf(entries))
+
+function* flightsOf(book: Book, entries: readonly IndexEntry[]): Job<Flight[]> {
+    const logs: Flight[] = []
+    yield* eachIndex(
+        entries.length,
+        i => logs.push(flightOf(book, entries[i])),
+        FLIGHTS_PER_STEP,
+    )
+    return mergeTwins(logs)
+}
+
+const newestFirst = async (book: Book): Promise<IndexEntry[]> =>
+    (await book.all()).sort(({ record: a }, { record: b }) =>
+        compareText(b.summary.startedAt, a.summary.startedAt),
     )
 
 /** Each flight once and the newest first, with replays, rides and unfinished logs. */
 export const listFlights = async (book: Book): Promise<Flight[]> => {
-    const entries = await book.all()
+    const entries = await newestFirst(book)
     await learnTowns(book, entries)
-    return mergeTwins(entries.map(entry => flightOf(book, entry))).sort(
-        (a, b) => compareText(b.startedAt, a.startedAt),
-    )
+    return runJob(flightsOf(book, entries))
+}
+
+/** The same for a screen. It waits only for the first rows' towns: the rest may take seconds, and come as a change of the book. */
+export const glanceAtFlights = async (book: Book): Promise<Flight[]> => {
+    const entries = await newestFirst(book)
+    await learnTowns(book, entries.slice(0, FIRST_ROWS))
+    const flights = await runJob(flightsOf(book, entries))
+    book.base.towns.learnInTurn(takeoffsOf(entries)).then(isNews => {
+        if (isNews) book.revision.set(book.revision.get() + 1)
+    }, reportError)
+    return flights
 }

@@ -48,6 +48,20 @@ export const setApart = (
     isApart: boolean,
 ): Promise<void> => book.change(id, { isApart })
 
+/** Makes one flight of two logs whose tracks were not found to agree. */
+export const joinLogs = async (
+    book: Book,
+    id: string,
+    otherId: string,
+): Promise<void> => {
+    const { joinedWith } = (await book.require(id)).record
+    await setApart(book, otherId, false)
+    await book.change(id, {
+        isApart: false,
+        joinedWith: [...new Set([...joinedWith, otherId])],
+    })
+}
+
 export const makeRideAFlight = (book: Book, id: string): Promise<void> =>
     book.change(id, { isConfirmedFlight: true })
 

@@ -6,7 +6,9 @@ import { originOf } from '@vario/models/flight-id'
 import { reportError } from '@vario/services/core/faults'
 import { runJob } from '@vario/services/core/jobs'
 import {
+    RECEIVER_LAG_S,
     type Trail,
+    WRONG_CLOCK_S,
     isSameFlight,
     overlapsAmong,
     trailOf,
@@ -28,6 +30,12 @@ const mayMeet = (
         ) / 1000
     return !!from && !!to && distanceM(from, to) <= APART_M + AWAY_MS * laterS
 }
+
+/** A log on the very track of the phone's own is its pilot's other instrument. Between two imports, a lag is left to the pilot. */
+const maxLagS = (...logs: IndexEntry[]): number =>
+    logs.some(({ id }) => originOf(id) === 'logged')
+        ? WRONG_CLOCK_S
+        : RECEIVER_LAG_S
 
 const matchAll = async (book: Book): Promise<void> => {
     const logs = (await book.all()).filter(
@@ -54,7 +62,11 @@ const matchAll = async (book: Book): Promise<void> => {
             for (const other of others.filter(each => mayMeet(log, each)))
                 if (
                     await runJob(
-                        isSameFlight(await trail(log), await trail(other)),
+                        isSameFlight(
+                            await trail(log),
+                            await trail(other),
+                            maxLagS(log, other),
+                        ),
                     )
                 )
                     twins.push(other.id)

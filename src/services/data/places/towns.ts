@@ -1,12 +1,12 @@
 import type { NamedPlace } from '@vario/types/places'
 import type { Stores } from '@vario/types/runtime'
 import { boundsAround } from '@vario/engine/geo/sphere'
-import { loadOnce } from '@vario/services/core/promises'
 import { nearestOf } from '@vario/engine/places/choose'
 import { reportError } from '@vario/services/core/faults'
 import { runJob } from '@vario/services/core/jobs'
 import type { Bounds, LatLon } from '@vario/types/geo'
 import { cellsIn, decodeCell, readCell } from '@vario/formats/towns'
+import { loadOnce, takeTurns } from '@vario/services/core/promises'
 
 /** A long flight's map. A wider one has no towns. */
 const MAX_CELLS = 64
@@ -23,6 +23,7 @@ export class Towns {
     /** The one used longest ago comes first. */
     private readonly cells = new Map<number, Promise<NamedPlace[]>>()
     private readonly names = new Map<number, string | null>()
+    private readonly inTurn = takeTurns()
 
     constructor(stores: Stores) {
         this.open = loadOnce(() => stores.openTowns())
@@ -49,6 +50,15 @@ export class Towns {
                     : null
             this.names.set(spotOf(point), nearest?.name ?? null)
         }
+    }
+
+    /** The same for a whole book, one call after another. True if anything was new. */
+    learnInTurn(points: readonly LatLon[]): Promise<boolean> {
+        const known = this.names.size
+        return this.inTurn(async () => {
+            await this.learn(points)
+            return this.names.size > known
+        })
     }
 
     nameNear(point: LatLon): string | null {
