@@ -60,7 +60,7 @@ const pilotsSchema = z.object({
     /** Parted from the other logs of its flight. */
     isApart: z.boolean(),
     /** Logs that are of its flight, whether or not their tracks agree. */
-    joinedWith: z.array(z.string()),
+    joinedWith: z.array(z.string()).nullable(),
     /** Of a flight's logs, the highest counts. */
     preference: z.number(),
     /** The days to add to the log's times, where its date is missing or wrong. */
@@ -113,7 +113,7 @@ export const blankRecord = (id: string): FlightRecord => ({
     glider: null,
     isOthers: null,
     isApart: false,
-    joinedWith: [],
+    joinedWith: null,
     preference: 0,
     shiftDays: 0,
     trim: null,

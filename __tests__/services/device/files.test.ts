@@ -100,7 +100,7 @@ describe('files on a phone', () => {
 
     it('shares a copy from the cache, whatever its name holds', async () => {
         await shareFile({
-            name: '../my #1.igc',
+            name: '../mý #1.igc',
             mimeType: 'text/plain',
             bytes: LARGE,
         })

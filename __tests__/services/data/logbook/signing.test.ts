@@ -1,3 +1,4 @@
+import IGCParser from 'igc-parser'
 import { backupFile } from '@vario/services/data/phone-backup/write'
 import { encodeChange } from '@vario/models/flight-record'
 import { flightFile } from '@vario/services/data/logbook/exports'
@@ -10,7 +11,6 @@ import { restoreBackup } from '@vario/services/data/phone-backup/restore'
 import { setFlightState } from '@vario/services/data/logbook/marks'
 import { signatureFault } from '@vario/formats/igc/signing/verify'
 import { signatureOf } from '@vario/services/data/logbook/signing'
-import { zipSync } from 'fflate'
 import { type App, Phone, REPLAY } from '../../../support/phone'
 import {
     NOON,
@@ -19,6 +19,8 @@ import {
     simulate,
     stand,
 } from '../../../../fixtures/logs'
+import { gpsBabel, itWithGpsBabel } from '../../../support/gpsbabel'
+import { unzipSync, zipSync } from 'fflate'
 
 const key = new Uint8Array(randomBytes(32))
 const WITH_KEY = {
@@ -164,6 +166,43 @@ it('is still signed after a restore, also over a backup made in flight', async (
     await restoreBackup(app, late)
     expect(await exported(app)).toEqual({ ...(await exported(old)), ...SIGNED })
     expect(await listFlights(app.book)).toMatchObject([{ damage: null }])
+})
+
+itWithGpsBabel(
+    'exports a resumed, signed log that other programs read',
+    async () => {
+        const app = await (await crashed()).phone.launch(WITH_KEY)
+        await flyOn(app)
+        const { text, fault } = await exported(app)
+        expect(fault).toBeNull()
+        const fixes = text.match(/^B/gm)!.length
+        expect(IGCParser.parse(text, { lenient: false }).fixes).toHaveLength(
+            fixes,
+        )
+        const { stdout, stderr } = gpsBabel(text, '-i igc -f - -o gpx -F -')
+        expect(stderr).toBe('')
+        expect(stdout.match(/<trkpt/g)).toHaveLength(2 * fixes)
+    },
+)
+
+it('leaves the key in no file, setting or backup', async () => {
+    const phone = new Phone()
+    const app = await phone.launch(WITH_KEY)
+    await app.fly(simulate(DAY))
+    const zip: Uint8Array[] = []
+    await backupFile(app, { withImports: true }).writeTo(
+        async bytes => void zip.push(bytes.slice()),
+    )
+    const kept = [
+        ...Object.values(unzipSync(Buffer.concat(zip))),
+        ...phone.files.paths.map(path => phone.files.peek(path)!),
+        ...phone.settings.texts.values(),
+    ].map(each => Buffer.from(each).toString('latin1').toLowerCase())
+    expect(kept.filter(text => text.startsWith('axvt'))).toHaveLength(2)
+    for (const encoding of ['hex', 'base64', 'latin1'] as const)
+        expect(kept.join()).not.toContain(
+            Buffer.from(key).toString(encoding).toLowerCase(),
+        )
 })
 
 it('never signs a replay', async () => {

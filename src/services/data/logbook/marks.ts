@@ -58,7 +58,7 @@ export const joinLogs = async (
     await setApart(book, otherId, false)
     await book.change(id, {
         isApart: false,
-        joinedWith: [...new Set([...joinedWith, otherId])],
+        joinedWith: [...new Set([...(joinedWith ?? []), otherId])],
     })
 }
 
