@@ -167,6 +167,11 @@ const CASES: [string, ReceiverFault[], number][] = [
         ],
         0.6,
     ],
+    [
+        'a brief spoofer amid a jump',
+        [away('jump', 478, 613, 3723, 95), away('spoof', 531, 545, 4697, 308)],
+        0.9,
+    ],
     ['a false end', [away('jump', 880, END_S + 1)], 0.9],
     [
         'the same false place twice',

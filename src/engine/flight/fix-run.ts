@@ -118,10 +118,12 @@ export class FixRun {
         const blockS = (t - block.t) / 1000
         const speedMs = this.metresTo(block.lat, block.lon) / blockS
         if (speedMs > WALKING_MS) this.movingS += blockS
-        if (speedMs > this.topMs) this.topMs = speedMs
         this.block = { lat, lon, t }
         this.shrink = Math.cos(lat * RAD)
         if (!Number.isNaN(gnssM - baroM)) this.compareHeights(gnssM, baroM)
+        // A spoofer's speed must not vouch for the way to it.
+        if (speedMs > this.topMs && this.disagreed <= this.agreed)
+            this.topMs = speedMs
     }
 
     private compareHeights(gnssM: number, baroM: number): void {
