@@ -11,12 +11,12 @@ const joinNotes = (here: string, restored: string): string => {
     return restored.includes(here) ? restored : `${here}\n\n${restored}`
 }
 
-/** What a backup's marks add to a flight that is in the book. Whatever the pilot has set here stays. */
+/** What a backup's marks add to a flight that is in the book. Whatever the pilot has set here stays, and `differs` says if any did. */
 export const marksToAdd = (
     id: string,
     here: Omit<FlightRecord, 'score'>,
     restored: RecordChange,
-): RecordChange => {
+): { added: RecordChange; differs: boolean } => {
     // These tell of the file beside them, not of the flight.
     const {
         notes = '',
@@ -26,12 +26,16 @@ export const marksToAdd = (
         ...marks
     } = pilotsPart(restored)
     const blank = blankRecord(id)
+    const others = (
+        Object.keys(marks) as (keyof typeof here & keyof typeof marks)[]
+    ).filter(
+        name =>
+            marks[name] !== blank[name] &&
+            JSON.stringify(marks[name]) !== JSON.stringify(here[name]),
+    )
     const added: RecordChange = Object.fromEntries(
-        (Object.keys(marks) as (keyof typeof here & keyof typeof marks)[])
-            .filter(
-                name =>
-                    here[name] === blank[name] && marks[name] !== blank[name],
-            )
+        others
+            .filter(name => here[name] === blank[name])
             .map(name => [name, marks[name]]),
     )
     // Only the pilot ends a log that is open here, and none that has ended opens again.
@@ -41,5 +45,6 @@ export const marksToAdd = (
     )
         delete added.state
     const joined = joinNotes(here.notes, notes)
-    return joined === here.notes ? added : { ...added, notes: joined }
+    if (joined !== here.notes) added.notes = joined
+    return { added, differs: others.some(name => !(name in added)) }
 }

@@ -109,6 +109,8 @@ export interface ImportReport extends ImportTally {
     merged: string[]
     /** Of those that replaced a damaged file. */
     repaired: string[]
+    /** Of those with a mark that the pilot has set otherwise here. */
+    kept: string[]
     /** Of those that were not reached, since the pilot stopped it. */
     left: string[]
     failed: { name: string; message: string }[]

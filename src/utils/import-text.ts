@@ -37,6 +37,7 @@ const RESTORED = {
 export const otherFilesText = ({
     merged,
     repaired,
+    kept,
     duplicates,
     left,
 }: ImportReport): string[] =>
@@ -44,6 +45,7 @@ export const otherFilesText = ({
         [
             ['Notes and marks added from', merged],
             ['Damaged flights mended from', repaired],
+            [RESTORED.kept, kept],
             ['Already in the book', duplicates],
             [RESTORED.left, left],
         ] as const

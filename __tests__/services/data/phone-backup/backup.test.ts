@@ -147,6 +147,20 @@ it('adds the followed pilots to those that this phone follows', async () => {
     ])
 })
 
+it('says so when a flight’s mark differs, and keeps this phone’s', async () => {
+    const app = await new Phone().launch()
+    await restoreBackup(app, backup)
+    const [, { id }] = await listFlights(app.book)
+    await app.book.change(id, { site: 'Before' })
+    const earlier = await picked(backupFile(app, { withImports: false }))
+    await app.book.change(id, { site: 'After' })
+    expect(await restoreBackup(app, earlier)).toMatchObject({
+        ...NOTHING,
+        kept: ['1 log'],
+    })
+    expect((await app.book.require(id)).record.site).toBe('After')
+})
+
 it('says what it left when it is stopped, and takes that the next time', async () => {
     const app = await new Phone().launch()
     const stop = new AbortController()

@@ -37,6 +37,7 @@ interface Outcome {
     added: string[]
     isRepaired?: boolean
     isMerged?: boolean
+    differs?: boolean
 }
 
 const STUDY_AGAIN = { stage: 'unread', twins: null } as const
@@ -171,7 +172,7 @@ const restoreLog = async (
             }
         }
     }
-    const added = marksToAdd(
+    const { added, differs } = marksToAdd(
         copy.id,
         copy.record,
         copy.id === id ? marks : { ...marks, fileName: null },
@@ -185,7 +186,7 @@ const restoreLog = async (
         ((copy.id === id &&
             (await complete(book, await book.require(id), file, marks))) ||
             (await repair(book, copy.id, read)))
-    return { added: [], isRepaired, isMerged }
+    return { added: [], isRepaired, isMerged, differs }
 }
 
 /**
@@ -203,6 +204,7 @@ export const importFlights = async (
         duplicates: [],
         merged: [],
         repaired: [],
+        kept: [],
         left: [],
         failed: [],
     }
@@ -225,7 +227,7 @@ export const importFlights = async (
         }
         onProgress({ done, total: logs.length, name: file.name })
         try {
-            const { added, isRepaired, isMerged } = saved
+            const { added, isRepaired, isMerged, differs } = saved
                 ? await restoreLog(
                       book,
                       file,
@@ -236,7 +238,8 @@ export const importFlights = async (
             report.added.push(...added)
             if (isRepaired) report.repaired.push(file.name)
             if (isMerged) report.merged.push(file.name)
-            if (added.length === 0 && !isRepaired && !isMerged)
+            if (differs) report.kept.push(file.name)
+            else if (added.length === 0 && !isRepaired && !isMerged)
                 report.duplicates.push(file.name)
         } catch (error) {
             fail(file, error)

@@ -159,7 +159,7 @@ export const restoreBackup = async (
     }
     if (logCount > 0)
         await attempt(countText(logCount, 'log'), async () => {
-            const { added, merged, repaired, duplicates, left, failed } =
+            const { added, merged, repaired, kept, duplicates, left, failed } =
                 await importFlights(
                     keepers.book,
                     [file],
@@ -170,6 +170,7 @@ export const restoreBackup = async (
                 added,
                 merged,
                 repaired,
+                kept,
                 skipped: duplicates,
                 left,
             }))
