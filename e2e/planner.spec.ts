@@ -40,9 +40,19 @@ test('a triangle is planned by taps and a drag, saved once by a double tap, and 
     await expect(kind).toHaveText(/^FAI/)
 
     await page.getByLabel('Route name').fill('Big day')
-    await button(page, 'Save').dblclick()
-    await page.waitForURL(url => !url.pathname.endsWith('/plan'))
-    await page.goto('/settings/routes')
+    const save = (await button(page, 'Save').boundingBox())!
+    const onSave = [save.x + save.width / 2, save.y + save.height / 2] as const
+    // The second tap comes as the planner closes, over the tab bar.
+    await page.evaluate(([x, y]) => {
+        new MutationObserver((_, observer) => {
+            if (document.querySelector('[data-testid=plan-kind]')) return
+            observer.disconnect()
+            ;(document.elementFromPoint(x, y) as HTMLElement).click()
+        }).observe(document.body, { childList: true, subtree: true })
+    }, onSave)
+    await page.mouse.click(...onSave)
+    await expect(kind).toHaveCount(0)
+    await expect(page).toHaveURL(/settings\/routes$/)
     await expect(page.getByRole('radio', { name: 'Big day' })).toBeChecked()
 
     await openTab(page, 'Fly')

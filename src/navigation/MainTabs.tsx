@@ -1,3 +1,4 @@
+import DoubleTapShield from '@vario/components/atoms/DoubleTapShield'
 import FlightScreen from '@vario/screens/fly/FlightScreen'
 import Glyph from '@vario/components/atoms/Glyph'
 import React from 'react'
@@ -36,65 +37,71 @@ const MainTabs: React.FC = () => {
     const screenInsets = { ...insets, [rail ? 'left' : 'bottom']: 0 }
 
     return (
-        <Tabs.Navigator
-            screenLayout={({ children }) => (
-                <SafeAreaInsetsContext.Provider value={screenInsets}>
-                    {children}
-                </SafeAreaInsetsContext.Provider>
-            )}
-            screenOptions={{
-                headerShown: false,
-                tabBarPosition: rail ? 'left' : 'bottom',
-                tabBarVariant: rail ? 'material' : 'uikit',
-                tabBarLabelPosition: 'below-icon',
-                tabBarShowLabel: !rail,
-                tabBarAllowFontScaling: false,
-                tabBarActiveBackgroundColor: rail ? palette.panel : undefined,
-                tabBarInactiveTintColor: palette.inkSoft,
-                tabBarLabelStyle: {
-                    fontFamily: 'System',
-                    fontSize: 12,
-                    lineHeight: 16,
-                    fontWeight: typeWeight.strong,
-                },
-                tabBarStyle: rail
-                    ? {
-                          width: RAIL_WIDTH + insets.left,
-                          minWidth: 0,
-                          paddingStart: insets.left,
-                          paddingEnd: 0,
-                      }
-                    : { height: touch.flight + 1 + insets.bottom },
-            }}>
-            <Tabs.Screen
-                name="Fly"
-                component={FlightScreen}
-                options={tab('Fly', 'paragliding')}
-            />
-            <Tabs.Screen
-                name="BookTab"
-                getComponent={() => require('./BookNavigator').default}
-                options={tab('Flight book', 'book-open-variant')}
-            />
-            <Tabs.Screen
-                name="Tracking"
-                getComponent={() =>
-                    require('@vario/screens/tracking/TrackingScreen').default
-                }
-                options={{
-                    ...tab('Tracking', 'map-marker-radius'),
-                    headerShown: true,
-                    header: () => (
-                        <StackHeader options={{ title: 'Tracking' }} />
-                    ),
-                }}
-            />
-            <Tabs.Screen
-                name="SettingsTab"
-                getComponent={() => require('./SettingsNavigator').default}
-                options={tab('Settings', 'cog')}
-            />
-        </Tabs.Navigator>
+        <>
+            <Tabs.Navigator
+                screenLayout={({ children }) => (
+                    <SafeAreaInsetsContext.Provider value={screenInsets}>
+                        {children}
+                    </SafeAreaInsetsContext.Provider>
+                )}
+                screenOptions={{
+                    headerShown: false,
+                    tabBarPosition: rail ? 'left' : 'bottom',
+                    tabBarVariant: rail ? 'material' : 'uikit',
+                    tabBarLabelPosition: 'below-icon',
+                    tabBarShowLabel: !rail,
+                    tabBarAllowFontScaling: false,
+                    tabBarActiveBackgroundColor: rail
+                        ? palette.panel
+                        : undefined,
+                    tabBarInactiveTintColor: palette.inkSoft,
+                    tabBarLabelStyle: {
+                        fontFamily: 'System',
+                        fontSize: 12,
+                        lineHeight: 16,
+                        fontWeight: typeWeight.strong,
+                    },
+                    tabBarStyle: rail
+                        ? {
+                              width: RAIL_WIDTH + insets.left,
+                              minWidth: 0,
+                              paddingStart: insets.left,
+                              paddingEnd: 0,
+                          }
+                        : { height: touch.flight + 1 + insets.bottom },
+                }}>
+                <Tabs.Screen
+                    name="Fly"
+                    component={FlightScreen}
+                    options={tab('Fly', 'paragliding')}
+                />
+                <Tabs.Screen
+                    name="BookTab"
+                    getComponent={() => require('./BookNavigator').default}
+                    options={tab('Flight book', 'book-open-variant')}
+                />
+                <Tabs.Screen
+                    name="Tracking"
+                    getComponent={() =>
+                        require('@vario/screens/tracking/TrackingScreen')
+                            .default
+                    }
+                    options={{
+                        ...tab('Tracking', 'map-marker-radius'),
+                        headerShown: true,
+                        header: () => (
+                            <StackHeader options={{ title: 'Tracking' }} />
+                        ),
+                    }}
+                />
+                <Tabs.Screen
+                    name="SettingsTab"
+                    getComponent={() => require('./SettingsNavigator').default}
+                    options={tab('Settings', 'cog')}
+                />
+            </Tabs.Navigator>
+            <DoubleTapShield />
+        </>
     )
 }
 

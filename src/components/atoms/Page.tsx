@@ -1,6 +1,6 @@
+import DoubleTapShield from './DoubleTapShield'
 import React from 'react'
 import SnackbarHost from './SnackbarHost'
-import { useJustReturned } from '@vario/hooks/use-just-returned'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSize } from '@vario/hooks/use-size'
 import {
@@ -37,7 +37,6 @@ const styles = StyleSheet.create({
 const Page: React.FC<PageProps> = ({ scroll = true, footer, children }) => {
     const { left, right, bottom } = useSafeAreaInsets()
     const window = useWindowDimensions()
-    const justReturned = useJustReturned()
     const [size, onLayout] = useSize()
     return (
         <View
@@ -74,9 +73,7 @@ const Page: React.FC<PageProps> = ({ scroll = true, footer, children }) => {
                 {footer ? (
                     <View style={[styles.column, styles.footer]}>
                         {footer}
-                        {justReturned && (
-                            <View style={StyleSheet.absoluteFill} />
-                        )}
+                        <DoubleTapShield />
                     </View>
                 ) : null}
             </KeyboardAvoidingView>

@@ -1,11 +1,12 @@
 import { NavigationContext } from '@react-navigation/native'
-import { useContext, useEffect, useState } from 'react'
+import React, { useContext, useEffect, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 /** Longer than a double tap, and shorter than it takes to read a screen. */
 const DOUBLE_TAP_MS = 500
 
-/** True while another screen covers this one, and for a moment after: the second half of a double tap there lands here. */
-export const useJustReturned = (): boolean => {
+/** Covers its parent for a moment after its screen returns: the second half of a double tap on the screen that closed lands here. */
+const DoubleTapShield: React.FC = () => {
     const navigation = useContext(NavigationContext)
     const [isJust, setJust] = useState(false)
     useEffect(() => {
@@ -23,5 +24,7 @@ export const useJustReturned = (): boolean => {
             clearTimeout(timer)
         }
     }, [navigation])
-    return isJust
+    return isJust ? <View style={StyleSheet.absoluteFill} /> : null
 }
+
+export default DoubleTapShield
