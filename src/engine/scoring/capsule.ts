@@ -4,7 +4,7 @@ import type { FixSpace } from './fix-space'
 const { sqrt } = Math
 
 /** So many fixes tell which way a capsule points. A poor guess costs time, never accuracy. */
-const AXIS_SAMPLES = 8
+const AXIS_SAMPLES = 16
 /** A capsule that is this much wider than long was aimed wrong. */
 const WIDEST_RATIO = 1.2
 

@@ -145,9 +145,22 @@ export class Cluster implements Capsule {
         return cut
     }
 
-    private *wrap({ pace }: FixSpace): Job<void> {
+    /** One or two fixes lie on a line, which needs no fitting. */
+    private span(space: FixSpace): void {
+        const { first, last } = this
+        const { x, y, z } = space
+        this.x = x[first] + (this.halfX = (x[last] - x[first]) / 2)
+        this.y = y[first] + (this.halfY = (y[last] - y[first]) / 2)
+        this.z = z[first] + (this.halfZ = (z[last] - z[first]) / 2)
+        this.radiusM = 0
+        this.sizeM = first === last ? -1 : space.chord(first, last) / 2
+    }
+
+    private *wrap(space: FixSpace): Job<void> {
+        const { pace } = space
         const { start, end } = this
         const { fitter } = this.roll
+        if (end - start <= 2) return this.span(space)
         fitter.aim(start, end)
         for (
             let pass = 0;
@@ -165,8 +178,7 @@ export class Cluster implements Capsule {
             fitter.trim(from, to)
             if (pace.spend((to - from) >> 2)) yield
         }
-        const sizeM = fitter.shape(this)
-        this.sizeM = end - start === 1 ? -1 : sizeM
+        this.sizeM = fitter.shape(this)
         if (fitter.frontM - fitter.backM > 1e-6)
             this.cutM = (fitter.frontM + fitter.backM) / 2
     }
