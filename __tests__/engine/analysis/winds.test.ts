@@ -1,11 +1,14 @@
 import { WindEstimator } from '@vario/engine/wind/wind-estimator'
 import type { WindSample } from '@vario/types/analysis'
 import { finishJob } from '@vario/engine/job'
+import { readFileSync } from 'node:fs'
+import { readIgc } from '@vario/formats/igc/read'
 import {
     TWO_THERMALS,
     profileOf,
     trackOfLegs,
 } from '../../../fixtures/profiles'
+import { describeWithData, sharedData } from '../../support/shared-data'
 import { findWinds, windLayers } from '@vario/engine/analysis/winds'
 
 describe('wind from a log', () => {
@@ -68,5 +71,31 @@ describe('wind from a log', () => {
             { fromM: 2000, dirDeg: 270, quality: 'partial' },
             { fromM: 1000, toM: 1500, dirDeg: expect.closeTo(10), samples: 2 },
         ])
+    })
+})
+
+describeWithData('wind from a real log', () => {
+    it('is found in nearly every minute in which fitting at each step finds one', () => {
+        const profile = profileOf(
+            finishJob(
+                readIgc(
+                    readFileSync(
+                        sharedData('igc', 'seeyou_navigator_wind.igc'),
+                    ),
+                ),
+            ).track,
+        )
+        const found = finishJob(findWinds(profile)).length
+        const { add } = WindEstimator.prototype
+        const eager = jest
+            .spyOn(WindEstimator.prototype, 'add')
+            .mockImplementation(function (this: WindEstimator, ...fix) {
+                if (add.apply(this, fix)) this.estimate()
+                return false
+            })
+        const most = finishJob(findWinds(profile)).length
+        eager.mockRestore()
+        expect(most).toBeGreaterThan(50)
+        expect(found / most).toBeGreaterThan(0.96)
     })
 })

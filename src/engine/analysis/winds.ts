@@ -14,9 +14,9 @@ const SAMPLE_MS = 60_000
 /** Ten steps a circle are enough. Longer steps than a log's also halve the noise of its rounded positions. */
 const STEP_MS = 2000
 /** The fits are most of the work, so a circle is fitted only after this much more turning: within a turn, and as it ends. */
-const FIT_AFTER_MS = { turning: 20_000, ended: 8000 }
-/** They hold two fits at most. */
-const FIXES_PER_STEP = 30
+const FIT_AFTER_MS = { turning: 6000, ended: 2000 }
+/** They hold a few fits at most. */
+const FIXES_PER_STEP = 12
 
 /** The wind as the flight computer would have measured it: the best estimate of each minute that has one. */
 export function* findWinds(profile: FlightProfile): Job<WindSample[]> {
