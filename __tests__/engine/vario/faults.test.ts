@@ -136,7 +136,7 @@ describe.each(Object.entries(PHONES))('with a %s barometer', (_name, phone) => {
         const shift = onImu(s => [s[0] > 30 ? edited(s, { 3: s[3] + 0.2 }) : s])
         const run = flown(flightOf(GLIDE, { phone }), shift)
         expect(worstError(run.between(30, 50))).toBeLessThan(1)
-        expect(worstError(run.between(55, 70))).toBeLessThan(0.35)
+        expect(worstError(run.between(55, 70))).toBeLessThan(0.3)
     })
 
     it('takes batches in any order between the sensors', () => {
@@ -300,4 +300,14 @@ it('stays quiet in a harness that swings by 15°', () => {
         run.sink.imu(t, 0, 0, force, Math.sin(half), 0, 0, Math.cos(half))
     }
     expect(worstError(run.between(40))).toBeLessThan(0.1)
+})
+
+it('believes a hard landing, which one sample can hold', () => {
+    const run = varioRun()
+    for (let sample = 0; sample <= 2010; sample++) {
+        const t = sample / 50
+        run.sink.pressure(t, pressureAtAltitude(500 - 0.8 * Math.min(t, 40)))
+        run.sink.imu(t, 0, 0, 9.80665 + (sample === 2000 ? 40 : 0), 0, 0, 0, 1)
+    }
+    expect(run.vario.climbMs).toBeCloseTo(0, 1)
 })

@@ -1,6 +1,6 @@
 /** A middling phone's, until this one's is measured. */
 const FIRST_SD_M = 0.15
-/** The air around a phone is never stiller than this. */
+/** The air around a phone is never stiller than this, and an estimate near zero could not grow again. */
 const LEAST_SD_M = 0.03
 const MEMORY_SAMPLES = 100
 

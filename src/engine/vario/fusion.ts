@@ -16,7 +16,7 @@ import { DELAYS_S, DelayScores } from './delay-scores'
 
 // The hypotheses trust each sensor, or doubt it by this factor of variance.
 const ACCEL_DOUBTS = [1, 240]
-const AIRFLOW_DOUBTS = [1, 15]
+const AIRFLOW_DOUBTS = [1, 12]
 /** How long a hypothesis is judged by a sample. */
 const MEMORY_S = 30
 /** No hypothesis is exactly right, so likelihoods count to this power, and the weights change smoothly. */

@@ -19,16 +19,16 @@ const SMOOTHING = 10
 const FIRST_SDS = [100, 1.5, 0.15, 0, 0.02, 0.02, 0.04, 0.2, 0, 0.8, 0.3]
 
 // Process noise, as variance a second or for each unit of the path's integrals.
-const CLIMB_NOISE = 6e-5
+const CLIMB_NOISE = 3e-5
 const CLIMB_NOISE_PER_JOLT = 2.5e-5
-const CLIMB_NOISE_PER_SIDEWAYS = 1.2e-4
+const CLIMB_NOISE_PER_SIDEWAYS = 7e-5
 /** Unmeasured turbulence. */
 const CLIMB_NOISE_BLIND = 0.1
-const BIAS_NOISE = 1.3e-6
+const BIAS_NOISE = 1.8e-6
 const LEAN_NOISE = 2e-6
 const LEAN_NOISE_PER_UNSETTLED = 7e-6
 const TILT_NOISE = 1e-5
-const AIRFLOW_NOISE = 0.016
+const AIRFLOW_NOISE = 0.0145
 const AIRFLOW_NOISE_PER_JOLT = 0.005
 // How long a tilt and a false height last.
 const TILT_S = 30

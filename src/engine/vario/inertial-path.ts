@@ -8,8 +8,8 @@ import { Rotation, type Vector, vector } from '@vario/engine/geo/rotation'
 const HOLD_S = 0.12
 /** Past the range of any phone's accelerometer (16 g). */
 const MAX_FORCE = 160
-/** A lone sample this far from the last is a knock or a glitch: summed, it would be a false climb. */
-const KNOCK_ACCEL = 25
+/** A lone sample this far from the last is a glitch, past any hard landing: summed, it would be a false climb. */
+const KNOCK_ACCEL = 60
 /** Faster changes of force are vibration. */
 const QUICK_S = 0.1
 /** Force that lasts this long is a turn or a surge, not a jolt. */

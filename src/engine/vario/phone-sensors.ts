@@ -16,7 +16,7 @@ const BARO_LOST_S = 3.6
 /** Pressure is averaged over about this time for the fusion: faster, its noise only repeats itself. */
 const AVERAGE_S = 0.18
 /** While the fusion finds its feet, changes within this many standard deviations are held back, so that starting makes no beep. */
-const QUIET_START_SD = { up: 4.5, down: 1.5 }
+const QUIET_START_SD = { up: 5.2, down: 1.5 }
 const QUIET_START_S = 30
 /** In this much lift, or after a change of this size, there is no silence to keep. */
 const CLEAR_CHANGE_MS = 0.7

@@ -113,6 +113,12 @@ it('goes on after a kill that tore the file, and shares what is whole', async ()
     expect(timesS).toEqual(expect.arrayContaining([54, 65, 85]))
 })
 
+it('holds no more than seconds of samples after the clock has jumped back', async () => {
+    app.sensorRecorder.tick(1e6)
+    const csv = await shared(await fly())
+    expect(timesOf(csv)).toContain(54)
+})
+
 it('makes room from the oldest flight, and stops at the cap', async () => {
     const first = await fly()
     await land()

@@ -31,7 +31,7 @@ export class SensorRecorder implements Unit {
     private readonly inTurn = takeTurns()
     private chunks: SensorRows[] = []
     private unwritten = 0
-    private chunkEndS = -Infinity
+    private chunkStartS = -Infinity
     private flightId: string | null = null
     /** Nothing more is recorded of this flight. */
     private stoppedId: string | null = null
@@ -59,8 +59,9 @@ export class SensorRecorder implements Unit {
     }
 
     tick(clockS: number): void {
-        if (clockS < this.chunkEndS) return
-        this.chunkEndS = clockS + CHUNK_S
+        // Also when the clock jumps back, or the samples would fill the memory.
+        if (Math.abs(clockS - this.chunkStartS) < CHUNK_S) return
+        this.chunkStartS = clockS
         this.endChunk()
         if (
             this.base.status.logging.get().isFailing &&
@@ -74,7 +75,7 @@ export class SensorRecorder implements Unit {
     }
 
     reset(): void {
-        this.chunkEndS = -Infinity
+        this.chunkStartS = -Infinity
         this.chunks = []
         this.rows = null
     }
