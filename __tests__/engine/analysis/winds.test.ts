@@ -80,7 +80,7 @@ describeWithData('wind from a real log', () => {
             finishJob(
                 readIgc(
                     readFileSync(
-                        sharedData('igc', 'seeyou_navigator_wind.igc'),
+                        sharedData('igc', 'no_a_record_middle_landing.igc'),
                     ),
                 ),
             ).track,
