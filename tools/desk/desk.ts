@@ -23,6 +23,13 @@ const SILENCE: ToneEngine = {
     wake: nothing,
 }
 
+/** For a desk that has no screen to draw for. */
+export const UNSEEN: Devices['visibility'] = {
+    isUnseen: () => true,
+    watch: nothing,
+    nextOpening: done,
+}
+
 const deskDevices = (onStart: (sink: SampleSink) => void): Devices => ({
     sensors: {
         start: async sink => {
@@ -47,7 +54,7 @@ const deskDevices = (onStart: (sink: SampleSink) => void): Devices => ({
         openSystemSettings: done,
         describe: () => ({ appVersion: APP_VERSION, model: 'command line' }),
     },
-    visibility: { isUnseen: () => false, watch: nothing, nextOpening: done },
+    visibility: { ...UNSEEN, isUnseen: () => false },
     network: {
         builtInServerUrl: () => null,
         watchOnline: nothing,

@@ -88,7 +88,8 @@ export class ThermalAssistant {
         else if (this.moments.length > 0) this.reset()
     }
 
-    update(state: FlightState): void {
+    /** The picture is most of the work. */
+    update(state: FlightState, withPicture = true): void {
         const { clockS, position, speedKmh, trackDeg, varioMs } = state
         if (varioMs === null) return
         const now = { clockS, risenM: this.risenM }
@@ -126,7 +127,8 @@ export class ThermalAssistant {
                     : this.glideRatio(clockS, averageMs),
             circling,
         }
-        this.picture = circling ? this.draw(state, position, drift) : null
+        this.picture =
+            circling && withPicture ? this.draw(state, position, drift) : null
     }
 
     reset(): void {

@@ -125,7 +125,7 @@ export class Runtime implements Base {
             (this.whereabouts = new Whereabouts(this)),
             new AlertPause(this, library),
             new SensorAlarm(this, cues),
-            (this.thermals = new Thermals()),
+            (this.thermals = new Thermals(this)),
             new PhoneMemory(this),
             (this.altimeter = new Altimeter(this)),
             (this.groundBelow = new GroundBelow(this, elevation)),

@@ -1,4 +1,3 @@
-import { Desk } from '../../desk/desk'
 import { ElevationStore } from '@vario/engine/terrain/elevation-store'
 import type { Flight } from '@vario/types/book'
 import type { Runtime } from '@vario/services/data/runtime'
@@ -17,6 +16,7 @@ import { readDataFile } from '@vario/formats/data-file/read'
 import { readWithinLimit } from '@vario/formats/limits'
 import { trackFeed } from '@vario/engine/replay/track-feed'
 import { writeFlight } from '../replay-logs'
+import { Desk, UNSEEN } from '../../desk/desk'
 import { type IgcFile, readIgc } from '@vario/formats/igc/read'
 
 interface Options {
@@ -131,7 +131,10 @@ const noteWind = ({ status }: Runtime, note: Note): void => {
 
 export const replay = async (path: string, options: Options): Promise<void> => {
     const { track, header } = await readFlight(path)
-    const desk = new Desk({ ground: await groundUnder(track, options.terrain) })
+    const desk = new Desk(
+        { ground: await groundUnder(track, options.terrain) },
+        { visibility: UNSEEN },
+    )
     const runtime = await desk.start()
     const { book, logging, status } = runtime
     await loadData(runtime, 'airspace', options.airspace)

@@ -1,3 +1,4 @@
+import { UNSEEN } from '../../../../tools/desk/desk'
 import { flightOf } from '../../../support/vario-run'
 import { type App, Phone } from '../../../support/phone'
 
@@ -28,6 +29,17 @@ it('remembers the phone from its own sensors, and never from a replay', () => {
     expect(app.settings.phoneTraits.get()).toEqual(remembered)
     fly(0.8, false)
     expect(recall.mock.calls).toEqual([[remembered]])
+})
+
+it('draws the thermal only while the app can be seen', async () => {
+    fly(0.2, true)
+    expect(app.thermals.readings.picture.get()?.trail.length).toBeGreaterThan(
+        20,
+    )
+    app = await new Phone().launch({ visibility: UNSEEN })
+    fly(0.2, true)
+    expect(app.thermals.readings.picture.get()).toBeNull()
+    expect(app.thermals.readings.climb.get().circling).toBe(true)
 })
 
 it('publishes the readings, and clears them with the source', () => {

@@ -1,3 +1,4 @@
+import type { Base } from '@vario/services/data/base'
 import type { FlightState } from '@vario/types/flight'
 import type { Unit } from '@vario/services/data/unit'
 import { observable } from '@vario/services/core/observable'
@@ -12,17 +13,19 @@ export class Thermals implements Unit {
     readonly name = 'The thermal assistant'
     readonly readings = {
         climb: observable(NO_CLIMB_READINGS),
-        /** Null unless circling. */
+        /** Null unless circling, and while nobody can see it. */
         picture: observable<ThermalPicture | null>(null),
     }
     private readonly assistant = new ThermalAssistant()
+
+    constructor(private readonly base: Base) {}
 
     climb(climbMs: number | null): void {
         this.assistant.climb(climbMs)
     }
 
     update(state: FlightState): void {
-        this.assistant.update(state)
+        this.assistant.update(state, !this.base.devices.visibility.isUnseen())
         this.publish()
     }
 
