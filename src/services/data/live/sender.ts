@@ -99,19 +99,19 @@ export class LiveSender {
         try {
             const complaints = await this.links.post({ ...this.keys, fixes })
             this.claimed = true
-            this.settle(fixes, fixes, complaints)
+            this.noteAnswer(fixes, fixes, complaints)
         } catch (error) {
             const status = error instanceof ServerError ? error.status : null
             const problem = messageOf(error)
             // A batch that is turned down names one bad fix. The others go again at once.
             const faulty = status === 400 && fixes[faultyIndex(problem) ?? -1]
-            if (faulty) this.settle(fixes, [faulty], [problem])
+            if (faulty) this.noteAnswer(fixes, [faulty], [problem])
             else this.fail(status, problem)
         }
     }
 
     /** Takes the `answered` fixes of a batch off the queue. */
-    private settle(
+    private noteAnswer(
         batch: LiveFix[],
         answered: LiveFix[],
         complaints: string[],

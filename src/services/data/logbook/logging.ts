@@ -13,7 +13,7 @@ import { observable } from '@vario/services/core/observable'
 import { refineFlights } from './refine'
 import { reportError } from '@vario/services/core/faults'
 import { Recorder, type RecorderHost } from './recorder'
-import { type Signing, keyFor, settleSignature, signingOf } from './signing'
+import { type Signing, keyFor, signIfDue, signingOf } from './signing'
 import { closeFlight, findInterrupted, studyUnfinished } from './recovery'
 import { flightOfDay, newFlightId, originOf } from '@vario/models/flight-id'
 
@@ -48,7 +48,7 @@ export class Logging implements Unit {
         this.recorder = new Recorder(this.logger, base.stores.files, {
             begin: firstT => this.begin(firstT),
             conclude: async id => {
-                await settleSignature(book, this.signing, id)
+                await signIfDue(book, this.signing, id)
                 await closeFlight(book, id, 'finished')
                 base.status.savedFlightId.set(id)
             },
@@ -128,8 +128,7 @@ export class Logging implements Unit {
         const ending = this.recorder[how](id)
         this.publish()
         await ending
-        if (how === 'release')
-            await settleSignature(this.book, this.signing, id)
+        if (how === 'release') await signIfDue(this.book, this.signing, id)
     }
 
     /** Shows and saves what the logger decides, also if it fails half-way. */

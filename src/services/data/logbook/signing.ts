@@ -48,7 +48,7 @@ export const keyFor = async (
  * Ends a log's one chance of a signature. The recorder signs what it closes itself; one that a crash
  * cut short is signed here, if its seals show that it is still what was recorded.
  */
-export const settleSignature = async (
+export const signIfDue = async (
     book: Book,
     signing: Signing,
     id: string,
